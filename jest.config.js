@@ -1,0 +1,33 @@
+const UNTRANSPILED_PACKAGES = [
+    '@?react-native',
+    '@react-navigation',
+    '@?expo',
+    '@reduxjs',
+    'birpc',
+    'immer',
+    'nanoevents',
+    'react-redux',
+    'standard-navigation',
+];
+
+/** Cores and plain logic run without the React Native preset, which is slow to start. */
+const logicProject = {
+    displayName: 'logic',
+    testEnvironment: 'node',
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    testPathIgnorePatterns: ['<rootDir>/test/native/'],
+    transform: {'\\.m?js$': ['babel-jest', {configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs']}]},
+    transformIgnorePatterns: ['/node_modules/(?!birpc|nanoevents)'],
+};
+
+const nativeProject = {
+    displayName: 'native',
+    preset: 'jest-expo',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    testMatch: ['<rootDir>/test/native/**/*.test.js'],
+    transform: {'\\.mjs$': 'babel-jest'},
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+export default {projects: [logicProject, nativeProject], testTimeout: 120_000};
