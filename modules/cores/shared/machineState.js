@@ -37,11 +37,12 @@ const getViewBytes = (view) => new Uint8Array(view.buffer, view.byteOffset, view
 /**
  * Allocates the single ArrayBuffer that holds all state of a machine.
  * `parts` maps a name to a `defineFieldPart` or `defineArrayPart`; `views` has one typed array for each.
+ * `allocateBuffer` may return a larger buffer, in which case the state occupies its start.
  */
-export const createMachineState = (system, parts) => {
+export const createMachineState = (system, parts, allocateBuffer = (byteLength) => new ArrayBuffer(byteLength)) => {
     const layout = computeLayout(parts);
-    const buffer = new ArrayBuffer(layout.byteLength);
-    const bytes = new Uint8Array(buffer);
+    const buffer = allocateBuffer(layout.byteLength);
+    const bytes = new Uint8Array(buffer, 0, layout.byteLength);
     const header = new Int32Array(buffer, 0, HEADER_BYTE_LENGTH / 4);
 
     /** Zeroes every part and binds the state to `rom`, so that snapshots of other games are rejected. */
