@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+import {useAppTheme} from '../../hooks/useAppTheme.js';
+import {RADIUS, SPACING} from '../../theme/tokens.js';
+import {Button} from '../Button/Button.js';
+import {Icon} from '../Icon/Icon.js';
+import {Text} from '../Text/Text.js';
+
+const TONES = {
+    info: {icon: 'information-outline', color: 'secondAccent'},
+    success: {icon: 'check-circle-outline', color: 'secondAccent'},
+    warning: {icon: 'alert-outline', color: 'accent'},
+    error: {icon: 'alert-circle-outline', color: 'danger'},
+};
+
+const createStyles = (colors) => ({
+    banner: {
+        minHeight: 56,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.md,
+        paddingHorizontal: SPACING.lg,
+        borderWidth: 1,
+        borderColor: colors.line,
+        borderRadius: RADIUS.card,
+        backgroundColor: colors.raised,
+    },
+    texts: {flex: 1, gap: 2, paddingVertical: SPACING.md},
+    action: {marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm},
+});
+
+/** `tone` is info, success, warning or error. `action` is `{label, onPress}`. */
+export const Banner = ({tone = 'info', icon, title, message, action, style}) => {
+    const {styles} = useAppTheme(createStyles);
+
+    return (
+        <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.banner, style]}>
+            <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
+            <View style={styles.texts}>
+                <Text variant="strong">{title}</Text>
+                {message ? (
+                    <Text variant="caption" color="muted">
+                        {message}
+                    </Text>
+                ) : null}
+            </View>
+            {action && <Button variant="plain" isCompact label={action.label} onPress={action.onPress} style={styles.action} />}
+        </View>
+    );
+};

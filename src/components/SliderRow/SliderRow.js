@@ -1,0 +1,48 @@
+import Slider from '@react-native-community/slider';
+import {View} from 'react-native';
+import {useAppTheme} from '../../hooks/useAppTheme.js';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens.js';
+import {ListRow} from '../ListRow/ListRow.js';
+import {Text} from '../Text/Text.js';
+
+const createStyles = () => ({
+    row: {minHeight: 0, paddingBottom: 0},
+    slider: {height: MIN_TOUCH_SIZE, marginHorizontal: SPACING.lg, marginBottom: SPACING.xs},
+});
+
+export const SliderRow = ({icon, title, description, value, valueLabel, min, max, step = 1, onValueChange}) => {
+    const {colors, styles} = useAppTheme(createStyles);
+
+    return (
+        <View>
+            <ListRow
+                icon={icon}
+                title={title}
+                description={description}
+                style={styles.row}
+                trailing={
+                    <Text variant="strong" color="accent">
+                        {valueLabel}
+                    </Text>
+                }
+            />
+            <Slider
+                aria-label={title}
+                aria-valuemin={min}
+                aria-valuemax={max}
+                aria-valuenow={value}
+                aria-valuetext={valueLabel}
+                value={value}
+                minimumValue={min}
+                maximumValue={max}
+                step={step}
+                tapToSeek
+                onValueChange={onValueChange}
+                minimumTrackTintColor={colors.accent}
+                maximumTrackTintColor={colors.line}
+                thumbTintColor={colors.accent}
+                style={styles.slider}
+            />
+        </View>
+    );
+};

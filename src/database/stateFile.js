@@ -1,0 +1,23 @@
+import base64Codec from 'base64-js';
+import {computeContentId, createDamagedSaveError, decodeSaveFile, encodeSaveFileInSteps} from './saveFile.js';
+
+/** Wraps a snapshot of `core` as a save: `{base64, contentId}`. `batteryContentId` names the stored battery save that it goes with. */
+export function* encodeStateFileInSteps(core, snapshot, batteryContentId) {
+    const {arrays, ...machine} = core.splitState(snapshot);
+    const file = yield* encodeSaveFileInSteps({kind: 'state', batteryContentId, ...machine}, arrays);
+
+    yield;
+
+    return {base64: base64Codec.fromByteArray(file), contentId: computeContentId(file)};
+}
+
+/** Returns `{snapshot, batteryContentId}`, with `snapshot` in the current layout of `core`. */
+export const decodeStateFile = (core, base64) => {
+    const {metadata, parts} = decodeSaveFile(base64);
+
+    if (metadata.kind !== 'state') {
+        throw createDamagedSaveError(`Save file has kind "${metadata.kind}", expected "state"`);
+    }
+
+    return {snapshot: core.joinState({...metadata, arrays: parts}), batteryContentId: metadata.batteryContentId};
+};
