@@ -54,6 +54,7 @@ export const GB_CONSTANTS = {
     PALETTE_AUTO_INCREMENT: 0x80,
     OBJ_PALETTE_1: 0x10,
     OBJ_FLIP_X: 0x20,
+    OBJ_BEHIND_BG: 0x80,
     SOUND_ON: 0x80,
     SOUND_TRIGGER: 0x80,
 };
