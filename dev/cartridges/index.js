@@ -1,7 +1,9 @@
+import {buildDuskRunner} from './duskRunner/index.js';
 import {buildMeadowHop, buildMossHollow} from './meadowHop/index.js';
 
 /** `build()` assembles a cartridge and returns `{rom, symbols}`. */
 export const DEMO_CARTRIDGES = [
     {id: 'meadow-hop', title: 'Meadow Hop', fileName: 'Meadow Hop.gbc', system: 'gbc', build: buildMeadowHop},
     {id: 'moss-hollow', title: 'Moss Hollow', fileName: 'Moss Hollow.gb', system: 'gb', build: buildMossHollow},
+    {id: 'dusk-runner', title: 'Dusk Runner', fileName: 'Dusk Runner.gba', system: 'gba', build: buildDuskRunner},
 ];

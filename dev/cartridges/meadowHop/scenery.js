@@ -1,5 +1,6 @@
 import {getPixel, paintBitmap, parseBitmaps} from '../graphics/bitmap.js';
-import {findMountain, getDitherThreshold, getNoise, isInCircle, isInPine, sumWaves} from '../sideScroller/landscape.js';
+import {getNoise} from '../noise.js';
+import {findMountain, getDitherThreshold, isInCircle, isInPine, sumWaves} from '../sideScroller/landscape.js';
 
 export const SKY_COLORS = ['#3d9bf0', '#6cc4ff', '#a8e4ff', '#eafaf0'];
 export const HORIZON_Y = 72;

@@ -6,13 +6,6 @@ const DITHER_MATRIX = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5];
 /** Returns an ordered-dither threshold between 0 and 1. */
 export const getDitherThreshold = (x, y) => (DITHER_MATRIX[(y & 3) * 4 + (x & 3)] + 0.5) / DITHER_MATRIX.length;
 
-/** Hashes two integers to a value from 0 to 1, so that every build has the same bytes. */
-export const getNoise = (x, y = 0) => {
-    const mixed = Math.imul(x + 1, 0x9e3779b1) ^ Math.imul(y + 1, 0x7f4a7c15);
-
-    return (Math.imul(mixed ^ (mixed >>> 15), 0x2c1b3c6d) >>> 0) / 2 ** 32;
-};
-
 /** Returns the signed distance from `centerX` to `x`, the short way round the layer. */
 export const getWrappedOffset = (x, centerX) => ((x - centerX + LAYER_WIDTH * 1.5) % LAYER_WIDTH) - LAYER_WIDTH / 2;
 

@@ -36,7 +36,7 @@ const findPositions = (pattern, groundY) =>
 /** Each entry of the returned tables is the 16-bit level x and screen y of an object's top left corner. */
 export const buildLevel = (groundY) => {
     const coins = findPositions(/o/g, groundY);
-    const platforms = findPositions(/====/g, groundY);
+    const platforms = findPositions(/[=]{4}/g, groundY);
 
     return {
         constants: {...LEVEL_CONSTANTS, GROUND_Y: groundY, COIN_COUNT: coins.length, PLATFORM_COUNT: platforms.length},
