@@ -10,7 +10,7 @@ const REFERENCE_SHORT_SIDE = 390;
 const TABLET_SHORT_SIDE = 600;
 
 /** Controls follow the screen's size only within this range, because hands do not grow with the device. */
-const DEVICE_SCALE_RANGE = {minimum: 0.86, maximum: 1.15};
+const DEVICE_SCALE_RANGE = {min: 0.86, max: 1.15};
 
 /** Clearance from the screen's edges, where system gestures start. */
 const EDGE_MARGIN = {phone: 16, tablet: 28};
@@ -53,10 +53,10 @@ const arrangePortrait = ({width, system, preset, scale: maxScale, isTablet, safe
     const getGapCount = ({rowHeights}) => rowHeights.length + 0.5;
     const getHeight = (measurement, gap) => measurement.contentHeight + gap * getGapCount(measurement);
 
-    const measurement = measureAtScale(findLargestScale(maxScale, (scale) => getHeight(measureAtScale(scale), preset.rowGap.minimum) <= maxHeight));
+    const measurement = measureAtScale(findLargestScale(maxScale, (scale) => getHeight(measureAtScale(scale), preset.rowGap.min) <= maxHeight));
     const heightUnderPicture = availableHeight - STATUS_HEIGHT - (safeRect.width * ratio.height) / ratio.width;
     const spareHeight = Math.min(heightUnderPicture, maxHeight) - measurement.contentHeight;
-    const rowGap = Math.floor(clamp(spareHeight / getGapCount(measurement), preset.rowGap.minimum, preset.rowGap.maximum));
+    const rowGap = Math.floor(clamp(spareHeight / getGapCount(measurement), preset.rowGap.min, preset.rowGap.max));
     const bezelBottom = getBottom(bounds) - Math.floor(getHeight(measurement, rowGap));
     const panelWidth = isFullWidth ? bounds.width : measurement.width;
 
@@ -76,8 +76,8 @@ const arrangeLandscape = ({width, height, system, preset, scale: maxScale, margi
         measurePanels(panels, {system, scale, faceOffset: preset.faceOffset, maxWidth: Math.floor(bounds.width * share - padding)});
     const getMaxRowGap = ({contentHeight, rowHeights}) => Math.floor((bounds.height - contentHeight) / (rowHeights.length - 1));
 
-    const measurement = measureAtScale(findLargestScale(maxScale, (scale) => getMaxRowGap(measureAtScale(scale)) >= preset.rowGap.minimum));
-    const rowGap = Math.min(getMaxRowGap(measurement), preset.rowGap.maximum);
+    const measurement = measureAtScale(findLargestScale(maxScale, (scale) => getMaxRowGap(measureAtScale(scale)) >= preset.rowGap.min));
+    const rowGap = Math.min(getMaxRowGap(measurement), preset.rowGap.max);
     const spareHeight = bounds.height - measurement.contentHeight - rowGap * (measurement.rowHeights.length - 1);
     const left = sides.includes('left') ? bounds.x + measurement.width + padding : 0;
     const right = sides.includes('right') ? getRight(bounds) - measurement.width - padding : width;
@@ -112,7 +112,7 @@ export const computeLayout = ({width, height, insets, system, profile}) => {
     const orientation = width > height ? 'landscape' : 'portrait';
     const margin = isTablet ? EDGE_MARGIN.tablet : EDGE_MARGIN.phone;
     const preset = getLayoutPreset(profile);
-    const deviceScale = clamp(shortSide / REFERENCE_SHORT_SIDE, DEVICE_SCALE_RANGE.minimum, DEVICE_SCALE_RANGE.maximum);
+    const deviceScale = clamp(shortSide / REFERENCE_SHORT_SIDE, DEVICE_SCALE_RANGE.min, DEVICE_SCALE_RANGE.max);
     const scale = (deviceScale * preset.scale * profile.buttonScale) / 100;
     const safeRect = insetScreen(screen, 0);
     const arrangeScreen = orientation === 'portrait' ? arrangePortrait : arrangeLandscape;

@@ -5,7 +5,7 @@ const defineStack = (...controlIds) => ({type: 'stack', controlIds});
 const DPAD = defineRun('dpad');
 const FACE_BUTTONS = {type: 'diagonal', controlIds: ['b', 'a']};
 const COMMANDS = defineRun('rewind', 'menu', 'fastForward');
-const SELECT_AND_START = defineRun('select', 'start');
+const SELECT_AND_START = {...defineRun('select', 'start'), gap: 18};
 const LEFT_SHOULDER = defineRun('l');
 const RIGHT_SHOULDER = defineRun('r');
 
@@ -18,7 +18,7 @@ const RIGHT_SHOULDER = defineRun('r');
  */
 const CLASSIC = {
     scale: 1,
-    rowGap: {minimum: 10, maximum: 42},
+    rowGap: {min: 10, max: 42},
     faceOffset: {x: 1.12, y: 0.78},
     verticalAnchor: 0.62,
     single: [[LEFT_SHOULDER, COMMANDS, RIGHT_SHOULDER], [DPAD, FACE_BUTTONS], [SELECT_AND_START]],
@@ -29,7 +29,7 @@ const CLASSIC = {
 const COMPACT = {
     ...CLASSIC,
     scale: 0.82,
-    rowGap: {minimum: 6, maximum: 14},
+    rowGap: {min: 6, max: 14},
     faceOffset: {x: 1.06, y: 0.66},
     verticalAnchor: 1,
     single: [
@@ -40,13 +40,13 @@ const COMPACT = {
 
 const SPACIOUS = {
     scale: 1.12,
-    rowGap: {minimum: 26, maximum: 60},
+    rowGap: {min: 20, max: 60},
     faceOffset: {x: 1.14, y: 1.08},
     verticalAnchor: 0.5,
     single: [
-        [LEFT_SHOULDER, SELECT_AND_START, RIGHT_SHOULDER],
+        [LEFT_SHOULDER, defineRun('menu'), RIGHT_SHOULDER],
         [DPAD, FACE_BUTTONS],
-        [defineRun('rewind'), defineRun('menu'), defineRun('fastForward')],
+        [defineRun('rewind'), SELECT_AND_START, defineRun('fastForward')],
     ],
     left: [[LEFT_SHOULDER, defineRun('select')], [DPAD], [defineRun('rewind')]],
     right: [[defineRun('start'), RIGHT_SHOULDER], [FACE_BUTTONS], [defineRun('menu'), defineRun('fastForward')]],
@@ -55,7 +55,7 @@ const SPACIOUS = {
 /** `side` keeps the single panel against that edge in every orientation, no wider than a thumb reaches. */
 const createOneHandedPreset = (side) => ({
     scale: 0.92,
-    rowGap: {minimum: 4, maximum: 16},
+    rowGap: {min: 4, max: 16},
     faceOffset: {x: 0.3, y: 1.14},
     verticalAnchor: 0.75,
     side,

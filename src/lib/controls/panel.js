@@ -35,17 +35,24 @@ export const findLargestScale = (maxScale, doesFit) => {
 };
 
 const measureControl = (id, scale) => {
-    const size = {width: roundToEven(CONTROL_DEFINITIONS[id].width * scale), height: roundToEven(CONTROL_DEFINITIONS[id].height * scale)};
+    const {part, width, height} = CONTROL_DEFINITIONS[id];
+    // Small keys scale less than the D-pad, A and B: they stay legible at 50% and leave room at 150%.
+    const controlScale = part === 'key' ? Math.sqrt(scale) : scale;
+    const size = {width: roundToEven(width * controlScale), height: roundToEven(height * controlScale)};
 
     return {id, size, target: getTargetSize(size)};
 };
 
 /** Each returns the top left corner of every item's touch target within the block. */
 const BLOCK_ARRANGERS = {
-    run: (items) => items.map((_, index) => ({x: sumValues(items.slice(0, index).map(({target}) => target.width + CONTROL_GAP)), y: 0})),
+    run: (items, {gap = CONTROL_GAP}) => {
+        const height = Math.max(...items.map(({target}) => target.height));
+
+        return items.map((item, index) => ({x: sumValues(items.slice(0, index).map(({target}) => target.width + gap)), y: (height - item.target.height) / 2}));
+    },
     stack: (items) => items.map(({target}, index) => ({x: 0, y: index * target.height})),
     // The diagonal steepens when `maxWidth` is short, so that large buttons still fit beside the D-pad.
-    diagonal: ([{target}], faceOffset, maxWidth) => {
+    diagonal: ([{target}], {faceOffset, maxWidth}) => {
         const diameter = target.width;
         const offsetX = Math.floor(clamp(maxWidth - diameter, 0, faceOffset.x * diameter));
         const minOffsetY = offsetX < diameter ? diameter + CONTROL_GAP : 0;
@@ -59,7 +66,7 @@ const BLOCK_ARRANGERS = {
 
 const measureBlock = (block, {scale, faceOffset, maxWidth}) => {
     const measuredItems = block.controlIds.map((id) => measureControl(id, scale));
-    const corners = BLOCK_ARRANGERS[block.type](measuredItems, faceOffset, maxWidth);
+    const corners = BLOCK_ARRANGERS[block.type](measuredItems, {gap: block.gap, faceOffset, maxWidth});
     const items = measuredItems.map((item, index) => ({...item, ...corners[index]}));
 
     return {items, width: Math.max(...items.map(({x, target}) => x + target.width)), height: Math.max(...items.map(({y, target}) => y + target.height))};

@@ -13,7 +13,7 @@ export const DEFAULT_CONTROL_PROFILE = Object.freeze({
 });
 
 export const PROFILE_RANGES = Object.freeze({
-    buttonScale: {minimum: 50, maximum: 150, step: 5},
-    opacity: {minimum: 20, maximum: 100, step: 5},
-    haptics: {minimum: HAPTICS_OFF, maximum: MAX_HAPTIC_STRENGTH, step: 1},
+    buttonScale: {min: 50, max: 150, step: 5},
+    opacity: {min: 20, max: 100, step: 5},
+    haptics: {min: HAPTICS_OFF, max: MAX_HAPTIC_STRENGTH, step: 1},
 });

@@ -6,10 +6,12 @@ const SMOOTH_ICONS = {
     menu: 'M-8 -6.5h16v2h-16ZM-8 -1h16v2h-16ZM-8 4.5h16v2h-16Z',
 };
 
+const ICON_PIXEL_SIZE = 3;
+
 const PIXEL_GLYPHS = {
-    arrow: ['..#..', '.###.', '#####'],
-    rewind: ['..#..#', '.##.##', '######', '.##.##', '..#..#'],
-    fastForward: ['#..#..', '##.##.', '######', '##.##.', '#..#..'],
+    arrow: ['...#...', '..###..', '.#####.', '#######'],
+    rewind: ['..#...#', '.##..##', '###.###', '.##..##', '..#...#'],
+    fastForward: ['#...#..', '##..##.', '###.###', '##..##.', '#...#..'],
     menu: ['######', '......', '######', '......', '######'],
     A: ['.##.', '#..#', '####', '#..#', '#..#'],
     B: ['###.', '#..#', '###.', '#..#', '###.'],
@@ -47,4 +49,4 @@ export const createPixelTextPath = (names, pixelSize) => {
         .join('');
 };
 
-export const getIconPath = (name, isPixelated) => (isPixelated ? createPixelTextPath([name], name === 'arrow' ? 4 : 3) : SMOOTH_ICONS[name]);
+export const getIconPath = (name, isPixelated) => (isPixelated ? createPixelTextPath([name], ICON_PIXEL_SIZE) : SMOOTH_ICONS[name]);

@@ -1,4 +1,4 @@
-import {defineGloss, defineRadialGradient, defineVerticalGradient, PILL} from '../art/paints.js';
+import {defineRadialGradient, defineVerticalGradient, PILL} from '../art/paints.js';
 
 const SHADOW = {offsetY: 3, fill: '#24105A', opacity: 0.45};
 const RIM = {inset: 0.75, stroke: defineVerticalGradient([0, '#FFFFFF', 0.9], [1, '#FFFFFF', 0.3]), strokeWidth: 1.5};
@@ -6,7 +6,7 @@ const SHINE = {inset: 4, fill: defineVerticalGradient([0, '#FFFFFF', 0.42], [0.3
 const PRESSED = [{fill: '#FFFFFF', opacity: 0.28}];
 
 const defineGel = (glowColor) => [
-    {fill: defineGloss(0.12)},
+    {fill: glowColor, opacity: 0.3},
     {fill: defineRadialGradient({x: 0.5, y: 1.05, radius: 0.7}, [0, glowColor, 0.7], [1, glowColor, 0.08])},
     SHINE,
     RIM,

@@ -5,7 +5,7 @@ const RUBBER = [
     {fill: defineVerticalGradient([0, '#24555F'], [1, '#1C4650'])},
     {inset: 0.6, stroke: defineVerticalGradient([0, '#427884'], [1, '#24545F']), strokeWidth: 1.2},
 ];
-const PRESSED = [{fill: '#03141A', opacity: 0.25}];
+const PRESSED = [{fill: '#03141A', opacity: 0.16}];
 
 const defineFaceButton = (color) => ({shape: PILL, base: [SHADOW], cap: [{fill: color}, {fill: defineGloss(0.35)}], pressed: PRESSED, labelColor: '#061C22'});
 

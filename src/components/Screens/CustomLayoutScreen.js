@@ -1,0 +1,56 @@
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {useControlLayout} from '../../hooks/useControlLayout.js';
+import {computePositionsAfterDrag} from '../../lib/controls/customLayout.js';
+import {getFrameStyle} from '../../lib/controls/geometry.js';
+import {getSkin} from '../../lib/controls/skins.js';
+import {resetCustomPositions, saveCustomPositions} from '../../reducers/controlProfile.js';
+import {SPACING} from '../../theme/tokens.js';
+import {Button} from '../Button/Button.js';
+import {DraggableControl} from '../DraggableControl/DraggableControl.js';
+import {SkinBackground} from '../SkinBackground/SkinBackground.js';
+import {Text} from '../Text/Text.js';
+
+const styles = StyleSheet.create({
+    screen: {flex: 1, overflow: 'hidden'},
+    instructions: {alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.md},
+    actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm, marginTop: SPACING.md},
+});
+
+/** The Player's controls at full size, to be dragged. Every drop is saved. */
+export const CustomLayoutScreen = ({navigation, route}) => {
+    const dispatch = useDispatch();
+    const {layout, profile} = useControlLayout(route.params.system);
+    const {orientation} = layout;
+    const hasChanges = Object.keys(profile.customPositions[orientation]).length > 0;
+    const dropControl = (controlId, offset) => dispatch(saveCustomPositions({orientation, positions: computePositionsAfterDrag(layout, controlId, offset)}));
+
+    return (
+        <View style={styles.screen}>
+            <StatusBar hidden />
+            <SkinBackground layout={layout} skinId={profile.skinId} />
+            <View style={[getFrameStyle(layout.pictureRect), styles.instructions]}>
+                <Text role="heading" aria-level={1} variant="title" align="center">
+                    Drag the buttons
+                </Text>
+                <Text variant="caption" color="muted" align="center">
+                    Turn your device to arrange {orientation === 'portrait' ? 'landscape' : 'portrait'} too.
+                </Text>
+                <View style={styles.actions}>
+                    <Button
+                        isCompact
+                        variant="secondary"
+                        icon="restore"
+                        label="Reset"
+                        disabled={!hasChanges}
+                        onPress={() => dispatch(resetCustomPositions(orientation))}
+                    />
+                    <Button isCompact icon="check" label="Done" onPress={() => navigation.goBack()} />
+                </View>
+            </View>
+            {layout.controls.map((control) => (
+                <DraggableControl key={control.id} control={control} skin={getSkin(profile.skinId)} onDrop={(offset) => dropControl(control.id, offset)} />
+            ))}
+        </View>
+    );
+};

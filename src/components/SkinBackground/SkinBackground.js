@@ -1,0 +1,22 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg from 'react-native-svg';
+import {getFrameStyle} from '../../lib/controls/geometry.js';
+import {BEZEL_COLOR, getSkin} from '../../lib/controls/skins.js';
+import {TextureLayers} from '../SkinArt/TextureLayers.js';
+
+/** The skin's material, and the dark bezel that the picture sits on. */
+export const SkinBackground = memo(({layout, skinId}) => (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.background]}>
+        <Svg width="100%" height="100%">
+            <TextureLayers skin={getSkin(skinId)} width={layout.width} height={layout.height} />
+        </Svg>
+        <View style={[getFrameStyle(layout.bezelRect), styles.bezel, layout.orientation === 'portrait' && styles.portraitBezel]} />
+    </View>
+));
+
+const styles = StyleSheet.create({
+    background: {pointerEvents: 'none'},
+    bezel: {backgroundColor: BEZEL_COLOR},
+    portraitBezel: {borderBottomLeftRadius: 24, borderBottomRightRadius: 24},
+});
