@@ -2,30 +2,30 @@ import {createInputReader} from './inputs.js';
 
 const getGamepadKey = ({index, id}) => `${index}:${id}`;
 
+const subtractList = (list, removedItems) => list.filter((item) => !removedItems.includes(item));
+
 /**
- * Reads every pad that `getGamepads` lists, as one controller. `poll()` returns the held input ids, after reporting:
- * - `onGamepadsChange([{id, isStandard}])` when a pad connects or disconnects;
- * - `onInputPress(inputId)` for each input that was not held at the previous poll.
+ * Returns a function that reads every pad in `getGamepads()` as one controller, and reports what changed since its last call
+ * through `onGamepadsChange([{id, isStandard}])`, `onInputRelease(inputId)` and `onInputPress(inputId)`.
  */
-export const createGamepadPoller = ({getGamepads, onGamepadsChange, onInputPress}) => {
+export const createGamepadPoller = ({getGamepads, onGamepadsChange, onInputPress, onInputRelease}) => {
     let readers = new Map();
     let heldInputs = [];
 
-    const poll = () => {
+    const findReader = (gamepad) => readers.get(getGamepadKey(gamepad));
+
+    return () => {
         // The list has null entries for empty slots.
         const gamepads = Array.from(getGamepads()).filter((gamepad) => gamepad?.connected);
         const previousInputs = heldInputs;
 
-        if (gamepads.length !== readers.size || gamepads.some((gamepad) => !readers.has(getGamepadKey(gamepad)))) {
-            readers = new Map(gamepads.map((gamepad) => [getGamepadKey(gamepad), readers.get(getGamepadKey(gamepad)) ?? createInputReader([...gamepad.axes])]));
+        if (gamepads.length !== readers.size || !gamepads.every(findReader)) {
+            readers = new Map(gamepads.map((gamepad) => [getGamepadKey(gamepad), findReader(gamepad) ?? createInputReader([...gamepad.axes])]));
             onGamepadsChange(gamepads.map(({id, mapping}) => ({id, isStandard: mapping === 'standard'})));
         }
 
-        heldInputs = gamepads.flatMap((gamepad) => readers.get(getGamepadKey(gamepad))(gamepad));
-        heldInputs.filter((inputId) => !previousInputs.includes(inputId)).forEach((inputId) => onInputPress(inputId));
-
-        return heldInputs;
+        heldInputs = gamepads.flatMap((gamepad) => findReader(gamepad)(gamepad));
+        subtractList(previousInputs, heldInputs).forEach((inputId) => onInputRelease(inputId));
+        subtractList(heldInputs, previousInputs).forEach((inputId) => onInputPress(inputId));
     };
-
-    return {poll};
 };
