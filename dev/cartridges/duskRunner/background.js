@@ -4,13 +4,16 @@ import {encodeGradientColor, encodePalettes} from '../graphics/color.js';
 import {createFontTiles} from '../graphics/font.js';
 import {buildTileMaps, encodeGbaTiles} from '../graphics/tiles.js';
 import {LAYER_WIDTH} from '../sideScroller/landscape.js';
-import {HORIZON_Y, LAYER_PAINTERS, SCENERY_PALETTE, SKY_COLORS} from './scenery.js';
+import {HORIZON_Y, LAYER_PAINTERS, NIGHT_COLORS, SCENERY_PALETTE, SKY_COLORS} from './scenery.js';
 
 const SCREEN_HEIGHT = 160;
+const MAXIMUM_NIGHTFALL = 56;
 // The blanking period of the last line also transfers a color, and the table is copied in words.
-const SKY_COLOR_COUNT = SCREEN_HEIGHT + 2;
+const SKY_COLOR_COUNT = MAXIMUM_NIGHTFALL + SCREEN_HEIGHT + 2;
 const TILE_LIMIT = 1024;
 const SCREEN_BLOCK_ENTRY_COUNT = 1024;
+
+const encodeSkyColor = (y) => (y < 0 ? encodeGradientColor(NIGHT_COLORS, 1 + y / MAXIMUM_NIGHTFALL) : encodeGradientColor(SKY_COLORS, y / HORIZON_Y));
 
 export const buildBackgroundBinaries = () => {
     const bitmaps = LAYER_PAINTERS.map((paint) => paintBitmap(LAYER_WIDTH, SCREEN_HEIGHT, paint));
@@ -23,7 +26,7 @@ export const buildBackgroundBinaries = () => {
         layerMaps,
         layerTiles: encodeGbaTiles(tiles),
         layerPalette: encodePalettes([SCENERY_PALETTE], 16),
-        skyGradient: Uint16Array.from({length: SKY_COLOR_COUNT}, (_, y) => encodeGradientColor(SKY_COLORS, y / HORIZON_Y)),
+        skyGradient: Uint16Array.from({length: SKY_COLOR_COUNT}, (_, index) => encodeSkyColor(index - MAXIMUM_NIGHTFALL)),
     };
 };
 
@@ -32,9 +35,11 @@ FIRST_SCREEN_BLOCK = 28
 BG0_MAP = VRAM + FIRST_SCREEN_BLOCK * $800
 DISPCNT_ALL_LAYERS = $1F00
 DISPCNT_LINEAR_SPRITE_TILES = 1 << 6
-BLEND_SCENERY = 0b101110        ; BG1 to BG3 and the backdrop
+BLEND_SCENERY = 0b1110          ; BG1 to BG3
+BLEND_BACKDROP = 1 << 5
 BLEND_DARKEN = 3 << 6
-MAXIMUM_NIGHTFALL = 40
+BLEND_HALF_WEIGHT = 8
+MAXIMUM_NIGHTFALL = ${MAXIMUM_NIGHTFALL}
 
 ; BG0 holds the stars and the score above this line, and the scrolling ground below it.
 SPLIT_LINE = 80
@@ -53,7 +58,7 @@ loadBackground:
     ${copyBinary('layerPalette', 'PALETTE_RAM')}
     ${copyBinary('layerControls', 'REG_BG0CNT')}
     ldr r0, =REG_BLDCNT
-    ldr r1, =BLEND_SCENERY | BLEND_DARKEN | BLEND_SCENERY << 8
+    ldr r1, =BLEND_SCENERY | BLEND_DARKEN | (BLEND_SCENERY | BLEND_BACKDROP) << 8
     strh r1, [r0]
     ldr r0, =REG_DISPSTAT
     ldr r1, =DISPSTAT_VBLANK_IRQ | DISPSTAT_VCOUNT_IRQ | SPLIT_LINE << 8
@@ -87,7 +92,10 @@ showBackground:
     strh r1, [r0]
     bl scrollLayers
     bl applyNightfall
-    ldr r0, =skyColors
+    ldr r0, =skyColors + MAXIMUM_NIGHTFALL * 2
+    ldrb r1, [r7, #nightfall - IWRAM]
+    lsl r1, #1
+    sub r0, r1
     ldr r1, =PALETTE_RAM
     ldrh r2, [r0]
     strh r2, [r1]
@@ -112,17 +120,16 @@ scrollLayers:
     strh r1, [r0, #REG_BG3HOFS - REG_BG0HOFS]
     bx lr
 
-; Semi-transparent sprites blend with the undarkened scenery, so their two weights shrink as it darkens.
+; Darkens the scenery, and fades the clouds and the sun's glow into the sky.
 applyNightfall:
     ldr r0, =REG_BLDALPHA
     ldrb r1, [r7, #nightfall - IWRAM]
-    lsr r1, #2
+    lsr r1, #3
     strh r1, [r0, #REG_BLDY - REG_BLDALPHA]
-    mov r2, #16
+    mov r2, #BLEND_HALF_WEIGHT
     sub r2, r1
-    lsr r1, r2, #1
-    sub r2, r1
-    lsl r2, #8
+    add r1, #BLEND_HALF_WEIGHT
+    lsl r1, #8
     orr r1, r2
     strh r1, [r0]
     bx lr

@@ -14,7 +14,7 @@ verticalSpeed:  ds 4
 jumpCount:      ds 1
 isAirborne:     ds 1
 isFacingLeft:   ds 1
-nightfall:      ds 1
+nightfall:      ds 1            ; how many lines the sun and the sky have sunk
 stepTimer:      ds 1
 stepIndex:      ds 1
 chimeTimer:     ds 1

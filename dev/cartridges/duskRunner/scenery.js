@@ -3,6 +3,8 @@ import {getNoise} from '../noise.js';
 import {findMountain, getDitherThreshold, isInCircle, isInPine, sumWaves} from '../sideScroller/landscape.js';
 
 export const SKY_COLORS = ['#3a2870', '#7c4090', '#d8648c', '#ff9878', '#ffbc80', '#ffe0a0'];
+/** Continues the gradient above the screen. It slides into view as the sun sets. */
+export const NIGHT_COLORS = ['#101038', SKY_COLORS[0]];
 export const HORIZON_Y = 96;
 export const GROUND_Y = 136;
 

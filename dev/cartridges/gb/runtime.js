@@ -1,22 +1,29 @@
 import {BUTTON_CONSTANTS} from '../sourceParts.js';
 
 const startup = `
-; Clears work RAM and jumps to main with the screen off and interrupts disabled.
+; Clears video and work RAM, and jumps to main with the screen off and interrupts disabled.
 startProgram:
     di
     ld sp, WRAM_END
+    call turnScreenOff
+    ld hl, VRAM
+.nextMemory:
     xor a
-    ld hl, WRAM
 .clear:
     ld [hl+], a
     ld [hl+], a
-    bit 5, h                    ; set from WRAM_END onwards
+    ld [hl+], a
+    ld [hl+], a
+    bit 5, h                    ; set at the end of each 8 KiB memory
     jr z, .clear
+    ld a, h
+    ld h, high(WRAM)
+    cp high(WRAM_END)
+    jr nz, .nextMemory
     ld hl, oamCopyRoutine
     ld de, copyShadowOam
     ld bc, oamCopyRoutine.end - oamCopyRoutine
     call copyMemory
-    call turnScreenOff
     jp main
 `;
 
@@ -163,7 +170,6 @@ OAM_BYTE_LENGTH = 160
 
 ram HRAM
 copyShadowOam:  ds oamCopyRoutine.end - oamCopyRoutine
-FREE_HRAM = @
 endram
 
 ram WRAM

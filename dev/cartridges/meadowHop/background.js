@@ -34,8 +34,8 @@ const formatStripe = ({bandIndex, color}, index, stripes) => {
     const nextInterruptLine = index + 1 < stripes.length ? stripes[index + 1].top - 1 : 'UNREACHED_LINE';
 
     return `
-        db PALETTE_AUTO_INCREMENT | ${bandIndex} * 8, low(${scroll})
-        dw ${color}
+        db PALETTE_AUTO_INCREMENT | ${bandIndex} * 8
+        dw ${scroll}, ${color}
         db ${monochromePalette}, ${paint ? 'SCENERY_LCDC' : 'TEXT_LCDC'}, ${nextInterruptLine}`;
 };
 
@@ -62,13 +62,13 @@ SCENERY_TILE_ADDRESS = $8800
 TEXT_MAP_LENGTH = 2 * 32
 UNREACHED_LINE = 255
 
-ram FREE_HRAM
+ram
 groundScroll:   ds 1
 bushScroll:     ds 1
 hillScroll:     ds 1
 mountainScroll: ds 1
 cloudScroll:    ds 1
-scoreScroll:    ds 1
+scoreScroll:    ds 1            ; stays 0
 nextStripe:     ds 2
 endram
 
@@ -79,7 +79,6 @@ loadBackground:
     ${copyBinary('attributeMap', 'TILE_MAP_0')}
     xor a
     ldh [rVBK], a
-    ldh [scoreScroll], a
     ld hl, TILE_MAP_0
     ld bc, TEXT_MAP_LENGTH
     ld d, FONT_FIRST_TILE
@@ -116,7 +115,7 @@ scrollBackground:
     add hl, hl
     ld a, h
     add b
-    ldh [cloudScroll], a
+    ld [cloudScroll], a
     ld hl, stripeTable
     jr applyStripe
 
@@ -141,6 +140,8 @@ applyStripe:
     ldh [rBCPS], a
     ld a, [hl+]
     ld c, a
+    ld a, [hl+]
+    ld b, a
 .wait:
     ldh a, [rSTAT]
     and STAT_VRAM_BUSY
@@ -149,7 +150,7 @@ applyStripe:
     ldh [rBCPD], a
     ld a, [hl+]
     ldh [rBCPD], a
-    ldh a, [c]
+    ld a, [bc]
     ldh [rSCX], a
     ld a, [hl+]
     ldh [rBGP], a
@@ -158,9 +159,9 @@ applyStripe:
     ld a, [hl+]
     ldh [rLYC], a
     ld a, l
-    ldh [nextStripe], a
+    ld [nextStripe], a
     ld a, h
-    ldh [nextStripe + 1], a
+    ld [nextStripe + 1], a
     ret
 
 stripeTable:

@@ -29,8 +29,7 @@ const buildVariant = ({title, colorSupport, song}) => {
         colorSupport,
         cartridgeType: CARTRIDGE_TYPE.MBC5_RAM_BATTERY,
         ramByteLength: 0x2000,
-        // The background is the last part with variables, because it moves the ram address to HRAM.
-        source: {...GB_RUNTIME, main, player, coins, score, sprites, sound, background, data: includeBinaries(binaries)},
+        source: {...GB_RUNTIME, main, background, player, coins, score, sprites, sound, data: includeBinaries(binaries)},
         constants: {...level.constants, ...music.constants, ...spriteSheet.constants},
         binaries,
     });

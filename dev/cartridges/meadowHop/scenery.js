@@ -172,12 +172,12 @@ const paintBushes = (x, y) => {
         return HILL;
     }
 
-    const bush = BUSHES[bushIndex];
-    const isRim = y < bush[1] - 3 && !isInCircle(x + 1, y - 2 - ((x + y) & 1), bush);
-
     if (bushIndex < BUSHES.length / 2) {
         return SHADED;
     }
+
+    const bush = BUSHES[bushIndex];
+    const isRim = y < bush[1] - 3 && !isInCircle(x + 1, y - 2 - ((x + y) & 1), bush);
 
     return isRim ? LIT : LEAVES;
 };
