@@ -1,0 +1,156 @@
+import {limitStableTicks} from '../cpu/pollingLoop.js';
+import {readDivider} from '../divider.js';
+import {startOamDma, syncOamDma} from '../dma/oamDma.js';
+import {writeVramDmaAddress, writeVramDmaControl} from '../dma/vramDma.js';
+import {runEventsBefore} from '../events.js';
+import {writeJoypad} from '../joypad.js';
+import {INTERRUPT, IO, KEY1, OPEN_BUS} from '../registers.js';
+import {interruptExecution} from '../scheduler.js';
+import {syncSerial, writeSerialControl} from '../serial.js';
+import {resetDivider} from '../systemClock.js';
+import {readTimerCounter, writeTimerControl, writeTimerCounter, writeTimerModulo} from '../timer.js';
+import {convertToDots} from '../timing.js';
+import {writeDrawingRegister, writeLcdControl, writeWindowY} from '../video/control.js';
+import {readPaletteData, writePaletteData} from '../video/memoryAccess.js';
+import {writeLineCompare, writeStatSources} from '../video/statInterrupt.js';
+import {readLine, readStatus} from '../video/status.js';
+import {updateDirectAccess} from './memoryMap.js';
+
+// A port is `{read(machine, time, port), write(machine, value, time, port)}`.
+
+const readStored = (machine, time, port) => machine.io[port];
+
+const readOpenBus = () => OPEN_BUS;
+
+const ignoreWrite = () => {};
+
+const definePort = (write, read = readStored) => ({read, write});
+
+const defineStoredPort = (writableBits) =>
+    definePort(({io}, value, time, port) => {
+        io[port] = (io[port] & ~writableBits) | (value & writableBits);
+    });
+
+/** For a value that changes with no event, so that a loop which reads it is never skipped. */
+const defineVolatilePort = (write, read) =>
+    definePort(write, (machine, time, port) => {
+        limitStableTicks(machine, 0);
+
+        return read(machine, time, port);
+    });
+
+const readSound = (machine, time, port) => machine.sound.readRegister(port, convertToDots(time));
+
+const writeSound = (machine, value, time, port) => machine.sound.writeRegister(port, value, convertToDots(time));
+
+const readSerial = (machine, time, port) => {
+    syncSerial(machine, time);
+
+    return machine.io[port];
+};
+
+const writeSerialData = (machine, value, time) => {
+    syncSerial(machine, time);
+    machine.io[IO.SB] = value;
+};
+
+const readInterruptFlags = (machine, time) => {
+    runEventsBefore(machine, time + machine.timing.flagRead);
+
+    return machine.io[IO.IF];
+};
+
+const writeInterruptFlags = (machine, value, time) => {
+    runEventsBefore(machine, time + machine.timing.flagWrite);
+    machine.io[IO.IF] = value | ~INTERRUPT.ALL;
+    interruptExecution(machine);
+};
+
+const writeInterruptEnable = (machine, value) => {
+    machine.io[IO.IE] = value;
+    interruptExecution(machine);
+};
+
+const writeWorkRamBank = (machine, value) => {
+    machine.io[IO.SVBK] = value | 0xf8;
+    updateDirectAccess(machine);
+};
+
+const defineRange = (start, end, port) => Object.fromEntries(Array.from({length: end - start}, (_, index) => [start + index, port]));
+
+const MONOCHROME_PORTS = {
+    ...defineRange(0, IO.HIGH_RAM, definePort(ignoreWrite, readOpenBus)),
+    ...defineRange(IO.SOUND_START, IO.SOUND_END, defineVolatilePort(writeSound, readSound)),
+    ...defineRange(IO.HIGH_RAM, IO.IE, defineStoredPort(0xff)),
+    [IO.JOYP]: definePort(writeJoypad),
+    [IO.SB]: defineVolatilePort(writeSerialData, readSerial),
+    [IO.SC]: defineVolatilePort(writeSerialControl, readSerial),
+    [IO.DIV]: defineVolatilePort((machine, value, time) => resetDivider(machine, time), readDivider),
+    [IO.TIMA]: defineVolatilePort(writeTimerCounter, readTimerCounter),
+    [IO.TMA]: definePort(writeTimerModulo),
+    [IO.TAC]: definePort(writeTimerControl),
+    [IO.IF]: definePort(writeInterruptFlags, readInterruptFlags),
+    [IO.LCDC]: definePort(writeLcdControl),
+    [IO.STAT]: definePort(writeStatSources, readStatus),
+    [IO.SCY]: definePort(writeDrawingRegister),
+    [IO.SCX]: definePort(writeDrawingRegister),
+    [IO.LY]: definePort(ignoreWrite, readLine),
+    [IO.LYC]: definePort(writeLineCompare),
+    [IO.DMA]: definePort(startOamDma),
+    [IO.BGP]: definePort(writeDrawingRegister),
+    [IO.OBP0]: definePort(writeDrawingRegister),
+    [IO.OBP1]: definePort(writeDrawingRegister),
+    [IO.WY]: definePort(writeWindowY),
+    [IO.WX]: definePort(writeDrawingRegister),
+    [IO.IE]: definePort(writeInterruptEnable),
+};
+
+/** Color hardware running a monochrome game. */
+const COMPATIBILITY_PORTS = {
+    ...MONOCHROME_PORTS,
+    [IO.VBK]: definePort(ignoreWrite),
+    [IO.BCPS]: defineStoredPort(0xbf),
+    [IO.OCPS]: defineStoredPort(0xbf),
+    [IO.SCRATCH_72]: defineStoredPort(0xff),
+    [IO.SCRATCH_73]: defineStoredPort(0xff),
+    [IO.SCRATCH_75]: defineStoredPort(0x70),
+    [IO.PCM12]: defineVolatilePort(ignoreWrite, readSound),
+    [IO.PCM34]: defineVolatilePort(ignoreWrite, readSound),
+};
+
+const COLOR_PORTS = {
+    ...COMPATIBILITY_PORTS,
+    ...defineRange(IO.HDMA1, IO.HDMA5, definePort(writeVramDmaAddress, readOpenBus)),
+    [IO.KEY1]: defineStoredPort(KEY1.SWITCH_ARMED),
+    [IO.VBK]: defineStoredPort(0x01),
+    [IO.HDMA5]: definePort(writeVramDmaControl),
+    [IO.RP]: defineStoredPort(0xc1),
+    [IO.BCPD]: definePort(writePaletteData, readPaletteData),
+    [IO.OCPD]: definePort(writePaletteData, readPaletteData),
+    [IO.OPRI]: defineStoredPort(0x01),
+    [IO.SVBK]: definePort(writeWorkRamBank),
+    [IO.SCRATCH_74]: defineStoredPort(0xff),
+};
+
+/** Returns the 256 ports of a machine, indexed by low address byte. */
+export const listPorts = (isColor, isColorMode) => {
+    const colorPorts = isColorMode ? COLOR_PORTS : COMPATIBILITY_PORTS;
+
+    return Object.values(isColor ? colorPorts : MONOCHROME_PORTS);
+};
+
+export const readPort = (machine, port, time) => {
+    if (machine.isBusShared) {
+        syncOamDma(machine, time);
+    }
+
+    return machine.ports[port].read(machine, time, port);
+};
+
+export const writePort = (machine, port, value, time) => {
+    if (machine.isBusShared) {
+        syncOamDma(machine, time);
+    }
+
+    machine.ports[port].write(machine, value, time, port);
+};

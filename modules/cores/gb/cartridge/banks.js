@@ -1,0 +1,51 @@
+import {ADDRESS, OPEN_BUS} from '../registers.js';
+import {MAPPER} from '../state.js';
+
+export const ROM_BANK_BYTE_LENGTH = 0x4000;
+export const RAM_BANK_BYTE_LENGTH = 0x2000;
+export const RAM_ENABLE_KEY = 0x0a;
+
+/** Most mappers decode the top address bits into these four registers. */
+export const MAPPER_REGISTERS = [MAPPER.RAM_ACCESS, MAPPER.ROM_BANK, MAPPER.RAM_BANK, MAPPER.MODE];
+
+export const isRamEnabled = ({mapper}) => (mapper[MAPPER.RAM_ACCESS] & 0x0f) === RAM_ENABLE_KEY;
+
+/** Banks past the end of RAM wrap, because their address lines are not connected. */
+export const getRamIndex = (machine, address, bank = machine.cartridge.mapper.getRamBank(machine)) =>
+    (bank * RAM_BANK_BYTE_LENGTH + address - ADDRESS.CARTRIDGE_RAM) & (machine.cartridgeRam.length - 1);
+
+export const loadRamByte = (machine, index) => (machine.cartridgeRam.length > 0 ? machine.cartridgeRam[index] : OPEN_BUS);
+
+export const storeRamByte = (machine, index, value) => {
+    if (machine.cartridgeRam.length > 0 && machine.cartridgeRam[index] !== value) {
+        machine.cartridgeRam[index] = value;
+        machine.hasSaveChanged = true;
+    }
+};
+
+export const readBankedRam = (machine, address) => (isRamEnabled(machine) ? loadRamByte(machine, getRamIndex(machine, address)) : OPEN_BUS);
+
+export const writeBankedRam = (machine, address, value) => {
+    if (isRamEnabled(machine)) {
+        storeRamByte(machine, getRamIndex(machine, address), value);
+    }
+};
+
+export const storeRegister = ({mapper}, address, value) => {
+    mapper[MAPPER_REGISTERS[address >> 13]] = value;
+};
+
+/** Completes a mapper with the behavior that most of them share. `clock` is `{createFooter, loadFooter}` for the battery save. */
+export const defineMapper = (overrides) => ({
+    writeRegister: storeRegister,
+    getLowRomBank: () => 0,
+    getHighRomBank: ({mapper}) => mapper[MAPPER.ROM_BANK],
+    getRamBank: ({mapper}) => mapper[MAPPER.RAM_BANK],
+    readRam: readBankedRam,
+    writeRam: writeBankedRam,
+    clock: null,
+    ...overrides,
+});
+
+/** Splits each byte into two cells, low nibble first. */
+export const unpackNibbles = (bytes) => Uint8Array.from({length: bytes.length * 2}, (_, index) => (bytes[index >> 1] >> ((index & 1) * 4)) & 0x0f);

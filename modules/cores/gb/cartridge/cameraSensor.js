@@ -1,0 +1,53 @@
+export const CAMERA_REGISTER = Object.freeze({CONTROL: 0, GAIN: 1, EXPOSURE_HIGH: 2, EXPOSURE_LOW: 3, EDGE: 4, DITHER_MATRIX: 6});
+
+const WIDTH = 128;
+const HEIGHT = 112;
+const IMAGE_RAM_OFFSET = 0x100;
+const SKIP_BORDER_ROWS = 0x80;
+const INVERT = 0x08;
+const BASE_CAPTURE_CYCLES = 32446;
+const BORDER_ROW_CYCLES = 512;
+const CYCLES_PER_EXPOSURE_STEP = 16;
+const WHITE_LEVEL = 3;
+
+// The host's frame is already well exposed. At the reference exposure it spans the voltages that games put their thresholds in.
+const REFERENCE_EXPOSURE = 0x0800;
+const BLACK_VOLTAGE = 0x78;
+const VOLTAGE_SPAN = 0x68;
+
+const getExposure = (registers) => (registers[CAMERA_REGISTER.EXPOSURE_HIGH] << 8) | registers[CAMERA_REGISTER.EXPOSURE_LOW];
+
+export const getCaptureCycles = (registers) =>
+    BASE_CAPTURE_CYCLES + (registers[CAMERA_REGISTER.GAIN] & SKIP_BORDER_ROWS ? 0 : BORDER_ROW_CYCLES) + CYCLES_PER_EXPOSURE_STEP * getExposure(registers);
+
+/** Each cell of the 4x4 matrix holds three rising thresholds, which set both contrast and dithering. Color 3 is black. */
+const quantizeVoltage = (registers, voltage, x, y) => {
+    const cellIndex = CAMERA_REGISTER.DITHER_MATRIX + ((y & 3) * 4 + (x & 3)) * 3;
+    let level = 0;
+
+    while (level < WHITE_LEVEL && voltage >= registers[cellIndex + level]) {
+        level++;
+    }
+
+    return WHITE_LEVEL - level;
+};
+
+/**
+ * Converts `frame` (levels from 0, black, to 3; mid gray if absent) to tiles in `ram`.
+ * The image area is a viewfinder buffer, so filling it does not count as a change to the save.
+ */
+export const captureImage = (registers, frame, ram) => {
+    const brightness = Math.sqrt(getExposure(registers) / REFERENCE_EXPOSURE);
+    const isInverted = (registers[CAMERA_REGISTER.EDGE] & INVERT) !== 0;
+
+    for (let y = 0; y < HEIGHT; y++) {
+        for (let x = 0; x < WIDTH; x++) {
+            const light = (frame ? frame[y * WIDTH + x] / WHITE_LEVEL : 0.5) * brightness;
+            const color = quantizeVoltage(registers, BLACK_VOLTAGE + VOLTAGE_SPAN * (isInverted ? 1 - light : light), x, y);
+            const rowIndex = IMAGE_RAM_OFFSET + ((y >> 3) * (WIDTH / 8) + (x >> 3)) * 16 + (y & 7) * 2;
+
+            ram[rowIndex] = (ram[rowIndex] << 1) | (color & 1);
+            ram[rowIndex + 1] = (ram[rowIndex + 1] << 1) | (color >> 1);
+        }
+    }
+};

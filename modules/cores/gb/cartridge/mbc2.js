@@ -1,0 +1,19 @@
+import {ADDRESS} from '../registers.js';
+import {MAPPER} from '../state.js';
+import {defineMapper, writeBankedRam} from './banks.js';
+
+const ROM_BANK_SELECT = 0x100;
+
+/** The built-in RAM has 512 cells of four bits. The other four read as set. */
+export const MBC2_CELL_COUNT = 512;
+export const MBC2_UNUSED_BITS = 0xf0;
+
+export const MBC2 = defineMapper({
+    writeRegister: ({mapper}, address, value) => {
+        if (address < ADDRESS.BANKED_ROM) {
+            mapper[address & ROM_BANK_SELECT ? MAPPER.ROM_BANK : MAPPER.RAM_ACCESS] = value;
+        }
+    },
+    getHighRomBank: ({mapper}) => mapper[MAPPER.ROM_BANK] & 0x0f || 1,
+    writeRam: (machine, address, value) => writeBankedRam(machine, address, value | MBC2_UNUSED_BITS),
+});

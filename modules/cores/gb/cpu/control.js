@@ -1,0 +1,77 @@
+import {writeBus} from '../bus/bus.js';
+import {runVramDma} from '../dma/vramDma.js';
+import {runEventsBefore} from '../events.js';
+import {getPendingInterrupts} from '../interrupts.js';
+import {IO} from '../registers.js';
+import {CPU, CPU_MODE, PAIR, SERIAL, TIME, VRAM_DMA} from '../state.js';
+import {interpret} from './interpreter.js';
+import {prefetchOpcode, stepLowPowerMode} from './lowPower.js';
+
+const FIRST_VECTOR = 0x40;
+const VECTOR_BYTE_LENGTH = 8;
+
+const pushByte = (machine, value, time) => {
+    machine.pairs[PAIR.SP]--;
+    writeBus(machine, machine.pairs[PAIR.SP], value, time);
+};
+
+/** Takes five cycles. The vector is chosen between the two pushes, so a push onto IE can cancel it and jump to 0. */
+const dispatchInterrupt = (machine) => {
+    const {cpu, pairs, times, timing} = machine;
+    const lowPushTime = times[TIME.NOW] + 4 * timing.cycle;
+
+    pushByte(machine, pairs[PAIR.PC] >> 8, lowPushTime - timing.cycle);
+    runEventsBefore(machine, lowPushTime + timing.vectorSample);
+
+    const pending = getPendingInterrupts(machine);
+    const interrupt = pending & -pending;
+
+    pushByte(machine, pairs[PAIR.PC] & 0xff, lowPushTime);
+    runEventsBefore(machine, lowPushTime + timing.acknowledge);
+    machine.io[IO.IF] &= ~interrupt;
+    pairs[PAIR.PC] = interrupt === 0 ? 0 : FIRST_VECTOR + (31 - Math.clz32(interrupt)) * VECTOR_BYTE_LENGTH;
+    cpu[CPU.IME] = 0;
+    cpu[CPU.IS_ENABLE_PENDING] = 0;
+    cpu[CPU.HAS_PREFETCH] = 0;
+    times[TIME.NOW] = lowPushTime + timing.cycle;
+};
+
+const runInstructions = (machine, endTime) => {
+    const {cpu} = machine;
+
+    machine.deadline = Math.min(endTime, machine.nextEventTime - machine.timing.interruptSample + 1);
+
+    // EI lets one more instruction run before an interrupt can be taken.
+    if (cpu[CPU.IS_ENABLE_PENDING]) {
+        cpu[CPU.IS_ENABLE_PENDING] = 0;
+        cpu[CPU.IME] = 1;
+
+        if (getPendingInterrupts(machine) !== 0) {
+            machine.deadline = machine.times[TIME.NOW];
+        }
+    }
+
+    interpret(machine);
+};
+
+/** Runs to the first instruction boundary at or after `endTime`, the end of the frame, or a wait for the link peer. */
+export const runCpu = (machine, endTime) => {
+    const {cpu, serial, times, vramDma} = machine;
+
+    while (times[TIME.NOW] < endTime && !machine.hasFrameEnded && !serial[SERIAL.IS_WAITING]) {
+        const sampleTime = times[TIME.NOW] + machine.timing.interruptSample;
+
+        if (cpu[CPU.MODE] !== CPU_MODE.RUNNING) {
+            stepLowPowerMode(machine, endTime);
+        } else if (machine.nextEventTime < sampleTime) {
+            runEventsBefore(machine, sampleTime);
+        } else if (vramDma[VRAM_DMA.IS_REQUESTED]) {
+            prefetchOpcode(machine);
+            runVramDma(machine);
+        } else if (cpu[CPU.IME] && getPendingInterrupts(machine) !== 0) {
+            dispatchInterrupt(machine);
+        } else {
+            runInstructions(machine, endTime);
+        }
+    }
+};

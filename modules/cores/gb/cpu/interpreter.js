@@ -1,0 +1,87 @@
+import {readBus, readBusWhileStepping, writeBus} from '../bus/bus.js';
+import {readPort, writePort} from '../bus/ports.js';
+import {ADDRESS} from '../registers.js';
+import {interruptExecution} from '../scheduler.js';
+import {CPU, PAIR, TIME} from '../state.js';
+import {NEVER} from '../timing.js';
+import {corruptOamByWrite} from '../video/oamCorruption.js';
+import {INSTRUCTIONS, emitSwitch} from './instructionSet.js';
+import {getSkippableTicks} from './pollingLoop.js';
+
+const BYTE_LENGTHS = Uint8Array.from(INSTRUCTIONS, ({byteLength}) => byteLength);
+
+/** Returns the opcode in the low byte and its operands above it, each read on its own cycle. */
+const fetchInstruction = (machine, pc, time) => {
+    const {cpu} = machine;
+    let instruction = cpu[CPU.HAS_PREFETCH] ? cpu[CPU.PREFETCHED_OPCODE] : readBus(machine, pc, time);
+    const byteLength = BYTE_LENGTHS[instruction];
+
+    cpu[CPU.HAS_PREFETCH] = 0;
+
+    for (let index = 1; index < byteLength; index++) {
+        instruction |= readBus(machine, (pc + index) & 0xffff, time + index * machine.timing.cycle) << (index * 8);
+    }
+
+    return instruction;
+};
+
+const emitInstruction = ({byteLength, source}) => `pc = (pc + ${byteLength}) & 0xffff; time = (time + cycle * ${byteLength}) | 0; ${source}`;
+
+/** An iteration that changes no memory and ends with the registers it began with will repeat until one of its inputs changes. */
+const SKIP_POLLING_LOOP = `
+    if (changes === 0 && pc === loop[0] && registerWords[0] === loop[1] && registerWords[1] === loop[2] && pairs[${PAIR.SP}] === loop[3]) {
+        time = (time + getSkippableTicks(machine, time - loop[4], time)) | 0;
+    }
+    loop[0] = pc;
+    loop[1] = registerWords[0];
+    loop[2] = registerWords[1];
+    loop[3] = pairs[${PAIR.SP}];
+    loop[4] = time;
+    changes = 0;
+    machine.stableTicks = ${NEVER};`;
+
+/** Where fetches have no side effect, one 32-bit load gets the whole instruction. */
+const FETCH_NEXT_INSTRUCTION = `
+    if (pc < machine.directRomEnd && (pc & 0x3fff) < 0x3ffd) {
+        instruction = romView.getInt32(pc + romOffsets[pc >> 14], true);
+    } else if (pc >= ${ADDRESS.HIGH_RAM} && pc < 0xfffd) {
+        instruction = machine.ioView.getInt32(pc & 0xff, true);
+    } else {
+        index = pc + workRamOffsets[pc >> 12];
+        instruction = index >= 0 && (pc & 0xfff) < 0xffd ? machine.workRamView.getInt32(index, true) : fetchInstruction(machine, pc, time) | 0;
+    }`;
+
+const INTERPRETER_SOURCE = `
+    'use strict';
+    return function interpret(machine) {
+        const {registers, pairs, registerWords, io, workRam, workRamOffsets, romView, romOffsets, loopSnapshot: loop} = machine;
+        const cycle = machine.timing.cycle & 0xff;
+        let pc = pairs[${PAIR.PC}];
+        let time = machine.times[${TIME.NOW}];
+        let changes = 1;
+        let instruction = fetchInstruction(machine, pc, time) | 0;
+
+        for (;;) {
+            let address = 0, index = 0, value = 0, result = 0, hasJumpedBack = false;
+
+            ${emitSwitch('instruction & 0xff', INSTRUCTIONS.map(emitInstruction))}
+            if (hasJumpedBack) {${SKIP_POLLING_LOOP}}
+            if (time >= machine.deadline) {
+                break;
+            }
+            ${FETCH_NEXT_INSTRUCTION}
+            instruction &= 0xffffff;
+        }
+
+        pairs[${PAIR.PC}] = pc;
+        machine.times[${TIME.NOW}] = time;
+    };`;
+
+const DEPENDENCIES = {corruptOamByWrite, fetchInstruction, getSkippableTicks, interruptExecution, readBus, readBusWhileStepping, readPort, writeBus, writePort};
+
+/**
+ * `interpret(machine)` runs at least one instruction, and goes on until `machine.deadline`.
+ * It is generated so that the instruction set is written once per family, yet runs as one switch. No ROM data enters the source.
+ */
+// eslint-disable-next-line no-new-func
+export const interpret = new Function(...Object.keys(DEPENDENCIES), INTERPRETER_SOURCE)(...Object.values(DEPENDENCIES));

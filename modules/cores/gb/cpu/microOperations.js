@@ -1,0 +1,86 @@
+import {ADDRESS, IO} from '../registers.js';
+import {CPU, CPU_MODE, PAIR} from '../state.js';
+
+// The machine cycles from which instructions are built, as JavaScript source for the interpreter's loop.
+// `time` is the start of the next cycle. A read leaves its byte in `value`, and any access leaves its address in `address`.
+// Writes accumulate changed bits in `changes`, which tells the polling-loop check that an iteration did something.
+
+const SP = `pairs[${PAIR.SP}]`;
+const EXIT = 'interruptExecution(machine);';
+
+export const IMMEDIATE_BYTE = '((instruction >> 8) & 0xff)';
+export const IMMEDIATE_OFFSET = '((instruction << 16) >> 24)';
+export const IMMEDIATE_WORD = '((instruction >> 8) & 0xffff)';
+
+export const IDLE = 'time = (time + cycle) | 0;';
+export const DISABLE_INTERRUPTS = `machine.cpu[${CPU.IME}] = 0;`;
+export const ENABLE_INTERRUPTS = `machine.cpu[${CPU.IME}] = 1; ${EXIT}`;
+export const ENABLE_INTERRUPTS_LATER = `machine.cpu[${CPU.IS_ENABLE_PENDING}] = 1; ${EXIT}`;
+
+export const emitModeChange = (modeName) => `machine.cpu[${CPU.MODE}] = ${CPU_MODE[modeName]}; ${EXIT}`;
+
+export const emitRead = (address, busFunction = 'readBus') => `
+    address = ${address};
+    index = address + workRamOffsets[address >> 12];
+    value = index >= 0 ? workRam[index] : ${busFunction}(machine, address, time) | 0;
+    ${IDLE}`;
+
+export const emitWrite = (address, value) => `
+    address = ${address};
+    value = ${value};
+    index = address + workRamOffsets[address >> 12];
+    if (index >= 0) {
+        changes |= workRam[index] ^ value;
+        workRam[index] = value;
+    } else {
+        changes = 1;
+        writeBus(machine, address, value, time);
+    }
+    ${IDLE}`;
+
+export const emitReadHigh = (lowByte) => `
+    index = ${lowByte};
+    value = index >= ${IO.HIGH_RAM} ? io[index] : readPort(machine, index, time) | 0;
+    ${IDLE}`;
+
+export const emitWriteHigh = (lowByte, value) => `
+    index = ${lowByte};
+    if (index >= ${IO.HIGH_RAM} && index !== ${IO.IE}) {
+        changes |= io[index] ^ ${value};
+        io[index] = ${value};
+    } else {
+        changes = 1;
+        writePort(machine, index, ${value}, time);
+    }
+    ${IDLE}`;
+
+/** A read while the same pair is incremented or decremented, which corrupts OAM in a way of its own. */
+export const emitSteppedRead = (pair, step) => `${emitRead(pair, 'readBusWhileStepping')} ${pair} = address + ${step};`;
+
+/** The increment unit drives the address bus, so stepping a pair that points into OAM acts as a write there. */
+export const emitAddressStep = (pair, step) => `
+    address = ${pair};
+    ${pair} = address + ${step};
+    if (address >> 8 === ${ADDRESS.OAM >> 8}) {
+        changes = 1;
+        corruptOamByWrite(machine, time);
+    }
+    ${IDLE}`;
+
+export const emitPush = (word) => `
+    ${emitAddressStep(SP, -2)}
+    ${emitWrite('(address - 1) & 0xffff', `${word} >> 8`)}
+    ${emitWrite('(address - 1) & 0xffff', `${word} & 0xff`)}`;
+
+/** Leaves the word in `result`. */
+export const emitPop = () => `
+    ${emitSteppedRead(SP, 2)}
+    result = value;
+    ${emitRead('(address + 1) & 0xffff')}
+    result |= value << 8;`;
+
+export const emitJump = (target) => `
+    address = ${target};
+    hasJumpedBack = address < pc;
+    pc = address;
+    ${IDLE}`;

@@ -1,0 +1,172 @@
+import {getWorkRamIndex, readMemory, updateDirectAccess} from '../bus/memoryMap.js';
+import {ADDRESS, IO, OAM_BYTE_LENGTH, OPEN_BUS} from '../registers.js';
+import {scheduleEvent} from '../scheduler.js';
+import {CPU, CPU_MODE, EVENT, OAM_DMA, TIME} from '../state.js';
+import {NEVER} from '../timing.js';
+import {prepareScanChange} from '../video/control.js';
+import {syncVideo} from '../video/lineCounter.js';
+
+const START_DELAY_CYCLES = 2;
+const BUS = {CARTRIDGE: 0, VIDEO: 1, WORK_RAM: 2};
+
+/** Only color hardware gives work RAM a bus of its own. */
+const getBus = ({isColor}, address) => {
+    if (address >= ADDRESS.VIDEO_RAM && address < ADDRESS.CARTRIDGE_RAM) {
+        return BUS.VIDEO;
+    }
+
+    return isColor && address >= ADDRESS.WORK_RAM ? BUS.WORK_RAM : BUS.CARTRIDGE;
+};
+
+const isSourceUnmapped = ({isColor, oamDma}) => isColor && oamDma[OAM_DMA.SOURCE] >= ADDRESS.ECHO_RAM;
+
+const getSourceBus = (machine) => (isSourceUnmapped(machine) ? BUS.CARTRIDGE : getBus(machine, machine.oamDma[OAM_DMA.SOURCE]));
+
+const readSource = (machine, index, time) => (isSourceUnmapped(machine) ? OPEN_BUS : readMemory(machine, machine.oamDma[OAM_DMA.SOURCE] + index, time));
+
+const isPaused = ({cpu}) => cpu[CPU.MODE] === CPU_MODE.HALTED || cpu[CPU.MODE] === CPU_MODE.STOPPED;
+
+const copyBytes = (machine, startIndex, endIndex, time) => {
+    const {oam, workRam} = machine;
+    const source = machine.oamDma[OAM_DMA.SOURCE];
+    const isFromWorkRam = source >= ADDRESS.WORK_RAM && source < ADDRESS.ECHO_RAM;
+    const workRamIndex = getWorkRamIndex(machine, source);
+
+    for (let index = startIndex; index < endIndex; index++) {
+        oam[index] = isFromWorkRam ? workRam[workRamIndex + index] : readSource(machine, index, time);
+    }
+};
+
+/** Copies one byte for each cycle that has ended by `time`. */
+const advanceTransfer = (machine, time) => {
+    const {oamDma, times, timing} = machine;
+
+    if (!oamDma[OAM_DMA.IS_ACTIVE] || time <= times[TIME.OAM_DMA_SYNC]) {
+        return;
+    }
+
+    if (isPaused(machine)) {
+        times[TIME.OAM_DMA_SYNC] = time;
+
+        return;
+    }
+
+    const startIndex = oamDma[OAM_DMA.INDEX];
+    const endIndex = Math.min(startIndex + ((time - times[TIME.OAM_DMA_SYNC]) >> timing.cycleShift), OAM_BYTE_LENGTH);
+
+    copyBytes(machine, startIndex, endIndex, time);
+    oamDma[OAM_DMA.INDEX] = endIndex;
+    times[TIME.OAM_DMA_SYNC] += (endIndex - startIndex) * timing.cycle;
+    syncVideo(machine, times[TIME.OAM_DMA_SYNC]);
+
+    if (endIndex === OAM_BYTE_LENGTH) {
+        prepareScanChange(machine, times[TIME.OAM_DMA_SYNC], timing.scanDmaEnd);
+        oamDma[OAM_DMA.IS_ACTIVE] = 0;
+    }
+};
+
+export const syncOamDma = (machine, time) => {
+    if (!machine.isBusShared) {
+        return;
+    }
+
+    const {oamDma, times, timing} = machine;
+    const startTime = times[TIME.OAM_DMA_START];
+
+    // A transfer that is under way goes on until its replacement starts.
+    if (startTime <= time) {
+        advanceTransfer(machine, startTime);
+        prepareScanChange(machine, startTime, timing.scanDmaStart);
+        oamDma[OAM_DMA.IS_ACTIVE] = 1;
+        oamDma[OAM_DMA.SOURCE] = machine.io[IO.DMA] << 8;
+        oamDma[OAM_DMA.INDEX] = 0;
+        times[TIME.OAM_DMA_SYNC] = startTime;
+        times[TIME.OAM_DMA_START] = NEVER;
+    }
+
+    advanceTransfer(machine, time);
+    updateDirectAccess(machine);
+
+    const isRunning = oamDma[OAM_DMA.IS_ACTIVE] && !isPaused(machine);
+    const endTime = isRunning ? times[TIME.OAM_DMA_SYNC] + (OAM_BYTE_LENGTH - oamDma[OAM_DMA.INDEX]) * timing.cycle : NEVER;
+
+    scheduleEvent(machine, EVENT.OAM_DMA, Math.min(times[TIME.OAM_DMA_START], endTime));
+};
+
+export const startOamDma = (machine, value, time) => {
+    machine.io[IO.DMA] = value;
+    machine.times[TIME.OAM_DMA_START] = time + START_DELAY_CYCLES * machine.timing.cycle;
+    updateDirectAccess(machine);
+    syncOamDma(machine, time);
+};
+
+/** Says whether a running transfer disturbs the processor's access to `address`, which is below the ports. */
+export const hasDmaConflict = (machine, address) => {
+    if (!machine.oamDma[OAM_DMA.IS_ACTIVE]) {
+        return false;
+    }
+
+    const bus = getBus(machine, address);
+    const sourceBus = getSourceBus(machine);
+
+    return address >= ADDRESS.OAM || bus === sourceBus || (bus === BUS.WORK_RAM && sourceBus === BUS.CARTRIDGE);
+};
+
+/** A transfer from the cartridge still drives the address line that selects the half of work RAM. */
+const getRedirectedIndex = (machine, address) => getWorkRamIndex(machine, (machine.oamDma[OAM_DMA.SOURCE] & 0x1000) | (address & 0x0fff));
+
+/** Completes the byte that is being copied in the cycle at `time`, and returns its OAM index. */
+const finishCurrentByte = (machine, time) => {
+    const index = machine.oamDma[OAM_DMA.INDEX];
+
+    syncOamDma(machine, time + machine.timing.cycle);
+
+    return index;
+};
+
+/** The transfer drives the address lines, so the processor reads the byte that is being copied. */
+export const readDuringDma = (machine, address, time) => {
+    const sourceBus = getSourceBus(machine);
+
+    if (address >= ADDRESS.OAM) {
+        return OPEN_BUS;
+    }
+
+    if (getBus(machine, address) !== sourceBus) {
+        return machine.workRam[getRedirectedIndex(machine, address)];
+    }
+
+    const index = finishCurrentByte(machine, time);
+    const value = machine.oam[index];
+
+    if (machine.isColor && sourceBus === BUS.VIDEO) {
+        machine.oam[index] = 0;
+    }
+
+    return value;
+};
+
+/** The processor drives the data lines, so its byte reaches OAM and not its own address. */
+export const writeDuringDma = (machine, address, value, time) => {
+    const {isColor, oam} = machine;
+    const sourceBus = getSourceBus(machine);
+    const isFromWorkRam = machine.oamDma[OAM_DMA.SOURCE] >= ADDRESS.WORK_RAM;
+
+    if (address >= ADDRESS.OAM) {
+        return;
+    }
+
+    if (getBus(machine, address) !== sourceBus) {
+        machine.workRam[getRedirectedIndex(machine, address)] = value;
+
+        return;
+    }
+
+    const index = finishCurrentByte(machine, time);
+
+    if (!isColor) {
+        oam[index] = isFromWorkRam ? oam[index] & value : value;
+    } else if (sourceBus !== BUS.WORK_RAM) {
+        oam[index] = sourceBus === BUS.VIDEO ? 0 : value;
+    }
+};

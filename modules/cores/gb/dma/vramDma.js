@@ -1,0 +1,119 @@
+import {readMemory} from '../bus/memoryMap.js';
+import {ADDRESS, IO, OPEN_BUS} from '../registers.js';
+import {interruptExecution} from '../scheduler.js';
+import {CPU, CPU_MODE, EVENT, TIME, VRAM_DMA} from '../state.js';
+import {isInHorizontalBlank, scheduleVramDmaRequest} from '../video/horizontalBlank.js';
+import {isLcdOn} from '../video/lineCounter.js';
+import {writeVideoRam} from '../video/memoryAccess.js';
+
+const BLOCK_BYTE_LENGTH = 16;
+const TICKS_PER_BYTE = 4;
+const HDMA5 = {BLOCK_COUNT: 0x7f, PER_LINE: 0x80, INACTIVE: 0x80, FINISHED: 0xff};
+
+const requestTransfer = (machine) => {
+    machine.vramDma[VRAM_DMA.IS_REQUESTED] = 1;
+    interruptExecution(machine);
+};
+
+export const writeVramDmaAddress = ({vramDma}, value, time, port) => {
+    const field = port < IO.HDMA3 ? VRAM_DMA.SOURCE : VRAM_DMA.DESTINATION;
+    const isHighByte = port === IO.HDMA1 || port === IO.HDMA3;
+
+    vramDma[field] = isHighByte ? (value << 8) | (vramDma[field] & 0xff) : (vramDma[field] & 0xff00) | (value & 0xf0);
+};
+
+export const handleVramDmaEvent = (machine, time) => {
+    if (machine.cpu[CPU.MODE] < CPU_MODE.HALTED && isInHorizontalBlank(machine, time)) {
+        requestTransfer(machine);
+    }
+
+    scheduleVramDmaRequest(machine, time + 1);
+};
+
+/** Handles a request that is due before `time`, and says whether the picture is in horizontal blank just before it. */
+const sampleHorizontalBlank = (machine, time) => {
+    while (machine.events[EVENT.VRAM_DMA] < time) {
+        handleVramDmaEvent(machine, machine.events[EVENT.VRAM_DMA]);
+    }
+
+    return isInHorizontalBlank(machine, time - 1);
+};
+
+export const writeVramDmaControl = (machine, value, time) => {
+    const {io, vramDma} = machine;
+    const writeTime = time + machine.timing.vramDmaWrite;
+    const isBlank = sampleHorizontalBlank(machine, writeTime) || !isLcdOn(machine);
+    const isPerLine = (value & HDMA5.PER_LINE) !== 0;
+    const wasPerLine = vramDma[VRAM_DMA.IS_PER_LINE] === 1;
+
+    io[IO.HDMA5] = (value & HDMA5.BLOCK_COUNT) | (wasPerLine && !isPerLine ? HDMA5.INACTIVE : 0);
+    vramDma[VRAM_DMA.IS_PER_LINE] = isPerLine ? 1 : 0;
+
+    if (!wasPerLine && (!isPerLine || isBlank)) {
+        requestTransfer(machine);
+    }
+
+    scheduleVramDmaRequest(machine, writeTime);
+};
+
+export const pauseVramDma = (machine, time) => {
+    const {vramDma} = machine;
+
+    if (vramDma[VRAM_DMA.IS_PER_LINE]) {
+        vramDma[VRAM_DMA.WAS_BLANK_AT_HALT] = sampleHorizontalBlank(machine, time + machine.timing.vramDmaHalt) ? 1 : 0;
+    }
+};
+
+/** The edge detector is not clocked during a halt: on waking, it compares the blank signal with its value before the halt. */
+export const resumeVramDma = (machine, time) => {
+    const {vramDma} = machine;
+
+    if (vramDma[VRAM_DMA.IS_PER_LINE]) {
+        const wakeTime = time + machine.timing.vramDmaWake;
+
+        if (!vramDma[VRAM_DMA.WAS_BLANK_AT_HALT] && isInHorizontalBlank(machine, wakeTime - 1)) {
+            requestTransfer(machine);
+        }
+
+        scheduleVramDmaRequest(machine, wakeTime);
+    }
+};
+
+const readSource = (machine, address, time) => {
+    const isReadable = address < ADDRESS.VIDEO_RAM || (address >= ADDRESS.CARTRIDGE_RAM && address < ADDRESS.ECHO_RAM);
+
+    return isReadable ? readMemory(machine, address, time) : OPEN_BUS;
+};
+
+const copyBlock = (machine) => {
+    const {times, vramDma} = machine;
+
+    for (let index = 0; index < BLOCK_BYTE_LENGTH; index++) {
+        const time = (times[TIME.NOW] += TICKS_PER_BYTE);
+
+        writeVideoRam(machine, vramDma[VRAM_DMA.DESTINATION] + index, readSource(machine, vramDma[VRAM_DMA.SOURCE] + index, time), time);
+    }
+
+    vramDma[VRAM_DMA.SOURCE] = (vramDma[VRAM_DMA.SOURCE] + BLOCK_BYTE_LENGTH) & 0xffff;
+    vramDma[VRAM_DMA.DESTINATION] = (vramDma[VRAM_DMA.DESTINATION] + BLOCK_BYTE_LENGTH) & 0xffff;
+};
+
+/** Copies one block while the processor stalls. A general-purpose transfer keeps its request until the last block. */
+export const runVramDma = (machine) => {
+    const {io, vramDma} = machine;
+
+    copyBlock(machine);
+    io[IO.HDMA5] = (io[IO.HDMA5] - 1) | (io[IO.HDMA5] & HDMA5.INACTIVE) | (vramDma[VRAM_DMA.DESTINATION] === 0 ? HDMA5.INACTIVE : 0);
+
+    const isFinished = (io[IO.HDMA5] & HDMA5.INACTIVE) !== 0;
+
+    if (isFinished || vramDma[VRAM_DMA.IS_PER_LINE]) {
+        vramDma[VRAM_DMA.IS_REQUESTED] = 0;
+        machine.times[TIME.NOW] += machine.timing.cycle;
+    }
+
+    if (isFinished) {
+        vramDma[VRAM_DMA.IS_PER_LINE] = 0;
+        scheduleVramDmaRequest(machine, machine.times[TIME.NOW]);
+    }
+};

@@ -1,0 +1,37 @@
+import {syncOamDma} from './dma/oamDma.js';
+import {handleVramDmaEvent} from './dma/vramDma.js';
+import {handleSerialEvent} from './serial.js';
+import {EVENT} from './state.js';
+import {handleTimerEvent} from './timer.js';
+import {handleBlankFrame, handleVerticalBlank} from './video/control.js';
+import {handleStatEvent} from './video/statInterrupt.js';
+
+/** Runs, in order, every event that is due before `endTime`. Each handler reschedules or cancels its event. */
+export const runEventsBefore = (machine, endTime) => {
+    while (machine.nextEventTime < endTime) {
+        const time = machine.nextEventTime;
+
+        switch (machine.nextEvent) {
+            case EVENT.STAT:
+                handleStatEvent(machine, time);
+                break;
+            case EVENT.TIMER:
+                handleTimerEvent(machine, time);
+                break;
+            case EVENT.OAM_DMA:
+                syncOamDma(machine, time);
+                break;
+            case EVENT.VERTICAL_BLANK:
+                handleVerticalBlank(machine, time);
+                break;
+            case EVENT.VRAM_DMA:
+                handleVramDmaEvent(machine, time);
+                break;
+            case EVENT.SERIAL:
+                handleSerialEvent(machine, time);
+                break;
+            default:
+                handleBlankFrame(machine, time);
+        }
+    }
+};

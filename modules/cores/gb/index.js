@@ -1,0 +1,84 @@
+import {createBatterySave, loadBatterySave} from './cartridge/batterySave.js';
+import {createCartridge} from './cartridge/cartridge.js';
+import {getRegisters, peekByte, pokeByte} from './debugAccess.js';
+import {MAX_RUN_DOTS, createFrameResult, runMachine} from './frameLoop.js';
+import {setKeys} from './joypad.js';
+import {createMachine, refreshDerivedState} from './machine.js';
+import {powerOn} from './postBoot.js';
+import {exchangeWithExternalClock, isAwaitingExternalClock} from './serial.js';
+
+/** Creates the monochrome (`system` 'gb') or color ('gbc') core. */
+export const createGbCore = (system, {now = Date.now, cameraFrame = null} = {}) => {
+    const host = {now, cameraFrame, linkPeer: null, verticalBlankHook: null};
+    const result = createFrameResult();
+    let loadedMachine = null;
+    let heldKeys = 0;
+
+    const getMachine = () => {
+        if (loadedMachine === null) {
+            throw new Error('No ROM is loaded');
+        }
+
+        return loadedMachine;
+    };
+
+    const runCycles = (count, options) => {
+        setKeys(getMachine(), heldKeys);
+
+        return runMachine(loadedMachine, count, options, result);
+    };
+
+    const linkPort = {
+        exchange: (value) => exchangeWithExternalClock(getMachine(), value),
+        isReady: () => isAwaitingExternalClock(getMachine()),
+    };
+
+    return {
+        load: (rom, battery, overrides) => {
+            const machine = createMachine(system, createCartridge(rom, overrides), host);
+
+            powerOn(machine);
+
+            if (battery) {
+                loadBatterySave(machine, battery);
+            }
+
+            loadedMachine = machine;
+        },
+        runFrame: (options) => runCycles(MAX_RUN_DOTS, options),
+        runCycles,
+        setInput: (mask) => {
+            heldKeys = mask;
+        },
+        saveState: (target) => getMachine().state.createSnapshot(target),
+        loadState: (bytes) => {
+            const machine = getMachine();
+
+            machine.state.restoreSnapshot(bytes);
+            machine.isOutputOpen = false;
+            machine.hasSaveChanged = false;
+            refreshDerivedState(machine);
+        },
+        splitState: (bytes) => getMachine().state.splitSnapshot(bytes),
+        joinState: (namedParts) => getMachine().state.joinSnapshot(namedParts),
+        setLinkPeer: (peer) => {
+            host.linkPeer = peer;
+
+            return linkPort;
+        },
+        batterySave: () => createBatterySave(getMachine()),
+        inspect: () => ({registers: getRegisters(getMachine()), peek: (address) => peekByte(getMachine(), address & 0xffff)}),
+        cheatTarget: {
+            readByte: (address, bank) => peekByte(getMachine(), address & 0xffff, bank),
+            writeByte: (address, value, bank) => pokeByte(getMachine(), address & 0xffff, value & 0xff, bank),
+            getRom: () => getMachine().rom,
+
+            // The interpreter reads the ROM in place and caches nothing from it.
+            handleRomChanged: () => {},
+            getKeys: () => heldKeys,
+            setVerticalBlankHook: (callback) => {
+                host.verticalBlankHook = callback;
+            },
+        },
+    };
+};

@@ -1,0 +1,9 @@
+import {INTERRUPT, IO} from './registers.js';
+import {interruptExecution} from './scheduler.js';
+
+export const getPendingInterrupts = ({io}) => io[IO.IF] & io[IO.IE] & INTERRUPT.ALL;
+
+export const requestInterrupt = (machine, interrupt) => {
+    machine.io[IO.IF] |= interrupt;
+    interruptExecution(machine);
+};

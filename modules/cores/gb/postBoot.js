@@ -1,0 +1,112 @@
+import {getLogo} from './cartridge/header.js';
+import {refreshDerivedState} from './machine.js';
+import {IO, OAM_BYTE_LENGTH} from './registers.js';
+import {MAPPER, OAM_DMA, TIME} from './state.js';
+import {NEVER, TICKS_PER_DOT} from './timing.js';
+import {startVideo} from './video/control.js';
+import {FIRST_OBJECT_PALETTE, WHITE} from './video/palettes.js';
+
+// The state in which each boot ROM hands over to the cartridge. `pairs` is BC, DE, HL and AF; `divider` is in T-cycles.
+export const MONOCHROME_HANDOVER = {pairs: [0x0013, 0x00d8, 0x014d, 0x01b0], divider: 0xabcc, line: 153, position: 805};
+export const COMPATIBILITY_HANDOVER = {pairs: [0x0000, 0x0008, 0x007c, 0x1180], divider: 0x2678, line: 148, position: 717};
+export const COLOR_HANDOVER = {pairs: [0x0000, 0xff56, 0x000d, 0x1180], divider: 0x1ea0, line: 144, position: 341};
+
+const STACK_POINTER = 0xfffe;
+const ENTRY_POINT = 0x0100;
+
+const INITIAL_PORTS = {
+    JOYP: 0xcf,
+    SC: 0x7e,
+    TAC: 0xf8,
+    IF: 0xe1,
+    LCDC: 0x91,
+    DMA: 0xff,
+    BGP: 0xfc,
+    OBP0: 0xff,
+    OBP1: 0xff,
+    KEY1: 0x7e,
+    VBK: 0xfe,
+    HDMA5: 0xff,
+    RP: 0x3e,
+    OPRI: 0xfe,
+    SVBK: 0xf8,
+    SCRATCH_75: 0x8f,
+};
+const COMPATIBILITY_PORTS = {...INITIAL_PORTS, JOYP: 0xff, DMA: 0x00, OBP0: 0x00, OBP1: 0x00, BCPS: 0xc8, OCPS: 0xd0};
+const COLOR_PORTS = {...COMPATIBILITY_PORTS, JOYP: 0xcf, SC: 0x7c, BCPS: 0xc0, OCPS: 0xc1};
+
+const COMPATIBILITY_BACKGROUND_COLORS = [WHITE, 0x1bef, 0x6180, 0x0000];
+const COMPATIBILITY_OBJECT_COLORS = [WHITE, 0x421f, 0x1cf2, 0x0000];
+
+const LOGO_TILES_INDEX = 0x0010;
+const LOGO_MAP_INDEX = 0x1904;
+const LOGO_ROW_TILES = 12;
+const MARK_MAP_INDEX = 0x1910;
+
+const doubleBits = (nibble) => [0, 1, 2, 3].reduce((byte, bit) => byte | (((nibble >> bit) & 1) * (3 << (bit * 2))), 0);
+
+/** The boot ROM scales the logo in the cartridge's own header to twice its size, and leaves the tiles behind. */
+const unpackLogoTiles = ({rom, videoRam}) => {
+    getLogo(rom).forEach((byte, index) => {
+        for (let row = 0; row < 4; row++) {
+            videoRam[LOGO_TILES_INDEX + index * 8 + row * 2] = doubleBits(row < 2 ? byte >> 4 : byte);
+        }
+    });
+};
+
+const writeLogoMap = ({videoRam}) => {
+    for (let column = 0; column < LOGO_ROW_TILES; column++) {
+        videoRam[LOGO_MAP_INDEX + column] = 1 + column;
+        videoRam[LOGO_MAP_INDEX + 32 + column] = 1 + LOGO_ROW_TILES + column;
+    }
+
+    videoRam[MARK_MAP_INDEX] = 1 + 2 * LOGO_ROW_TILES;
+};
+
+const initializeMemory = (machine) => {
+    const {isColor, isColorMode, paletteColors} = machine;
+
+    machine.cartridgeRam.fill(0xff);
+    unpackLogoTiles(machine);
+
+    if (!isColor) {
+        writeLogoMap(machine);
+    } else if (isColorMode) {
+        paletteColors.fill(WHITE);
+    } else {
+        paletteColors.set(COMPATIBILITY_BACKGROUND_COLORS);
+        paletteColors.set([...COMPATIBILITY_OBJECT_COLORS, ...COMPATIBILITY_OBJECT_COLORS], FIRST_OBJECT_PALETTE * 4);
+    }
+};
+
+const selectByModel = ({isColor, isColorMode}, monochrome, compatibility, color) => {
+    if (isColorMode) {
+        return color;
+    }
+
+    return isColor ? compatibility : monochrome;
+};
+
+export const powerOn = (machine) => {
+    const {times} = machine;
+    const {pairs, divider, line, position} = selectByModel(machine, MONOCHROME_HANDOVER, COMPATIBILITY_HANDOVER, COLOR_HANDOVER);
+
+    machine.state.reset(machine.rom);
+    machine.pairs.set([...pairs, STACK_POINTER, ENTRY_POINT]);
+
+    for (const [name, value] of Object.entries(selectByModel(machine, INITIAL_PORTS, COMPATIBILITY_PORTS, COLOR_PORTS))) {
+        machine.io[IO[name]] = value;
+    }
+
+    initializeMemory(machine);
+    machine.events.fill(NEVER);
+    machine.wallTimes.fill(machine.cartridge.hasClock ? machine.host.now() : 0);
+    machine.mapper[MAPPER.ROM_BANK] = 1;
+    machine.oamDma[OAM_DMA.INDEX] = OAM_BYTE_LENGTH;
+    times[TIME.DIVIDER_RESET] = -divider * TICKS_PER_DOT;
+    times[TIME.OAM_DMA_START] = NEVER;
+    times[TIME.HALT_END] = NEVER;
+    refreshDerivedState(machine);
+    startVideo(machine, line, -position);
+    machine.sound.powerOn(0, divider);
+};

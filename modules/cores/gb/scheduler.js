@@ -1,0 +1,58 @@
+import {TIME} from './state.js';
+import {NEVER} from './timing.js';
+
+/** Timestamps older than this are all "long ago"; the floor keeps them from wrapping. */
+const DISTANT_PAST = -0x1000000;
+const DIVIDER_PERIOD_TICKS = 0x20000;
+
+/** Makes the interpreter return after the current instruction. */
+export const interruptExecution = (machine) => {
+    machine.deadline = DISTANT_PAST;
+};
+
+export const findNextEvent = (machine) => {
+    const {events} = machine;
+    let nextEvent = 0;
+
+    for (let event = 1; event < events.length; event++) {
+        if (events[event] < events[nextEvent]) {
+            nextEvent = event;
+        }
+    }
+
+    machine.nextEvent = nextEvent;
+    machine.nextEventTime = events[nextEvent];
+};
+
+/** Sets the due time of `event`. NEVER cancels it. */
+export const scheduleEvent = (machine, event, time) => {
+    if (machine.events[event] === time) {
+        return;
+    }
+
+    machine.events[event] = time;
+
+    if (time < machine.nextEventTime) {
+        interruptExecution(machine);
+    }
+
+    if (time <= machine.nextEventTime || event === machine.nextEvent) {
+        findNextEvent(machine);
+    }
+};
+
+const shiftTimes = (times, delta) => {
+    for (let index = 0; index < times.length; index++) {
+        if (times[index] !== NEVER) {
+            times[index] = Math.max(times[index] - delta, DISTANT_PAST);
+        }
+    }
+};
+
+/** Subtracts `delta` from every timestamp, so that the clock stays a small integer. */
+export const rebaseClock = (machine, delta) => {
+    shiftTimes(machine.events, delta);
+    shiftTimes(machine.times, delta);
+    machine.times[TIME.DIVIDER_RESET] = -(-machine.times[TIME.DIVIDER_RESET] & (DIVIDER_PERIOD_TICKS - 1));
+    findNextEvent(machine);
+};

@@ -1,0 +1,102 @@
+import {countTapEdges, getTapEdgeTime, isTapHigh} from './divider.js';
+import {requestInterrupt} from './interrupts.js';
+import {INTERRUPT, IO, OPEN_BUS} from './registers.js';
+import {interruptExecution, scheduleEvent} from './scheduler.js';
+import {EVENT, SERIAL, TIME} from './state.js';
+import {NEVER} from './timing.js';
+
+const SC = {INTERNAL_CLOCK: 0x01, FAST_CLOCK: 0x02, UNUSED_BITS: 0x7c, TRANSFER: 0x80};
+const NORMAL_TAP = 6;
+const FAST_TAP = 1;
+
+/** The serial clock toggles on each falling edge of its tap, so a bit takes two edges. */
+const EDGES_PER_BYTE = 16;
+
+const getTap = ({io, isColorMode}) => (isColorMode && io[IO.SC] & SC.FAST_CLOCK ? FAST_TAP : NORMAL_TAP);
+
+const getTransferBits = ({io}) => io[IO.SC] & (SC.TRANSFER | SC.INTERNAL_CLOCK);
+
+const completeTransfer = (machine) => {
+    machine.io[IO.SC] &= ~SC.TRANSFER;
+    requestInterrupt(machine, INTERRUPT.SERIAL);
+};
+
+const applyClockEdges = (machine, edgeCount) => {
+    const {io, serial} = machine;
+
+    for (let edge = 0; edge < edgeCount && serial[SERIAL.EDGES_LEFT] > 0; edge++) {
+        const edgesLeft = --serial[SERIAL.EDGES_LEFT];
+
+        if (edgesLeft % 2 === 0) {
+            io[IO.SB] = (io[IO.SB] << 1) | ((serial[SERIAL.INCOMING] >> (edgesLeft >> 1)) & 1);
+        }
+
+        if (edgesLeft === 0) {
+            completeTransfer(machine);
+        }
+    }
+};
+
+export const syncSerial = (machine, time) => {
+    if (time > machine.times[TIME.SERIAL_SYNC]) {
+        applyClockEdges(machine, countTapEdges(machine, getTap(machine), machine.times[TIME.SERIAL_SYNC], time));
+        machine.times[TIME.SERIAL_SYNC] = time;
+    }
+};
+
+export const scheduleSerial = (machine) => {
+    const edgesLeft = machine.serial[SERIAL.EDGES_LEFT];
+    const endTime = getTapEdgeTime(machine, getTap(machine), machine.times[TIME.SERIAL_SYNC], edgesLeft);
+
+    scheduleEvent(machine, EVENT.SERIAL, edgesLeft > 0 ? endTime + machine.timing.serialInterrupt : NEVER);
+};
+
+export const handleSerialEvent = (machine, time) => {
+    syncSerial(machine, time - machine.timing.serialInterrupt);
+    scheduleSerial(machine);
+};
+
+/** Offers SB to the link peer. A null reply leaves the machine waiting, to ask again later. */
+export const requestPeerReply = (machine) => {
+    const reply = machine.host.linkPeer ? machine.host.linkPeer.exchange(machine.io[IO.SB]) : OPEN_BUS;
+
+    machine.serial[SERIAL.IS_WAITING] = reply === null ? 1 : 0;
+    machine.serial[SERIAL.INCOMING] = (reply ?? OPEN_BUS) & 0xff;
+    interruptExecution(machine);
+};
+
+export const writeSerialControl = (machine, value, time) => {
+    syncSerial(machine, time);
+    machine.io[IO.SC] = value | SC.UNUSED_BITS | (machine.isColorMode ? 0 : SC.FAST_CLOCK);
+
+    const isClocking = getTransferBits(machine) === (SC.TRANSFER | SC.INTERNAL_CLOCK);
+
+    machine.serial[SERIAL.EDGES_LEFT] = isClocking ? EDGES_PER_BYTE : 0;
+    scheduleSerial(machine);
+
+    if (isClocking) {
+        requestPeerReply(machine);
+    }
+};
+
+/** Call just before the divider is cleared, which is a falling edge for a tap that is high. */
+export const clockSerialOnDividerReset = (machine, time) => {
+    syncSerial(machine, time);
+    applyClockEdges(machine, isTapHigh(machine, getTap(machine), time) ? 1 : 0);
+};
+
+export const isAwaitingExternalClock = (machine) => getTransferBits(machine) === SC.TRANSFER;
+
+/** Clocks `value` in from the other side of the cable, and returns the byte that is shifted out. */
+export const exchangeWithExternalClock = (machine, value) => {
+    if (!isAwaitingExternalClock(machine)) {
+        return OPEN_BUS;
+    }
+
+    const outgoing = machine.io[IO.SB];
+
+    machine.io[IO.SB] = value;
+    completeTransfer(machine);
+
+    return outgoing;
+};

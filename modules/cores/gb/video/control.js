@@ -1,0 +1,181 @@
+import {requestInterrupt} from '../interrupts.js';
+import {INTERRUPT, IO, LCDC} from '../registers.js';
+import {interruptExecution, scheduleEvent} from '../scheduler.js';
+import {EVENT, TIME, VIDEO} from '../state.js';
+import {FRAME_TICKS, LINE_TICKS, NEVER} from '../timing.js';
+import {SCREEN_HEIGHT, TRANSFER_START} from './geometry.js';
+import {scheduleVramDmaRequest} from './horizontalBlank.js';
+import {isLcdOn, startLine, syncLine, syncVideo} from './lineCounter.js';
+import {TIMING_SIGNALS, WINDOW_SIGNALS, logLineWrite} from './lineWrites.js';
+import {commitScan, skipScan} from './objectScan.js';
+import {invalidateMonochromePalette} from './palettes.js';
+import {clearPicture, presentPicture} from './screen.js';
+import {holdCoincidence, scheduleStatEvent, syncStatSignal} from './statInterrupt.js';
+import {compareWindowY, getNextCompare} from './window.js';
+
+/** No write before this position can reach the transfer late, whatever its delay. */
+const FIRST_LATE_POSITION = TRANSFER_START - 24;
+
+const endFrame = (machine) => {
+    machine.hasFrameEnded = true;
+    interruptExecution(machine);
+};
+
+export const handleVerticalBlank = (machine, time) => {
+    const {video} = machine;
+
+    syncLine(machine, time);
+
+    // The display does not show the first frame after it is enabled.
+    if (machine.isDrawing && !video[VIDEO.IS_FIRST_FRAME]) {
+        presentPicture(machine.screen);
+    }
+
+    video[VIDEO.IS_FIRST_FRAME] = 0;
+    video[VIDEO.WINDOW_ROW] = 0;
+    requestInterrupt(machine, INTERRUPT.VERTICAL_BLANK);
+    scheduleEvent(machine, EVENT.VERTICAL_BLANK, time + FRAME_TICKS);
+    endFrame(machine);
+};
+
+/** Ends a frame's time with the display off. */
+export const handleBlankFrame = (machine, time) => {
+    clearPicture(machine.screen);
+    scheduleEvent(machine, EVENT.BLANK_FRAME, time + FRAME_TICKS);
+    endFrame(machine);
+};
+
+/** Predicts both line events again from `time`. One that is already due keeps its turn. */
+const rescheduleLineEvents = (machine, time) => {
+    if (machine.events[EVENT.STAT] > time) {
+        scheduleStatEvent(machine, time + 1);
+    }
+
+    if (machine.events[EVENT.VRAM_DMA] > time) {
+        scheduleVramDmaRequest(machine, time + 1);
+    }
+};
+
+const invalidateTransferEnd = (machine, time) => {
+    machine.video[VIDEO.TRANSFER_END] = 0;
+    rescheduleLineEvents(machine, time);
+};
+
+/** Starts the line counter at `line`, whose first tick is at `lineStartTime`. */
+export const startVideo = (machine, line, lineStartTime) => {
+    const ticksToBlank = (SCREEN_HEIGHT - line) * LINE_TICKS + machine.timing.verticalBlankInterrupt;
+
+    machine.times[TIME.LINE_START] = lineStartTime;
+    startLine(machine, line);
+    scheduleEvent(machine, EVENT.BLANK_FRAME, NEVER);
+    scheduleEvent(machine, EVENT.VERTICAL_BLANK, lineStartTime + ticksToBlank + (line < SCREEN_HEIGHT ? 0 : FRAME_TICKS));
+};
+
+const enableLcd = (machine, value, time) => {
+    const {times, timing, video} = machine;
+
+    machine.io[IO.LCDC] = value;
+    startVideo(machine, 0, time + timing.enableLineStart);
+    skipScan(machine);
+    video[VIDEO.IS_FIRST_LINE] = 1;
+    video[VIDEO.IS_FIRST_FRAME] = 1;
+    times[TIME.COINCIDENCE_HOLD_END] = times[TIME.LINE_START] + getNextCompare(timing.compareEdge + 1, timing.compareEdge);
+    rescheduleLineEvents(machine, time);
+};
+
+const disableLcd = (machine, value, time) => {
+    const {times, video} = machine;
+
+    holdCoincidence(machine, syncStatSignal(machine, time, machine.timing.disableWrite) - 1, NEVER);
+    machine.io[IO.LCDC] = value;
+    startLine(machine, 0);
+    video[VIDEO.IS_TRANSFER_DONE] = 1;
+    video[VIDEO.WINDOW_ROW] = 0;
+    video[VIDEO.IS_WINDOW_CARRIED] = 0;
+
+    // With no line under way, every position is negative: before any lock, scan or transfer.
+    times[TIME.LINE_START] = NEVER;
+    scheduleEvent(machine, EVENT.STAT, NEVER);
+    scheduleEvent(machine, EVENT.VRAM_DMA, NEVER);
+    scheduleEvent(machine, EVENT.VERTICAL_BLANK, NEVER);
+    scheduleEvent(machine, EVENT.BLANK_FRAME, Math.max(time, times[TIME.FRAME_START] + FRAME_TICKS));
+};
+
+/** Holds the video clock for `tickCount` ticks, as a speed switch does. */
+export const delayVideo = (machine, tickCount, time) => {
+    if (isLcdOn(machine)) {
+        const position = syncLine(machine, time);
+        const ticksToBlank = (SCREEN_HEIGHT - machine.video[VIDEO.LINE]) * LINE_TICKS + machine.timing.verticalBlankInterrupt - position;
+
+        machine.times[TIME.LINE_START] += tickCount;
+        scheduleEvent(machine, EVENT.VERTICAL_BLANK, time + tickCount + ticksToBlank + (ticksToBlank > 0 ? 0 : FRAME_TICKS));
+        rescheduleLineEvents(machine, time);
+    }
+};
+
+/** Call before the object height or the owner of OAM changes, `delay` ticks after `time`. */
+export const prepareScanChange = (machine, time, delay) => {
+    const position = syncVideo(machine, time) + delay;
+
+    commitScan(machine, position);
+
+    if (position < TRANSFER_START) {
+        machine.video[VIDEO.TRANSFER_END] = 0;
+    }
+};
+
+/** Writes a register that the transfer reads. A write during the transfer is logged, to be replayed at its dot. */
+export const writeDrawingRegister = (machine, value, time, port) => {
+    if (machine.io[port] === value) {
+        return;
+    }
+
+    const position = syncVideo(machine, time);
+    const isMidLine = position >= FIRST_LATE_POSITION && !machine.video[VIDEO.IS_TRANSFER_DONE];
+    const changedSignals = isMidLine ? logLineWrite(machine, port, value, position) : 0;
+
+    machine.io[port] = value;
+
+    if (changedSignals & TIMING_SIGNALS) {
+        invalidateTransferEnd(machine, time);
+    }
+
+    if (port >= IO.BGP && port <= IO.OBP1) {
+        invalidateMonochromePalette(machine, port);
+    }
+};
+
+const updateWindowArming = (machine, time, delay) => {
+    const position = syncLine(machine, time);
+
+    if (isLcdOn(machine) && compareWindowY(machine, position + delay) && position >= FIRST_LATE_POSITION && !machine.video[VIDEO.IS_TRANSFER_DONE]) {
+        machine.video[VIDEO.WRITTEN_SIGNALS] |= WINDOW_SIGNALS;
+        invalidateTransferEnd(machine, time);
+    }
+};
+
+export const writeWindowY = (machine, value, time) => {
+    syncVideo(machine, time);
+    machine.io[IO.WY] = value;
+    updateWindowArming(machine, time, machine.timing.windowYWrite);
+};
+
+export const writeLcdControl = (machine, value, time) => {
+    const changedBits = machine.io[IO.LCDC] ^ value;
+
+    if (changedBits & LCDC.ENABLE) {
+        (value & LCDC.ENABLE ? enableLcd : disableLcd)(machine, value, time);
+
+        return;
+    }
+
+    if (changedBits & LCDC.TALL_OBJECTS) {
+        prepareScanChange(machine, time, machine.timing.scanSizeWrite);
+    }
+
+    writeDrawingRegister(machine, value, time, IO.LCDC);
+
+    if (changedBits & LCDC.WINDOW_ENABLE) {
+        updateWindowArming(machine, time, machine.timing.windowArmWrite);
+    }
+};

@@ -1,0 +1,20 @@
+import {VIDEO} from '../state.js';
+
+export const SCREEN_WIDTH = 160;
+export const SCREEN_HEIGHT = 144;
+export const LAST_LINE = 153;
+
+// A position is a count of ticks from the start of a line. A line starts 16 ticks before LY changes,
+// so that an access which straddles the change is already evaluated on the new line.
+export const SCAN_START = 18;
+export const TRANSFER_START = 178;
+const FIRST_LINE_TRANSFER_START = 182;
+
+/** The pixel counter runs from 0 to 167, and reaches the screen at 8. Object X is compared with it directly. */
+export const FIRST_VISIBLE_PIXEL = 8;
+export const LAST_PIXEL = 167;
+
+export const FETCH_DOTS = 6;
+export const MIN_TRANSFER_DOTS = FETCH_DOTS + LAST_PIXEL;
+
+export const getTransferStart = ({video}) => (video[VIDEO.IS_FIRST_LINE] ? FIRST_LINE_TRANSFER_START : TRANSFER_START);

@@ -1,0 +1,51 @@
+import {scheduleEvent} from '../scheduler.js';
+import {EVENT, TIME, VIDEO, VRAM_DMA} from '../state.js';
+import {LINE_COUNT, LINE_TICKS, NEVER} from '../timing.js';
+import {SCREEN_HEIGHT} from './geometry.js';
+import {isLcdOn, syncLine} from './lineCounter.js';
+import {EARLIEST_TRANSFER_END, getLastPixelPosition} from './transfer.js';
+
+export const hasReachedLastPixel = (machine, position) =>
+    machine.video[VIDEO.LINE] < SCREEN_HEIGHT && position >= EARLIEST_TRANSFER_END && position >= getLastPixelPosition(machine);
+
+/**
+ * Returns the first position, at or after `position`, at which a horizontal blank could start.
+ * For a later line this is a lower bound, which the event that it schedules refines.
+ */
+export const predictHorizontalBlank = (machine, position) => {
+    const line = machine.video[VIDEO.LINE];
+
+    if (line < SCREEN_HEIGHT && !hasReachedLastPixel(machine, position - 1)) {
+        return position <= EARLIEST_TRANSFER_END ? EARLIEST_TRANSFER_END : getLastPixelPosition(machine);
+    }
+
+    return (line < SCREEN_HEIGHT - 1 ? 1 : LINE_COUNT - line) * LINE_TICKS + EARLIEST_TRANSFER_END;
+};
+
+/** The blank signal as VRAM DMA sees it. */
+export const isInHorizontalBlank = (machine, time) => {
+    if (!isLcdOn(machine)) {
+        return false;
+    }
+
+    const position = syncLine(machine, time);
+    const line = machine.video[VIDEO.LINE];
+
+    return position < machine.timing.vramDmaLineEnd
+        ? line > 0 && line <= SCREEN_HEIGHT
+        : hasReachedLastPixel(machine, position - machine.timing.vramDmaRequest);
+};
+
+/** Schedules the first request at or after `time`. */
+export const scheduleVramDmaRequest = (machine, time) => {
+    if (!machine.vramDma[VRAM_DMA.IS_PER_LINE] || !isLcdOn(machine)) {
+        scheduleEvent(machine, EVENT.VRAM_DMA, NEVER);
+
+        return;
+    }
+
+    const delay = machine.timing.vramDmaRequest;
+    const position = predictHorizontalBlank(machine, syncLine(machine, time) - delay) + delay;
+
+    scheduleEvent(machine, EVENT.VRAM_DMA, machine.times[TIME.LINE_START] + position);
+};

@@ -1,0 +1,50 @@
+import {IO, LCDC} from '../registers.js';
+import {TIME, VIDEO} from '../state.js';
+import {LINE_TICKS} from '../timing.js';
+import {LAST_LINE, SCREEN_HEIGHT} from './geometry.js';
+import {completeTransfer, hasTransferEnded} from './transfer.js';
+import {startWindowLine} from './window.js';
+
+export const isLcdOn = ({io}) => (io[IO.LCDC] & LCDC.ENABLE) !== 0;
+
+export const startLine = (machine, line) => {
+    const {video} = machine;
+
+    video[VIDEO.LINE] = line;
+    video[VIDEO.IS_FIRST_LINE] = 0;
+    video[VIDEO.TRANSFER_END] = 0;
+    video[VIDEO.LAST_PIXEL_POSITION] = 0;
+    video[VIDEO.WRITE_COUNT] = 0;
+    video[VIDEO.WRITTEN_SIGNALS] = 0;
+    video[VIDEO.SCAN_INDEX] = 0;
+    video[VIDEO.SCAN_COUNT] = 0;
+    video[VIDEO.IS_TRANSFER_DONE] = line < SCREEN_HEIGHT ? 0 : 1;
+    startWindowLine(machine, line);
+};
+
+/** Completes every line that has ended by `time`, and returns the position of `time` in the current one. */
+export const syncLine = (machine, time) => {
+    const {times, video} = machine;
+
+    while (time - times[TIME.LINE_START] >= LINE_TICKS) {
+        if (!video[VIDEO.IS_TRANSFER_DONE]) {
+            completeTransfer(machine);
+        }
+
+        times[TIME.LINE_START] += LINE_TICKS;
+        startLine(machine, video[VIDEO.LINE] === LAST_LINE ? 0 : video[VIDEO.LINE] + 1);
+    }
+
+    return time - times[TIME.LINE_START];
+};
+
+/** Like `syncLine`, but also draws the current line if its transfer is over. Call it before changing anything that drawing reads. */
+export const syncVideo = (machine, time) => {
+    const position = syncLine(machine, time);
+
+    if (!machine.video[VIDEO.IS_TRANSFER_DONE] && hasTransferEnded(machine, position)) {
+        completeTransfer(machine);
+    }
+
+    return position;
+};

@@ -1,0 +1,54 @@
+import {OAM_BYTE_LENGTH} from '../registers.js';
+import {OAM_DMA, TIME} from '../state.js';
+import {TICKS_PER_DOT} from '../timing.js';
+import {TRANSFER_START} from './geometry.js';
+import {SIGNAL} from './lineWrites.js';
+import {getObjectIndex, getObjectRow, getObjectX} from './objectScan.js';
+import {FETCH_STEP} from './tileFetcher.js';
+import {getObjectRowIndex, getPlaneColor, orientPlane} from './tiles.js';
+
+// An entry of `pipeline.objectPixels` packs the OAM index, the attributes and the color. Zero is transparent.
+export const getPixelColor = (objectPixel) => objectPixel & 3;
+export const getPixelAttributes = (objectPixel) => (objectPixel >> 8) & 0xff;
+const getPixelObjectIndex = (objectPixel) => objectPixel >> 16;
+
+/** While DMA drives the OAM address, the fetcher gets whichever pair of bytes is being written. */
+const getTileByteIndex = ({oamDma, times, timing}, object, dot) => {
+    const time = times[TIME.LINE_START] + TRANSFER_START + dot * TICKS_PER_DOT;
+    const dmaIndex = oamDma[OAM_DMA.INDEX] + ((time + timing.objectDmaRead - times[TIME.OAM_DMA_SYNC]) >> timing.cycleShift);
+
+    return dmaIndex >= 0 && dmaIndex < OAM_BYTE_LENGTH ? dmaIndex & ~1 : getObjectIndex(object) * 4 + 2;
+};
+
+const fetchPlane = ({videoRam}, pipeline, object, planeIndex) => {
+    const rowIndex = getObjectRowIndex(pipeline.signals[SIGNAL.OBJECT_SIZE] !== 0, pipeline.objectTile, pipeline.objectAttributes, getObjectRow(object));
+
+    return videoRam[rowIndex + planeIndex];
+};
+
+/** An object that was fetched earlier keeps its pixels, except that color games rank objects by OAM index. */
+const mergeObject = ({isColorMode}, {objectAttributes, objectPixels}, object, lowPlane, highPlane) => {
+    const objectIndex = getObjectIndex(object);
+
+    for (let bit = 0; bit < 8; bit++) {
+        const color = getPlaneColor(orientPlane(lowPlane, objectAttributes), orientPlane(highPlane, objectAttributes), bit);
+        const x = getObjectX(object) + 7 - bit;
+
+        if (color !== 0 && (objectPixels[x] === 0 || (isColorMode && objectIndex < getPixelObjectIndex(objectPixels[x])))) {
+            objectPixels[x] = (objectIndex << 16) | (objectAttributes << 8) | color;
+        }
+    }
+};
+
+export const stepObjectFetch = (machine, pipeline, step, object, dot) => {
+    if (step === FETCH_STEP.MAP) {
+        const byteIndex = getTileByteIndex(machine, object, dot);
+
+        pipeline.objectTile = machine.oam[byteIndex];
+        pipeline.objectAttributes = machine.oam[byteIndex + 1];
+    } else if (step === FETCH_STEP.LOW_PLANE) {
+        pipeline.objectLowPlane = fetchPlane(machine, pipeline, object, 0);
+    } else if (step === FETCH_STEP.HIGH_PLANE) {
+        mergeObject(machine, pipeline, object, pipeline.objectLowPlane, fetchPlane(machine, pipeline, object, 1));
+    }
+};

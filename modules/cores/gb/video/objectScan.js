@@ -1,0 +1,75 @@
+import {IO, LCDC} from '../registers.js';
+import {MAX_LINE_OBJECTS, OAM_DMA, VIDEO} from '../state.js';
+import {SCAN_START} from './geometry.js';
+
+const OBJECT_COUNT = 40;
+const TICKS_PER_OBJECT = 4;
+const OBJECT_Y_OFFSET = 16;
+
+// A selected object packs its X, its OAM index and its row, so that numeric order is fetch order.
+export const getObjectX = (object) => object >> 16;
+export const getObjectIndex = (object) => (object >> 8) & 0xff;
+export const getObjectRow = (object) => object & 0x0f;
+
+const readCoordinates = (oam, index) => oam[index * 4] | (oam[index * 4 + 1] << 8);
+
+/** Goes on from the committed part of the scan up to `endIndex`, appends to `objects`, and returns the new count. */
+const scanObjects = ({io, oam, oamDma, video}, objects, endIndex) => {
+    const height = io[IO.LCDC] & LCDC.TALL_OBJECTS ? 16 : 8;
+    const y = video[VIDEO.LINE] + OBJECT_Y_OFFSET;
+    const isOamTaken = oamDma[OAM_DMA.IS_ACTIVE] === 1;
+    const latch = video[VIDEO.SCAN_LATCH];
+    let count = video[VIDEO.SCAN_COUNT];
+
+    for (let index = video[VIDEO.SCAN_INDEX]; index < endIndex && count < MAX_LINE_OBJECTS; index++) {
+        // While DMA holds OAM, the scan keeps seeing the last pair of bytes that it read.
+        const coordinates = isOamTaken ? latch : readCoordinates(oam, index);
+        const row = y - (coordinates & 0xff);
+
+        if (row >= 0 && row < height) {
+            objects[count++] = ((coordinates >> 8) << 16) | (index << 8) | row;
+        }
+    }
+
+    return count;
+};
+
+/** Fixes the result of the scan up to `position`, before one of its inputs changes. */
+export const commitScan = (machine, position) => {
+    const {oam, oamDma, video} = machine;
+    const endIndex = Math.min(Math.ceil((position - SCAN_START) / TICKS_PER_OBJECT) | 0, OBJECT_COUNT);
+    const isScanning = !video[VIDEO.IS_TRANSFER_DONE] && endIndex > video[VIDEO.SCAN_INDEX];
+
+    if (isScanning) {
+        video[VIDEO.SCAN_COUNT] = scanObjects(machine, machine.scannedObjects, endIndex);
+        video[VIDEO.SCAN_INDEX] = endIndex;
+    }
+
+    if (!oamDma[OAM_DMA.IS_ACTIVE]) {
+        video[VIDEO.SCAN_LATCH] = readCoordinates(oam, (isScanning ? endIndex : OBJECT_COUNT) - 1);
+    }
+};
+
+/** The first line after the display is enabled has no scan. */
+export const skipScan = ({video}) => {
+    video[VIDEO.SCAN_INDEX] = OBJECT_COUNT;
+};
+
+/** Fills `machine.lineObjects` with the current line's objects in fetch order, and returns their count. */
+export const selectLineObjects = (machine) => {
+    const {lineObjects, scannedObjects, video} = machine;
+    const count = scanObjects(machine, lineObjects, OBJECT_COUNT);
+
+    for (let sortedCount = 0; sortedCount < count; sortedCount++) {
+        const object = sortedCount < video[VIDEO.SCAN_COUNT] ? scannedObjects[sortedCount] : lineObjects[sortedCount];
+        let index = sortedCount;
+
+        for (; index > 0 && lineObjects[index - 1] > object; index--) {
+            lineObjects[index] = lineObjects[index - 1];
+        }
+
+        lineObjects[index] = object;
+    }
+
+    return count;
+};

@@ -1,0 +1,44 @@
+import {ATTRIBUTE, IO} from '../registers.js';
+
+export const WHITE = 0x7fff;
+
+/** Palettes 0 to 7 color the background, and 8 to 15 the objects. */
+export const FIRST_OBJECT_PALETTE = 8;
+export const ALL_PALETTES = 0xffff;
+
+const GRAYS = Uint16Array.of(WHITE, 0x56b5, 0x294a, 0x0000);
+
+export const getObjectPalette = ({isColorMode}, attributes) =>
+    FIRST_OBJECT_PALETTE + (isColorMode ? attributes & ATTRIBUTE.COLOR_PALETTE : (attributes & ATTRIBUTE.MONOCHROME_PALETTE) >> 4);
+
+/** Returns the pixel for `color` of `palette`. Monochrome games first map the color through `shades`: BGP, OBP0 or OBP1. */
+export const resolveColor = ({isColor, isColorMode, paletteColors}, palette, color, shades) => {
+    const shade = isColorMode ? color : (shades >> (color * 2)) & 3;
+
+    return isColor ? paletteColors[palette * 4 + shade] & WHITE : GRAYS[shade];
+};
+
+export const invalidateMonochromePalette = ({screen}, port) => {
+    screen.stalePalettes |= port === IO.BGP ? 1 : 1 << (FIRST_OBJECT_PALETTE + port - IO.OBP0);
+};
+
+/** Rebuilds the line renderer's tables for the palettes that changed: single pixels, and every pair of adjacent pixels. */
+export const refreshPalettes = (machine) => {
+    const {io, screen} = machine;
+    const {colors, colorPairs} = screen;
+
+    while (screen.stalePalettes !== 0) {
+        const palette = 31 - Math.clz32(screen.stalePalettes);
+        const shades = io[palette < FIRST_OBJECT_PALETTE ? IO.BGP : IO.OBP0 + (palette & 1)];
+
+        for (let color = 0; color < 4; color++) {
+            colors[palette * 4 + color] = resolveColor(machine, palette, color, shades);
+        }
+
+        for (let pair = 0; pair < 16; pair++) {
+            colorPairs[palette * 16 + pair] = colors[palette * 4 + (pair >> 2)] | (colors[palette * 4 + (pair & 3)] << 16);
+        }
+
+        screen.stalePalettes ^= 1 << palette;
+    }
+};

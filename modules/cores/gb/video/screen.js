@@ -1,0 +1,29 @@
+import {SCREEN_HEIGHT, SCREEN_WIDTH} from './geometry.js';
+import {ALL_PALETTES, WHITE} from './palettes.js';
+
+const createPicture = () => new Uint16Array(SCREEN_WIDTH * SCREEN_HEIGHT).fill(WHITE);
+
+/** The output side of the video unit. None of it is machine state. */
+export const createScreen = () => ({
+    frontPixels: createPicture(),
+    backPixels: createPicture(),
+    isBlank: true,
+    colors: new Uint16Array(16 * 4),
+    colorPairs: new Int32Array(16 * 16),
+    stalePalettes: ALL_PALETTES,
+});
+
+export const presentPicture = (screen) => {
+    const {frontPixels} = screen;
+
+    screen.frontPixels = screen.backPixels;
+    screen.backPixels = frontPixels;
+    screen.isBlank = false;
+};
+
+export const clearPicture = (screen) => {
+    if (!screen.isBlank) {
+        screen.frontPixels.fill(WHITE);
+        screen.isBlank = true;
+    }
+};

@@ -1,0 +1,186 @@
+import {requestInterrupt} from '../interrupts.js';
+import {INTERRUPT, IO, STAT} from '../registers.js';
+import {scheduleEvent} from '../scheduler.js';
+import {EVENT, TIME, VIDEO} from '../state.js';
+import {FRAME_TICKS, LINE_TICKS, NEVER} from '../timing.js';
+import {LAST_LINE, SCREEN_HEIGHT} from './geometry.js';
+import {hasReachedLastPixel, predictHorizontalBlank} from './horizontalBlank.js';
+import {isLcdOn, syncLine} from './lineCounter.js';
+import {getNextCompare} from './window.js';
+
+// The enabled sources are ORed into one signal, and only its rising edge requests the interrupt.
+// Each source is a function of the position, so an event is needed only where an enabled one rises.
+
+/** LY becomes 0 early in the last line. */
+const getComparedLine = ({timing, video}, position) => {
+    const line = video[VIDEO.LINE];
+
+    if (position < timing.compareEdge) {
+        return Math.max(line - 1, 0);
+    }
+
+    return line === LAST_LINE && position >= timing.compareWrapEdge ? 0 : line;
+};
+
+/** The LY = LYC latch. It holds its value from a write to LYC until the next comparison, and while the display is off. */
+export const isCoincident = (machine, position) => {
+    const {times} = machine;
+
+    if (position < times[TIME.COINCIDENCE_HOLD_END] - times[TIME.LINE_START]) {
+        return machine.video[VIDEO.HELD_COINCIDENCE] === 1;
+    }
+
+    return getComparedLine(machine, position) === machine.io[IO.LYC];
+};
+
+export const holdCoincidence = (machine, position, endTime) => {
+    machine.video[VIDEO.HELD_COINCIDENCE] = isCoincident(machine, position) ? 1 : 0;
+    machine.times[TIME.COINCIDENCE_HOLD_END] = endTime;
+};
+
+const isInVerticalBlank = ({timing, video}, position) => {
+    const line = video[VIDEO.LINE];
+
+    if (line === 0) {
+        return position < timing.verticalBlankEnd && !video[VIDEO.IS_FIRST_LINE];
+    }
+
+    return line > SCREEN_HEIGHT || (line === SCREEN_HEIGHT && position >= timing.verticalBlankStart);
+};
+
+const isSignalHigh = (machine, position) => {
+    const {timing, video} = machine;
+    const sources = machine.io[IO.STAT];
+    const line = video[VIDEO.LINE];
+
+    if (sources & STAT.COINCIDENCE_SOURCE && isCoincident(machine, position)) {
+        return true;
+    }
+
+    if (!isLcdOn(machine)) {
+        return false;
+    }
+
+    if (isInVerticalBlank(machine, position)) {
+        return (sources & STAT.VERTICAL_BLANK_SOURCE) !== 0;
+    }
+
+    // The scan source is a short pulse at the start of the line, not the whole of mode 2.
+    if (sources & STAT.OAM_SCAN_SOURCE && position >= timing.scanSourceStart && position < timing.scanSourceEnd && !video[VIDEO.IS_FIRST_LINE]) {
+        return true;
+    }
+
+    const isStillBlank = line === SCREEN_HEIGHT || (line > 0 && position < timing.blankSourceEnd);
+
+    return (sources & STAT.HORIZONTAL_BLANK_SOURCE) !== 0 && (isStillBlank || hasReachedLastPixel(machine, position - timing.blankSourceStart));
+};
+
+/** Returns the first occurrence, at or after `position`, of `targetPosition` on `targetLine`. */
+const findInFrame = ({video}, position, targetLine, targetPosition) => {
+    const candidate = (targetLine - video[VIDEO.LINE]) * LINE_TICKS + targetPosition;
+
+    return candidate >= position ? candidate : candidate + FRAME_TICKS;
+};
+
+const predictCoincidence = (machine, position) => {
+    const {times, timing} = machine;
+    const compareLine = machine.io[IO.LYC];
+    const holdEnd = times[TIME.COINCIDENCE_HOLD_END] - times[TIME.LINE_START];
+
+    if (holdEnd >= position) {
+        return holdEnd;
+    }
+
+    if (compareLine === 0) {
+        return findInFrame(machine, position, LAST_LINE, timing.compareWrapEdge);
+    }
+
+    return compareLine <= LAST_LINE ? findInFrame(machine, position, compareLine, timing.compareEdge) : NEVER;
+};
+
+const predictScan = (machine, position) => {
+    const {timing, video} = machine;
+    const line = video[VIDEO.LINE];
+    const nextLine = position <= (line === 0 ? timing.verticalBlankEnd : timing.scanSourceStart) ? line : line + 1;
+
+    return nextLine === 0 || nextLine > SCREEN_HEIGHT
+        ? findInFrame(machine, position, 0, timing.verticalBlankEnd)
+        : findInFrame(machine, position, nextLine, timing.scanSourceStart);
+};
+
+/** Schedules the first possible rise at or after `time`. */
+export const scheduleStatEvent = (machine, time) => {
+    const sources = machine.io[IO.STAT];
+    let risePosition = NEVER;
+
+    if (sources !== 0 && isLcdOn(machine)) {
+        const position = time - machine.times[TIME.LINE_START];
+        const {blankSourceStart, verticalBlankStart} = machine.timing;
+
+        risePosition = Math.min(
+            sources & STAT.COINCIDENCE_SOURCE ? predictCoincidence(machine, position) : NEVER,
+            sources & STAT.OAM_SCAN_SOURCE ? predictScan(machine, position) : NEVER,
+            sources & STAT.VERTICAL_BLANK_SOURCE ? findInFrame(machine, position, SCREEN_HEIGHT, verticalBlankStart) : NEVER,
+            sources & STAT.HORIZONTAL_BLANK_SOURCE ? predictHorizontalBlank(machine, position - blankSourceStart) + blankSourceStart : NEVER,
+        );
+    }
+
+    scheduleEvent(machine, EVENT.STAT, risePosition === NEVER ? NEVER : machine.times[TIME.LINE_START] + risePosition);
+};
+
+export const handleStatEvent = (machine, time) => {
+    const position = syncLine(machine, time);
+
+    if (isSignalHigh(machine, position) && !isSignalHigh(machine, position - 1)) {
+        requestInterrupt(machine, INTERRUPT.STAT);
+    }
+
+    scheduleStatEvent(machine, time + 1);
+};
+
+/** Handles the rises before `time + delay`, and returns the position of that moment. */
+export const syncStatSignal = (machine, time, delay) => {
+    while (machine.events[EVENT.STAT] < time + delay) {
+        handleStatEvent(machine, machine.events[EVENT.STAT]);
+    }
+
+    return syncLine(machine, time) + delay;
+};
+
+const setSources = (machine, sources, time, delay) => {
+    const position = syncStatSignal(machine, time, delay) - 1;
+    const wasHigh = isSignalHigh(machine, position);
+
+    machine.io[IO.STAT] = sources & STAT.SOURCES;
+
+    if (!wasHigh && isSignalHigh(machine, position)) {
+        requestInterrupt(machine, INTERRUPT.STAT);
+    }
+
+    scheduleStatEvent(machine, time + delay);
+};
+
+/** On monochrome hardware every source is enabled for a moment while the data bus settles. */
+export const writeStatSources = (machine, value, time) => {
+    const {statSet, statClear} = machine.timing;
+
+    if (statSet <= statClear) {
+        setSources(machine, machine.isColor ? machine.io[IO.STAT] | value : STAT.SOURCES, time, statSet);
+    } else {
+        setSources(machine, machine.io[IO.STAT] & value, time, statClear);
+    }
+    setSources(machine, value, time, Math.max(statSet, statClear));
+};
+
+export const writeLineCompare = (machine, value, time) => {
+    const {compareEdge, lycWrite} = machine.timing;
+
+    if (isLcdOn(machine)) {
+        const position = syncStatSignal(machine, time, lycWrite);
+
+        holdCoincidence(machine, position - 1, machine.times[TIME.LINE_START] + getNextCompare(position, compareEdge));
+    }
+
+    machine.io[IO.LYC] = value;
+    scheduleStatEvent(machine, time + lycWrite);
+};

@@ -1,0 +1,92 @@
+import {limitStableTicks} from '../cpu/pollingLoop.js';
+import {IO, STAT} from '../registers.js';
+import {VIDEO} from '../state.js';
+import {LINE_TICKS} from '../timing.js';
+import {LAST_LINE, SCREEN_HEIGHT, getTransferStart} from './geometry.js';
+import {isLcdOn, syncLine} from './lineCounter.js';
+import {isCoincident} from './statInterrupt.js';
+import {getTransferEnd} from './transfer.js';
+
+const MODE = {HORIZONTAL_BLANK: 0, VERTICAL_BLANK: 1, OAM_SCAN: 2, TRANSFER: 3};
+const STAT_UNUSED_BIT = 0x80;
+
+/** By this position the mode and the coincidence flag have finished their changes at the start of a line. */
+const SETTLED_POSITION = 48;
+
+export const readLine = (machine, time) => {
+    if (!isLcdOn(machine)) {
+        return 0;
+    }
+
+    const {lyRead, lyWrapRead} = machine.timing;
+    const position = syncLine(machine, time);
+    const line = machine.video[VIDEO.LINE];
+
+    if (position < lyRead) {
+        limitStableTicks(machine, lyRead - position);
+
+        return Math.max(line - 1, 0);
+    }
+
+    if (line === LAST_LINE && position < lyWrapRead) {
+        limitStableTicks(machine, 0);
+
+        return line;
+    }
+
+    limitStableTicks(machine, LINE_TICKS + lyRead - position);
+
+    return line === LAST_LINE ? 0 : line;
+};
+
+const getMode = (machine, position) => {
+    const {timing, video} = machine;
+    const line = video[VIDEO.LINE];
+
+    if (line >= SCREEN_HEIGHT) {
+        return line === SCREEN_HEIGHT && position < timing.verticalBlankRead ? MODE.HORIZONTAL_BLANK : MODE.VERTICAL_BLANK;
+    }
+
+    const ticksToTransfer = getTransferStart(machine) + timing.transferRead - position;
+
+    if (ticksToTransfer > 0) {
+        limitStableTicks(machine, ticksToTransfer);
+
+        if (video[VIDEO.IS_FIRST_LINE]) {
+            return MODE.HORIZONTAL_BLANK;
+        }
+
+        if (position >= timing.scanModeRead) {
+            return MODE.OAM_SCAN;
+        }
+
+        return line === 0 && position < timing.verticalBlankEndRead ? MODE.VERTICAL_BLANK : MODE.HORIZONTAL_BLANK;
+    }
+
+    const ticksToBlank = getTransferEnd(machine) + timing.transferEndRead - position;
+
+    if (ticksToBlank > 0) {
+        limitStableTicks(machine, ticksToBlank);
+
+        return MODE.TRANSFER;
+    }
+
+    return MODE.HORIZONTAL_BLANK;
+};
+
+export const readStatus = (machine, time) => {
+    const {io, timing, video} = machine;
+
+    if (!isLcdOn(machine)) {
+        return STAT_UNUSED_BIT | io[IO.STAT] | (video[VIDEO.HELD_COINCIDENCE] ? STAT.COINCIDENCE : 0);
+    }
+
+    const position = syncLine(machine, time);
+
+    // The flag reads as set only if it is set throughout the read.
+    const isFlagSet = isCoincident(machine, position + timing.coincidenceEarly) && isCoincident(machine, position + timing.coincidenceLate);
+
+    limitStableTicks(machine, position < SETTLED_POSITION ? 0 : LINE_TICKS - position);
+
+    return STAT_UNUSED_BIT | io[IO.STAT] | (isFlagSet ? STAT.COINCIDENCE : 0) | getMode(machine, position);
+};

@@ -1,0 +1,49 @@
+import {LCDC} from '../registers.js';
+import {VIDEO} from '../state.js';
+import {SIGNAL} from './lineWrites.js';
+import {SECOND_BANK, getMapRowIndex, getTileRowIndex, orientPlane} from './tiles.js';
+
+/** A fetch takes six dots and reads video RAM on three of them. The fetcher then waits on its last step. */
+export const FETCH_STEP = Object.freeze({MAP: 0, LOW_PLANE: 2, HIGH_PLANE: 4, DONE: 5});
+
+const getLayerY = ({video}, pipeline) => (pipeline.isInWindow ? pipeline.windowRow : video[VIDEO.LINE] + pipeline.signals[SIGNAL.SCROLL_Y]);
+
+const fetchMapEntry = (machine, pipeline, pixel) => {
+    const {isInWindow, signals} = pipeline;
+    const column = isInWindow ? pipeline.windowColumn : (pixel + signals[SIGNAL.SCROLL_X]) >> 3;
+    const y = getLayerY(machine, pipeline);
+    const mapIndex = getMapRowIndex(signals[SIGNAL.MAPS] & (isInWindow ? LCDC.WINDOW_MAP : LCDC.BACKGROUND_MAP), y) + (column & 31);
+
+    pipeline.fetchedY = y;
+    pipeline.fetchedTile = machine.videoRam[mapIndex];
+    pipeline.fetchedAttributes = machine.isColorMode ? machine.videoRam[SECOND_BANK + mapIndex] : 0;
+};
+
+const fetchPlane = (machine, pipeline, planeIndex) => {
+    // Color hardware latches the row with the map entry. Monochrome hardware adds SCY again for each plane.
+    const y = machine.isColor ? pipeline.fetchedY : getLayerY(machine, pipeline);
+    const isUnsigned = pipeline.signals[SIGNAL.TILE_SELECT] !== 0;
+
+    return machine.videoRam[getTileRowIndex(isUnsigned, pipeline.fetchedTile, pipeline.fetchedAttributes, y) + planeIndex];
+};
+
+export const stepTileFetch = (machine, pipeline, step, pixel) => {
+    if (step === FETCH_STEP.MAP) {
+        fetchMapEntry(machine, pipeline, pixel);
+    } else if (step === FETCH_STEP.LOW_PLANE) {
+        pipeline.fetchedLowPlane = fetchPlane(machine, pipeline, 0);
+    } else if (step === FETCH_STEP.HIGH_PLANE) {
+        pipeline.fetchedHighPlane = fetchPlane(machine, pipeline, 1);
+    }
+};
+
+/** Moves the fetched tile into the shift registers. */
+export const loadFetchedTile = (pipeline) => {
+    pipeline.attributes = pipeline.fetchedAttributes;
+    pipeline.lowPlane = orientPlane(pipeline.fetchedLowPlane, pipeline.attributes);
+    pipeline.highPlane = orientPlane(pipeline.fetchedHighPlane, pipeline.attributes);
+
+    if (pipeline.isInWindow) {
+        pipeline.windowColumn++;
+    }
+};

@@ -1,0 +1,101 @@
+import {IO, LCDC} from '../registers.js';
+import {OAM_DMA, VIDEO} from '../state.js';
+import {TICKS_PER_DOT} from '../timing.js';
+import {FETCH_DOTS, LAST_PIXEL, MIN_TRANSFER_DOTS, TRANSFER_START, getTransferStart} from './geometry.js';
+import {drawLine} from './lineRenderer.js';
+import {TIMING_SIGNALS, WINDOW_SIGNALS} from './lineWrites.js';
+import {getObjectX, selectLineObjects} from './objectScan.js';
+import {runPixelPipeline} from './pixelPipeline.js';
+import {finishWindowLine, hasBackgroundSlip, hasWindowEdgeCase, isWindowOnLine} from './window.js';
+
+// The transfer is mode 3, in which a line's pixels go to the display. Its length is worked out only when something asks.
+
+export const EARLIEST_TRANSFER_END = TRANSFER_START + MIN_TRANSFER_DOTS * TICKS_PER_DOT;
+
+/** Keeps the window's tile numbers apart from the background's. */
+const WINDOW_PIXEL_BASE = 0x100;
+
+const storeLength = (machine, lastPixelDot, endDot) => {
+    machine.video[VIDEO.LAST_PIXEL_POSITION] = getTransferStart(machine) + lastPixelDot * TICKS_PER_DOT;
+    machine.video[VIDEO.TRANSFER_END] = getTransferStart(machine) + endDot * TICKS_PER_DOT;
+};
+
+/** Each object costs a fetch. The first one on a tile also waits for that tile's own fetch to finish. */
+const measureSteadyLine = (machine) => {
+    const {io, lineObjects} = machine;
+    const fineScroll = io[IO.SCX] & 7;
+    const hasWindow = isWindowOnLine(machine);
+    const objectCount = machine.isColor || io[IO.LCDC] & LCDC.OBJECT_ENABLE ? selectLineObjects(machine) : 0;
+    let endDot = MIN_TRANSFER_DOTS + fineScroll + (hasWindow ? FETCH_DOTS : 0);
+    let lastPixelDot = endDot;
+    let previousTile = -1;
+
+    for (let index = 0; index < objectCount && getObjectX(lineObjects[index]) <= LAST_PIXEL; index++) {
+        const x = getObjectX(lineObjects[index]);
+        const backgroundPixel = x === 0 ? 0 : x + fineScroll;
+        const layerPixel = hasWindow && x > io[IO.WX] ? WINDOW_PIXEL_BASE + x - io[IO.WX] - 1 : backgroundPixel;
+
+        endDot += FETCH_DOTS + (layerPixel >> 3 === previousTile ? 0 : Math.max(0, FETCH_DOTS - 1 - (layerPixel & 7)));
+        previousTile = layerPixel >> 3;
+
+        if (x < LAST_PIXEL) {
+            lastPixelDot = endDot;
+        }
+    }
+
+    storeLength(machine, lastPixelDot, endDot);
+};
+
+const measureTransfer = (machine) => {
+    if (machine.video[VIDEO.WRITTEN_SIGNALS] & TIMING_SIGNALS || hasWindowEdgeCase(machine)) {
+        const {lastPixelDot, endDot} = runPixelPipeline(machine, false);
+
+        storeLength(machine, lastPixelDot, endDot);
+    } else {
+        measureSteadyLine(machine);
+    }
+};
+
+/** Returns the position at which the current line's transfer ends, if nothing more is written. */
+export const getTransferEnd = (machine) => {
+    if (machine.video[VIDEO.TRANSFER_END] === 0) {
+        measureTransfer(machine);
+    }
+
+    return machine.video[VIDEO.TRANSFER_END];
+};
+
+/** The pixel counter reaches its last value before any objects at that X are fetched, and that already raises the STAT source. */
+export const getLastPixelPosition = (machine) => {
+    getTransferEnd(machine);
+
+    return machine.video[VIDEO.LAST_PIXEL_POSITION];
+};
+
+export const hasTransferEnded = (machine, position) => position >= EARLIEST_TRANSFER_END && position >= getTransferEnd(machine);
+
+/** Draws the current line, if the frame is shown, and advances the window past it. */
+export const completeTransfer = (machine) => {
+    const {isDrawing, video} = machine;
+
+    video[VIDEO.IS_TRANSFER_DONE] = 1;
+
+    if (video[VIDEO.WRITTEN_SIGNALS] & WINDOW_SIGNALS) {
+        const {windowRow, isWindowCarried} = runPixelPipeline(machine, isDrawing);
+
+        video[VIDEO.WINDOW_ROW] = windowRow;
+        video[VIDEO.IS_WINDOW_CARRIED] = isWindowCarried ? 1 : 0;
+
+        return;
+    }
+
+    if (isDrawing) {
+        if (video[VIDEO.WRITTEN_SIGNALS] !== 0 || machine.oamDma[OAM_DMA.IS_ACTIVE] || hasWindowEdgeCase(machine) || hasBackgroundSlip(machine)) {
+            runPixelPipeline(machine, true);
+        } else {
+            drawLine(machine);
+        }
+    }
+
+    finishWindowLine(machine);
+};
