@@ -1,0 +1,101 @@
+import {
+    AFFINE_ONE,
+    BGCNT,
+    DISPCNT,
+    LAYER,
+    MODE,
+    REGISTER,
+    SCREEN_HEIGHT,
+    SCREEN_WIDTH,
+    getAffineParameter,
+    getMapBaseAddress,
+    getTileBaseAddress,
+} from './registers.js';
+
+const OPAQUE = 0x8000;
+const SECOND_FRAME_ADDRESS = 0xa000;
+const SMALL_BITMAP_WIDTH = 160;
+const SMALL_BITMAP_HEIGHT = 128;
+
+/** Returns the painter of rotated and scaled backgrounds: the tile maps of modes 1 and 2, and the bitmaps of modes 3-5. Coordinates have 8 fraction bits. */
+export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords}, latches, {pixels}, {colors}, {paintRow256Colors}) => {
+    const paintTileMap = (control, startX, startY, stepX, stepY, target, pixelMask) => {
+        const columnBits = 4 + (control >> 14);
+        const columnMask = (1 << columnBits) - 1;
+        const overflowMask = control & BGCNT.WRAP ? 0 : -1 << (columnBits + 11);
+        const mapAddress = getMapBaseAddress(control);
+        const tileAddress = getTileBaseAddress(control);
+        const end = target + SCREEN_WIDTH;
+
+        for (let position = target, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+            if (((x | y) & overflowMask) === 0) {
+                const tile = vramBytes[mapAddress + ((((y >> 11) & columnMask) << columnBits) | ((x >> 11) & columnMask))];
+                const colorIndex = vramBytes[tileAddress | (tile << 6) | ((y >> 5) & 0x38) | ((x >> 8) & 7)];
+
+                if (colorIndex !== 0) {
+                    pixels[position] = colors[colorIndex] & pixelMask;
+                }
+            }
+        }
+    };
+
+    const paintIndexedBitmap = (frameAddress, startX, startY, stepX, stepY, target, pixelMask) => {
+        const width = SCREEN_WIDTH;
+        const height = SCREEN_HEIGHT;
+        const end = target + width;
+        const isWholeRow = stepX === AFFINE_ONE && stepY === 0 && startX >> 8 === 0 && startY >>> 8 < height;
+
+        if (isWholeRow) {
+            for (let position = target, rowIndex = (frameAddress + (startY >> 8) * width) >> 2; position < end; position += 8, rowIndex += 2) {
+                paintRow256Colors(position, rowIndex, false, 0, pixelMask);
+            }
+
+            return;
+        }
+
+        for (let position = target, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+            if (x >>> 8 < width && y >>> 8 < height) {
+                const colorIndex = vramBytes[frameAddress + Math.imul(y >> 8, width) + (x >> 8)];
+
+                if (colorIndex !== 0) {
+                    pixels[position] = colors[colorIndex] & pixelMask;
+                }
+            }
+        }
+    };
+
+    const paintDirectBitmap = (frameAddress, width, height, startX, startY, stepX, stepY, target, pixelMask) => {
+        const frameIndex = frameAddress >> 1;
+        const end = target + SCREEN_WIDTH;
+
+        for (let position = target, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+            if (x >>> 8 < width && y >>> 8 < height) {
+                pixels[position] = (vramHalfwords[frameIndex + Math.imul(y >> 8, width) + (x >> 8)] | OPAQUE) & pixelMask;
+            }
+        }
+    };
+
+    /** `mosaicRow` is the number of lines since the top of the mosaic block, whose reference point is reused. */
+    return (background, mosaicRow, target, pixelMask) => {
+        const affineIndex = background - LAYER.BG2;
+        const x = latches.getReferenceX(affineIndex) - Math.imul(mosaicRow, getAffineParameter(io, REGISTER.BG2PB, affineIndex));
+        const y = latches.getReferenceY(affineIndex) - Math.imul(mosaicRow, getAffineParameter(io, REGISTER.BG2PD, affineIndex));
+        const stepX = getAffineParameter(io, REGISTER.BG2PA, affineIndex);
+        const stepY = getAffineParameter(io, REGISTER.BG2PC, affineIndex);
+        const frameAddress = io[REGISTER.DISPCNT] & DISPCNT.SECOND_FRAME ? SECOND_FRAME_ADDRESS : 0;
+
+        switch (io[REGISTER.DISPCNT] & DISPCNT.MODE_MASK) {
+            case MODE.BITMAP:
+                paintDirectBitmap(0, SCREEN_WIDTH, SCREEN_HEIGHT, x, y, stepX, stepY, target, pixelMask);
+                break;
+            case MODE.INDEXED_BITMAP:
+                paintIndexedBitmap(frameAddress, x, y, stepX, stepY, target, pixelMask);
+                break;
+            case MODE.SMALL_BITMAP:
+                paintDirectBitmap(frameAddress, SMALL_BITMAP_WIDTH, SMALL_BITMAP_HEIGHT, x, y, stepX, stepY, target, pixelMask);
+                break;
+            default:
+                paintTileMap(io[REGISTER.BG0CNT + background], x, y, stepX, stepY, target, pixelMask);
+        }
+    };
+};

@@ -1,0 +1,48 @@
+import {createAffineBackgroundPainter} from './affineBackground.js';
+import {BGCNT, DISPCNT, LAYER, MODE, MOSAIC_FIELD, REGISTER, SCREEN_WIDTH, getMosaicSize} from './registers.js';
+import {createTextBackgroundPainter} from './textBackground.js';
+
+const BACKGROUNDS_BY_MODE = [0b1111, 0b0111, 0b1100, 0b0100, 0b0100, 0b0100, 0, 0];
+
+/** The bit set of backgrounds that are enabled and exist in the current mode. */
+export const getEnabledBackgrounds = (displayControl) => (displayControl >> 8) & BACKGROUNDS_BY_MODE[displayControl & DISPCNT.MODE_MASK];
+
+/** Chooses each background's painter for the current mode, and applies its mosaic. */
+export const createBackgrounds = (memory, latches, lineBuffers, paletteCache, tilePainter) => {
+    const {io} = memory;
+    const {pixels} = lineBuffers;
+    const paintText = createTextBackgroundPainter(memory, tilePainter);
+    const paintAffine = createAffineBackgroundPainter(memory, latches, lineBuffers, paletteCache, tilePainter);
+
+    const isMosaic = (background) => (io[REGISTER.BG0CNT + background] & BGCNT.MOSAIC) !== 0;
+
+    /** Such a background must be painted into an empty buffer, because its transparent pixels are repeated too. */
+    const hasHorizontalMosaic = (background) => isMosaic(background) && getMosaicSize(io, MOSAIC_FIELD.BACKGROUND_WIDTH) > 1;
+
+    const applyHorizontalMosaic = (target) => {
+        const blockWidth = getMosaicSize(io, MOSAIC_FIELD.BACKGROUND_WIDTH);
+        const end = target + SCREEN_WIDTH;
+
+        for (let blockStart = target; blockStart < end; blockStart += blockWidth) {
+            for (let position = Math.min(blockStart + blockWidth, end) - 1; position > blockStart; position--) {
+                pixels[position] = pixels[blockStart];
+            }
+        }
+    };
+
+    const paintBackground = (background, line, target, pixelMask) => {
+        const mosaicRow = isMosaic(background) ? line % getMosaicSize(io, MOSAIC_FIELD.BACKGROUND_HEIGHT) : 0;
+
+        if (background < LAYER.BG2 || (io[REGISTER.DISPCNT] & DISPCNT.MODE_MASK) === MODE.TEXT) {
+            paintText(background, line - mosaicRow, target, pixelMask);
+        } else {
+            paintAffine(background, mosaicRow, target, pixelMask);
+        }
+
+        if (hasHorizontalMosaic(background)) {
+            applyHorizontalMosaic(target);
+        }
+    };
+
+    return {paintBackground, hasHorizontalMosaic};
+};

@@ -1,0 +1,150 @@
+import {createBackgrounds} from './backgrounds.js';
+import {createCompositor} from './compositor.js';
+import {createLatches} from './latches.js';
+import {BUFFER, createLineBuffers} from './lineBuffers.js';
+import {createPaletteCache} from './paletteCache.js';
+import {AFFINE_ONE, AFFINE_REGISTER_STRIDE, DISPCNT, LAST_LINE, REGISTER, SCREEN_HEIGHT, SCREEN_WIDTH} from './registers.js';
+import {createSpriteLayer} from './spriteLayer.js';
+import {createSpritePainter} from './spritePainter.js';
+import {createTilePainter} from './tilePainter.js';
+
+export {VIDEO_STATE_PARTS} from './latches.js';
+export {SCREEN_HEIGHT, SCREEN_WIDTH};
+
+const WHITE = 0x7fff;
+const PAIR_COLOR_MASK = 0x7fff7fff;
+const GREEN_MASK = 0x03e0;
+
+const createView = (ArrayType, {buffer, byteOffset, byteLength}) => new ArrayType(buffer, byteOffset, byteLength / ArrayType.BYTES_PER_ELEMENT);
+
+const createFrame = () => {
+    const pixels = new Uint16Array(SCREEN_WIDTH * SCREEN_HEIGHT);
+
+    return {pixels, pairs: new Int32Array(pixels.buffer)};
+};
+
+/**
+ * The line renderer. `io`, `palette`, `vram` and `oam` are typed arrays of any kind over those memories, and `io` holds the last value written to each register.
+ * The bus reports writes to palette RAM, OAM and the affine reference points. Loading a state counts as a write to the first two.
+ */
+export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
+    const io = createView(Uint16Array, ioMemory);
+    const memory = {
+        io,
+        oam: createView(Uint16Array, oam),
+        vramBytes: createView(Uint8Array, vram),
+        vramHalfwords: createView(Uint16Array, vram),
+        vramWords: createView(Int32Array, vram),
+    };
+    const latches = createLatches(views.video, io);
+    const lineBuffers = createLineBuffers();
+    const paletteCache = createPaletteCache(createView(Int32Array, palette));
+    const tilePainter = createTilePainter(memory, lineBuffers, paletteCache);
+    const backgrounds = createBackgrounds(memory, latches, lineBuffers, paletteCache, tilePainter);
+    const spriteLayer = createSpriteLayer(memory, lineBuffers, createSpritePainter(memory, lineBuffers, paletteCache, tilePainter));
+    const composeLine = createCompositor(io, latches, lineBuffers, paletteCache, backgrounds, spriteLayer);
+    const outputPairs = lineBuffers.pairs.subarray(BUFFER.OUTPUT >> 1, (BUFFER.OUTPUT + SCREEN_WIDTH) >> 1);
+    let frontFrame = createFrame();
+    let backFrame = createFrame();
+    let isPaletteStale = true;
+    let isOamStale = true;
+
+    const reset = () => {
+        for (const register of [REGISTER.BG2PA, REGISTER.BG2PD]) {
+            io[register] = AFFINE_ONE;
+            io[register + AFFINE_REGISTER_STRIDE] = AFFINE_ONE;
+        }
+
+        frontFrame.pixels.fill(WHITE);
+        backFrame.pixels.fill(WHITE);
+        paletteCache.refresh();
+        spriteLayer.latchOam();
+    };
+
+    const storeLine = (line) => {
+        const {pairs} = backFrame;
+        const start = line * outputPairs.length;
+
+        for (let index = 0; index < outputPairs.length; index++) {
+            pairs[start + index] = outputPairs[index] & PAIR_COLOR_MASK;
+        }
+    };
+
+    const swapGreen = (line) => {
+        const {pixels} = backFrame;
+
+        for (let index = line * SCREEN_WIDTH; index < (line + 1) * SCREEN_WIDTH; index += 2) {
+            const difference = (pixels[index] ^ pixels[index + 1]) & GREEN_MASK;
+
+            pixels[index] ^= difference;
+            pixels[index + 1] ^= difference;
+        }
+    };
+
+    const drawLine = (line) => {
+        const displayControl = latches.getDisplayControl();
+
+        if (displayControl & DISPCNT.FORCED_BLANK) {
+            backFrame.pixels.fill(WHITE, line * SCREEN_WIDTH, (line + 1) * SCREEN_WIDTH);
+
+            return;
+        }
+
+        if (isPaletteStale) {
+            isPaletteStale = false;
+            paletteCache.refresh();
+        }
+
+        composeLine(line, displayControl);
+        storeLine(line);
+
+        if (io[REGISTER.GREENSWAP] & 1) {
+            swapGreen(line);
+        }
+    };
+
+    const swapFrames = () => {
+        const completedFrame = backFrame;
+
+        backFrame = frontFrame;
+        frontFrame = completedFrame;
+    };
+
+    const runDrawnLine = (line) => {
+        if (line < SCREEN_HEIGHT) {
+            drawLine(line);
+        }
+
+        if (line === SCREEN_HEIGHT - 1) {
+            swapFrames();
+        } else if (isOamStale && (line < SCREEN_HEIGHT || line === LAST_LINE)) {
+            // The hardware prepares sprites one line ahead, so the next line uses OAM as it is now.
+            isOamStale = false;
+            spriteLayer.latchOam();
+        }
+    };
+
+    /** Call at the start of the horizontal blank of each of the 228 lines. Machine state does not depend on `shouldDraw`. */
+    const runLine = (line, shouldDraw) => {
+        latches.startLine(line);
+
+        if (shouldDraw) {
+            runDrawnLine(line);
+        }
+
+        latches.finishLine(line);
+    };
+
+    return {
+        reset,
+        runLine,
+        getPixels: () => frontFrame.pixels,
+        handleReferencePointWrite: latches.handleReferencePointWrite,
+        handlePaletteWrite: () => {
+            isPaletteStale = true;
+        },
+        handleOamWrite: () => {
+            isOamStale = true;
+        },
+    };
+};
