@@ -1,0 +1,38 @@
+import {formatCount} from '../library/formatting.js';
+
+const RESULT_DESCRIPTIONS = {
+    imported: ({title}) => ({tone: 'success', title: `Added ${title}`}),
+    duplicate: ({title}) => ({tone: 'info', title: 'Already in library', message: `It’s there as “${title}”.`}),
+    repaired: ({title}) => ({tone: 'success', title: `Restored ${title}`, message: 'Its saves are as you left them.'}),
+    saveImported: ({title}) => ({tone: 'success', title: `Save imported for ${title}`, message: 'Any earlier save is in its save history.'}),
+    cancelled: ({summary}) => ({tone: 'info', title: summary}),
+    failed: ({summary, advice}) => ({tone: 'error', title: summary, message: advice}),
+};
+
+/** Returns the `{tone, title, message}` that tells the player about one result. */
+export const describeResult = (result) => RESULT_DESCRIPTIONS[result.status](result);
+
+/** Returns the `{title, subtitle}` that sums up a batch. */
+export const summarizeResults = (results) => {
+    const joinCounts = (formattersByStatus) =>
+        Object.entries(formattersByStatus)
+            .flatMap(([status, formatStatusCount]) => {
+                const count = results.filter((result) => result.status === status).length;
+
+                return count > 0 ? [formatStatusCount(count)] : [];
+            })
+            .join(', ');
+
+    const changes = joinCounts({
+        imported: (count) => `${formatCount(count, 'game')} added`,
+        repaired: (count) => `${formatCount(count, 'game')} restored`,
+        saveImported: (count) => `${formatCount(count, 'save')} imported`,
+    });
+    const omissions = joinCounts({
+        duplicate: (count) => formatCount(count, 'duplicate'),
+        failed: (count) => `${formatCount(count, 'file')} not imported`,
+        cancelled: (count) => `${formatCount(count, 'file')} cancelled`,
+    });
+
+    return {title: changes || 'Nothing added', subtitle: omissions};
+};

@@ -1,0 +1,24 @@
+import {assertGameFileExists, createGameOutcome} from '../gameFiles.js';
+import {identifyFile} from '../identifyFile.js';
+import {ImportError} from '../importError.js';
+import {MAX_SAVE_BYTES} from '../limits.js';
+import {convertSave} from './convertSave.js';
+
+export const readSaveFile = async (files, file) => {
+    if (file.size > MAX_SAVE_BYTES) {
+        throw new ImportError('unsupportedSave', {size: file.size});
+    }
+
+    return files.readBytes(file.path);
+};
+
+/** Makes `bytes`, a save in any supported form, the battery save of `game`. */
+export const installSave = async ({files, library}, game, bytes) => {
+    await assertGameFileExists(files, game);
+
+    const {header} = await identifyFile(files, game.filePath, '');
+
+    await library.importBatterySave(game.id, convertSave(bytes, header));
+
+    return createGameOutcome('saveImported', game);
+};
