@@ -1,0 +1,49 @@
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {formatLastPlayed} from '../../lib/library/formatting.js';
+import {CONTENT_MAX_WIDTH, SPACING} from '../../theme/tokens.js';
+import {GameCard} from '../GameCard/GameCard.js';
+
+const MIN_COLUMN_COUNT = 2;
+const PREFERRED_CARD_WIDTH = 176;
+const CARD_GAP = SPACING.md;
+const INITIAL_ROW_COUNT = 5;
+
+// Room for the floating Import button under the last row.
+const BOTTOM_PADDING = 96;
+
+const styles = StyleSheet.create({
+    content: {flexGrow: 1, paddingHorizontal: SPACING.edge},
+    row: {gap: CARD_GAP, paddingBottom: CARD_GAP},
+});
+
+/** A virtualised grid of game cards, with as many columns as fit. `now` is the time that last-played times are relative to. */
+export const GameGrid = ({games, now, header, emptyState}) => {
+    const insets = useSafeAreaInsets();
+    const windowWidth = useWindowDimensions().width;
+    const gridWidth = Math.min(windowWidth - insets.left - insets.right, CONTENT_MAX_WIDTH.wide) - 2 * SPACING.edge;
+    const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor((gridWidth + CARD_GAP) / (PREFERRED_CARD_WIDTH + CARD_GAP)));
+    const cardWidth = (gridWidth + CARD_GAP) / columnCount - CARD_GAP;
+
+    return (
+        <FlatList
+            // FlatList cannot change numColumns once mounted.
+            key={columnCount}
+            testID="game-grid"
+            data={games}
+            numColumns={columnCount}
+            keyExtractor={(game) => game.id}
+            renderItem={({item: game}) => <GameCard game={game} lastPlayedText={formatLastPlayed(game.lastPlayedAt, now)} width={cardWidth} />}
+            ListHeaderComponent={header}
+            ListEmptyComponent={emptyState}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            maxToRenderPerBatch={3}
+            windowSize={7}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            columnWrapperStyle={styles.row}
+            contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + BOTTOM_PADDING}]}
+        />
+    );
+};

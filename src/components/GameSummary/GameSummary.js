@@ -1,0 +1,66 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {useServices} from '../../contexts/ServicesContext.js';
+import {useCurrentTime} from '../../hooks/useCurrentTime.js';
+import {useWindowClass} from '../../hooks/useWindowClass.js';
+import {formatByteCount, formatLastPlayed} from '../../lib/library/formatting.js';
+import {reimportGame, selectImportProgress} from '../../reducers/imports.js';
+import {SPACING} from '../../theme/tokens.js';
+import {Button} from '../Button/Button.js';
+import {Card} from '../Card/Card.js';
+import {GameCover} from '../GameCover/GameCover.js';
+import {Text} from '../Text/Text.js';
+
+const styles = StyleSheet.create({
+    landscapeCover: {aspectRatio: 2},
+    row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg},
+    texts: {flex: 1, gap: 2},
+});
+
+/** Checks again after each import, which may have put the file back. */
+const useIsFileMissing = (path) => {
+    const {files} = useServices();
+    const isImporting = useSelector((state) => selectImportProgress(state) !== null);
+    const [isMissing, setIsMissing] = useState(false);
+
+    useEffect(() => {
+        if (!isImporting) {
+            files.exists(path).then((isPresent) => setIsMissing(!isPresent));
+        }
+    }, [files, path, isImporting]);
+
+    return isMissing;
+};
+
+/** The cover and facts of a game, with Play, or with Re-import when its file is missing. */
+export const GameSummary = ({game, onPlay}) => {
+    const dispatch = useDispatch();
+    const now = useCurrentTime();
+    const {isLandscape} = useWindowClass();
+    const isFileMissing = useIsFileMissing(game.filePath);
+
+    return (
+        <Card>
+            <GameCover game={game} style={isLandscape && styles.landscapeCover} />
+            <View style={styles.row}>
+                <View style={styles.texts}>
+                    <Text role="heading" aria-level={2} variant="title">
+                        {game.title}
+                    </Text>
+                    <Text variant="caption" color={isFileMissing ? 'danger' : 'muted'}>
+                        {isFileMissing
+                            ? 'The game’s file is missing. Your saves are kept.'
+                            : `${formatLastPlayed(game.lastPlayedAt, now)} · ${formatByteCount(game.sizeBytes)}`}
+                    </Text>
+                </View>
+                {isFileMissing ? (
+                    <Button label="Re-import" onPress={() => dispatch(reimportGame(game.id))} />
+                ) : (
+                    <Button icon="play" label="Play" onPress={onPlay} />
+                )}
+            </View>
+        </Card>
+    );
+};
