@@ -1,0 +1,56 @@
+// Our own BIOS. Only the interrupt dispatcher and a few returns are ARM code. The rest is JavaScript routines (see index.js),
+// each of which runs when the CPU reaches the undefined instruction at its address.
+import {BIOS_SIZE} from '../bus/memoryMap.js';
+
+export const ROUTINE = {
+    RESET: 0x000,
+    ENTER_CALL: 0x008,
+    FINISH_CALL: 0x170,
+    LEAVE_CALL: 0x188,
+    DELAY: 0x200,
+    HALT: 0x210,
+    STOP: 0x220,
+    WAIT_FOR_INTERRUPT: 0x230,
+    CHECK_INTERRUPT_FLAGS: 0x240,
+};
+
+/** GBATEK lists what a protected read returns after start-up, during and after an interrupt, and after a call. Games depend on these values. */
+export const OPCODE_AFTER_RESET = 0xe129f000;
+
+const OPCODE_AFTER_INTERRUPT = 0xe55ec002;
+const OPCODE_AFTER_CALL = 0xe3a02004;
+const ROUTINE_OPCODE = 0xe7f000f0;
+const UNDEFINED_VECTOR = 0x004;
+const IRQ_VECTOR = 0x018;
+const IRQ_DISPATCHER = 0x128;
+
+const encodeBranch = (address, target) => [address, [0xea000000 | (((target - address - 8) >> 2) & 0xffffff)]];
+
+const SECTIONS = [
+    ...Object.values(ROUTINE).map((address) => [address, [ROUTINE_OPCODE]]),
+    [UNDEFINED_VECTOR, [0xe1b0f00e]], // movs pc, lr
+    encodeBranch(IRQ_VECTOR, IRQ_DISPATCHER),
+    [
+        IRQ_DISPATCHER,
+        [
+            0xe92d500f, // push {r0-r3, r12, lr}
+            0xe3a00301, // mov r0, #0x04000000
+            0xe28fe000, // add lr, pc, #0
+            0xe510f004, // ldr pc, [r0, #-4]
+            0xe8bd500f, // pop {r0-r3, r12, lr}
+            0xe25ef004, // subs pc, lr, #4
+            0,
+            OPCODE_AFTER_INTERRUPT,
+        ],
+    ],
+    [ROUTINE.LEAVE_CALL + 8, [OPCODE_AFTER_CALL]],
+    encodeBranch(ROUTINE.HALT + 4, ROUTINE.FINISH_CALL),
+    encodeBranch(ROUTINE.STOP + 4, ROUTINE.FINISH_CALL),
+    encodeBranch(ROUTINE.WAIT_FOR_INTERRUPT + 4, ROUTINE.CHECK_INTERRUPT_FLAGS),
+];
+
+export const BIOS_WORDS = new Int32Array(BIOS_SIZE / 4);
+
+for (const [address, opcodes] of SECTIONS) {
+    BIOS_WORDS.set(opcodes, address / 4);
+}

@@ -1,0 +1,144 @@
+// All bus timing is one table, built from WAITCNT. For a bus operation and a bus state it gives a transition: the cycles
+// taken and the next state. The state says which memory the code runs from and, for the cartridge, what the prefetcher is doing.
+// The interpreter and DMA consult the table as they run, and the translator as it translates.
+import {REGION, REGION_COUNT, getRomMirror, isRomRegion} from './memoryMap.js';
+import {PREFETCHER_EMPTY, PREFETCHER_STATE_COUNT, createPrefetcher} from './prefetcher.js';
+
+const FIRST_ACCESS_WAITS = [4, 3, 2, 8];
+const SLOW_SEQUENTIAL_WAITS = [2, 4, 8];
+const PREFETCH_ENABLE = 0x4000;
+const SAVE_WAIT_MASK = 0x3;
+
+/** The bits of WAITCNT on which the timing of everything but the save chip depends. */
+export const ROM_TIMING_MASK = 0x47fc;
+
+/** Internal memories come in three speeds. The index is the bus state of code that runs from one. */
+const INTERNAL_SPEEDS = [
+    {halfwordCycles: 1, wordCycles: 1},
+    {halfwordCycles: 1, wordCycles: 2},
+    {halfwordCycles: 3, wordCycles: 6},
+];
+const SPEED_BY_REGION = {[REGION.PALETTE]: 1, [REGION.VRAM]: 1, [REGION.EWRAM]: 2};
+const FIRST_ROM_STATE = INTERNAL_SPEEDS.length;
+const STATE_COUNT = FIRST_ROM_STATE + SLOW_SEQUENTIAL_WAITS.length * PREFETCHER_STATE_COUNT;
+
+// An operation is the index of a row. Sized operations have a row for bytes and halfwords, then one for words.
+export const ROW_LENGTH = 256;
+export const INTERNAL_OPERATION = 0;
+export const END_BURST_OPERATION = ROW_LENGTH;
+
+const FETCH_ROW = 2;
+const RESUME_ROW = 4;
+const JUMP_ROW = 6;
+const ACCESS_ROW = JUMP_ROW + REGION_COUNT * 2;
+
+export const TIMING_TABLE_LENGTH = (ACCESS_ROW + REGION_COUNT * 4) * ROW_LENGTH;
+
+export const getFetchOperation = (byteCount) => (FETCH_ROW + (byteCount >> 2)) << 8;
+export const getResumeOperation = (byteCount) => (RESUME_ROW + (byteCount >> 2)) << 8;
+export const getJumpOperation = (region, byteCount) => (JUMP_ROW + region * 2 + (byteCount >> 2)) << 8;
+export const getAccessOperation = (region, byteCount, isSequential) => (ACCESS_ROW + region * 4 + (isSequential ? 2 : 0) + (byteCount >> 2)) << 8;
+
+export const getTransitionCycles = (transition) => transition & 0xff;
+export const getTransitionState = (transition) => transition >> 8;
+
+const getInternalCycles = (speed, byteCount) => INTERNAL_SPEEDS[speed][byteCount === 4 ? 'wordCycles' : 'halfwordCycles'];
+
+const toBusTransition = (mirror, [cycleCount, prefetcherState]) => [cycleCount, FIRST_ROM_STATE + mirror * PREFETCHER_STATE_COUNT + prefetcherState];
+
+const createInternalTransitions = (state) => {
+    const wait = (cycleCount) => [cycleCount, state];
+    const fetch = (byteCount) => wait(getInternalCycles(state, byteCount));
+
+    return {wait, useCartridge: wait, fetch, resume: fetch, abortCycles: 0};
+};
+
+const createRomTransitions = (state, prefetchers) => {
+    const mirror = Math.floor((state - FIRST_ROM_STATE) / PREFETCHER_STATE_COUNT);
+    const prefetcherState = (state - FIRST_ROM_STATE) % PREFETCHER_STATE_COUNT;
+    const prefetcher = prefetchers[mirror];
+
+    return {
+        wait: (cycleCount) => toBusTransition(mirror, prefetcher.wait(prefetcherState, cycleCount)),
+        useCartridge: (cycleCount) => toBusTransition(mirror, [cycleCount, PREFETCHER_EMPTY]),
+        fetch: (byteCount) => toBusTransition(mirror, prefetcher.fetch(prefetcherState, byteCount / 2)),
+        resume: (byteCount) => toBusTransition(mirror, prefetcher.resume(prefetcherState, byteCount / 2)),
+        abortCycles: prefetcher.getAbortCycles(prefetcherState),
+    };
+};
+
+const buildTimingTable = (waitControl) => {
+    const table = new Uint16Array(TIMING_TABLE_LENGTH);
+    const romSpeeds = SLOW_SEQUENTIAL_WAITS.map((slowWaits, mirror) => ({
+        firstCycles: 1 + FIRST_ACCESS_WAITS[(waitControl >> (2 + mirror * 3)) & 3],
+        nextCycles: 1 + ((waitControl >> (4 + mirror * 3)) & 1 ? 1 : slowWaits),
+    }));
+    const prefetchers = romSpeeds.map((speed) => createPrefetcher(speed, (waitControl & PREFETCH_ENABLE) !== 0));
+
+    const getAccessCycles = (region, byteCount, isSequential) => {
+        if (!isRomRegion(region)) {
+            return region >= REGION.SAVE ? 1 + FIRST_ACCESS_WAITS[waitControl & SAVE_WAIT_MASK] : getInternalCycles(SPEED_BY_REGION[region] ?? 0, byteCount);
+        }
+
+        const {firstCycles, nextCycles} = romSpeeds[getRomMirror(region)];
+
+        return (isSequential ? nextCycles : firstCycles) + (byteCount === 4 ? nextCycles : 0);
+    };
+
+    const describeAccess = (transitions, region, byteCount, isSequential) => {
+        const cycleCount = getAccessCycles(region, byteCount, isSequential);
+
+        return region >= REGION.ROM ? transitions.useCartridge(transitions.abortCycles + cycleCount) : transitions.wait(cycleCount);
+    };
+
+    const describeJump = (transitions, region, byteCount) => {
+        if (!isRomRegion(region)) {
+            return [getAccessCycles(region, byteCount, false), SPEED_BY_REGION[region] ?? 0];
+        }
+
+        const [cycleCount, prefetcherState] = prefetchers[getRomMirror(region)].startBurst(byteCount / 2);
+
+        return toBusTransition(getRomMirror(region), [transitions.abortCycles + cycleCount, prefetcherState]);
+    };
+
+    for (let state = 0; state < STATE_COUNT; state++) {
+        const transitions = state < FIRST_ROM_STATE ? createInternalTransitions(state) : createRomTransitions(state, prefetchers);
+        const setTransition = (operation, transition) => {
+            table[operation + state] = transition[0] | (transition[1] << 8);
+        };
+
+        setTransition(INTERNAL_OPERATION, transitions.wait(1));
+        setTransition(END_BURST_OPERATION, transitions.useCartridge(0));
+
+        for (const byteCount of [2, 4]) {
+            setTransition(getFetchOperation(byteCount), transitions.fetch(byteCount));
+            setTransition(getResumeOperation(byteCount), transitions.resume(byteCount));
+
+            for (let region = 0; region < REGION_COUNT; region++) {
+                setTransition(getJumpOperation(region, byteCount), describeJump(transitions, region, byteCount));
+                setTransition(getAccessOperation(region, byteCount, false), describeAccess(transitions, region, byteCount, false));
+                setTransition(getAccessOperation(region, byteCount, true), describeAccess(transitions, region, byteCount, true));
+            }
+        }
+    }
+
+    return table;
+};
+
+// Games switch between a few settings, for instance around each access to the save chip.
+const MAX_CACHED_TABLE_COUNT = 32;
+const cachedTables = new Map();
+
+export const getTimingTable = (waitControl) => {
+    const key = waitControl & (ROM_TIMING_MASK | SAVE_WAIT_MASK);
+
+    if (!cachedTables.has(key)) {
+        if (cachedTables.size === MAX_CACHED_TABLE_COUNT) {
+            cachedTables.clear();
+        }
+
+        cachedTables.set(key, buildTimingTable(key));
+    }
+
+    return cachedTables.get(key);
+};

@@ -1,0 +1,100 @@
+import {createHandlerCompiler} from './handlerCompiler.js';
+import {CONDITION_ALWAYS} from './instructions/conditions.js';
+import {createPipeline} from './pipeline.js';
+import {MODE, REGISTER, STATUS, createStatusRegisters} from './registers.js';
+
+const {LR, THUMB, CONTROL} = REGISTER;
+const {IRQ_DISABLE} = STATUS;
+const STATUS_FIELD = {CONTROL: 1, FLAGS: 8};
+const CONTROL_FIELD_MASK = 0xff;
+const FLAGS_FIELD_MASK = 0xf0000000 | 0;
+
+export const VECTOR = {RESET: 0x00, UNDEFINED: 0x04, SOFTWARE_INTERRUPT: 0x08, IRQ: 0x18};
+
+const mergeStatusFields = (oldValue, newValue, fields) => {
+    const mask = (fields & STATUS_FIELD.CONTROL ? CONTROL_FIELD_MASK : 0) | (fields & STATUS_FIELD.FLAGS ? FLAGS_FIELD_MASK : 0);
+
+    return (oldValue & ~mask) | (newValue & mask);
+};
+
+/** The ARM7TDMI's interpreter. `runBiosRoutine()` is offered each undefined instruction, and returns whether it was one of the BIOS's. */
+export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
+    const {registers} = views;
+    const status = createStatusRegisters(views);
+    const pipeline = createPipeline(views, {bus, memory});
+    const {advance, getNextAddress} = pipeline;
+
+    const enterException = (vector, mode, returnAddress) => {
+        const oldStatus = status.getCurrent();
+
+        status.setControl((oldStatus & STATUS.FIQ_DISABLE) | IRQ_DISABLE | mode);
+        status.setSaved(oldStatus);
+        registers[LR] = returnAddress;
+        registers[THUMB] = 0;
+        pipeline.jump(vector);
+    };
+
+    /** What instruction descriptions reach through `callSystem`. */
+    const system = {
+        readStatus: status.getCurrent,
+        readSavedStatus: status.getSaved,
+        writeStatus: (value, fields) => {
+            const oldValue = status.getCurrent();
+            const writableFields = (oldValue & STATUS.MODE) === MODE.USER ? fields & STATUS_FIELD.FLAGS : fields;
+
+            status.setCurrent(mergeStatusFields(oldValue, value & ~STATUS.THUMB, writableFields));
+        },
+        writeSavedStatus: (value, fields) => status.setSaved(mergeStatusFields(status.getSaved(), value, fields)),
+        restoreStatus: () => status.setCurrent(status.getSaved()),
+        enterUserBank: status.enterUserBank,
+        leaveUserBank: status.leaveUserBank,
+        swap: bus.swap,
+        raiseSoftwareInterrupt: () => enterException(VECTOR.SOFTWARE_INTERRUPT, MODE.SUPERVISOR, getNextAddress()),
+        raiseUndefined: () => {
+            if (!runBiosRoutine()) {
+                enterException(VECTOR.UNDEFINED, MODE.UNDEFINED, getNextAddress());
+            }
+        },
+    };
+
+    const {compileArmHandler, compileThumbHandler, compileConditionTest} = createHandlerCompiler({registers, bus, pipeline, system});
+    const armHandlers = new Array(0x1000).fill(null);
+    const thumbHandlers = new Array(0x400).fill(null);
+    const conditionTests = new Array(16).fill(null);
+
+    const executeArm = (opcode) => {
+        const conditionCode = opcode >>> 28;
+
+        if (conditionCode === CONDITION_ALWAYS || (conditionTests[conditionCode] ??= compileConditionTest(conditionCode))(opcode)) {
+            (armHandlers[((opcode >> 16) & 0xff0) | ((opcode >> 4) & 0xf)] ??= compileArmHandler(opcode))(opcode);
+        }
+    };
+
+    const executeThumb = (opcode) => (thumbHandlers[(opcode >> 6) & 0x3ff] ??= compileThumbHandler(opcode))(opcode);
+
+    return {
+        status,
+        pipeline,
+
+        /** Executes one instruction. Its first cycle is the fetch of the opcode two instructions ahead. */
+        step: () => {
+            const opcode = advance();
+
+            if (registers[THUMB]) {
+                executeThumb(opcode);
+            } else {
+                executeArm(opcode);
+            }
+        },
+
+        acceptsInterrupts: () => (registers[CONTROL] & IRQ_DISABLE) === 0,
+
+        /** The interrupt takes the place of the next instruction, whose fetch cycle still happens. */
+        enterInterrupt: () => {
+            const returnAddress = getNextAddress() + 4;
+
+            advance();
+            enterException(VECTOR.IRQ, MODE.IRQ, returnAddress);
+        },
+    };
+};

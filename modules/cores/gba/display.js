@@ -1,0 +1,232 @@
+import {defineFieldPart, defineFields} from '../shared/machineState.js';
+import {UNREADABLE} from './bus/io.js';
+import {REGION} from './bus/memoryMap.js';
+import {DMA_TRIGGER} from './dma/registers.js';
+import {INTERRUPT} from './interrupts.js';
+import {CLOCK, EVENT, NEVER} from './scheduler.js';
+
+const LINE_CYCLES = 1232;
+const LINE_COUNT = 228;
+const VISIBLE_LINE_COUNT = 160;
+const BLANK_LINE_COUNT = LINE_COUNT - VISIBLE_LINE_COUNT;
+
+export const FRAME_CYCLES = LINE_CYCLES * LINE_COUNT;
+
+/** The cycle of a line on which the H-blank flag is set. Interrupts and DMA follow their flags by these delays. */
+const HORIZONTAL_BLANK_CYCLE = 1007;
+const INTERRUPT_DELAY = 1;
+const DMA_DELAY = 0;
+const CAPTURE_DMA_DELAY = 3;
+const FIRST_CAPTURE_LINE = 2;
+const CAPTURE_END_LINE = FIRST_CAPTURE_LINE + VISIBLE_LINE_COUNT;
+
+/** Where the beam is when the BIOS hands over to the cartridge: within line 126. */
+export const BOOT_TIME = (BLANK_LINE_COUNT + 126) * LINE_CYCLES + 800;
+
+const DISPSTAT = 0x04;
+const VCOUNT = 0x06;
+const LAST_REGISTER = 0x54;
+const STATUS = {VERTICAL_BLANK: 0x01, HORIZONTAL_BLANK: 0x02, LINE_MATCH: 0x04};
+const STATUS_WRITABLE_BITS = 0xff38;
+
+/** DISPCNT, the green swap, BG0CNT to BG3CNT, WININ, WINOUT, BLDCNT and BLDALPHA. The other registers are write-only. */
+const READABLE_BITS = {
+    0x00: 0xfff7,
+    0x02: 0x0001,
+    0x08: 0xdfff,
+    0x0a: 0xdfff,
+    0x0c: 0xffff,
+    0x0e: 0xffff,
+    0x48: 0x3f3f,
+    0x4a: 0x3f3f,
+    0x50: 0x3fff,
+    0x52: 0x1f1f,
+};
+
+/** LINES_RUN counts the lines given to the renderer since the start of the last vertical blank. */
+const FIELD = defineFields(['LINES_RUN']);
+const {LINES_RUN} = FIELD;
+const {NOW} = CLOCK;
+const {DRAW_LINE, LINE_START, HORIZONTAL_BLANK} = EVENT;
+
+export const DISPLAY_STATE_PARTS = {display: defineFieldPart(FIELD)};
+
+const countLines = (time) => (time / LINE_CYCLES) | 0;
+const getLine = (time) => (countLines(time) + VISIBLE_LINE_COUNT) % LINE_COUNT;
+const countHorizontalBlanks = (time) => countLines(time + LINE_CYCLES - HORIZONTAL_BLANK_CYCLE);
+
+/** The first time after `time` at which `line` starts. */
+const getNextLineStart = (time, line) => (countLines(time) + 1 + ((line - getLine(time) - 1 + LINE_COUNT) % LINE_COUNT)) * LINE_CYCLES;
+
+const getNextHorizontalBlank = (time) => countHorizontalBlanks(time) * LINE_CYCLES + HORIZONTAL_BLANK_CYCLE;
+
+const getNextVisibleHorizontalBlank = (time) => {
+    const blankTime = getNextHorizontalBlank(time);
+
+    return getLine(blankTime) < VISIBLE_LINE_COUNT ? blankTime : getNextLineStart(blankTime, 0) + HORIZONTAL_BLANK_CYCLE;
+};
+
+/** BG2X, BG2Y, BG3X and BG3Y. */
+const isReferencePoint = (offset) => (offset & ~0x17) === 0x28;
+
+/** The display's timing and registers. The beam's position is computed from the clock, so a line has an event only if something happens on it. */
+export const createDisplay = ({display: fields, io, clock}, {scheduler, interrupts, stability, dma, video, writtenRegions}) => {
+    let isDrawing = false;
+
+    const getMatchLine = () => io[DISPSTAT >> 1] >> 8;
+
+    // DISPSTAT has the three interrupt enables in the same order as IF.
+    const getEnabledInterrupts = () => (io[DISPSTAT >> 1] >> 3) & 7;
+
+    const reportWrites = (region, handleWrite) => {
+        if (writtenRegions[region]) {
+            writtenRegions[region] = 0;
+            handleWrite();
+        }
+    };
+
+    const runPendingLines = (time) => {
+        const lineCount = countHorizontalBlanks(time);
+
+        if (isDrawing) {
+            reportWrites(REGION.PALETTE, video.handlePaletteWrite);
+            reportWrites(REGION.OAM, video.handleOamWrite);
+        }
+
+        while (fields[LINES_RUN] < lineCount) {
+            video.runLine((fields[LINES_RUN]++ + VISIBLE_LINE_COUNT) % LINE_COUNT, isDrawing);
+        }
+    };
+
+    const scheduleLineStart = (time) => {
+        const nextLine = dma.isWaitingFor(DMA_TRIGGER.VIDEO_CAPTURE) ? (getLine(time) + 1) % LINE_COUNT : VISIBLE_LINE_COUNT;
+        const canMatch = getEnabledInterrupts() & INTERRUPT.LINE_MATCH && getMatchLine() < LINE_COUNT;
+
+        scheduler.schedule(LINE_START, Math.min(getNextLineStart(time, nextLine), canMatch ? getNextLineStart(time, getMatchLine()) : NEVER));
+    };
+
+    const scheduleHorizontalBlank = (time) => {
+        if (getEnabledInterrupts() & INTERRUPT.HORIZONTAL_BLANK) {
+            scheduler.schedule(HORIZONTAL_BLANK, getNextHorizontalBlank(time));
+        } else {
+            scheduler.schedule(HORIZONTAL_BLANK, dma.isWaitingFor(DMA_TRIGGER.HORIZONTAL_BLANK) ? getNextVisibleHorizontalBlank(time) : NEVER);
+        }
+    };
+
+    const scheduleEvents = () => {
+        scheduleLineStart(clock[NOW]);
+        scheduleHorizontalBlank(clock[NOW]);
+    };
+
+    const raiseIfEnabled = (interrupt, time) => {
+        if (getEnabledInterrupts() & interrupt) {
+            interrupts.raise(interrupt, time + INTERRUPT_DELAY);
+        }
+    };
+
+    const readStatus = (time) => {
+        const line = getLine(time);
+
+        stability.limitTo(getNextHorizontalBlank(time));
+
+        return (
+            io[DISPSTAT >> 1] |
+            (line >= VISIBLE_LINE_COUNT && line < LINE_COUNT - 1 ? STATUS.VERTICAL_BLANK : 0) |
+            (time % LINE_CYCLES >= HORIZONTAL_BLANK_CYCLE ? STATUS.HORIZONTAL_BLANK : 0) |
+            (line === getMatchLine() ? STATUS.LINE_MATCH : 0)
+        );
+    };
+
+    const writeStatus = (value) => {
+        const line = getLine(clock[NOW]);
+        const wasMatching = line === getMatchLine();
+
+        io[DISPSTAT >> 1] = value & STATUS_WRITABLE_BITS;
+        scheduleEvents();
+
+        if (!wasMatching && line === getMatchLine()) {
+            raiseIfEnabled(INTERRUPT.LINE_MATCH, clock[NOW]);
+        }
+    };
+
+    scheduler.setHandler(DRAW_LINE, (time) => {
+        runPendingLines(time);
+        scheduler.schedule(DRAW_LINE, getNextVisibleHorizontalBlank(time));
+    });
+
+    scheduler.setHandler(LINE_START, (time) => {
+        const line = getLine(time);
+
+        if (line === VISIBLE_LINE_COUNT) {
+            raiseIfEnabled(INTERRUPT.VERTICAL_BLANK, time);
+            dma.trigger(DMA_TRIGGER.VERTICAL_BLANK, time + DMA_DELAY);
+        }
+
+        if (line === getMatchLine()) {
+            raiseIfEnabled(INTERRUPT.LINE_MATCH, time);
+        }
+
+        if (line >= FIRST_CAPTURE_LINE && line < CAPTURE_END_LINE) {
+            dma.trigger(DMA_TRIGGER.VIDEO_CAPTURE, time + CAPTURE_DMA_DELAY);
+        } else if (line === CAPTURE_END_LINE) {
+            dma.endVideoCapture();
+        }
+
+        scheduleLineStart(time);
+    });
+
+    scheduler.setHandler(HORIZONTAL_BLANK, (time) => {
+        raiseIfEnabled(INTERRUPT.HORIZONTAL_BLANK, time);
+
+        if (getLine(time) < VISIBLE_LINE_COUNT) {
+            dma.trigger(DMA_TRIGGER.HORIZONTAL_BLANK, time + DMA_DELAY);
+        }
+
+        scheduleHorizontalBlank(time);
+    });
+
+    return {
+        registerRanges: [[0, LAST_REGISTER]],
+        scheduleEvents,
+        handleStateLoaded: () => writtenRegions.fill(1),
+
+        readRegister: (offset) => {
+            if (offset === DISPSTAT || offset === VCOUNT) {
+                stability.limitTo((countLines(clock[NOW]) + 1) * LINE_CYCLES);
+
+                return offset === VCOUNT ? getLine(clock[NOW]) : readStatus(clock[NOW]);
+            }
+
+            return offset in READABLE_BITS ? io[offset >> 1] & READABLE_BITS[offset] : UNREADABLE;
+        },
+
+        writeRegister: (offset, value) => {
+            if (offset === DISPSTAT) {
+                writeStatus(value);
+            } else if (offset !== VCOUNT) {
+                runPendingLines(clock[NOW]);
+                io[offset >> 1] = value;
+
+                if (isReferencePoint(offset)) {
+                    video.handleReferencePointWrite(offset);
+                }
+            }
+        },
+
+        /** Video memory is written without notice, so a frame that is shown draws each line on time. */
+        resume: (shouldDraw) => {
+            isDrawing = shouldDraw;
+            scheduler.schedule(DRAW_LINE, shouldDraw ? getNextVisibleHorizontalBlank(clock[NOW]) : NEVER);
+        },
+
+        /** Leaves the same state whether or not lines were being drawn. */
+        suspend: () => {
+            runPendingLines(clock[NOW]);
+            scheduler.schedule(DRAW_LINE, NEVER);
+        },
+
+        endFrame: () => {
+            fields[LINES_RUN] -= LINE_COUNT;
+        },
+    };
+};

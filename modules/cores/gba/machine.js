@@ -1,0 +1,153 @@
+import {createBios} from './bios/index.js';
+import {BUS_STATE_PARTS, createBus} from './bus/index.js';
+import {IO_STATE_PARTS, createIo} from './bus/io.js';
+import {MEMORY_STATE_PARTS, createMemory} from './bus/memory.js';
+import {OPEN_BUS_STATE_PARTS} from './bus/openBus.js';
+import {CARTRIDGE_STATE_PARTS, createCartridge} from './cartridge/index.js';
+import {createCpu} from './cpu/index.js';
+import {REGISTER_STATE_PARTS} from './cpu/registers.js';
+import {BOOT_TIME, DISPLAY_STATE_PARTS, FRAME_CYCLES, createDisplay} from './display.js';
+import {createDma} from './dma/index.js';
+import {DMA_STATE_PARTS} from './dma/registers.js';
+import {INTERRUPT_STATE_PARTS, createInterrupts} from './interrupts.js';
+import {createKeypad} from './keypad.js';
+import {CLOCK, NEVER, SCHEDULER_STATE_PARTS, createScheduler} from './scheduler.js';
+import {SERIAL_STATE_PARTS, createSerial} from './serial.js';
+import {SOUND_STATE_PARTS} from './sound/index.js';
+import {SOUND_PORT_STATE_PARTS, createSoundPort} from './soundPort.js';
+import {createStability} from './stability.js';
+import {createSystemControl} from './systemControl.js';
+import {TIMER_STATE_PARTS, createTimers} from './timers.js';
+import {VIDEO_STATE_PARTS, createVideo} from './video/index.js';
+import {createWorkspace} from './workspace.js';
+
+const {NOW, DEADLINE} = CLOCK;
+
+const STATE_PARTS = {
+    ...REGISTER_STATE_PARTS,
+    ...SCHEDULER_STATE_PARTS,
+    ...BUS_STATE_PARTS,
+    ...OPEN_BUS_STATE_PARTS,
+    ...IO_STATE_PARTS,
+    ...INTERRUPT_STATE_PARTS,
+    ...TIMER_STATE_PARTS,
+    ...DMA_STATE_PARTS,
+    ...DISPLAY_STATE_PARTS,
+    ...VIDEO_STATE_PARTS,
+    ...SERIAL_STATE_PARTS,
+    ...SOUND_PORT_STATE_PARTS,
+    ...SOUND_STATE_PARTS,
+    ...MEMORY_STATE_PARTS,
+    ...CARTRIDGE_STATE_PARTS,
+};
+
+/** The circuit board: creates each block and connects it. An arrow function stands for a connection to a block that is created later. */
+export const createMachine = ({translate}) => {
+    const {state, workspace} = createWorkspace(STATE_PARTS, translate);
+    const {views} = state;
+    const {clock} = views;
+    const {timingTable, writtenRegions} = workspace;
+
+    const scheduler = createScheduler(views);
+    const stability = createStability();
+    const interrupts = createInterrupts(views, {scheduler, stability});
+    const cartridge = createCartridge({views});
+    const video = createVideo({views, io: views.io, palette: views.palette, vram: views.vram, oam: views.oam});
+    const io = createIo(views, {scheduler, stability, readOpenBus: () => memory.openBus.readWord()});
+    const memory = createMemory(views, {workspace, cartridge, stability, io, handleCodeWrite: () => {}});
+    const bus = createBus(views, {timingTable, memory, scheduler, runDma: () => dma.run()});
+    const cpu = createCpu(views, {bus, memory, runBiosRoutine: () => bios.runRoutine()});
+    const bios = createBios(views, {cpu, bus, memory, interrupts, stability});
+
+    const handleTriggersChanged = () => {
+        display.scheduleEvents();
+        soundPort.handleDmaChanged();
+    };
+
+    const dma = createDma(views, {scheduler, interrupts, bus, memory, handleTriggersChanged});
+    const display = createDisplay(views, {scheduler, interrupts, stability, dma, video, writtenRegions});
+    const soundPort = createSoundPort(views, {scheduler, stability, dma});
+    const timers = createTimers(views, {scheduler, interrupts, stability, setSoundTimer: soundPort.setTimer});
+    const serial = createSerial(views, {scheduler, interrupts});
+    const keypad = createKeypad(views, {interrupts});
+    const systemControl = createSystemControl(views, {timingTable, memory, interrupts, handleRomTiming: () => {}});
+
+    [display, soundPort, dma, timers, serial, keypad, interrupts, systemControl].forEach(io.attachDevice);
+
+    const runUntilStopTime = () => {
+        for (;;) {
+            if (clock[NOW] >= clock[DEADLINE]) {
+                scheduler.runDueEvents();
+
+                if (scheduler.hasReachedStopTime()) {
+                    return;
+                }
+            }
+
+            if (interrupts.isHalted()) {
+                if (!bus.yieldToDma()) {
+                    clock[NOW] = clock[DEADLINE];
+                }
+            } else if (interrupts.isLineAsserted() && cpu.acceptsInterrupts()) {
+                cpu.enterInterrupt();
+            } else {
+                cpu.step();
+            }
+        }
+    };
+
+    return {
+        state,
+        cpu,
+        memory,
+        cartridge,
+        video,
+        soundPort,
+        serial,
+        keypad,
+        getTime: () => clock[NOW],
+
+        /** Returns the machine's own copy of `rom`. */
+        powerOn: (rom) => {
+            const romCopy = memory.loadRom(rom);
+
+            state.reset(romCopy);
+            clock[NOW] = BOOT_TIME;
+            [scheduler, systemControl, video, soundPort, timers].forEach((block) => block.reset());
+            keypad.setHeldKeys(0);
+            display.scheduleEvents();
+            bios.boot();
+
+            return romCopy;
+        },
+
+        restoreSnapshot: (snapshot) => {
+            state.restoreSnapshot(snapshot);
+            [scheduler, systemControl, display].forEach((block) => block.handleStateLoaded());
+        },
+
+        /** Runs to the first instruction boundary at or after `stopTime`, or until the link peer has no reply. */
+        runUntil: (stopTime, shouldDraw) => {
+            display.resume(shouldDraw);
+            scheduler.setStopTime(stopTime);
+
+            if (serial.isWaiting()) {
+                serial.requestReply();
+            }
+
+            runUntilStopTime();
+            scheduler.setStopTime(NEVER);
+            display.suspend();
+        },
+
+        /** Makes every time relative to the vertical blank that has just begun. */
+        endFrame: () => {
+            timers.rebase(FRAME_CYCLES);
+            soundPort.rebase(FRAME_CYCLES);
+            interrupts.rebase(FRAME_CYCLES);
+            scheduler.rebase(FRAME_CYCLES);
+            display.endFrame();
+            memory.openBus.endFrame();
+        },
+    };
+};
