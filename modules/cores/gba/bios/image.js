@@ -17,6 +17,9 @@ export const ROUTINE = {
 /** GBATEK lists what a protected read returns after start-up, during and after an interrupt, and after a call. Games depend on these values. */
 export const OPCODE_AFTER_RESET = 0xe129f000;
 
+/** A function that only returns, for the calls that hand out function addresses. */
+export const EMPTY_FUNCTION_ADDRESS = 0x250;
+
 const OPCODE_AFTER_INTERRUPT = 0xe55ec002;
 const OPCODE_AFTER_CALL = 0xe3a02004;
 const ROUTINE_OPCODE = 0xe7f000f0;
@@ -29,6 +32,7 @@ const encodeBranch = (address, target) => [address, [0xea000000 | (((target - ad
 const SECTIONS = [
     ...Object.values(ROUTINE).map((address) => [address, [ROUTINE_OPCODE]]),
     [UNDEFINED_VECTOR, [0xe1b0f00e]], // movs pc, lr
+    [EMPTY_FUNCTION_ADDRESS, [0xe12fff1e]], // bx lr
     encodeBranch(IRQ_VECTOR, IRQ_DISPATCHER),
     [
         IRQ_DISPATCHER,

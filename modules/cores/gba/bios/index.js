@@ -5,7 +5,7 @@ import {MODE, REGISTER, STATUS} from '../cpu/registers.js';
 import {INTERRUPT} from '../interrupts.js';
 import {CLOCK} from '../scheduler.js';
 import {createBiosCalls} from './calls/index.js';
-import {OPCODE_AFTER_RESET, ROUTINE} from './image.js';
+import {EMPTY_FUNCTION_ADDRESS, OPCODE_AFTER_RESET, ROUTINE} from './image.js';
 
 // During a call, two of the registers saved on the supervisor stack hold its progress, so that interrupts can nest calls.
 const {R0, R1, R2, R11: NEXT_ROUTINE, R12: DELAY_CYCLES, SP, LR, PC, THUMB} = REGISTER;
@@ -57,7 +57,7 @@ const createCallBus = (memory, bus) => ({
 export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => {
     const {registers, clock} = views;
     const {status, pipeline} = cpu;
-    const runCall = createBiosCalls({registers, bus: createCallBus(memory, bus)});
+    const runCall = createBiosCalls({registers, bus: createCallBus(memory, bus), emptyFunctionAddress: EMPTY_FUNCTION_ADDRESS});
 
     /** The routine's own opcode fetch was the first of the cycles. */
     const spendRoutineCycles = (cycleCount) => {
