@@ -35,3 +35,10 @@ export const getSystemFormats = (system) => Object.keys(LINE_SHAPES_BY_SYSTEM[sy
 
 /** The shapes that `format` accepts on `system`, the usual one first. Empty when the format belongs to another system. */
 export const getLineShapes = (system, format) => (getSystemFormats(system).includes(format) ? LINE_SHAPES_BY_SYSTEM[system][format] : []);
+
+/** For example "GameShark or Game Genie". */
+export const describeSystemFormats = (system) => {
+    const labels = getSystemFormats(system).map((format) => FORMAT_LABELS[format]);
+
+    return `${labels.slice(0, -1).join(', ')} or ${labels[labels.length - 1]}`;
+};
