@@ -12,6 +12,7 @@ import {ALL_FIFOS, SAMPLE_CHANNEL_STATE_PARTS, createSampleChannels} from './sam
 /** CYCLE_REMAINDER holds the cycles that `rebase` has subtracted and that do not yet make a whole dot. */
 const FIELD = defineFields(['CYCLE_REMAINDER']);
 const CYCLES_PER_DOT_SHIFT = 2;
+const WORD_MASK = ~0;
 
 export const NO_FIFO_REQUEST = NEVER;
 
@@ -21,6 +22,8 @@ export const SOUND_STATE_PARTS = {
     soundMixerControl: MIXER_CONTROL_STATE,
     soundTimeBase: defineFieldPart(FIELD),
 };
+
+const getFifoIndex = (offset) => (offset - OFFSET.FIFO_A) >> 2;
 
 /** The sound hardware of the Advance. Times are in processor cycles. */
 export const createSound = (views) => {
@@ -100,13 +103,22 @@ export const createSound = (views) => {
         if (offset >= OFFSET.FIFO_A) {
             const shift = (offset & 3) * 8;
 
-            sampleChannels.writeFifo((offset - OFFSET.FIFO_A) >> 2, value << shift, (-1 >>> (32 - byteCount * 8)) << shift, time);
+            sampleChannels.writeFifo(getFifoIndex(offset), value << shift, ((1 << (byteCount * 8)) - 1) << shift, time);
 
             return;
         }
 
         for (let index = 0; index < byteCount; index++) {
             writeRegisterByte(offset + index, (value >> (index * 8)) & 0xff, time);
+        }
+    };
+
+    /** Sound DMA makes nearly every write, so it skips the byte lanes. */
+    const writeWord = (offset, value, time) => {
+        if (offset >= OFFSET.FIFO_A) {
+            sampleChannels.writeFifo(getFifoIndex(offset), value, WORD_MASK, time);
+        } else {
+            writeBytes(offset, value, 4, time);
         }
     };
 
@@ -136,7 +148,7 @@ export const createSound = (views) => {
         readHalfword,
         writeByte: (offset, value, time) => writeBytes(offset, value, 1, time),
         writeHalfword: (offset, value, time) => writeBytes(offset, value, 2, time),
-        writeWord: (offset, value, time) => writeBytes(offset, value, 4, time),
+        writeWord,
         setTimer: sampleChannels.setTimer,
         getNextFifoRequestTime: sampleChannels.getNextRequestTime,
         takeFifoRequests: sampleChannels.takeRequests,

@@ -7,8 +7,8 @@ export const MIXER_CONTROL_STATE = defineFieldPart(MIXER_REGISTER, Uint8Array);
 const FIFO_A_FULL_VOLUME = 0x04;
 
 /** ROUTING has one nibble for each FIFO. */
-const ROUTE_RIGHT = 0x1;
-const ROUTE_LEFT = 0x2;
+export const ROUTE_RIGHT = 0x1;
+export const ROUTE_LEFT = 0x2;
 const ROUTE_TIMER_1 = 0x4;
 const ROUTE_RESET = 0x8;
 
@@ -33,7 +33,7 @@ export const createMixerControl = (registers) => {
 
     const hasRoute = (fifoIndex, route) => ((registers[MIXER_REGISTER.ROUTING] >> (fifoIndex * 4)) & route) !== 0;
 
-    const getFifoGain = (fifoIndex) => (registers[MIXER_REGISTER.VOLUMES] & (FIFO_A_FULL_VOLUME << fifoIndex) ? FIFO_FULL_GAIN : FIFO_FULL_GAIN >> 1);
+    const getRoutedGain = (fifoIndex) => (registers[MIXER_REGISTER.VOLUMES] & (FIFO_A_FULL_VOLUME << fifoIndex) ? FIFO_FULL_GAIN : FIFO_FULL_GAIN >> 1);
 
     const getBias = () => ((registers[MIXER_REGISTER.BIAS_HIGH] << 8) | registers[MIXER_REGISTER.BIAS_LOW]) & DAC_MAXIMUM;
 
@@ -41,8 +41,7 @@ export const createMixerControl = (registers) => {
         powerOn,
         getToneBaseGain: () => TONE_BASE_GAINS[registers[MIXER_REGISTER.VOLUMES] & 3],
         getFifoTimerIndex: (fifoIndex) => (hasRoute(fifoIndex, ROUTE_TIMER_1) ? 1 : 0),
-        getFifoLeftGain: (fifoIndex) => (hasRoute(fifoIndex, ROUTE_LEFT) ? getFifoGain(fifoIndex) : 0),
-        getFifoRightGain: (fifoIndex) => (hasRoute(fifoIndex, ROUTE_RIGHT) ? getFifoGain(fifoIndex) : 0),
+        getFifoGain: (fifoIndex, route) => (hasRoute(fifoIndex, route) ? getRoutedGain(fifoIndex) : 0),
         // The DAC clips the sum of the bias and all channels.
         getMinimumOutput: () => Math.imul(getBias(), -DAC_GAIN),
         getMaximumOutput: () => (DAC_MAXIMUM - getBias()) * DAC_GAIN,

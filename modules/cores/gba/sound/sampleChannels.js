@@ -1,6 +1,7 @@
 import {defineArrayPart} from '../../shared/machineState.js';
 import {NEVER, countDueEvents, rebaseEventTime} from '../../shared/sound/clock.js';
 import {createMixerInput} from '../../shared/sound/mixerInput.js';
+import {ROUTE_LEFT, ROUTE_RIGHT} from './mixerControl.js';
 import {SAMPLE_FIFO_STATE, SAMPLE_FIFO_WORDS, createSampleFifo} from './sampleFifo.js';
 
 const FIFO_COUNT = 2;
@@ -70,10 +71,12 @@ export const createSampleChannels = (views, {synthesizer, control, isEnabled, co
     };
 
     const advance = (time) => {
-        for (let timerIndex = 0; timerIndex < TIMER_COUNT; timerIndex++) {
-            if (overflowTimes[timerIndex] <= time) {
-                advanceTimer(timerIndex, time);
-            }
+        if (overflowTimes[0] <= time) {
+            advanceTimer(0, time);
+        }
+
+        if (overflowTimes[1] <= time) {
+            advanceTimer(1, time);
         }
     };
 
@@ -121,22 +124,23 @@ export const createSampleChannels = (views, {synthesizer, control, isEnabled, co
         }
     };
 
+    /** Zero while audio is off. */
+    const getGain = (fifoIndex, route) => (isConnected ? control.getFifoGain(fifoIndex, route) : 0);
+
     const setConnected = (isAudioEnabled) => {
+        const wasConnected = isConnected;
+
         isConnected = isAudioEnabled;
 
-        for (let index = 0; index < FIFO_COUNT; index++) {
-            if (isConnected) {
-                mixerInputs[index].connect(fifos[index].getSample(), control.getFifoLeftGain(index), control.getFifoRightGain(index));
-            } else {
-                mixerInputs[index].disconnect();
-            }
+        for (let index = 0; (wasConnected || isConnected) && index < FIFO_COUNT; index++) {
+            mixerInputs[index].connect(fifos[index].getSample(), getGain(index, ROUTE_LEFT), getGain(index, ROUTE_RIGHT));
         }
     };
 
     /** The channels must have advanced to `time`. */
     const updateGains = (time) => {
         for (let index = 0; isConnected && index < FIFO_COUNT; index++) {
-            mixerInputs[index].setGains(convertToDots(time), fifos[index].getSample(), control.getFifoLeftGain(index), control.getFifoRightGain(index));
+            mixerInputs[index].setGains(convertToDots(time), fifos[index].getSample(), getGain(index, ROUTE_LEFT), getGain(index, ROUTE_RIGHT));
         }
     };
 

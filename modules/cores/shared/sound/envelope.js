@@ -43,6 +43,8 @@ export const createEnvelope = (state, channelRegisters) => {
         state[FIELD.IS_RUNNING] = 0;
     };
 
+    const isCounting = () => state[FIELD.IS_RUNNING] !== 0 && (state[FIELD.COUNTDOWN] | getPace()) !== 0;
+
     const tickCountdown = () => {
         if (state[FIELD.COUNTDOWN] !== 0) {
             state[FIELD.COUNTDOWN]--;
@@ -71,5 +73,5 @@ export const createEnvelope = (state, channelRegisters) => {
         state[FIELD.VOLUME] = ((state[FIELD.VOLUME] ^ inversionMask) + offset) & MAX_VOLUME;
     };
 
-    return {getVolume, isDacEnabled, trigger, stop, tickCountdown, isStepDue, stepVolume, applyWriteGlitch};
+    return {getVolume, isDacEnabled, trigger, stop, isCounting, tickCountdown, isStepDue, stepVolume, applyWriteGlitch};
 };

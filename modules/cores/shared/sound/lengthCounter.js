@@ -13,11 +13,13 @@ export const createLengthCounter = (state, channelRegisters, maximumTicks) => {
         state[FIELD.REMAINING_TICKS] = maximumTicks - (registerValue & (maximumTicks - 1));
     };
 
-    const tick = () => isEnabled() && state[FIELD.REMAINING_TICKS] !== 0 && --state[FIELD.REMAINING_TICKS] === 0;
+    const isCounting = () => isEnabled() && state[FIELD.REMAINING_TICKS] !== 0;
+
+    const tick = () => --state[FIELD.REMAINING_TICKS] === 0;
 
     /** The enable bit gates the 256 Hz clock, so opening the gate while `isClockHigh` makes an extra edge. */
     const handleControlWrite = (previousValue, isClockHigh) => {
-        const hasExpired = isClockHigh && (previousValue & CONTROL_LENGTH_ENABLE) === 0 && tick();
+        const hasExpired = isClockHigh && (previousValue & CONTROL_LENGTH_ENABLE) === 0 && isCounting() && tick();
 
         if ((channelRegisters[CHANNEL_REGISTER.CONTROL] & CONTROL_TRIGGER) === 0) {
             return hasExpired;
@@ -32,5 +34,5 @@ export const createLengthCounter = (state, channelRegisters, maximumTicks) => {
 
     const reset = () => state.fill(0);
 
-    return {load, tick, handleControlWrite, reset};
+    return {load, isCounting, tick, handleControlWrite, reset};
 };

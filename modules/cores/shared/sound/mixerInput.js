@@ -14,8 +14,6 @@ export const createMixerInput = (synthesizer) => {
         rightGain = currentRightGain;
     };
 
-    const disconnect = () => connect(0, 0, 0);
-
     const isAudible = () => (leftGain | rightGain) !== 0;
 
     const setLevel = (time, newLevel) => {
@@ -42,7 +40,7 @@ export const createMixerInput = (synthesizer) => {
         }
     };
 
-    return {connect, disconnect, isAudible, setLevel, setNoiseLevel, setGains};
+    return {connect, isAudible, setLevel, setNoiseLevel, setGains};
 };
 
 /** Level units per step of a tone channel's 4-bit output. The fraction holds the mean of a waveform too fast to render. */

@@ -18,6 +18,8 @@ export const createSweep = (state, channelRegisters) => {
 
     const isSubtracting = () => (channelRegisters[CHANNEL_REGISTER.MODE] & SUBTRACT) !== 0;
 
+    const isEnabled = () => state[FIELD.IS_ENABLED] !== 0;
+
     const getOverflowTime = () => state[FIELD.OVERFLOW_TIME];
 
     const clearOverflow = () => {
@@ -58,7 +60,7 @@ export const createSweep = (state, channelRegisters) => {
 
     /** Returns true when `stepFrequency` is due. A step is lost while a trigger is still loading the shadow register. */
     const tickCountdown = (time) => {
-        if (!state[FIELD.IS_ENABLED] || --state[FIELD.COUNTDOWN] !== 0) {
+        if (!isEnabled() || --state[FIELD.COUNTDOWN] !== 0) {
             return false;
         }
 
@@ -96,5 +98,5 @@ export const createSweep = (state, channelRegisters) => {
         state[FIELD.OVERFLOW_TIME] = rebaseEventTime(state[FIELD.OVERFLOW_TIME], delta);
     };
 
-    return {getOverflowTime, clearOverflow, trigger, tickCountdown, stepFrequency, handleWrite, reset, rebase};
+    return {isEnabled, getOverflowTime, clearOverflow, trigger, tickCountdown, stepFrequency, handleWrite, reset, rebase};
 };

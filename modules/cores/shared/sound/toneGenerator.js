@@ -81,10 +81,11 @@ export const createToneGenerator = (views, synthesizer, getBaseGain) => {
         }
 
         if (register < REGISTER.NR50) {
-            const channel = channels[(register / REGISTERS_PER_CHANNEL) | 0];
+            const channelIndex = (register / REGISTERS_PER_CHANNEL) | 0;
 
             sequencer.advance(time);
-            channel.writeRegister(register % REGISTERS_PER_CHANNEL, value, time, state[FIELD.CLOCK_PHASE], sequencer.isLengthClockHigh());
+            sequencer.handleChannelWrite(channelIndex);
+            channels[channelIndex].writeRegister(register % REGISTERS_PER_CHANNEL, value, time, state[FIELD.CLOCK_PHASE], sequencer.isLengthClockHigh());
         } else if (value !== registers[register]) {
             advance(time);
             registers[register] = value;
@@ -111,17 +112,12 @@ export const createToneGenerator = (views, synthesizer, getBaseGain) => {
 
     const beginFrame = (time, isAudioEnabled) => {
         synthesizer.beginFrame(time, isAudioEnabled);
-
-        if (isAudioEnabled) {
-            mixer.connect();
-        } else {
-            mixer.disconnect();
-        }
+        mixer.setConnected(isAudioEnabled);
     };
 
     const endFrame = (time) => {
         advance(time);
-        mixer.disconnect();
+        mixer.setConnected(false);
 
         return synthesizer.endFrame(time);
     };

@@ -14,20 +14,18 @@ export const createToneMixer = (registers, channels, getBaseGain) => {
         return isRouted ? (((registers[REGISTER.NR50] >> side) & 7) + 1) * getBaseGain() : 0;
     };
 
-    const connect = () => {
-        isConnected = true;
+    const setConnected = (isAudioEnabled) => {
+        if (!isConnected && !isAudioEnabled) {
+            return;
+        }
+
+        isConnected = isAudioEnabled;
 
         for (let index = 0; index < CHANNEL_COUNT; index++) {
-            channels[index].mixerInput.connect(channels[index].oscillator.getLevel(), getGain(index, SIDE.LEFT), getGain(index, SIDE.RIGHT));
-        }
-    };
+            const {mixerInput, oscillator} = channels[index];
 
-    const disconnect = () => {
-        for (let index = 0; isConnected && index < CHANNEL_COUNT; index++) {
-            channels[index].mixerInput.disconnect();
+            mixerInput.connect(isConnected ? oscillator.getLevel() : 0, getGain(index, SIDE.LEFT), getGain(index, SIDE.RIGHT));
         }
-
-        isConnected = false;
     };
 
     /** Every oscillator must have advanced to `time`. */
@@ -37,5 +35,5 @@ export const createToneMixer = (registers, channels, getBaseGain) => {
         }
     };
 
-    return {getGain, connect, disconnect, updateGains};
+    return {getGain, setConnected, updateGains};
 };
