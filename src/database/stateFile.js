@@ -11,13 +11,13 @@ export function* encodeStateFileInSteps(core, snapshot, batteryContentId) {
     return {base64: base64Codec.fromByteArray(file), contentId: computeContentId(file)};
 }
 
-/** Returns `{snapshot, batteryContentId}`, with `snapshot` in the current layout of `core`. */
+/** Returns `{snapshot, batteryContentId}`, with a `snapshot` that `core` will accept. Throws DAMAGED_SAVE otherwise. */
 export const decodeStateFile = (core, base64) => {
-    const {metadata, parts} = decodeSaveFile(base64);
+    try {
+        const {metadata, parts} = decodeSaveFile(base64);
 
-    if (metadata.kind !== 'state') {
-        throw createDamagedSaveError(`Save file has kind "${metadata.kind}", expected "state"`);
+        return {snapshot: core.joinState({...metadata, arrays: parts}), batteryContentId: metadata.batteryContentId};
+    } catch (error) {
+        throw createDamagedSaveError(error.message);
     }
-
-    return {snapshot: core.joinState({...metadata, arrays: parts}), batteryContentId: metadata.batteryContentId};
 };

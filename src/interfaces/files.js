@@ -17,8 +17,10 @@ export const FILE_CHUNK_BYTE_LENGTH = 393_216;
 /** Emptied at launch. */
 export const TEMPORARY_DIRECTORY = 'tmp';
 
+export const GAMES_DIRECTORY = 'games';
+
 /** Holds everything that is kept for a game. */
-export const getGameDirectory = (gameId) => `games/${gameId}`;
+export const getGameDirectory = (gameId) => `${GAMES_DIRECTORY}/${gameId}`;
 
 /** The platforms report a full disk only in the message: ENOSPC on Android, Cocoa error 640 on iOS. */
 export const isStorageFullError = (error) => /ENOSPC|No space left|Code=640|disk is full/i.test(error.message);

@@ -2,6 +2,7 @@ import {createAsyncThunk, createSlice} from '@reduxjs/toolkit';
 import {decodeBatteryFile, encodeBatteryFile} from '../database/batteryFile.js';
 import {AUTOSAVE_KEY, BATTERY_KEY, SAVE_REASON, getKeySlot, getSlotKey} from '../database/saveEntry.js';
 import {gameRemoved, gameUpdated} from './games.js';
+import {runWithGameStopped} from './session.js';
 
 const toBatterySave = (gameId, {path, updatedAt, contentId}) => ({gameId, path, updatedAt, contentId});
 
@@ -31,17 +32,20 @@ export const refreshSaves = createAsyncThunk('saves/refresh', async (gameId, {di
     };
 });
 
-/** Retires slot 0 too, so that the game boots cold from `save`. */
-const replaceBatterySave = async (saveStore, gameId, {base64, contentId}, reason) => {
-    await saveStore.writeSave(gameId, BATTERY_KEY, {base64, contentId}, {archiveReason: reason});
-    await saveStore.deleteSave(gameId, AUTOSAVE_KEY, reason);
-};
-
 // Thunks that carry file contents are plain functions, which keeps those contents out of Redux actions.
-export const importBatterySave =
-    ({gameId, bytes}) =>
-    (_dispatch, _getState, {saveStore}) =>
-        replaceBatterySave(saveStore, gameId, encodeBatteryFile(bytes), SAVE_REASON.BEFORE_IMPORT);
+
+/** Retires slot 0 too, so that the game boots cold from the new save. */
+const replaceBatterySave =
+    (gameId, {base64, contentId}, reason) =>
+    (dispatch, _getState, {saveStore}) =>
+        dispatch(
+            runWithGameStopped(gameId, async () => {
+                await saveStore.writeSave(gameId, BATTERY_KEY, {base64, contentId}, {archiveReason: reason});
+                await saveStore.deleteSave(gameId, AUTOSAVE_KEY, reason);
+            }),
+        );
+
+export const importBatterySave = ({gameId, bytes}) => replaceBatterySave(gameId, encodeBatteryFile(bytes), SAVE_REASON.BEFORE_IMPORT);
 
 /** Resolves to the plain .sav, or to null. */
 export const readBatterySave =
@@ -61,11 +65,11 @@ export const deleteSlot =
 /** Puts a history entry back under its key. What it replaces goes to the history. */
 export const restoreHistoryEntry =
     ({gameId, entry}) =>
-    async (_dispatch, _getState, {saveStore}) => {
+    async (dispatch, _getState, {saveStore}) => {
         const save = await saveStore.readEntry(entry);
 
         if (entry.key === BATTERY_KEY) {
-            await replaceBatterySave(saveStore, gameId, save, SAVE_REASON.BEFORE_RESTORE);
+            await dispatch(replaceBatterySave(gameId, save, SAVE_REASON.BEFORE_RESTORE));
         } else {
             await saveStore.writeSave(gameId, entry.key, save, {archiveReason: SAVE_REASON.OVERWRITTEN});
         }

@@ -1,4 +1,12 @@
-const SHARED_COLORS = {danger: '#FF9A8F', onAccent: '#14110A', scrim: '#000000', transparent: 'transparent'};
+const SHARED_COLORS = {
+    danger: '#FF9A8F',
+    onAccent: '#14110A',
+    scrim: '#000000',
+    transparent: 'transparent',
+    gbBadge: '#B9DE7E',
+    gbcBadge: '#FF9EC7',
+    gbaBadge: '#B5A8FF',
+};
 
 export const THEMES = [
     {

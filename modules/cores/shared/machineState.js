@@ -104,12 +104,13 @@ export const createMachineState = (system, parts, allocateBuffer = (byteLength) 
         return namedParts;
     };
 
-    /** Inverse of `splitSnapshot`. A part or field that `namedParts` lacks is zero, and an unknown one is ignored. */
+    /** Inverse of `splitSnapshot`; throws on another system or ROM. A part or field that `namedParts` lacks is zero, and an unknown one is ignored. */
     const joinSnapshot = (namedParts) => {
         const snapshot = new Uint8Array(layout.byteLength);
         const snapshotViews = createViews(layout, snapshot.buffer);
 
         new Int32Array(snapshot.buffer).set([STATE_MAGIC, layout.hash, SYSTEMS.indexOf(namedParts.system), namedParts.romChecksum]);
+        validateSnapshot(snapshot);
 
         for (const {name, fields} of layout.entries) {
             const view = snapshotViews[name];

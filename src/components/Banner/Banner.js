@@ -5,7 +5,7 @@ import {Button} from '../Button/Button.js';
 import {Icon} from '../Icon/Icon.js';
 import {Text} from '../Text/Text.js';
 
-const TONES = {
+export const TONES = {
     info: {icon: 'information-outline', color: 'secondAccent'},
     success: {icon: 'check-circle-outline', color: 'secondAccent'},
     warning: {icon: 'alert-outline', color: 'accent'},

@@ -9,6 +9,7 @@ export const DEFAULT_SETTINGS = {
     fastForwardMax: 15,
     syncEnabled: false,
     lastSyncAt: null,
+    librarySortOrder: 'recent',
     monochromePalette: 'moss',
     colorCorrection: false,
     integerScaling: false,

@@ -1,0 +1,106 @@
+import {bytesToHex} from '@noble/hashes/utils.js';
+import base64Codec from 'base64-js';
+import {FILE_CHUNK_BYTE_LENGTH, TEMPORARY_DIRECTORY} from '../../src/interfaces/files.js';
+import {createMemoryStore} from './keyValueStores.js';
+import {createOptions} from './options.js';
+
+/** Keeps each file as a Blob in `store`. Temporary files stay in memory, since a launch discards them anyway. */
+export const createFilesStandIn = (store = createMemoryStore()) => {
+    const options = createOptions({isDiskFull: false});
+    const temporaryStore = createMemoryStore();
+    const objectUrls = new Map();
+
+    const getStore = (path) => (path.split('/')[0] === TEMPORARY_DIRECTORY ? temporaryStore : store);
+    const getDescendantPaths = (directory) => getStore(directory).getKeys(`${directory}/`);
+    const exists = async (path) => Boolean(await getStore(path).get(path)) || (await getDescendantPaths(path)).length > 0;
+
+    const readBlob = async (path) => {
+        const blob = await getStore(path).get(path);
+
+        if (!blob) {
+            throw new Error(`ENOENT: no such file ${path}`);
+        }
+
+        return blob;
+    };
+
+    const writeBlob = async (path, blobParts) => {
+        if (options.get().isDiskFull) {
+            throw new Error(`ENOSPC: no space left to write ${path}`);
+        }
+
+        await getStore(path).put(path, new Blob(blobParts));
+    };
+
+    const removeFile = async (path) => {
+        await getStore(path).delete(path);
+
+        if (objectUrls.has(path)) {
+            URL.revokeObjectURL(objectUrls.get(path));
+            objectUrls.delete(path);
+        }
+    };
+
+    const readSourceForTarget = async (sourcePath, targetPath) => {
+        if (await getStore(targetPath).get(targetPath)) {
+            throw new Error(`Target ${targetPath} already exists`);
+        }
+
+        return readBlob(sourcePath);
+    };
+
+    const readRange = async (path, offset, length) => {
+        const blob = await readBlob(path);
+
+        return new Uint8Array(await blob.slice(offset, Math.min(offset + length, blob.size)).arrayBuffer());
+    };
+
+    const readBytes = (path) => readRange(path, 0, Infinity);
+
+    const readBase64Chunks = async (path, onChunk) => {
+        const {size} = await readBlob(path);
+
+        for (let offset = 0; offset < size; offset += FILE_CHUNK_BYTE_LENGTH) {
+            onChunk(base64Codec.fromByteArray(await readRange(path, offset, FILE_CHUNK_BYTE_LENGTH)));
+        }
+    };
+
+    const move = async (sourcePath, targetPath) => {
+        await getStore(targetPath).put(targetPath, await readSourceForTarget(sourcePath, targetPath));
+        await removeFile(sourcePath);
+    };
+
+    const remove = async (path) => {
+        await Promise.all([path, ...(await getDescendantPaths(path))].map(removeFile));
+    };
+
+    const getUri = async (path) => {
+        const blob = await readBlob(path);
+
+        if (!objectUrls.has(path)) {
+            objectUrls.set(path, URL.createObjectURL(blob));
+        }
+
+        return objectUrls.get(path);
+    };
+
+    return {
+        options,
+        exists,
+        readRange,
+        readBytes,
+        readBase64Chunks,
+        move,
+        remove,
+        getUri,
+        getAbsolutePath: (path) => `/${path}`,
+        getSize: async (path) => (await readBlob(path)).size,
+        readBase64: async (path) => base64Codec.fromByteArray(await readBytes(path)),
+        writeBytes: (path, bytes) => writeBlob(path, [bytes]),
+        writeBase64: (path, base64) => writeBlob(path, [base64Codec.toByteArray(base64)]),
+        appendBytes: async (path, bytes) => writeBlob(path, [(await getStore(path).get(path)) ?? '', bytes]),
+        copy: async (sourcePath, targetPath) => writeBlob(targetPath, [await readSourceForTarget(sourcePath, targetPath)]),
+        list: async (directory) => [...new Set((await getDescendantPaths(directory)).map((path) => path.slice(directory.length + 1).split('/')[0]))],
+        hashSha1: async (path) => bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-1', await readBytes(path)))),
+    };
+};

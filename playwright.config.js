@@ -1,0 +1,23 @@
+import {defineConfig} from '@playwright/test';
+import {SERVER_URL} from './dev/serverAddress.js';
+import {getLaunchOptions} from './test/support/chromium.js';
+
+export default defineConfig({
+    testDir: 'test/browser',
+    testMatch: '*.spec.js',
+    globalSetup: './test/support/warmUpBundle.js',
+    fullyParallel: true,
+    workers: 2,
+    timeout: 90_000,
+    expect: {timeout: 15_000},
+    reporter: 'list',
+    use: {
+        viewport: {width: 390, height: 844},
+        hasTouch: true,
+        contextOptions: {reducedMotion: 'reduce'},
+        actionTimeout: 20_000,
+        screenshot: 'only-on-failure',
+        launchOptions: getLaunchOptions(),
+    },
+    webServer: {command: 'npm run dev', url: SERVER_URL, reuseExistingServer: true, timeout: 180_000},
+});

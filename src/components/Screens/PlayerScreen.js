@@ -1,0 +1,93 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useServices} from '../../contexts/ServicesContext.js';
+import {useAppTheme} from '../../hooks/useAppTheme.js';
+import {useControlLayout} from '../../hooks/useControlLayout.js';
+import {selectGame} from '../../reducers/games.js';
+import {selectIsGameLoaded, selectSession} from '../../reducers/session.js';
+import {SESSION_STATE, isPlayingState} from '../../session/sessionState.js';
+import {SPACING} from '../../theme/tokens.js';
+import {LoadingState} from '../LoadingState/LoadingState.js';
+import {PlayerControls} from '../Player/PlayerControls.js';
+import {PlayerError} from '../Player/PlayerError.js';
+import {PlayerMenu} from '../Player/PlayerMenu.js';
+import {QuitGuard} from '../Player/QuitGuard.js';
+import {RestartDialog} from '../Player/RestartDialog.js';
+import {RewindIndicator} from '../Player/RewindIndicator.js';
+import {SpeedIndicator} from '../Player/SpeedIndicator.js';
+import {SpeedSheet} from '../Player/SpeedSheet.js';
+import {useGameSession} from '../Player/useGameSession.js';
+import {SessionPage} from '../SessionPage/SessionPage.js';
+import {SkinBackground} from '../SkinBackground/SkinBackground.js';
+
+const createStyles = (colors) => ({
+    screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
+    status: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, pointerEvents: 'none'},
+});
+
+const toAbsoluteStyle = ({x, y, width, height}) => ({position: 'absolute', left: x, top: y, width, height});
+
+export const PlayerScreen = ({route}) => {
+    const {gameId, initialEntry} = route.params;
+    const {styles} = useAppTheme(createStyles);
+    const {session, device} = useServices();
+    const isFocused = useIsFocused();
+    const game = useSelector((rootState) => selectGame(rootState, gameId));
+    const isLoaded = useSelector((rootState) => selectIsGameLoaded(rootState, gameId));
+    const {state, speed, isLinked, error, pictureRect} = useSelector(selectSession);
+    const {layout, profile} = useControlLayout(game.system);
+    // What stands in for the menu while the game is paused: 'speed', 'restart', 'quit' or null.
+    const [prompt, setPrompt] = useState(null);
+    const isActive = isPlayingState(state) || state === SESSION_STATE.AI_PLAYING;
+    const isMenuOpen = isFocused && state === SESSION_STATE.PAUSED && prompt === null;
+    const pictureStyle = toAbsoluteStyle(pictureRect ?? layout.pictureRect);
+
+    useGameSession(gameId, initialEntry);
+    useEffect(() => (isActive ? device.keepScreenAwake() : undefined), [device, isActive]);
+
+    const openSpeedSheet = () => {
+        setPrompt('speed');
+        session.send('pause');
+    };
+
+    const resumeAtSpeed = (chosenSpeed) => {
+        const closePrompt = () => setPrompt(null);
+
+        session.send('setSpeed', chosenSpeed);
+        session.call('resume').then(closePrompt, closePrompt);
+    };
+
+    return (
+        <View style={styles.screen}>
+            <StatusBar hidden={isFocused && layout.orientation === 'landscape'} />
+            {!pictureRect && <SkinBackground layout={layout} skinId={profile.skinId} />}
+            <SessionPage client={session} style={pictureStyle} />
+            {state === SESSION_STATE.LOADING && <LoadingState label="Loading game" style={pictureStyle} />}
+            {!pictureRect && !error && (
+                <PlayerControls
+                    layout={layout}
+                    profile={profile}
+                    speed={speed}
+                    isPlaying={isFocused && isPlayingState(state)}
+                    isMenuOpen={isMenuOpen}
+                    onChooseSpeed={openSpeedSheet}
+                />
+            )}
+            <View style={[toAbsoluteStyle(layout.statusRect), styles.status]}>
+                {state === SESSION_STATE.FAST_FORWARD && <SpeedIndicator key={speed} speed={speed} />}
+                <RewindIndicator isVisible={state === SESSION_STATE.REWINDING} />
+            </View>
+            {error && (
+                <View style={StyleSheet.absoluteFill}>
+                    <PlayerError game={game} error={error} />
+                </View>
+            )}
+            <PlayerMenu game={game} isVisible={isMenuOpen} isLinked={isLinked} onResume={() => session.send('resume')} onRestart={() => setPrompt('restart')} />
+            <SpeedSheet isVisible={prompt === 'speed'} speed={speed} onSelect={resumeAtSpeed} onClose={() => resumeAtSpeed(speed)} />
+            <RestartDialog gameId={gameId} isVisible={prompt === 'restart'} onClose={() => setPrompt(null)} />
+            <QuitGuard isEnabled={isLoaded} isQuitting={prompt === 'quit'} onQuittingChange={(isQuitting) => setPrompt(isQuitting ? 'quit' : null)} />
+        </View>
+    );
+};

@@ -1,0 +1,104 @@
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {useServices} from '../../contexts/ServicesContext.js';
+import {useAppTheme} from '../../hooks/useAppTheme.js';
+import {STORE_UNAVAILABLE_NOTICE, useRestorePurchase} from '../../hooks/useRestorePurchase.js';
+import {useWindowClass} from '../../hooks/useWindowClass.js';
+import {PURCHASE_STATUS} from '../../interfaces/purchases.js';
+import {FREE_SLOT_COUNT, SLOT_COUNT} from '../../lib/pro/limits.js';
+import {buyPro, selectIsPro} from '../../reducers/entitlement.js';
+import {SPACING} from '../../theme/tokens.js';
+import {Banner} from '../Banner/Banner.js';
+import {Button} from '../Button/Button.js';
+import {Card} from '../Card/Card.js';
+import {Grid} from '../Grid/Grid.js';
+import {Icon} from '../Icon/Icon.js';
+import {Logo} from '../Logo/Logo.js';
+import {Screen} from '../Screen/Screen.js';
+import {Text} from '../Text/Text.js';
+
+const BENEFITS = [
+    {icon: 'cloud-sync-outline', title: 'Cloud sync', description: 'Your saves, backed up and on your other devices'},
+    {icon: 'watch', title: 'Watch play', description: 'Stream the game to your wrist and play it there'},
+    {icon: 'cable-data', title: 'Link cable', description: 'Trade and battle with a friend nearby'},
+    {icon: 'brain', title: 'AI Play', description: 'Watch an agent learn to explore your game'},
+    {icon: 'content-save-all-outline', title: `${SLOT_COUNT} save slots`, description: `For every game, up from ${FREE_SLOT_COUNT}`},
+    {icon: 'palette-outline', title: 'Every look', description: 'All 7 skins, 5 layouts and 3 themes'},
+];
+
+const PENDING_NOTICE = {icon: 'clock-outline', title: 'Waiting for approval', message: 'Pro unlocks by itself as soon as the purchase is approved.'};
+
+const createStyles = () => ({
+    hero: {alignItems: 'center', gap: SPACING.sm},
+    benefit: {flexGrow: 1, gap: 2, padding: SPACING.md},
+    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+    buyButton: {flexGrow: 1},
+});
+
+const PurchaseFooter = () => {
+    const {styles} = useAppTheme(createStyles);
+    const dispatch = useDispatch();
+    const {purchases} = useServices();
+    const {isRestoring, startRestore} = useRestorePurchase();
+    const [price, setPrice] = useState(null);
+    const [notice, setNotice] = useState(null);
+    const [isBuying, setIsBuying] = useState(false);
+
+    useEffect(() => {
+        purchases.getPrice().then(setPrice, () => setNotice(STORE_UNAVAILABLE_NOTICE));
+    }, [purchases]);
+
+    const startPurchase = async () => {
+        setIsBuying(true);
+
+        try {
+            setNotice((await dispatch(buyPro()).unwrap()) === PURCHASE_STATUS.PENDING ? PENDING_NOTICE : null);
+        } catch {
+            setNotice(STORE_UNAVAILABLE_NOTICE);
+        }
+
+        setIsBuying(false);
+    };
+
+    return (
+        <>
+            {notice && <Banner {...notice} />}
+            <View style={styles.buttons}>
+                <Button variant="secondary" label="Restore" isBusy={isRestoring} onPress={startRestore} />
+                <Button label={price ? `Buy once · ${price}` : 'Buy once'} isBusy={isBuying} onPress={startPurchase} style={styles.buyButton} />
+            </View>
+        </>
+    );
+};
+
+export const ProScreen = ({navigation}) => {
+    const {styles} = useAppTheme(createStyles);
+    const {isWide} = useWindowClass();
+    const isPro = useSelector(selectIsPro);
+
+    return (
+        <Screen title="Cartwheel Pro" footer={isPro ? <Button label="Done" onPress={() => navigation.goBack()} /> : <PurchaseFooter />}>
+            <View style={styles.hero}>
+                <Logo size={88} />
+                <Text variant="display" align="center">
+                    {isPro ? 'You have Pro' : 'Unlock everything'}
+                </Text>
+                <Text color="muted" align="center">
+                    {isPro ? 'Thank you. All of this is yours to keep.' : 'One purchase. No subscription and no ads.'}
+                </Text>
+            </View>
+            <Grid columnCount={isWide ? 3 : 2}>
+                {BENEFITS.map(({icon, title, description}) => (
+                    <Card key={title} style={styles.benefit}>
+                        <Icon name={icon} size={28} color="secondAccent" />
+                        <Text variant="strong">{title}</Text>
+                        <Text variant="caption" color="muted">
+                            {description}
+                        </Text>
+                    </Card>
+                ))}
+            </Grid>
+        </Screen>
+    );
+};

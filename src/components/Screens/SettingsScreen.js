@@ -1,0 +1,28 @@
+import {Columns} from '../Columns/Columns.js';
+import {Screen} from '../Screen/Screen.js';
+import {AboutSection, ProSection} from '../Settings/AboutSections.js';
+import {PictureSection} from '../Settings/PictureSection.js';
+import {PlaySection} from '../Settings/PlaySection.js';
+import {SoundSection} from '../Settings/SoundSection.js';
+import {ThemeSection} from '../Settings/ThemeSection.js';
+
+export const SettingsScreen = () => (
+    <Screen title="Settings" isWide>
+        <Columns
+            start={
+                <>
+                    <ThemeSection />
+                    <PlaySection />
+                    <SoundSection />
+                </>
+            }
+            end={
+                <>
+                    <PictureSection />
+                    <ProSection />
+                    <AboutSection />
+                </>
+            }
+        />
+    </Screen>
+);

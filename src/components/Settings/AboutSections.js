@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import {useRestorePurchase} from '../../hooks/useRestorePurchase.js';
+import {selectIsPro} from '../../reducers/entitlement.js';
+import {ListGroup} from '../ListGroup/ListGroup.js';
+import {ListRow} from '../ListRow/ListRow.js';
+import {Section} from '../Section/Section.js';
+
+export const ProSection = () => {
+    const navigation = useNavigation();
+    const isPro = useSelector(selectIsPro);
+    const {isRestoring, startRestore} = useRestorePurchase();
+
+    return (
+        <Section title="Pro">
+            <ListGroup>
+                <ListRow
+                    icon="star-four-points-outline"
+                    title="Cartwheel Pro"
+                    description={isPro ? 'Unlocked. Thank you!' : 'One purchase unlocks everything'}
+                    onPress={() => navigation.navigate('Pro')}
+                />
+                <ListRow icon="restore" title="Restore purchase" trailing={null} disabled={isRestoring} onPress={startRestore} />
+            </ListGroup>
+        </Section>
+    );
+};
+
+export const AboutSection = () => (
+    <Section title="About">
+        <ListGroup>
+            <ListRow
+                icon="package-variant"
+                title="Bring your own games"
+                description="Cartwheel comes with no games. Import homebrew, or copies of cartridges that you own."
+            />
+            <ListRow
+                icon="shield-check-outline"
+                title="No data collected"
+                description="No account, no analytics and no ads. Your saves go only to your own cloud, and only if you turn that on."
+            />
+        </ListGroup>
+    </Section>
+);

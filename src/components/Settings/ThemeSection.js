@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Circle, Rect} from 'react-native-svg';
+import {useDispatch, useSelector} from 'react-redux';
+import {isThemeUnlocked} from '../../lib/pro/limits.js';
+import {selectIsPro} from '../../reducers/entitlement.js';
+import {selectEffectiveThemeId, updateSettings} from '../../reducers/settings.js';
+import {THEMES} from '../../theme/themes.js';
+import {SPACING} from '../../theme/tokens.js';
+import {Card} from '../Card/Card.js';
+import {Grid} from '../Grid/Grid.js';
+import {ProBadge} from '../ProBadge/ProBadge.js';
+import {Section} from '../Section/Section.js';
+import {Text} from '../Text/Text.js';
+
+const styles = StyleSheet.create({
+    card: {flexGrow: 1},
+    preview: {aspectRatio: 100 / 72},
+    name: {padding: SPACING.sm},
+    badge: {position: 'absolute', top: 6, right: SPACING.sm},
+});
+
+const ThemePreview = ({colors}) => (
+    <View style={styles.preview}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 72">
+            <Rect width={100} height={72} fill={colors.background} />
+            <Rect x={10} y={10} width={36} height={6} rx={3} fill={colors.text} />
+            <Rect x={10} y={23} width={80} height={22} rx={6} fill={colors.surface} stroke={colors.line} />
+            <Circle cx={22} cy={34} r={5} fill={colors.secondAccent} />
+            <Rect x={33} y={32} width={40} height={4} rx={2} fill={colors.muted} />
+            <Rect x={10} y={52} width={40} height={12} rx={6} fill={colors.raised} />
+            <Rect x={55} y={52} width={35} height={12} rx={6} fill={colors.accent} />
+        </Svg>
+    </View>
+);
+
+export const ThemeSection = () => {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const isPro = useSelector(selectIsPro);
+    const themeId = useSelector(selectEffectiveThemeId);
+
+    const renderTheme = ({id, name, colors}) => {
+        const isUnlocked = isThemeUnlocked(id, isPro);
+
+        return (
+            <Card
+                key={id}
+                role="radio"
+                aria-checked={id === themeId}
+                aria-label={isUnlocked ? name : `${name}, unlock with Pro`}
+                isSelected={id === themeId}
+                onPress={() => (isUnlocked ? dispatch(updateSettings({theme: id})) : navigation.navigate('Pro'))}
+                style={styles.card}>
+                <ThemePreview colors={colors} />
+                <Text variant="label" align="center" color={id === themeId ? 'accent' : 'text'} numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
+                    {name}
+                </Text>
+                {!isUnlocked && <ProBadge style={styles.badge} />}
+            </Card>
+        );
+    };
+
+    return (
+        <Section title="Theme">
+            <Grid role="radiogroup" aria-label="Theme" columnCount={THEMES.length}>
+                {THEMES.map(renderTheme)}
+            </Grid>
+        </Section>
+    );
+};

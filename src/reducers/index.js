@@ -1,0 +1,22 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import {cheatsReducer} from './cheats.js';
+import {controlProfileReducer} from './controlProfile.js';
+import {entitlementReducer} from './entitlement.js';
+import {gamesReducer} from './games.js';
+import {importsReducer} from './imports.js';
+import {savesReducer} from './saves.js';
+import {sessionReducer} from './session.js';
+import {settingsReducer} from './settings.js';
+
+export const rootReducer = combineReducers({
+    cheats: cheatsReducer,
+    controlProfile: controlProfileReducer,
+    entitlement: entitlementReducer,
+    games: gamesReducer,
+    imports: importsReducer,
+    saves: savesReducer,
+    session: sessionReducer,
+    settings: settingsReducer,
+});
+
+export const PERSISTED_SLICES = {singletonNames: ['controlProfile', 'entitlement', 'settings'], collectionNames: ['cheats', 'games']};

@@ -1,0 +1,116 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {SAVE_REASON} from '../database/saveEntry.js';
+import {loadGame} from '../lib/session/loadGame.js';
+import {PAGE_DISCONNECTED} from '../lib/session/sessionClient.js';
+import {formatDateTime} from '../lib/text/formatTime.js';
+import {SESSION_STATE} from '../session/sessionState.js';
+import {selectGameCheats} from './cheats.js';
+import {gameUpdated, selectGame} from './games.js';
+import {selectSettings} from './settings.js';
+
+/** `gameId` is set while a Player is open. `pictureRect` is set while a screen above the Player shows the picture in its own layout. */
+const INITIAL_STATE = {gameId: null, state: SESSION_STATE.LOADING, speed: 1, isLinked: false, error: null, pictureRect: null};
+
+const sessionSlice = createSlice({
+    name: 'session',
+    initialState: INITIAL_STATE,
+    reducers: {
+        sessionOpened: (_state, {payload: gameId}) => ({...INITIAL_STATE, gameId}),
+        sessionUpdated: (state, {payload: changes}) => ({...state, ...changes}),
+        sessionClosed: () => INITIAL_STATE,
+    },
+});
+
+export const {sessionOpened, sessionUpdated, sessionClosed} = sessionSlice.actions;
+export const sessionReducer = sessionSlice.reducer;
+
+export const selectSession = (state) => state.session;
+
+export const selectIsGameLoaded = ({session}, gameId) =>
+    session.gameId === gameId && session.state !== SESSION_STATE.LOADING && session.state !== SESSION_STATE.ERROR;
+
+/** Loads the state of `entry` into the running game, and offers Undo. Rejects with DAMAGED_SAVE, leaving the game as it was. */
+export const loadEntry =
+    (entry) =>
+    async (_dispatch, _getState, {notify, saveStore, session}) => {
+        const {base64} = await saveStore.readEntry({...entry, screenshotPath: null});
+
+        await session.call('loadState', base64);
+        notify({tone: 'success', title: 'State loaded', action: {label: 'Undo', onPress: () => session.send('undoLoadState')}});
+    };
+
+const loadEntryOrNotify =
+    (entry) =>
+    (dispatch, _getState, {notify}) =>
+        dispatch(loadEntry(entry)).catch(() => notify({tone: 'error', title: "State can't be loaded"}));
+
+const reportBoot =
+    ({isBatteryDamaged, isAutosaveDamaged, supersededEntry}) =>
+    (dispatch, _getState, {notify}) => {
+        if (isBatteryDamaged) {
+            notify({tone: 'error', title: "Your in-game save can't be read", message: 'Earlier copies are in Save history.'});
+        } else if (isAutosaveDamaged) {
+            notify({tone: 'warning', title: "The autosave can't be loaded", message: 'The game started from your in-game save.'});
+        } else if (supersededEntry) {
+            notify({
+                title: 'Started from your in-game save',
+                message: `It changed after the last autosave (${formatDateTime(supersededEntry.updatedAt)}).`,
+                action: {label: 'Load autosave', onPress: () => dispatch(loadEntryOrNotify(supersededEntry))},
+            });
+        }
+    };
+
+/** Loads a game into the connected page. A failure puts the session in the error state. */
+export const openGame =
+    (gameId, {isColdBoot = false, startsPaused = false, initialEntry} = {}) =>
+    async (dispatch, getState, services) => {
+        const game = selectGame(getState(), gameId);
+        const cheats = selectGameCheats(getState(), gameId);
+
+        dispatch(sessionOpened(gameId));
+
+        try {
+            await services.session.call('applySettings', selectSettings(getState()));
+            dispatch(reportBoot(await loadGame(services, {game, cheats, isColdBoot, startsPaused})));
+            dispatch(gameUpdated({id: gameId, changes: {lastPlayedAt: Date.now()}}));
+
+            if (initialEntry) {
+                await dispatch(loadEntryOrNotify(initialEntry));
+            }
+        } catch ({code, message}) {
+            if (code !== PAGE_DISCONNECTED) {
+                dispatch(sessionUpdated({state: SESSION_STATE.ERROR, error: {code, message}}));
+            }
+        }
+    };
+
+/** Resolves once the game is paused and its progress is stored. */
+export const pauseAndSave =
+    () =>
+    async (_dispatch, _getState, {session}) => {
+        await session.call('pause');
+        await session.call('autosave');
+    };
+
+export const restartGame =
+    (gameId) =>
+    async (dispatch, _getState, {session}) => {
+        await dispatch(pauseAndSave());
+        await session.call('archiveState', SAVE_REASON.BEFORE_RESTART);
+        await session.call('unloadGame');
+        await dispatch(openGame(gameId, {isColdBoot: true}));
+    };
+
+/** Runs `operation` with `gameId` unloaded, so that a running game cannot overwrite the saves that it writes. */
+export const runWithGameStopped =
+    (gameId, operation) =>
+    async (dispatch, getState, {session}) => {
+        if (!selectIsGameLoaded(getState(), gameId)) {
+            return operation();
+        }
+
+        await dispatch(pauseAndSave());
+        await session.call('unloadGame');
+
+        return operation().finally(() => dispatch(openGame(gameId, {startsPaused: true})));
+    };

@@ -1,0 +1,62 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {createRecordStore} from './database/recordStore.js';
+import {createSaveStore} from './database/saveStore.js';
+import {TEMPORARY_DIRECTORY} from './interfaces/files.js';
+import {createSessionClient} from './lib/session/sessionClient.js';
+import {describeStorageError} from './lib/text/describeStorageError.js';
+import {entitlementVerified, refreshEntitlement} from './reducers/entitlement.js';
+import {PERSISTED_SLICES, rootReducer} from './reducers/index.js';
+import {refreshSaves} from './reducers/saves.js';
+import {sessionUpdated} from './reducers/session.js';
+
+const persistRecords = (store, {flushRecords, notify}) => {
+    let isFailing = false;
+
+    store.subscribe(async () => {
+        try {
+            await flushRecords();
+            isFailing = false;
+        } catch (error) {
+            if (!isFailing) {
+                notify({tone: 'error', title: "Your changes couldn't be saved", message: describeStorageError(error)});
+            }
+
+            isFailing = true;
+        }
+    });
+};
+
+const connectSession = (store, {notify, saveStore, session}) => {
+    session.setHandler('writeSave', ({gameId, key, save, options}) => saveStore.writeSave(gameId, key, save, options));
+    session.setHandler('addHistoryEntry', ({gameId, key, save, reason}) => saveStore.addHistoryEntry(gameId, key, save, reason));
+    session.on('status', (status) => store.dispatch(sessionUpdated(status)));
+    session.on('saveFailure', (error) =>
+        notify({tone: 'error', title: "Your game couldn't be saved", message: `${describeStorageError(error)} Earlier saves are safe.`}),
+    );
+};
+
+/** Builds the store on the entry point's services. Resolves to `{store, services}`, with `saveStore`, `session` and `flushRecords` added. */
+export const startRuntime = async (platformServices) => {
+    const recordStore = createRecordStore(platformServices.records, PERSISTED_SLICES);
+    const services = {
+        ...platformServices,
+        saveStore: createSaveStore(platformServices),
+        session: createSessionClient(),
+        flushRecords: () => recordStore.saveState(store.getState),
+    };
+    const store = configureStore({
+        reducer: rootReducer,
+        preloadedState: await recordStore.loadState(rootReducer(undefined, {type: 'runtime/start'})),
+        // Both checks walk the whole state after every action, which stalls a large library.
+        middleware: (getDefaultMiddleware) => getDefaultMiddleware({thunk: {extraArgument: services}, immutableCheck: false, serializableCheck: false}),
+    });
+
+    await services.files.remove(TEMPORARY_DIRECTORY);
+    persistRecords(store, services);
+    connectSession(store, services);
+    services.saveStore.subscribe((gameId) => store.dispatch(refreshSaves(gameId)));
+    services.purchases.subscribe((entitlement) => store.dispatch(entitlementVerified(entitlement)));
+    store.dispatch(refreshEntitlement());
+
+    return {store, services};
+};

@@ -1,0 +1,39 @@
+import {FRAME_DURATION_MS} from '../interfaces/core.js';
+import {isPlayingState} from './sessionState.js';
+
+/** Read-only commands through which tests and benchmarks observe the real page. */
+export const createDiagnosticsFeature = (session) => {
+    const counters = {frameCount: 0, tickCount: 0, lateTickCount: 0, workMs: 0};
+    let tickStartTime = 0;
+
+    session.on('frame', () => counters.frameCount++);
+
+    session.on('tickStart', () => {
+        tickStartTime = session.host.getTime();
+    });
+
+    session.on('tickEnd', (elapsedMs) => {
+        if (isPlayingState(session.getState())) {
+            counters.tickCount++;
+            counters.lateTickCount += elapsedMs > FRAME_DURATION_MS * 1.5 ? 1 : 0;
+            counters.workMs += session.host.getTime() - tickStartTime;
+        }
+    });
+
+    const getDiagnostics = () => ({
+        ...counters,
+        time: session.host.getTime(),
+        state: session.getState(),
+        audioUnderrunCount: session.audio.getUnderrunCount(),
+        rewind: session.game?.rewindBuffer.getUsage(),
+        translatedRegionCount: session.game?.core.inspect().translatedRegionCount,
+    });
+
+    const readMemory = (address, length) => {
+        const {peek} = session.game.core.inspect();
+
+        return Array.from({length}, (_, offset) => peek(address + offset));
+    };
+
+    return {getDiagnostics, readMemory};
+};

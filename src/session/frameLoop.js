@@ -1,0 +1,92 @@
+import {FRAME_DURATION_MS} from '../interfaces/core.js';
+import {createPacer} from './pacer.js';
+import {SESSION_STATE} from './sessionState.js';
+import {MAX_AUDIBLE_SPEED} from './speeds.js';
+
+// Fast forward leaves part of each display frame free, so that input messages are still read promptly.
+const FAST_FORWARD_TIME_SHARE = 0.85;
+const MAX_FAST_FORWARD_SLICE_MS = 24;
+
+// Performance mode draws alternate frames. An odd period swaps which ones, so that sprites that flicker stay visible.
+const FRAME_SKIP_PERIOD = 15;
+
+/** Runs the frames that are due on each display tick: forwards at the chosen speed, or backwards while rewinding. */
+export const createFrameLoop = (session) => {
+    const pacer = createPacer();
+    const frameOptions = {video: true, audio: true};
+    let drawableFrameIndex = 0;
+
+    const isFrameSkipped = () => session.settings.performanceMode && (drawableFrameIndex++ % FRAME_SKIP_PERIOD) % 2 === 1;
+
+    /** Returns false if the machine is waiting for its link peer. */
+    const runFrame = (isDrawn, isAudible) => {
+        const {game} = session;
+
+        frameOptions.video = isDrawn;
+        frameOptions.audio = isAudible;
+
+        const frame = session.hooks.runFrame(frameOptions);
+
+        if (frame.waiting) {
+            return false;
+        }
+
+        game.revision++;
+        game.rewindBuffer.recordFrame();
+
+        if (frame.batteryChanged) {
+            game.batteryWriter.markChanged();
+        }
+
+        if (isAudible) {
+            session.audio.pushSamples(frame.samples, frame.sampleRate);
+        }
+
+        if (isDrawn) {
+            session.picture.presentPixels(frame.pixels, {canBlend: true});
+        }
+
+        session.emit('frame', frame);
+
+        return true;
+    };
+
+    const runForwards = (elapsedMs) => {
+        const {speed} = session.getStatus();
+        const {getTime} = session.host;
+        const sliceMs = Math.min(Math.max(elapsedMs, FRAME_DURATION_MS) * FAST_FORWARD_TIME_SHARE, MAX_FAST_FORWARD_SLICE_MS);
+        const deadline = speed > 1 ? getTime() + sliceMs : Infinity;
+        const isAudible = speed <= MAX_AUDIBLE_SPEED && session.settings.volume > 0;
+        const drawnFrameCount = session.settings.frameBlending && !session.settings.performanceMode ? 2 : 1;
+        let remainingFrameCount = pacer.takeDueFrameCount(elapsedMs, speed);
+
+        if (!isAudible) {
+            session.audio.fadeOut();
+        }
+
+        while (remainingFrameCount > 0 && runFrame(remainingFrameCount <= drawnFrameCount && !isFrameSkipped(), isAudible)) {
+            remainingFrameCount = getTime() < deadline ? remainingFrameCount - 1 : Math.min(remainingFrameCount - 1, drawnFrameCount);
+        }
+    };
+
+    const runBackwards = (elapsedMs) => {
+        const entryCount = pacer.takeDueFrameCount(elapsedMs, 1);
+        const snapshot = entryCount > 0 && session.game.rewindBuffer.stepBack(entryCount);
+
+        if (snapshot) {
+            session.restoreSnapshot(snapshot);
+        }
+    };
+
+    const runTick = (elapsedMs) => {
+        const state = session.getState();
+
+        if (state === SESSION_STATE.REWINDING) {
+            runBackwards(elapsedMs);
+        } else if (state === SESSION_STATE.RUNNING || state === SESSION_STATE.FAST_FORWARD) {
+            runForwards(elapsedMs);
+        }
+    };
+
+    return {runTick};
+};

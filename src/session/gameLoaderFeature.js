@@ -1,0 +1,106 @@
+import base64Codec from 'base64-js';
+import {decodeBatteryFile} from '../database/batteryFile.js';
+import {SAVE_REASON} from '../database/saveEntry.js';
+import {decodeStateFile} from '../database/stateFile.js';
+import {createRewindBuffer} from './rewind/rewindBuffer.js';
+import {createBatteryWriter} from './saves/batteryWriter.js';
+import {BOOT_RESULT} from './sessionState.js';
+
+/** The commands that bring a ROM and its saves into the session. */
+export const createGameLoaderFeature = (session) => {
+    let rom = null;
+    let receivedLength = 0;
+
+    const beginRom = (byteLength) => {
+        rom = new Uint8Array(byteLength);
+        receivedLength = 0;
+    };
+
+    const appendRom = (base64) => {
+        const bytes = base64Codec.toByteArray(base64);
+
+        rom.set(bytes, receivedLength);
+        receivedLength += bytes.length;
+    };
+
+    /** Returns the ROM that `beginRom` and `appendRom` delivered. */
+    const takeRom = () => {
+        const receivedRom = rom;
+
+        if (receivedLength !== rom.length) {
+            throw new Error(`Received ${receivedLength} of ${rom.length} ROM bytes`);
+        }
+
+        rom = null;
+
+        return receivedRom;
+    };
+
+    const resumeFromAutosave = (base64) => {
+        const {core, batteryWriter, rewindBuffer} = session.game;
+        let autosave;
+
+        try {
+            autosave = decodeStateFile(core, base64);
+        } catch {
+            return BOOT_RESULT.AUTOSAVE_DAMAGED;
+        }
+
+        // A state carries the cartridge's memory, so resuming it would hide a battery save that was written since.
+        if (batteryWriter.getStoredContentId() !== null && batteryWriter.getStoredContentId() !== autosave.batteryContentId) {
+            return BOOT_RESULT.AUTOSAVE_OUTDATED;
+        }
+
+        session.restoreSnapshot(autosave.snapshot);
+        batteryWriter.markRestored(SAVE_REASON.BEFORE_LOAD);
+        rewindBuffer.reset();
+
+        return BOOT_RESULT.RESUMED;
+    };
+
+    /** Returns a BOOT_RESULT. `battery` is a save or null. */
+    const loadGame = ({gameId, system, overrides, cheats, battery, autosaveBase64, startsPaused}) => {
+        const gameRom = takeRom();
+        const core = session.host.createCore(system, {now: () => session.hooks.getWallTime(), cameraFrame: () => session.hooks.getCameraFrame()});
+        const storeSave = (key, save, options) => session.callApp('writeSave', {gameId, key, save, options});
+
+        core.load(gameRom, battery ? decodeBatteryFile(battery.base64) : undefined, overrides ?? undefined);
+        core.setCheats(cheats);
+        session.setGame({
+            id: gameId,
+            system,
+            rom: gameRom,
+            overrides,
+            cheats,
+            core,
+            storeSave,
+            revision: 0,
+            rewindBuffer: createRewindBuffer(core),
+            batteryWriter: createBatteryWriter({core, storeSave, getTime: session.host.getTime, initialContentId: battery?.contentId ?? null}),
+        });
+
+        const bootResult = autosaveBase64 ? resumeFromAutosave(autosaveBase64) : BOOT_RESULT.COLD;
+
+        session.emit('gameLoad');
+        session.updateStatus({isLoaded: true, isPaused: startsPaused || session.host.isHidden()});
+
+        return bootResult;
+    };
+
+    const setCheats = (cheats) => {
+        if (session.game) {
+            session.game.cheats = cheats;
+            session.applyCheats();
+        }
+    };
+
+    return {
+        beginRom,
+        appendRom,
+        takeRom,
+        loadGame,
+        unloadGame: () => session.setGame(null),
+        setCheats,
+        pressCheatButton: () => session.game.core.pressCheatButton(),
+    };
+};

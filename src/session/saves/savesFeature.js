@@ -1,0 +1,125 @@
+import {AUTOSAVE_KEY, SAVE_REASON, getSlotKey} from '../../database/saveEntry.js';
+import {decodeStateFile} from '../../database/stateFile.js';
+import {SESSION_STATE, isPlayingState} from '../sessionState.js';
+import {captureState} from './stateCapture.js';
+
+// Encoding and writing take time, and slot 0 must never be older than the interval.
+const AUTOSAVE_LEAD_MS = 1000;
+
+/** Autosave, and the commands that save and load states. */
+export const createSavesFeature = (session) => {
+    let playTimeSinceAutosaveMs = 0;
+    let autosavedRevision = 0;
+    let latestAutosave = null;
+    let latestArchive = null;
+    let snapshotBeforeLoad = null;
+
+    const reportFailure = (error) => session.notifyApp('saveFailure', {message: error.message});
+
+    const writeAutosave = async (options) => {
+        const {game} = session;
+        const {revision} = game;
+
+        autosavedRevision = revision;
+
+        try {
+            const [, save] = await Promise.all([game.batteryWriter.flush(), captureState(session, options)]);
+
+            // An incremental capture can finish after a later, immediate one.
+            if (autosavedRevision === revision) {
+                await game.storeSave(AUTOSAVE_KEY, save);
+            }
+        } catch (error) {
+            autosavedRevision = null;
+            throw error;
+        }
+    };
+
+    /** Resolves once the battery save and slot 0 hold the present moment. A session in error keeps its earlier saves. */
+    const autosave = async (options) => {
+        const state = session.getState();
+
+        playTimeSinceAutosaveMs = 0;
+
+        if (state === SESSION_STATE.LOADING || state === SESSION_STATE.ERROR) {
+            return;
+        }
+
+        if (session.game.revision !== autosavedRevision) {
+            latestAutosave = writeAutosave(options);
+        }
+
+        await Promise.all([latestAutosave, latestArchive]);
+    };
+
+    const saveSlot = async (slot) => {
+        const {game} = session;
+        const [, save] = await Promise.all([game.batteryWriter.flush(), captureState(session)]);
+
+        return game.storeSave(getSlotKey(slot), save);
+    };
+
+    /** Resolves to the history entry that holds the present moment. */
+    const archiveState = async (reason, options) => {
+        const {game} = session;
+        const [, save] = await Promise.all([game.batteryWriter.flush(), captureState(session, options)]);
+
+        return session.callApp('addHistoryEntry', {gameId: game.id, key: AUTOSAVE_KEY, save, reason});
+    };
+
+    /** The moment before goes to the history in the background, so that the restored picture is not kept waiting. */
+    const replaceState = (snapshot) => {
+        session.assertTimelineUnlocked();
+
+        const {core, batteryWriter, rewindBuffer} = session.game;
+
+        snapshotBeforeLoad = core.saveState();
+        latestArchive = archiveState(SAVE_REASON.BEFORE_LOAD, {isIncremental: true}).catch(reportFailure);
+        session.restoreSnapshot(snapshot);
+        batteryWriter.markRestored(SAVE_REASON.BEFORE_LOAD);
+        rewindBuffer.reset();
+    };
+
+    session.on('gameLoad', () => {
+        playTimeSinceAutosaveMs = 0;
+        autosavedRevision = session.game.revision;
+        latestAutosave = null;
+    });
+
+    session.on('tickEnd', (elapsedMs) => {
+        const state = session.getState();
+
+        if (session.game && state !== SESSION_STATE.ERROR && session.game.batteryWriter.isDue()) {
+            session.game.batteryWriter.flush().catch(reportFailure);
+        }
+
+        playTimeSinceAutosaveMs += isPlayingState(state) ? elapsedMs : 0;
+
+        if (playTimeSinceAutosaveMs >= session.settings.autosaveSeconds * 1000 - AUTOSAVE_LEAD_MS) {
+            autosave({isIncremental: true}).catch(reportFailure);
+        }
+    });
+
+    session.on('stateChange', (state, previousState) => {
+        if (state === SESSION_STATE.PAUSED) {
+            // Not incremental: a page that pauses because it is hidden may run no further task.
+            autosave().catch(reportFailure);
+        }
+
+        if (state === SESSION_STATE.REWINDING) {
+            session.game.batteryWriter.flush().catch(reportFailure);
+        }
+
+        if (previousState === SESSION_STATE.REWINDING) {
+            session.game?.batteryWriter.markRestored(SAVE_REASON.BEFORE_REWIND);
+        }
+    });
+
+    return {
+        autosave,
+        saveSlot,
+        archiveState,
+        loadState: (base64) => replaceState(decodeStateFile(session.game.core, base64).snapshot),
+        undoLoadState: () => replaceState(snapshotBeforeLoad),
+    };
+};

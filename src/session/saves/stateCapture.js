@@ -1,0 +1,37 @@
+import {runAllSteps} from '../../database/saveFile.js';
+import {encodeStateFileInSteps} from '../../database/stateFile.js';
+
+const TIME_SLICE_MS = 3;
+
+const runStepsInSlices = async (steps, {getTime, yieldToEventLoop}) => {
+    let sliceEndTime = getTime();
+
+    for (;;) {
+        if (getTime() >= sliceEndTime) {
+            await yieldToEventLoop();
+            sliceEndTime = getTime() + TIME_SLICE_MS;
+        }
+
+        const {done, value} = steps.next();
+
+        if (done) {
+            return value;
+        }
+    }
+};
+
+/**
+ * Copies the machine and its picture synchronously, and resolves to them as a save.
+ * With `isIncremental` the encoding is spread over many tasks, so that a running game misses no frame.
+ */
+export const captureState = async (session, {isIncremental = false} = {}) => {
+    const {core, batteryWriter} = session.game;
+    const stateSteps = encodeStateFileInSteps(core, core.saveState(), batteryWriter.getStoredContentId());
+    const screenshotSteps = session.picture.captureScreenshot();
+
+    function* encodeSaveInSteps() {
+        return {...(yield* stateSteps), screenshotBase64: yield* screenshotSteps};
+    }
+
+    return isIncremental ? runStepsInSlices(encodeSaveInSteps(), session.host) : runAllSteps(encodeSaveInSteps());
+};
