@@ -1,14 +1,14 @@
 import {SessionView} from './standIns/SessionView.js';
-import {createArchives} from './standIns/archives.js';
+import {createArchivesStandIn} from './standIns/archives.js';
 import {createDeviceStandIn} from './standIns/device.js';
 import {createFilesStandIn} from './standIns/files.js';
 import {createHapticsStandIn} from './standIns/haptics.js';
-import {createIncomingFiles} from './standIns/incomingFiles.js';
+import {createIncomingFilesStandIn} from './standIns/incomingFiles.js';
 import {createIndexedDbStore} from './standIns/keyValueStores.js';
-import {createPicker} from './standIns/picker.js';
+import {createPickerStandIn} from './standIns/picker.js';
 import {createPurchasesStandIn} from './standIns/purchases.js';
 import {createRecordsStandIn} from './standIns/records.js';
-import {createShare} from './standIns/share.js';
+import {createShareStandIn} from './standIns/share.js';
 
 /** Each `deviceName` has its own storage, so two tabs can be two devices. */
 export const createBrowserServices = (deviceName) => {
@@ -16,15 +16,15 @@ export const createBrowserServices = (deviceName) => {
 
     return {
         SessionView,
-        archives: createArchives({files}),
+        archives: createArchivesStandIn({files}),
         createId: () => crypto.randomUUID(),
         device: createDeviceStandIn(),
         files,
         haptics: createHapticsStandIn(),
-        incomingFiles: createIncomingFiles({files}),
-        picker: createPicker({files}),
+        incomingFiles: createIncomingFilesStandIn({files}),
+        picker: createPickerStandIn({files}),
         purchases: createPurchasesStandIn({accountStore: createIndexedDbStore('cartwheel-store-account'), deviceName}),
         records: createRecordsStandIn(createIndexedDbStore(`cartwheel-records-${deviceName}`)),
-        share: createShare({files}),
+        share: createShareStandIn({files}),
     };
 };

@@ -18,16 +18,12 @@ export const exportState = async ({createId, files, saveStore, share}, game, slo
 export const importState = async ({createId, files, saveStore}, game, slot, source) => {
     const path = `${TEMPORARY_DIRECTORY}/${createId()}`;
 
-    if (source.size > MAX_EXPORT_BYTE_LENGTH) {
-        return STATE_IMPORT_RESULT.NOT_A_STATE;
-    }
-
     try {
-        await source.copyTo(path);
-
-        if ((await files.getSize(path)) > MAX_EXPORT_BYTE_LENGTH) {
+        if (await source.exceedsSize(MAX_EXPORT_BYTE_LENGTH)) {
             return STATE_IMPORT_RESULT.NOT_A_STATE;
         }
+
+        await source.copyTo(path);
 
         const {fileHash, save} = decodeStateExport(await files.readBase64(path));
 
@@ -46,5 +42,6 @@ export const importState = async ({createId, files, saveStore}, game, slot, sour
         return STATE_IMPORT_RESULT.NOT_A_STATE;
     } finally {
         await files.remove(path);
+        await source.release();
     }
 };
