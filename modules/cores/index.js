@@ -1,9 +1,11 @@
 import {createCheatEngine} from './cheats/index.js';
 import {createGbCore} from './gb/index.js';
+import {createGbaCore} from './gba/index.js';
 
 const MACHINE_FACTORIES = new Map([
     ['gb', (options) => createGbCore('gb', options)],
     ['gbc', (options) => createGbCore('gbc', options)],
+    ['gba', createGbaCore],
 ]);
 
 /** Creates the emulator for `system`. `options` is `{now, cameraFrame}`. docs/cores.md describes the interface. */
