@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {useControlLayout} from '../../hooks/useControlLayout.js';
+import {getFrameStyle} from '../../lib/controls/geometry.js';
 import {selectGame} from '../../reducers/games.js';
 import {selectIsGameLoaded, selectSession} from '../../reducers/session.js';
 import {SESSION_STATE, isPlayingState} from '../../session/sessionState.js';
@@ -27,8 +28,6 @@ const createStyles = (colors) => ({
     status: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, pointerEvents: 'none'},
 });
 
-const toAbsoluteStyle = ({x, y, width, height}) => ({position: 'absolute', left: x, top: y, width, height});
-
 export const PlayerScreen = ({route}) => {
     const {gameId, initialEntry} = route.params;
     const {styles} = useAppTheme(createStyles);
@@ -42,7 +41,7 @@ export const PlayerScreen = ({route}) => {
     const [prompt, setPrompt] = useState(null);
     const isActive = isPlayingState(state) || state === SESSION_STATE.AI_PLAYING;
     const isMenuOpen = isFocused && state === SESSION_STATE.PAUSED && prompt === null;
-    const pictureStyle = toAbsoluteStyle(pictureRect ?? layout.pictureRect);
+    const pictureStyle = getFrameStyle(pictureRect ?? layout.pictureRect);
 
     useGameSession(gameId, initialEntry);
     useEffect(() => (isActive ? device.keepScreenAwake() : undefined), [device, isActive]);
@@ -75,7 +74,7 @@ export const PlayerScreen = ({route}) => {
                     onChooseSpeed={openSpeedSheet}
                 />
             )}
-            <View style={[toAbsoluteStyle(layout.statusRect), styles.status]}>
+            <View style={[getFrameStyle(layout.statusRect), styles.status]}>
                 {state === SESSION_STATE.FAST_FORWARD && <SpeedIndicator key={speed} speed={speed} />}
                 <RewindIndicator isVisible={state === SESSION_STATE.REWINDING} />
             </View>
