@@ -14,6 +14,8 @@ const UNTRANSPILED_PACKAGES = [
 const logicProject = {
     displayName: 'logic',
     testEnvironment: 'node',
+    // A global lookup crosses Jest's sandbox, which is slow in the cores' inner loops.
+    sandboxInjectedGlobals: ['Math'],
     testMatch: ['<rootDir>/test/**/*.test.js'],
     testPathIgnorePatterns: ['<rootDir>/test/native/'],
     transform: {'\\.m?js$': ['babel-jest', {configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs']}]},

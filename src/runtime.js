@@ -7,7 +7,7 @@ import {describeStorageError} from './lib/text/describeStorageError.js';
 import {entitlementVerified, refreshEntitlement} from './reducers/entitlement.js';
 import {PERSISTED_SLICES, rootReducer} from './reducers/index.js';
 import {refreshSaves} from './reducers/saves.js';
-import {sessionUpdated} from './reducers/session.js';
+import {connectSession} from './reducers/session.js';
 
 const persistRecords = (store, {flushRecords, notify}) => {
     let isFailing = false;
@@ -24,15 +24,6 @@ const persistRecords = (store, {flushRecords, notify}) => {
             isFailing = true;
         }
     });
-};
-
-const connectSession = (store, {notify, saveStore, session}) => {
-    session.setHandler('writeSave', ({gameId, key, save, options}) => saveStore.writeSave(gameId, key, save, options));
-    session.setHandler('addHistoryEntry', ({gameId, key, save, reason}) => saveStore.addHistoryEntry(gameId, key, save, reason));
-    session.on('status', (status) => store.dispatch(sessionUpdated(status)));
-    session.on('saveFailure', (error) =>
-        notify({tone: 'error', title: "Your game couldn't be saved", message: `${describeStorageError(error)} Earlier saves are safe.`}),
-    );
 };
 
 /** Builds the store on the entry point's services. Resolves to `{store, services}`, with `saveStore`, `session` and `flushRecords` added. */
@@ -53,7 +44,7 @@ export const startRuntime = async (platformServices) => {
 
     await services.files.remove(TEMPORARY_DIRECTORY);
     persistRecords(store, services);
-    connectSession(store, services);
+    store.dispatch(connectSession());
     services.saveStore.subscribe((gameId) => store.dispatch(refreshSaves(gameId)));
     services.purchases.subscribe((entitlement) => store.dispatch(entitlementVerified(entitlement)));
     store.dispatch(refreshEntitlement());

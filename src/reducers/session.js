@@ -2,6 +2,7 @@ import {createSlice} from '@reduxjs/toolkit';
 import {SAVE_REASON} from '../database/saveEntry.js';
 import {loadGame} from '../lib/session/loadGame.js';
 import {PAGE_DISCONNECTED} from '../lib/session/sessionClient.js';
+import {describeStorageError} from '../lib/text/describeStorageError.js';
 import {formatDateTime} from '../lib/text/formatTime.js';
 import {SESSION_STATE} from '../session/sessionState.js';
 import {selectGameCheats} from './cheats.js';
@@ -28,6 +29,18 @@ export const selectSession = (state) => state.session;
 
 export const selectIsGameLoaded = ({session}, gameId) =>
     session.gameId === gameId && session.state !== SESSION_STATE.LOADING && session.state !== SESSION_STATE.ERROR;
+
+/** Stores what the page saves, and mirrors its status. */
+export const connectSession =
+    () =>
+    (dispatch, _getState, {notify, saveStore, session}) => {
+        session.setHandler('writeSave', ({gameId, key, save, options}) => saveStore.writeSave(gameId, key, save, options));
+        session.setHandler('addHistoryEntry', ({gameId, key, save, reason}) => saveStore.addHistoryEntry(gameId, key, save, reason));
+        session.on('status', (status) => dispatch(sessionUpdated(status)));
+        session.on('saveFailure', (error) =>
+            notify({tone: 'error', title: "Your game couldn't be saved", message: `${describeStorageError(error)} Earlier saves are safe.`}),
+        );
+    };
 
 /** Loads the state of `entry` into the running game, and offers Undo. Rejects with DAMAGED_SAVE, leaving the game as it was. */
 export const loadEntry =

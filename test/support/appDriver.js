@@ -1,12 +1,7 @@
-import {DEMO_CARTRIDGES} from '../../dev/cartridges/index.js';
 import {SERVER_URL} from '../../dev/serverAddress.js';
+import {buildDemo} from './demoCartridges.js';
 
-/** Returns the demo cartridge `cartridgeId` with its `rom` and `symbols`. */
-export const buildDemo = (cartridgeId) => {
-    const cartridge = DEMO_CARTRIDGES.find(({id}) => id === cartridgeId);
-
-    return {...cartridge, ...cartridge.build()};
-};
+export {buildDemo};
 
 /** Drives the browser build in the Playwright `page`, for tests and benchmarks. */
 export const createAppDriver = (page, {deviceName = 'Phone', hasPanel = false} = {}) => {

@@ -3,6 +3,8 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {createNavigationTheme} from '../../theme/paperTheme.js';
+import {CheatEditorScreen} from '../Screens/CheatEditorScreen.js';
+import {CheatsScreen} from '../Screens/CheatsScreen.js';
 import {ControlsScreen} from '../Screens/ControlsScreen.js';
 import {GameDetailScreen} from '../Screens/GameDetailScreen.js';
 import {CustomLayoutScreen} from '../Screens/CustomLayoutScreen.js';
@@ -41,6 +43,8 @@ export const AppNavigator = () => {
                 <Stack.Screen name="Player" component={PlayerScreen} options={CONTROLS_SURFACE_OPTIONS} />
                 <Stack.Screen name="SaveStates" component={SaveStatesScreen} />
                 <Stack.Screen name="SaveHistory" component={SaveHistoryScreen} />
+                <Stack.Screen name="Cheats" component={CheatsScreen} />
+                <Stack.Screen name="CheatEditor" component={CheatEditorScreen} />
                 <Stack.Screen name="Controls" component={ControlsScreen} />
                 <Stack.Screen name="CustomLayout" component={CustomLayoutScreen} options={CONTROLS_SURFACE_OPTIONS} />
                 <Stack.Screen name="Settings" component={SettingsScreen} />

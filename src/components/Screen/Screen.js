@@ -20,7 +20,7 @@ const createStyles = (colors) => ({
  * The frame of every screen: safe area, header, keyboard avoidance, scrolling content and an optional fixed `footer`.
  * With `isScrollable` false the children fill the frame, and supply their own padding and bottom inset.
  */
-export const Screen = ({title, subtitle, actions, footer, isRoot = false, isWide = false, isScrollable = true, children}) => {
+export const Screen = ({title, subtitle, actions, footer, isRoot = false, isWide = false, isScrollable = true, scrollViewRef, children}) => {
     const {styles} = useAppTheme(createStyles);
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
@@ -30,7 +30,10 @@ export const Screen = ({title, subtitle, actions, footer, isRoot = false, isWide
         <KeyboardAvoidingView behavior="padding" style={[styles.screen, {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}]}>
             <Header title={title} subtitle={subtitle} actions={actions} onBack={isRoot ? undefined : () => navigation.goBack()} style={widthStyle} />
             {isScrollable ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.scrollContent, !footer && {paddingBottom: insets.bottom}]}>
+                <ScrollView
+                    ref={scrollViewRef}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[styles.scrollContent, !footer && {paddingBottom: insets.bottom}]}>
                     <Entrance style={[widthStyle, styles.content]}>{children}</Entrance>
                 </ScrollView>
             ) : (

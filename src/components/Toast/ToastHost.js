@@ -1,21 +1,30 @@
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import {SPACING} from '../../theme/tokens.js';
+import {useSelector} from 'react-redux';
+import {selectSession} from '../../reducers/session.js';
+import {isPlayingState} from '../../session/sessionState.js';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
 
-const styles = StyleSheet.create({toast: {width: '92%', maxWidth: 440, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.45)'}});
+const styles = StyleSheet.create({
+    belowHeader: {marginTop: MIN_TOUCH_SIZE + SPACING.lg},
+    toast: {width: '92%', maxWidth: 440, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.45)'},
+});
 
-const renderBanner = ({isVisible, hide, props: {action, ...bannerProps}}) => {
+/** It keeps clear of a screen's Back button, and in play, of the picture. */
+const ToastBanner = ({hide, action, ...bannerProps}) => {
+    const isPlaying = useSelector((state) => isPlayingState(selectSession(state).state));
+
     const handleAction = () => {
         hide();
         action.onPress();
     };
 
-    return isVisible && <Banner {...bannerProps} action={action && {label: action.label, onPress: handleAction}} style={styles.toast} />;
+    return <Banner {...bannerProps} action={action && {label: action.label, onPress: handleAction}} style={[styles.toast, !isPlaying && styles.belowHeader]} />;
 };
 
-const TOAST_CONFIG = {banner: renderBanner};
+const TOAST_CONFIG = {banner: ({isVisible, hide, props}) => isVisible && <ToastBanner hide={hide} {...props} />};
 
 export const ToastHost = () => {
     const insets = useSafeAreaInsets();
