@@ -52,4 +52,5 @@ export default [
     {files: ['modules/cores/**'], rules: {'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'process', 'performance']}},
     {files: ['modules/session-page/**', 'dev/**', 'test/**', 'bench/**'], languageOptions: {globals: globals.browser}},
     {files: ['**/*.cjs', '*.config.js', 'modules/session-page/build.js', 'dev/**', 'test/**', 'bench/**'], languageOptions: {globals: globals.node}},
+    {files: ['test/**'], languageOptions: {globals: globals.jest}},
 ];

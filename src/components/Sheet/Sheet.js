@@ -25,7 +25,8 @@ const createStyles = (colors) => ({
     },
     titles: {flex: 1},
     content: {gap: SPACING.md, paddingHorizontal: SPACING.edge, paddingBottom: SPACING.lg},
-    footer: {gap: SPACING.sm, paddingHorizontal: SPACING.edge, paddingBottom: SPACING.lg},
+    contentAboveFooter: {paddingBottom: 0},
+    footer: {gap: SPACING.sm, paddingHorizontal: SPACING.edge, paddingTop: SPACING.md, paddingBottom: SPACING.lg},
 });
 
 /** A bottom sheet on an upright phone, and a side panel in landscape and on tablets. `headerAction` replaces the Close button. */
@@ -59,7 +60,7 @@ export const Sheet = ({isVisible, onClose, title, subtitle, headerAction, footer
                     </View>
                     {headerAction ?? <IconButton icon="close" label="Close" color="muted" onPress={onClose} />}
                 </View>
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}>
                     {children}
                 </ScrollView>
                 {footer && <View style={styles.footer}>{footer}</View>}
