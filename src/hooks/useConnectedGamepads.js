@@ -1,7 +1,7 @@
-import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {useCallback, useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectEffectiveProfile} from '../reducers/controlProfile.js';
+import {useAppStateChange} from './useAppStateChange.js';
 
 /**
  * Returns the pads that the page behind `client` sees, as `[{id, isStandard}]`.
@@ -11,28 +11,23 @@ export const useConnectedGamepads = (client, isActive) => {
     const {gamepadMap} = useSelector(selectEffectiveProfile);
     const [gamepads, setGamepads] = useState([]);
 
+    const focusAndConfigurePage = useCallback(() => {
+        if (isActive) {
+            client.requestFocus();
+            client.send('configureGamepad', gamepadMap);
+        }
+    }, [client, isActive, gamepadMap]);
+
     useEffect(() => client.on('gamepads', setGamepads), [client]);
     useEffect(() => client.on('disconnect', () => setGamepads([])), [client]);
 
     useEffect(() => {
-        if (!isActive) {
-            return undefined;
-        }
+        focusAndConfigurePage();
 
-        const claimGamepads = () => {
-            client.requestFocus();
-            client.send('configureGamepad', gamepadMap);
-        };
-        const removeReadyListener = client.on('ready', claimGamepads);
-        const appStateSubscription = AppState.addEventListener('change', (appState) => appState === 'active' && claimGamepads());
+        return client.on('ready', focusAndConfigurePage);
+    }, [client, focusAndConfigurePage]);
 
-        claimGamepads();
-
-        return () => {
-            removeReadyListener();
-            appStateSubscription.remove();
-        };
-    }, [client, isActive, gamepadMap]);
+    useAppStateChange((isInForeground) => isInForeground && focusAndConfigurePage());
 
     return gamepads;
 };

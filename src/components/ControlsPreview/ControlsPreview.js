@@ -25,13 +25,13 @@ export const ControlsPreview = ({system, style}) => {
     const {layout: largestLayout} = useControlLayout(system, LARGEST_BUTTONS);
     // Portrait crops the picture away. The crop fits the largest buttons, so the scale holds still while the size slider moves.
     const cropTop = layout.orientation === 'portrait' ? Math.min(layout.controlArea.y, largestLayout.controlArea.y) : 0;
-    const previewLayout = useMemo(() => size && createPreviewLayout(layout, cropTop, size), [layout, cropTop, size]);
+    const previewLayout = useMemo(() => (size?.width > 0 && size.height > 0 ? createPreviewLayout(layout, cropTop, size) : null), [layout, cropTop, size]);
 
     return (
         <View role="group" aria-label="Preview" style={[styles.container, style]} onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}>
             {previewLayout && (
                 <View style={[styles.device, {width: previewLayout.width, height: previewLayout.height}]}>
-                    <SkinBackground layout={previewLayout} skinId={profile.skinId} />
+                    <SkinBackground layout={previewLayout} skinId={profile.skinId} textureScale={previewLayout.scale} />
                     <View style={[getFrameStyle(previewLayout.pictureRect), styles.picture]} />
                     <TouchControls layout={previewLayout} profile={profile} />
                 </View>

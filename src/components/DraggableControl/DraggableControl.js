@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {CONTROL_DEFINITIONS, DPAD_DIRECTIONS, getTargetRect} from '../../lib/controls/controlDefinitions.js';
@@ -9,13 +9,23 @@ import {ControlCanvas} from '../SkinArt/ControlCanvas.js';
 import {RestingControl} from '../SkinArt/RestingControl.js';
 
 const DRAGGED_SCALE = 1.08;
+const SETTLE_ANIMATION = {duration: 140};
 
 /** A screen reader moves a control in steps of this many points. */
 const MOVE_STEP = 16;
 const MOVE_ACTIONS = DPAD_DIRECTIONS.map(({label}) => ({name: label, label: `Move ${label.toLowerCase()}`}));
 
 const createStyles = (colors) => ({
-    frame: {position: 'absolute', left: 0, top: 0, borderRadius: RADIUS.small, outlineWidth: 1, outlineStyle: 'dashed', outlineColor: colors.accent},
+    frame: {
+        position: 'absolute',
+        left: 0,
+        top: 0,
+        borderRadius: RADIUS.small,
+        outlineWidth: 1,
+        outlineStyle: 'dashed',
+        outlineColor: colors.accent,
+        backgroundColor: `${colors.scrim}33`,
+    },
 });
 
 /** Follows the finger, reports `onDrop(offset)`, and then settles wherever the next `control` is. */
@@ -26,12 +36,12 @@ export const DraggableControl = ({control, skin, onDrop}) => {
     const translateY = useSharedValue(y);
     const isDragging = useSharedValue(false);
 
-    // It depends on `control` itself, because a refused drop leaves x and y unchanged and must still spring back.
+    // It depends on `control` itself, because a refused drop leaves x and y unchanged and must still move back.
     useEffect(() => {
         const target = getTargetRect(control);
 
-        translateX.set(withSpring(target.x));
-        translateY.set(withSpring(target.y));
+        translateX.set(withTiming(target.x, SETTLE_ANIMATION));
+        translateY.set(withTiming(target.y, SETTLE_ANIMATION));
     }, [control, translateX, translateY]);
 
     const gesture = usePanGesture({

@@ -28,7 +28,7 @@ export const GamepadSettings = ({client, gamepadMap}) => {
         <Section title="Gamepad" footnote="The left stick also works as the D-pad.">
             <ListGroup>
                 {gamepads.map((gamepad, index) => (
-                    <ListRow key={index} icon="controller" title={getGamepadName(gamepad)} description="Connected. Tap a row below to change its button." />
+                    <ListRow key={index} icon="controller" title={getGamepadName(gamepad)} description="Connected. Tap a row to change it." />
                 ))}
             </ListGroup>
             <RemapList client={client} gamepad={gamepads[0]} gamepadMap={gamepadMap} />

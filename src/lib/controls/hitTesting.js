@@ -57,6 +57,11 @@ export const getDpadMask = (dpad, point, isFourWay) => {
 /** Whether a thumb at `point` rests on both A and B. */
 export const isBetweenFaceButtons = (controls, point) => {
     const [first, second] = controls.filter(({id}) => id === 'a' || id === 'b');
+
+    if (!second) {
+        return false;
+    }
+
     const firstCenter = getCenter(first);
     const secondCenter = getCenter(second);
     const gap = getDistance(firstCenter, secondCenter) - first.width;

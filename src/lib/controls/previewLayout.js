@@ -5,6 +5,7 @@ export const createPreviewLayout = (layout, cropTop, size) => {
     const scaleRect = (rect) => ({...rect, x: rect.x * scale, y: (rect.y - cropTop) * scale, width: rect.width * scale, height: rect.height * scale});
 
     return {
+        scale,
         width: layout.width * scale,
         height: croppedHeight * scale,
         orientation: layout.orientation,
