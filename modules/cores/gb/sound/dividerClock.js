@@ -6,6 +6,7 @@ const FIELD = defineFields(['TICK_DELAY', 'IS_PHASE_INVERTED']);
 export const DIVIDER_CLOCK_STATE = defineFieldPart(FIELD);
 
 const DOUBLE_SPEED_CYCLE = 2;
+const MASTER_ENABLE_DELAY = 2;
 
 /** Clocks the frame sequencer from the falling edge of DIV bit 4, or bit 5 in double speed: 512 Hz at either speed. */
 export const createDividerClock = (state, {sequencer, isEnabled}) => {
@@ -44,7 +45,7 @@ export const createDividerClock = (state, {sequencer, isEnabled}) => {
         state[FIELD.IS_PHASE_INVERTED] = 0;
         setTickDelay(0);
         sequencer.advance(time);
-        sequencer.setNextStep(isDividerBitSet(time) ? SEQUENCER_STEP_COUNT - 1 : 0);
+        sequencer.setNextStep(isDividerBitSet(time + MASTER_ENABLE_DELAY) ? SEQUENCER_STEP_COUNT - 1 : 0);
     };
 
     return {resetDivider, switchSpeed, handleMasterEnable};
