@@ -70,6 +70,17 @@ describe('frame sequencer', () => {
         expect(getActiveChannels(harness)).toBe(expectedChannels);
     });
 
+    test('a switch to double speed delays its ticks by one cycle', () => {
+        const harness = createGbHarness();
+
+        harness.write(ONE_TICK_NOTE);
+        harness.sound.switchSpeed(0, true);
+        harness.advance(SEQUENCER_PERIOD);
+        expect(getActiveChannels(harness)).toBe(0b10);
+        harness.advance(2);
+        expect(getActiveChannels(harness)).toBe(0);
+    });
+
     test('enabling a length counter while its clock is high counts a tick', () => {
         const harness = createGbHarness();
 

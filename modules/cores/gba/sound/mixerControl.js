@@ -15,11 +15,14 @@ const ROUTE_RESET = 0x8;
 const DEFAULT_BIAS = 0x200;
 const DAC_MAXIMUM = 0x3ff;
 
-/** Output units per step of the 10-bit DAC, whose range is then that of a 16-bit sample. */
-const DAC_GAIN = 64;
+/** Output units per step of the 10-bit DAC. */
+const DAC_GAIN = 48;
+
+/** Clipping follows the output filters, so its limits are a third wider than the DAC's to leave their overshoot intact. */
+const CLIPPING_GAIN = 64;
 
 /** At full volume, a step of a tone channel is 16 DAC steps, and a step of a sample channel is 4. Tone volume 3 is prohibited. */
-const TONE_BASE_GAINS = [4, 8, 16, 16];
+const TONE_BASE_GAINS = [3, 6, 12, 12];
 const FIFO_FULL_GAIN = 4 * DAC_GAIN;
 
 /** The mask of the FIFOs that a write of `routing` resets. */
@@ -43,7 +46,7 @@ export const createMixerControl = (registers) => {
         getFifoTimerIndex: (fifoIndex) => (hasRoute(fifoIndex, ROUTE_TIMER_1) ? 1 : 0),
         getFifoGain: (fifoIndex, route) => (hasRoute(fifoIndex, route) ? getRoutedGain(fifoIndex) : 0),
         // The DAC clips the sum of the bias and all channels.
-        getMinimumOutput: () => Math.imul(getBias(), -DAC_GAIN),
-        getMaximumOutput: () => (DAC_MAXIMUM - getBias()) * DAC_GAIN,
+        getMinimumOutput: () => Math.imul(getBias(), -CLIPPING_GAIN),
+        getMaximumOutput: () => (DAC_MAXIMUM - getBias()) * CLIPPING_GAIN,
     };
 };

@@ -112,6 +112,11 @@ export const createSampleChannels = (views, {synthesizer, control, isEnabled, co
     const writeFifo = (fifoIndex, value, mask, time) => {
         advance(time);
         fifos[fifoIndex].pushWord(value, mask);
+
+        // An overflow during a refill must not start a second one, which would overrun the queue.
+        if (requestTimes[fifoIndex] !== NEVER && fifos[fifoIndex].countOverflowsBeforeRequest() !== 0) {
+            requestTimes[fifoIndex] = NEVER;
+        }
     };
 
     /** The channels must have advanced to the time of the reset. */

@@ -1,6 +1,12 @@
 export const TAP_COUNT = 16;
-export const PHASE_BITS = 8;
-export const PHASE_COUNT = 1 << PHASE_BITS;
+
+/** Positions are fixed-point sample indexes. With 15 fraction bits a dot is exactly 375 units, so the rate never drifts. */
+export const FRACTION_BITS = 15;
+export const POSITIONS_PER_SAMPLE = 1 << FRACTION_BITS;
+
+const PHASE_BITS = 8;
+const PHASE_COUNT = 1 << PHASE_BITS;
+const CENTER_TAP = TAP_COUNT / 2 - 1;
 
 /** In cycles per sample. The transition band ends before the frequencies that would alias below 20 kHz. */
 const CUTOFF = 0.44;
@@ -48,4 +54,26 @@ const computeStepKernel = () => {
 };
 
 /** For each sub-sample phase, the sample-to-sample differences of a band-limited unit step. Each row sums to 1. */
-export const STEP_KERNEL = computeStepKernel();
+const STEP_KERNEL = computeStepKernel();
+
+export const addBandLimitedDelta = (deltas, position, amplitude) => {
+    const endIndex = (position >> FRACTION_BITS) + TAP_COUNT;
+    let kernelIndex = ((position >> (FRACTION_BITS - PHASE_BITS)) & (PHASE_COUNT - 1)) * TAP_COUNT;
+
+    // The hottest loop of audible frames, unrolled by four.
+    for (let index = position >> FRACTION_BITS; index < endIndex; index += 4, kernelIndex += 4) {
+        deltas[index] += amplitude * STEP_KERNEL[kernelIndex];
+        deltas[index + 1] += amplitude * STEP_KERNEL[kernelIndex + 1];
+        deltas[index + 2] += amplitude * STEP_KERNEL[kernelIndex + 2];
+        deltas[index + 3] += amplitude * STEP_KERNEL[kernelIndex + 3];
+    }
+};
+
+/** A two-tap step with the same delay as the band-limited one. */
+export const addInterpolatedDelta = (deltas, position, amplitude) => {
+    const sampleIndex = (position >> FRACTION_BITS) + CENTER_TAP;
+    const lateAmplitude = (amplitude * (position & (POSITIONS_PER_SAMPLE - 1))) / POSITIONS_PER_SAMPLE;
+
+    deltas[sampleIndex] += amplitude - lateAmplitude;
+    deltas[sampleIndex + 1] += lateAmplitude;
+};

@@ -1,37 +1,19 @@
 import {DOTS_PER_SECOND} from './clock.js';
-import {PHASE_BITS, PHASE_COUNT, STEP_KERNEL, TAP_COUNT} from './stepKernel.js';
+import {FRACTION_BITS, POSITIONS_PER_SAMPLE, TAP_COUNT, addBandLimitedDelta, addInterpolatedDelta} from './stepKernel.js';
 
 export const SAMPLE_RATE = 48000;
 
-/** Positions are fixed-point sample indexes. With 15 fraction bits a dot is exactly 375 units, so the rate never drifts. */
-const FRACTION_BITS = 15;
-const POSITIONS_PER_SAMPLE = 1 << FRACTION_BITS;
 const POSITIONS_PER_DOT = (SAMPLE_RATE * POSITIONS_PER_SAMPLE) / DOTS_PER_SECOND;
 const MAX_SAMPLE_COUNT = 8192;
-const CENTER_TAP = TAP_COUNT / 2 - 1;
+
+/** The taps of a step can extend into the next frame. */
+const FRAMES_PER_STEP = 2;
 
 const HIGH_PASS_HERTZ = 20;
 const INTEGRATOR_DECAY = Math.exp((-2 * Math.PI * HIGH_PASS_HERTZ) / SAMPLE_RATE);
 const SILENCE_THRESHOLD = 1e-3;
 const INT16_MIN = -32768;
 const INT16_MAX = 32767;
-
-const addBandLimitedDelta = (deltas, position, amplitude) => {
-    const sampleIndex = position >> FRACTION_BITS;
-    const kernelIndex = ((position >> (FRACTION_BITS - PHASE_BITS)) & (PHASE_COUNT - 1)) * TAP_COUNT;
-
-    for (let tap = 0; tap < TAP_COUNT; tap++) {
-        deltas[sampleIndex + tap] += amplitude * STEP_KERNEL[kernelIndex + tap];
-    }
-};
-
-const addInterpolatedDelta = (deltas, position, amplitude) => {
-    const sampleIndex = (position >> FRACTION_BITS) + CENTER_TAP;
-    const lateAmplitude = (amplitude * (position & (POSITIONS_PER_SAMPLE - 1))) / POSITIONS_PER_SAMPLE;
-
-    deltas[sampleIndex] += amplitude - lateAmplitude;
-    deltas[sampleIndex + 1] += lateAmplitude;
-};
 
 /** A decaying integrator would reach denormal numbers, which are slow on some processors. */
 const flushToZero = (value) => (Math.abs(value) < SILENCE_THRESHOLD ? 0 : value);
@@ -46,6 +28,7 @@ export const createStepSynthesizer = () => {
     const samples = new Int16Array(MAX_SAMPLE_COUNT * 2);
     const sampleViewsByCount = new Map();
     let isEnabled = false;
+    let dirtyFrameCount = 0;
     let startTime = 0;
     let startPosition = 0;
     let minimumSample = INT16_MIN;
@@ -55,6 +38,8 @@ export const createStepSynthesizer = () => {
 
     const addStep = (time, leftAmplitude, rightAmplitude) => {
         const position = getPosition(time);
+
+        dirtyFrameCount = FRAMES_PER_STEP;
 
         if (leftAmplitude === rightAmplitude) {
             addBandLimitedDelta(centerDeltas, position, leftAmplitude);
@@ -75,6 +60,7 @@ export const createStepSynthesizer = () => {
     const addNoiseStep = (time, leftAmplitude, rightAmplitude) => {
         const position = getPosition(time);
 
+        dirtyFrameCount = FRAMES_PER_STEP;
         addInterpolatedDelta(leftDeltas, position, leftAmplitude);
         addInterpolatedDelta(rightDeltas, position, rightAmplitude);
     };
@@ -98,6 +84,23 @@ export const createStepSynthesizer = () => {
     const discardDeltas = (deltas, sampleCount) => {
         deltas.copyWithin(0, sampleCount, sampleCount + TAP_COUNT);
         deltas.fill(0, TAP_COUNT, sampleCount + TAP_COUNT);
+    };
+
+    const renderSamples = (sampleCount) => {
+        if (dirtyFrameCount === 0 && integrators[0] === 0 && integrators[1] === 0) {
+            samples.fill(0, 0, sampleCount * 2);
+
+            return;
+        }
+
+        integrateDeltas(sampleCount, minimumSample, maximumSample);
+        discardDeltas(leftDeltas, sampleCount);
+        discardDeltas(rightDeltas, sampleCount);
+        discardDeltas(centerDeltas, sampleCount);
+
+        if (dirtyFrameCount !== 0 && sampleCount >= TAP_COUNT) {
+            dirtyFrameCount--;
+        }
     };
 
     const getSampleView = (sampleCount) => {
@@ -124,10 +127,7 @@ export const createStepSynthesizer = () => {
         // A state loaded in the middle of a frame can move `time` anywhere.
         const sampleCount = Math.max(0, Math.min(endPosition >> FRACTION_BITS, MAX_SAMPLE_COUNT));
 
-        integrateDeltas(sampleCount, minimumSample, maximumSample);
-        discardDeltas(leftDeltas, sampleCount);
-        discardDeltas(rightDeltas, sampleCount);
-        discardDeltas(centerDeltas, sampleCount);
+        renderSamples(sampleCount);
         startPosition = endPosition & (POSITIONS_PER_SAMPLE - 1);
         isEnabled = false;
 
