@@ -124,13 +124,13 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         joinState: state.joinSnapshot,
         setLinkPeer: serial.setPeer,
         batterySave: cartridge.getBatterySave,
-        inspect: () => ({registers: getRegisters(), peek, translatedRegionCount: 0}),
+        inspect: () => ({registers: getRegisters(), peek, translatedRegionCount: machine.translator.getRegionCount()}),
 
         cheatTarget: {
             read: (address, byteCount) => memory.read(address | 0, byteCount) >>> 0,
             write: (address, value, byteCount) => memory.write(address | 0, value | 0, byteCount),
             getRom: () => rom,
-            handleRomChanged: () => {},
+            handleRomChanged: machine.translator.handleRomChanged,
             getKeys: () => heldKeys,
             setVerticalBlankHook: (callback) => {
                 verticalBlankHook = callback;

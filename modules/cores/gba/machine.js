@@ -9,6 +9,7 @@ import {REGISTER_STATE_PARTS} from './cpu/registers.js';
 import {BOOT_TIME, DISPLAY_STATE_PARTS, FRAME_CYCLES, createDisplay} from './display.js';
 import {createDma} from './dma/index.js';
 import {DMA_STATE_PARTS} from './dma/registers.js';
+import {createIdleLoops} from './idleLoops.js';
 import {INTERRUPT_STATE_PARTS, createInterrupts} from './interrupts.js';
 import {createKeypad} from './keypad.js';
 import {CLOCK, NEVER, SCHEDULER_STATE_PARTS, createScheduler} from './scheduler.js';
@@ -18,10 +19,15 @@ import {SOUND_PORT_STATE_PARTS, createSoundPort} from './soundPort.js';
 import {createStability} from './stability.js';
 import {createSystemControl} from './systemControl.js';
 import {TIMER_STATE_PARTS, createTimers} from './timers.js';
+import {createInterpreterOnly, createTranslator} from './translator/index.js';
+import {createProfile} from './translator/profile.js';
 import {VIDEO_STATE_PARTS, createVideo} from './video/index.js';
 import {createWorkspace} from './workspace.js';
 
 const {NOW, DEADLINE} = CLOCK;
+
+/** Four probes a frame: the first within the vertical blank, and the last shortly before the next. */
+const IDLE_PROBE_INTERVAL = 67_000;
 
 const STATE_PARTS = {
     ...REGISTER_STATE_PARTS,
@@ -54,10 +60,20 @@ export const createMachine = ({translate}) => {
     const cartridge = createCartridge({views});
     const video = createVideo({views, io: views.io, palette: views.palette, vram: views.vram, oam: views.oam});
     const io = createIo(views, {scheduler, stability, readOpenBus: () => memory.openBus.readWord()});
-    const memory = createMemory(views, {workspace, cartridge, stability, io, handleCodeWrite: () => {}});
+    const memory = createMemory(views, {
+        workspace,
+        cartridge,
+        stability,
+        io,
+        handleCodeWrite: (offset, byteCount) => translator.handleCodeWrite(offset, byteCount),
+    });
     const bus = createBus(views, {timingTable, memory, scheduler, runDma: () => dma.run()});
     const cpu = createCpu(views, {bus, memory, runBiosRoutine: () => bios.runRoutine()});
     const bios = createBios(views, {cpu, bus, memory, interrupts, stability});
+    const profile = createProfile();
+    const translator = translate ? createTranslator(views, {cpu, bus, memory, workspace, profile}) : createInterpreterOnly(cpu);
+    const isInterruptDue = () => interrupts.isLineAsserted() && cpu.acceptsInterrupts();
+    const idleLoops = createIdleLoops(views, {cpu, stability, profile, isInterruptDue, handleLoopFound: translator.retireRegionsAt});
 
     const handleTriggersChanged = () => {
         display.scheduleEvents();
@@ -70,9 +86,19 @@ export const createMachine = ({translate}) => {
     const timers = createTimers(views, {scheduler, interrupts, stability, setSoundTimer: soundPort.setTimer});
     const serial = createSerial(views, {scheduler, interrupts});
     const keypad = createKeypad(views, {interrupts});
-    const systemControl = createSystemControl(views, {timingTable, memory, interrupts, handleRomTiming: () => {}});
+    const systemControl = createSystemControl(views, {timingTable, memory, interrupts, handleRomTiming: translator.handleRomTiming});
 
     [display, soundPort, dma, timers, serial, keypad, interrupts, systemControl].forEach(io.attachDevice);
+
+    const execute = () => {
+        const address = cpu.pipeline.getNextAddress();
+
+        if (idleLoops.isKnownLoop(address)) {
+            idleLoops.runKnownLoop(address);
+        } else {
+            translator.execute(address);
+        }
+    };
 
     const runUntilStopTime = () => {
         for (;;) {
@@ -88,12 +114,26 @@ export const createMachine = ({translate}) => {
                 if (!bus.yieldToDma()) {
                     clock[NOW] = clock[DEADLINE];
                 }
-            } else if (interrupts.isLineAsserted() && cpu.acceptsInterrupts()) {
+            } else if (isInterruptDue()) {
                 cpu.enterInterrupt();
             } else {
-                cpu.step();
+                execute();
             }
         }
+    };
+
+    const runWithIdleProbes = (stopTime) => {
+        while (clock[NOW] < stopTime && !serial.isWaiting()) {
+            scheduler.setStopTime(Math.min(stopTime, clock[NOW] + IDLE_PROBE_INTERVAL - (clock[NOW] % IDLE_PROBE_INTERVAL)));
+            runUntilStopTime();
+
+            if (clock[NOW] < stopTime && !serial.isWaiting() && !interrupts.isHalted() && !isInterruptDue()) {
+                scheduler.setStopTime(stopTime);
+                idleLoops.probe();
+            }
+        }
+
+        scheduler.runDueEvents();
     };
 
     return {
@@ -105,6 +145,7 @@ export const createMachine = ({translate}) => {
         soundPort,
         serial,
         keypad,
+        translator,
         getTime: () => clock[NOW],
 
         /** Returns the machine's own copy of `rom`. */
@@ -112,6 +153,7 @@ export const createMachine = ({translate}) => {
             const romCopy = memory.loadRom(rom);
 
             state.reset(romCopy);
+            translator.handleRomChanged();
             clock[NOW] = BOOT_TIME;
             [scheduler, systemControl, video, soundPort, timers].forEach((block) => block.reset());
             keypad.setHeldKeys(0);
@@ -123,19 +165,18 @@ export const createMachine = ({translate}) => {
 
         restoreSnapshot: (snapshot) => {
             state.restoreSnapshot(snapshot);
-            [scheduler, systemControl, display].forEach((block) => block.handleStateLoaded());
+            [scheduler, systemControl, display, translator].forEach((block) => block.handleStateLoaded());
         },
 
         /** Runs to the first instruction boundary at or after `stopTime`, or until the link peer has no reply. */
         runUntil: (stopTime, shouldDraw) => {
             display.resume(shouldDraw);
-            scheduler.setStopTime(stopTime);
 
             if (serial.isWaiting()) {
                 serial.requestReply();
             }
 
-            runUntilStopTime();
+            runWithIdleProbes(stopTime);
             scheduler.setStopTime(NEVER);
             display.suspend();
         },
@@ -147,6 +188,7 @@ export const createMachine = ({translate}) => {
             interrupts.rebase(FRAME_CYCLES);
             scheduler.rebase(FRAME_CYCLES);
             display.endFrame();
+            translator.endFrame();
             memory.openBus.endFrame();
         },
     };

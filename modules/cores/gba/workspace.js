@@ -5,7 +5,7 @@ import {TIMING_TABLE_LENGTH} from './bus/timing.js';
 
 const PAGE_SIZE = 0x10000;
 
-export const ENTRY_TABLE_LENGTH = 0x20000;
+export const ENTRY_TABLE_LENGTH = 0x40000;
 
 const roundUpToPage = (byteLength) => Math.ceil(byteLength / PAGE_SIZE) * PAGE_SIZE;
 

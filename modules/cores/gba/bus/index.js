@@ -1,13 +1,12 @@
 import {defineFieldPart, defineFields} from '../../shared/machineState.js';
 import {CLOCK} from '../scheduler.js';
-import {ROM_PAGE_SIZE, getRegion} from './memoryMap.js';
+import {REGION_COUNT, getRegion, isPageStart} from './memoryMap.js';
 import {
     END_BURST_OPERATION,
     INTERNAL_OPERATION,
     getAccessOperation,
     getFetchOperation,
-    getJumpOperation,
-    getResumeOperation,
+    getTargetOperation,
     getTransitionCycles,
     getTransitionState,
 } from './timing.js';
@@ -17,14 +16,13 @@ export const BUS_STATE_PARTS = {bus: defineFieldPart(BUS)};
 
 const {NOW, DEADLINE, DMA_REQUESTS} = CLOCK;
 const {STATE} = BUS;
-const PAGE_OFFSET_MASK = ROM_PAGE_SIZE - 1;
 
 /** The CPU's timed accesses. DMA takes the bus between any two of them, so `runDma` can be called in the middle of an instruction. */
 export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler, runDma}) => {
     const {read, write, readOpcode} = memory;
 
-    /** What the last instruction's timing depended on. The translator specializes code to it. */
-    const trace = {dataAddress: 0, multiplierRoundCount: 0};
+    /** What timing has depended on, for the translator: a bit for each region accessed, then one for each count of multiplier rounds. */
+    const trace = {variants: 0};
 
     const spendCycles = (operation) => {
         const transition = timingTable[operation + fields[STATE]];
@@ -55,8 +53,10 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
     };
 
     const runDataAccess = (address, byteCount, isSequential) => {
-        trace.dataAddress = address;
-        runOperation(getAccessOperation(getRegion(address), byteCount, isSequential && (address & PAGE_OFFSET_MASK) >= byteCount));
+        const region = getRegion(address);
+
+        trace.variants |= 1 << region;
+        runOperation(getAccessOperation(region, byteCount, isSequential && !isPageStart(address & -byteCount)));
     };
 
     const load = (address, byteCount, isSequential) => {
@@ -100,12 +100,12 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
         },
 
         idleForMultiplier: (roundCount, extraCycleCount) => {
-            trace.multiplierRoundCount = roundCount;
+            trace.variants |= 1 << (REGION_COUNT + roundCount - 1);
             idle(roundCount + extraCycleCount);
         },
 
         fetch: (address, byteCount) => {
-            if ((address & PAGE_OFFSET_MASK) === 0) {
+            if (isPageStart(address)) {
                 spendCycles(END_BURST_OPERATION);
             }
 
@@ -115,9 +115,7 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
         },
 
         fetchTarget: (address, byteCount, continuesPrefetch) => {
-            const isBuffered = continuesPrefetch && (address & PAGE_OFFSET_MASK) !== 0;
-
-            runOperation(isBuffered ? getResumeOperation(byteCount) : getJumpOperation(getRegion(address), byteCount));
+            runOperation(getTargetOperation(address, byteCount, continuesPrefetch));
 
             return readOpcode(address, byteCount);
         },

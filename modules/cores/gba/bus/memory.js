@@ -233,6 +233,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, handle
         openBus,
         locate,
         read,
+        readPlain,
         write,
         readOpcode,
         isExecutingBios,

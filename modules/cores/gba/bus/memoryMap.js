@@ -17,6 +17,8 @@ export const ROM_START = REGION.ROM << 24;
 /** The cartridge counts only the low 16 bits of a halfword address by itself, so a burst cannot cross a page. */
 export const ROM_PAGE_SIZE = 0x20000;
 
+export const isPageStart = (address) => (address & (ROM_PAGE_SIZE - 1)) === 0;
+
 const {UNMAPPED, ROM, SAVE} = REGION;
 
 export const getRegion = (address) => (address >>> 28 === 0 ? address >>> 24 : UNMAPPED);

@@ -1,7 +1,7 @@
 // All bus timing is one table, built from WAITCNT. For a bus operation and a bus state it gives a transition: the cycles
 // taken and the next state. The state says which memory the code runs from and, for the cartridge, what the prefetcher is doing.
 // The interpreter and DMA consult the table as they run, and the translator as it translates.
-import {REGION, REGION_COUNT, getRomMirror, isRomRegion} from './memoryMap.js';
+import {REGION, REGION_COUNT, getRegion, getRomMirror, isPageStart, isRomRegion} from './memoryMap.js';
 import {PREFETCHER_EMPTY, PREFETCHER_STATE_COUNT, createPrefetcher} from './prefetcher.js';
 
 const FIRST_ACCESS_WAITS = [4, 3, 2, 8];
@@ -35,9 +35,13 @@ const ACCESS_ROW = JUMP_ROW + REGION_COUNT * 2;
 export const TIMING_TABLE_LENGTH = (ACCESS_ROW + REGION_COUNT * 4) * ROW_LENGTH;
 
 export const getFetchOperation = (byteCount) => (FETCH_ROW + (byteCount >> 2)) << 8;
-export const getResumeOperation = (byteCount) => (RESUME_ROW + (byteCount >> 2)) << 8;
+const getResumeOperation = (byteCount) => (RESUME_ROW + (byteCount >> 2)) << 8;
 export const getJumpOperation = (region, byteCount) => (JUMP_ROW + region * 2 + (byteCount >> 2)) << 8;
 export const getAccessOperation = (region, byteCount, isSequential) => (ACCESS_ROW + region * 4 + (isSequential ? 2 : 0) + (byteCount >> 2)) << 8;
+
+/** The first fetch after a jump. `continuesPrefetch` means a branch to the address that would have been fetched next anyway. */
+export const getTargetOperation = (address, byteCount, continuesPrefetch) =>
+    continuesPrefetch && !isPageStart(address) ? getResumeOperation(byteCount) : getJumpOperation(getRegion(address), byteCount);
 
 export const getTransitionCycles = (transition) => transition & 0xff;
 export const getTransitionState = (transition) => transition >> 8;

@@ -1,0 +1,315 @@
+import {BIOS_SIZE, REGION_COUNT, isPageStart} from '../bus/memoryMap.js';
+import {OPEN_BUS_FIELD} from '../bus/openBus.js';
+import {END_BURST_OPERATION, INTERNAL_OPERATION, getFetchOperation, getTargetOperation, getTransitionCycles, getTransitionState} from '../bus/timing.js';
+import {add, extractBits, isAtLeast, isConstant, isNotEqual, select, subtract} from '../cpu/expressions.js';
+import {describeArmInstruction} from '../cpu/instructions/arm.js';
+import {describeCondition} from '../cpu/instructions/conditions.js';
+import {describeThumbInstruction} from '../cpu/instructions/thumb.js';
+import {REGISTER} from '../cpu/registers.js';
+import {CLOCK} from '../scheduler.js';
+import {createMemoryAccesses, listSetBits} from './memoryAccesses.js';
+import {RECORD} from './profile.js';
+import {createRegisterCache} from './registerCache.js';
+import {addToField, loadField, runIf, storeField} from './statements.js';
+
+const {PC, THUMB} = REGISTER;
+const {NOW, DEADLINE} = CLOCK;
+const MAX_BLOCK_INSTRUCTION_COUNT = 32;
+const MAX_MULTIPLIER_ROUND_COUNT = 4;
+
+/** The slowest first fetch after a jump. The second fetch must begin before the deadline too. */
+const MAX_TARGET_FETCH_CYCLES = 19;
+
+const describeConditionalArmInstruction = (cpu, getBits) => {
+    cpu.requireCondition(getBits(28, 4));
+    describeArmInstruction(cpu, getBits);
+};
+
+/**
+ * Returns `translateBlock(start, region)`, which runs the instruction descriptions against a `cpu` that emits statements.
+ * A location is `{address, size, busState, variantIndex}`. Since a block starts in a known bus state, its timing is known as it is translated.
+ * `region` (see regionBuilder.js) decides how far the block goes and how it is left.
+ */
+export const createBlockTranslator = (views, {memory, workspace, profile}) => {
+    const {clock} = views;
+    let region = null;
+    let statements = [];
+    let busState = 0;
+
+    // `cycleCount` is added to the clock when the block is left. Cycles that depend on data are added at once.
+    let cycleCount = 0;
+    let maxVariableCycleCount = 0;
+    let maxCycleCount = 0;
+
+    // The instruction being translated. Its writes are held back, so that the interpreter can still take it over from its start.
+    let instruction = null;
+
+    const emit = (statement) => statements.push(statement);
+    const cache = createRegisterCache(views.registers, emit);
+    const getProgramCounter = () => instruction.address + 2 * instruction.size;
+    const getNextState = (operation, state) => getTransitionState(workspace.timingTable[operation + state]);
+
+    const spendCycles = (operation) => {
+        cycleCount += getTransitionCycles(workspace.timingTable[operation + busState]);
+        maxCycleCount = Math.max(maxCycleCount, cycleCount + maxVariableCycleCount);
+        busState = getNextState(operation, busState);
+    };
+
+    const spendFetch = (address, size) => {
+        if (isPageStart(address)) {
+            spendCycles(END_BURST_OPERATION);
+        }
+
+        spendCycles(getFetchOperation(size));
+    };
+
+    const addVariableCycles = (count, maxCount) => {
+        emit(addToField(clock, NOW, count));
+        maxVariableCycleCount += maxCount;
+    };
+
+    const withCycles = (count, exitStatements) => (count === 0 ? exitStatements : [addToField(clock, NOW, count), ...exitStatements]);
+
+    const leave = (exitStatements) => {
+        cache.flush();
+        statements.push(...exitStatements);
+        instruction.hasLeft = true;
+    };
+
+    const continueAt = (address, size) => leave(withCycles(cycleCount, region.goTo({address, size, busState, variantIndex: 0})));
+
+    /** Register writes alone become selects. Any other effect of a conditional instruction opens an `if`. */
+    const beginEffects = () => {
+        if (instruction.condition !== 1 && instruction.skippedPath === null) {
+            cache.flush();
+            instruction.skippedPath = {statements, cycleCount, busState, values: cache.save()};
+            statements = [];
+        }
+    };
+
+    const leaveToInterpreter = () => {
+        if (!instruction.hasLeft) {
+            beginEffects();
+            leave(region.exitToInterpreter(instruction));
+            instruction.isInterpreted = true;
+        }
+
+        return 0;
+    };
+
+    const leaveIf = (condition, getExitStatements) => {
+        if (condition !== 0) {
+            cache.flush();
+            emit(runIf(condition, getExitStatements()));
+        }
+    };
+
+    /** Picks this block's variant of the instruction. On a mismatch, the block of the next variant takes over, and after the last, the interpreter. */
+    const selectVariant = (variants, isMismatch) => {
+        const {variantIndex} = instruction;
+        const mismatch = variantIndex < variants.length ? isMismatch(variants[variantIndex]) : 1;
+
+        if (instruction.hasLeft || mismatch === 1) {
+            leaveToInterpreter();
+
+            return null;
+        }
+
+        beginEffects();
+        leaveIf(mismatch, () =>
+            variantIndex + 1 < variants.length
+                ? withCycles(instruction.cycleCount, region.goTo({...instruction, variantIndex: variantIndex + 1}))
+                : region.exitToInterpreter(instruction),
+        );
+
+        return variants[variantIndex];
+    };
+
+    const idle = (count) => {
+        beginEffects();
+
+        for (let cycle = 0; cycle < count; cycle++) {
+            spendCycles(INTERNAL_OPERATION);
+        }
+    };
+
+    /** While the prefetcher runs, the next bus state depends on the number of rounds. */
+    const idleForMultiplier = (roundCount, extraCycleCount) => {
+        const idleState = getNextState(INTERNAL_OPERATION, busState);
+
+        if (isConstant(roundCount)) {
+            idle(roundCount + extraCycleCount);
+        } else if (getNextState(INTERNAL_OPERATION, idleState) === idleState) {
+            beginEffects();
+            addVariableCycles(subtract(roundCount, 1), MAX_MULTIPLIER_ROUND_COUNT - 1);
+            idle(1 + extraCycleCount);
+        } else {
+            const seenCounts = listSetBits(instruction.seenVariants >> REGION_COUNT, MAX_MULTIPLIER_ROUND_COUNT).map((bit) => bit + 1);
+
+            idle((selectVariant(seenCounts, (count) => isNotEqual(roundCount, count)) ?? 0) + extraCycleCount);
+        }
+    };
+
+    const setRegister = (register, value) => {
+        if (register === PC) {
+            instruction.target = value;
+        } else {
+            instruction.writes.push({register, value});
+        }
+    };
+
+    const block = {
+        cache,
+        emit,
+        spendCycles,
+        selectVariant,
+        setRegister,
+        getProgramCounter,
+        getCycleCount: () => cycleCount,
+        getSeenVariants: () => instruction.seenVariants,
+        interpretIf: (condition) => leaveIf(condition, () => region.exitToInterpreter(instruction)),
+        endAfterInstruction: () => {
+            instruction.endsBlock = true;
+        },
+    };
+
+    const cpu = {
+        ...createMemoryAccesses(block, {memory, workspace}),
+        instructionSize: 0,
+        evaluate: cache.evaluate,
+        getRegister: (register) => (register === PC ? getProgramCounter() : cache.get(register)),
+        setRegister,
+        idle,
+        idleForMultiplier,
+        requireCondition: (conditionCode) => {
+            instruction.condition = describeCondition(cpu, conditionCode);
+        },
+        branch: (target) => {
+            instruction.target = target;
+            instruction.continuesPrefetch = target === getProgramCounter() + instruction.size;
+        },
+        exchange: (target) => {
+            instruction.target = target;
+            instruction.targetSize = isConstant(target) ? 4 >> (target & 1) : null;
+            setRegister(THUMB, extractBits(target, 0));
+        },
+        callSystem: leaveToInterpreter,
+        callSystemIf: (condition) => condition && leaveToInterpreter(),
+    };
+
+    const jump = ({address, target, targetSize, continuesPrefetch}) => {
+        if (address < BIOS_SIZE) {
+            emit(storeField(views.openBus, OPEN_BUS_FIELD.BIOS_OPCODE, memory.readOpcode(getProgramCounter(), 4)));
+        }
+
+        if (isConstant(target)) {
+            const targetAddress = target & -targetSize;
+
+            spendCycles(getTargetOperation(targetAddress, targetSize, continuesPrefetch));
+            spendFetch(targetAddress + targetSize, targetSize);
+            continueAt(targetAddress, targetSize);
+        } else {
+            maxCycleCount = Math.max(maxCycleCount, cycleCount + maxVariableCycleCount + MAX_TARGET_FETCH_CYCLES);
+            leave(withCycles(cycleCount, region.jumpTo(target, busState)));
+        }
+    };
+
+    const commitInstruction = () => {
+        if (instruction.target !== null) {
+            beginEffects();
+        }
+
+        const condition = instruction.skippedPath === null ? cache.evaluate(instruction.condition) : 1;
+
+        for (const {register, value} of instruction.writes) {
+            cache.set(register, condition === 1 ? value : cache.evaluate(select(condition, value, cache.get(register))));
+        }
+
+        if (instruction.target !== null) {
+            jump(instruction);
+        } else if (instruction.endsBlock || (instruction.skippedPath !== null && instruction.skippedPath.busState !== busState)) {
+            continueAt(instruction.address + instruction.size, instruction.size);
+        }
+    };
+
+    const rejoinSkippedPath = ({skippedPath, condition, hasLeft}) => {
+        if (!hasLeft) {
+            cache.flush();
+            addVariableCycles(cycleCount - skippedPath.cycleCount, cycleCount - skippedPath.cycleCount);
+        }
+
+        skippedPath.statements.push(runIf(condition, statements));
+        ({statements, cycleCount, busState} = skippedPath);
+        cache.restore(skippedPath.values, !hasLeft);
+        instruction.hasLeft = false;
+        instruction.isInterpreted = false;
+    };
+
+    const translateInstruction = (address, size, variantIndex) => {
+        const opcode = memory.readOpcode(address, size);
+
+        instruction = {
+            address,
+            size,
+            opcode,
+            busState,
+            cycleCount,
+            variantIndex,
+            seenVariants: profile.getRecord(address) & RECORD.VARIANTS,
+            condition: 1,
+            skippedPath: null,
+            writes: [],
+            target: null,
+            targetSize: size,
+            continuesPrefetch: false,
+            endsBlock: false,
+            hasLeft: false,
+            isInterpreted: false,
+        };
+        region.addInstruction(instruction);
+        spendFetch(getProgramCounter(), size);
+        (size === 2 ? describeThumbInstruction : describeConditionalArmInstruction)(cpu, (lowBit, bitCount = 1) => (opcode >>> lowBit) & ((1 << bitCount) - 1));
+
+        if (!instruction.hasLeft) {
+            commitInstruction();
+        }
+
+        if (instruction.skippedPath !== null) {
+            rejoinSkippedPath(instruction);
+        }
+
+        return instruction;
+    };
+
+    return (start, startRegion) => {
+        const {size} = start;
+
+        region = startRegion;
+        statements = [];
+        busState = start.busState;
+        cycleCount = maxVariableCycleCount = maxCycleCount = 0;
+        cpu.instructionSize = size;
+        cache.reset();
+
+        const firstInstruction = translateInstruction(start.address, size, start.variantIndex);
+
+        for (let count = 1; !instruction.hasLeft; count++) {
+            const address = start.address + count * size;
+
+            if (count < MAX_BLOCK_INSTRUCTION_COUNT && region.canExtendBlock(address, size)) {
+                translateInstruction(address, size, 0);
+            } else {
+                continueAt(address, size);
+            }
+        }
+
+        // The interpreter runs a block that an event could interrupt.
+        const reachesDeadline = isAtLeast(add(loadField(clock, NOW), maxCycleCount), loadField(clock, DEADLINE));
+
+        return {
+            statements: [runIf(reachesDeadline, region.exitToInterpreter(firstInstruction)), ...statements],
+            localCount: cache.getLocalCount(),
+            isEmpty: firstInstruction.isInterpreted,
+        };
+    };
+};

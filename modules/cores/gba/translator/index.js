@@ -1,0 +1,254 @@
+/* global WebAssembly */
+import {BUS} from '../bus/index.js';
+import {REGISTER} from '../cpu/registers.js';
+import {CLOCK} from '../scheduler.js';
+import {compileDispatcher, getResultExitIndex, getResultFunctionIndex} from './dispatcher.js';
+import {COUNT_SHIFT, HOT_COUNT, RECORD} from './profile.js';
+import {createRegionBuilder} from './regionBuilder.js';
+import {MAX_REGION_COUNT, createRegionCache} from './regionCache.js';
+import {compileFunctions} from './wasmEncoder.js';
+
+const {PC} = REGISTER;
+const {NOW, DEADLINE} = CLOCK;
+const {STATE} = BUS;
+const {VARIANTS, IS_JUMP_TARGET, IS_TRANSLATED, HAS_ENTRY, IS_QUEUED, IS_EXCLUDED, IS_IDLE_LOOP} = RECORD;
+
+/** A module has a fixed cost, so queued locations wait until this many hot instructions have been interpreted. */
+const BATCH_THRESHOLD = 8192;
+
+/** Leaving translated code costs about as much as interpreting this many instructions. */
+const MISSING_ENTRY_COST = 8;
+
+/** A region is translated again after this many exits caused by variants that it does not know. */
+const MAX_MISMATCH_COUNT = 256;
+
+/** An opcode that is overwritten this often within a period is left to the interpreter until the period ends. */
+const MAX_OVERWRITE_COUNT = 4;
+const EXCLUSION_PERIOD_FRAMES = 1800;
+
+/** Interprets code while counting how often it runs, and translates what is hot to WebAssembly. Both leave exactly the same machine state. */
+export const createTranslator = (views, {cpu, bus, memory, workspace, profile}) => {
+    const {registers, clock, bus: busFields} = views;
+    const {pipeline} = cpu;
+    const {trace} = bus;
+    const {records} = profile;
+    const overwriteCounts = new Map();
+    const excludedAddresses = [];
+    let queuedSeeds = [];
+    let interpretedCost = 0;
+    let frameCount = 0;
+
+    const exclude = (address) => {
+        profile.setFlags(address, IS_EXCLUDED);
+        excludedAddresses.push(address);
+    };
+
+    const clearExclusions = () => {
+        excludedAddresses.splice(0).forEach((address) => profile.clearFlags(address, IS_EXCLUDED));
+        overwriteCounts.clear();
+    };
+
+    const handleOpcodeChanged = (address) => {
+        overwriteCounts.set(address, (overwriteCounts.get(address) ?? 0) + 1);
+        profile.clearFlags(address, VARIANTS | IS_JUMP_TARGET | (HOT_COUNT << COUNT_SHIFT));
+
+        if (overwriteCounts.get(address) === MAX_OVERWRITE_COUNT) {
+            exclude(address);
+        }
+    };
+
+    const cache = createRegionCache({memory, workspace, profile, handleOpcodeChanged});
+    const {entryTable} = cache;
+    const {isTranslatable, buildRegion} = createRegionBuilder(views, {memory, workspace, profile, hasEntry: cache.hasEntry});
+    const functionTable = new WebAssembly.Table({element: 'anyfunc', initial: MAX_REGION_COUNT});
+    const dispatch = compileDispatcher(views, workspace, functionTable);
+
+    // A block adds its cycles to the clock only when it ends, so `cycleCount` says how far it has come.
+    const imports = {
+        readDevice: (address, byteCount, programCounter, cycleCount) => {
+            registers[PC] = programCounter;
+            clock[NOW] += cycleCount;
+
+            const value = memory.read(address, byteCount);
+
+            clock[NOW] -= cycleCount;
+
+            return value;
+        },
+        writeDevice: (address, value, byteCount, programCounter, cycleCount) => {
+            registers[PC] = programCounter;
+            clock[NOW] += cycleCount;
+            memory.write(address, value, byteCount);
+            clock[NOW] -= cycleCount;
+
+            return 0;
+        },
+        memory: workspace.wasmMemory,
+    };
+
+    const clearCache = () => {
+        for (let functionIndex = 1; functionIndex <= cache.getRegionCount(); functionIndex++) {
+            functionTable.set(functionIndex, null);
+        }
+
+        cache.clear();
+    };
+
+    const translateQueuedSeeds = () => {
+        const functionIndexes = [];
+        const sources = [];
+
+        if (cache.isFull()) {
+            clearCache();
+        }
+
+        for (const {location, needsEntry} of queuedSeeds) {
+            const {address, size} = location;
+
+            profile.clearFlags(address, IS_QUEUED);
+
+            if (!cache.isFull() && !cache.hasEntry(location) && (needsEntry || !(profile.getRecord(address) & IS_TRANSLATED))) {
+                const region = isTranslatable(address, size) ? buildRegion(location) : null;
+
+                if (region?.entries.length > 0) {
+                    functionIndexes.push(cache.add(region));
+                    sources.push(region.source);
+                } else {
+                    exclude(address);
+                }
+            }
+        }
+
+        if (sources.length > 0) {
+            const functions = compileFunctions(imports, sources);
+
+            functionIndexes.forEach((functionIndex, index) => functionTable.set(functionIndex, functions[index]));
+        }
+
+        queuedSeeds = [];
+        interpretedCost = 0;
+    };
+
+    /** Queues the next instruction for translation. `needsEntry` asks for an entry there even if it is inside a translated block. */
+    const queueSeed = (address, needsEntry) => {
+        if (!(profile.getRecord(address) & IS_QUEUED)) {
+            profile.setFlags(address, IS_QUEUED);
+            queuedSeeds.push({location: {address, size: pipeline.getInstructionSize(), busState: busFields[STATE], variantIndex: 0}, needsEntry});
+        }
+
+        interpretedCost += needsEntry ? MISSING_ENTRY_COST : 1;
+
+        if (interpretedCost >= BATCH_THRESHOLD) {
+            translateQueuedSeeds();
+        }
+    };
+
+    const interpret = (address) => {
+        const index = profile.getIndex(address);
+        const sequentialCounter = registers[PC] + pipeline.getInstructionSize();
+
+        if (records[index] >> COUNT_SHIFT < HOT_COUNT) {
+            records[index] += 1 << COUNT_SHIFT;
+        } else if (!(records[index] & (IS_TRANSLATED | IS_EXCLUDED | IS_IDLE_LOOP))) {
+            queueSeed(address, false);
+        }
+
+        trace.variants = 0;
+        cpu.step();
+        records[index] |= trace.variants;
+
+        // An exception return can land anywhere, and is no reason to split a block.
+        if (registers[PC] !== sequentialCounter && address >>> 24 !== 0) {
+            profile.setFlags(pipeline.getNextAddress(), IS_JUMP_TARGET);
+        }
+    };
+
+    const handleMissingEntry = (address) => {
+        const record = profile.getRecord(address);
+
+        pipeline.moveTo(address);
+
+        if (record >> COUNT_SHIFT === HOT_COUNT && !(record & (IS_EXCLUDED | IS_IDLE_LOOP))) {
+            queueSeed(address, true);
+        }
+    };
+
+    /** The instruction is interpreted at once, since entering the region again would only repeat the exit. */
+    const handleExit = (region, {address, busState, cycleCount, seenVariants}) => {
+        clock[NOW] += cycleCount;
+        busFields[STATE] = busState;
+        pipeline.moveTo(address);
+
+        if (clock[NOW] < clock[DEADLINE]) {
+            interpret(address);
+
+            if (trace.variants & ~seenVariants && ++region.mismatchCount === MAX_MISMATCH_COUNT) {
+                cache.retire(region);
+            }
+        }
+    };
+
+    /** Returns false if there is no translated code to enter at `address`. */
+    const runTranslatedCode = (address) => {
+        const slot = entryTable.findSlot(address, pipeline.getInstructionSize(), busFields[STATE]);
+
+        if (entryTable.getFunctionIndex(slot) === 0) {
+            return cache.reactivateAt(address);
+        }
+
+        if (clock[NOW] >= clock[DEADLINE] || !pipeline.matchesMemory()) {
+            return false;
+        }
+
+        const result = dispatch(entryTable.getFunctionIndex(slot), entryTable.getLabel(slot));
+        const region = cache.getRegion(getResultFunctionIndex(result));
+
+        if (region === null) {
+            handleMissingEntry(registers[PC]);
+        } else {
+            handleExit(region, region.exits[getResultExitIndex(result)]);
+        }
+
+        return true;
+    };
+
+    return {
+        /** Executes from `address`, the next instruction's, and stops no later than the first instruction boundary after the deadline. */
+        execute: (address) => {
+            if (!(profile.getRecord(address) & HAS_ENTRY && runTranslatedCode(address))) {
+                interpret(address);
+            }
+        },
+
+        endFrame: () => {
+            if (++frameCount % EXCLUSION_PERIOD_FRAMES === 0) {
+                clearExclusions();
+            }
+        },
+
+        getRegionCount: cache.getActiveRegionCount,
+        retireRegionsAt: cache.retireRegionsAt,
+        handleCodeWrite: cache.handleWrite,
+        handleRomTiming: cache.setRomTiming,
+        handleStateLoaded: cache.handleStateLoaded,
+
+        /** Literals are compiled in, so any region can depend on any part of the ROM. */
+        handleRomChanged: clearCache,
+    };
+};
+
+/** The translator's interface for a machine that only interprets. */
+export const createInterpreterOnly = (cpu) => {
+    const ignore = () => {};
+
+    return {
+        execute: cpu.step,
+        getRegionCount: () => 0,
+        endFrame: ignore,
+        retireRegionsAt: ignore,
+        handleCodeWrite: ignore,
+        handleRomTiming: ignore,
+        handleStateLoaded: ignore,
+        handleRomChanged: ignore,
+    };
+};

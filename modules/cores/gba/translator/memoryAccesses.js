@@ -1,0 +1,168 @@
+import {REGION, ROM_PAGE_SIZE, getRegion, isRomRegion} from '../bus/memoryMap.js';
+import {getAccessOperation} from '../bus/timing.js';
+import {and, isAtLeastUnsigned, isConstant, isNotEqual, or, shiftRight, subtract} from '../cpu/expressions.js';
+import {callImport, loadMemory, storeMemory} from './statements.js';
+
+const {EWRAM, IWRAM, IO, PALETTE, OAM, ROM, SAVE} = REGION;
+const REGISTER_LIST_BIT_COUNT = 16;
+
+/** The order of the functions that a region's module imports. */
+const IMPORT = {READ_DEVICE: 0, WRITE_DEVICE: 1};
+
+export const listSetBits = (mask, bitCount) => {
+    const bits = [];
+
+    for (let bit = 0; bit < bitCount; bit++) {
+        if (mask & (1 << bit)) {
+            bits.push(bit);
+        }
+    }
+
+    return bits;
+};
+
+const isWorkRam = (region) => region === EWRAM || region === IWRAM;
+const isPlainForLoad = (region) => isWorkRam(region) || (region >= PALETTE && region < SAVE);
+const isPlainForStore = (region, byteCount) => isWorkRam(region) || (region >= PALETTE && region < ROM && byteCount > 1);
+
+/**
+ * Translates loads and stores. Each is specialized to a region that the interpreter has seen it access, which makes its timing a constant.
+ * Plain memory is accessed inline, and anything else through an imported function. `block` is the block being translated.
+ */
+export const createMemoryAccesses = (block, {memory, workspace}) => {
+    const {cache, emit} = block;
+
+    const isOutsideRegion = (address, region) => isNotEqual(shiftRight(address, 24), region);
+
+    /** `span` is the distance from `address` to the last access. */
+    const isOutsidePlainMemory = (address, region, span) => {
+        const {mask, start, end} = memory.getMapping(region);
+
+        if (span === 0 && end - start > mask) {
+            return isOutsideRegion(address, region);
+        }
+
+        const isOutside = isAtLeastUnsigned(subtract(address, ((region << 24) & ~mask) + start), Math.max(0, end - start - span));
+
+        return span > 0 && isRomRegion(region) ? or(isOutside, isAtLeastUnsigned(and(address, ROM_PAGE_SIZE - 1), ROM_PAGE_SIZE - span)) : isOutside;
+    };
+
+    /** Returns null if the instruction is left to the interpreter. That includes the save chip, whose wait states games change often. */
+    const selectRegion = (address, span, isPlain, allowsDevices) => {
+        const seenRegions = listSetBits(isConstant(address) ? 1 << getRegion(address) : block.getSeenVariants(), SAVE);
+
+        return block.selectVariant(allowsDevices ? seenRegions : seenRegions.filter(isPlain), (region) =>
+            isPlain(region) ? isOutsidePlainMemory(address, region, span) : isOutsideRegion(address, region),
+        );
+    };
+
+    const getOffset = (address, region, byteCount) => and(address, memory.getMapping(region).mask & -byteCount);
+
+    const loadPlain = (region, offset, displacement, byteCount) => {
+        const {base} = memory.getMapping(region);
+
+        if (isRomRegion(region) && isConstant(offset)) {
+            return memory.readPlain(base + offset + displacement, byteCount);
+        }
+
+        return cache.evaluate(loadMemory(byteCount, base + displacement, offset));
+    };
+
+    /** The interpreter performs any store that would land on translated code. */
+    const prepareStores = (region, offset, wordCount) => {
+        if (region === PALETTE || region === OAM) {
+            emit(storeMemory(1, workspace.writtenRegions.byteOffset + region, 0, 1));
+        } else if (isWorkRam(region)) {
+            const mapBase = workspace.codeMap.byteOffset + memory.getMapping(region).base / 4;
+            let codeFlags = 0;
+
+            for (let index = 0; index < wordCount;) {
+                const flagCount = [4, 2, 1].find((count) => index + count <= wordCount);
+
+                codeFlags = or(loadMemory(flagCount, mapBase + index, shiftRight(offset, 2)), codeFlags);
+                index += flagCount;
+            }
+
+            block.interpretIf(codeFlags);
+        }
+    };
+
+    const storePlain = (region, offset, displacement, value, byteCount) =>
+        emit(storeMemory(byteCount, memory.getMapping(region).base + displacement, offset, value));
+
+    const callDevice = (importIndex, ...operands) => cache.evaluate(callImport(importIndex, [...operands, block.getProgramCounter(), block.getCycleCount()]));
+
+    const transferRegisters = (firstAddress, list, isStore, transferRegister) => {
+        const listedRegisters = listSetBits(list, REGISTER_LIST_BIT_COUNT);
+        const address = cache.evaluate(firstAddress);
+        const isPlain = isStore ? (region) => isPlainForStore(region, 4) : isPlainForLoad;
+        const region = selectRegion(address, (listedRegisters.length - 1) * 4, isPlain, false);
+
+        if (region === null) {
+            return;
+        }
+
+        const offset = cache.evaluate(getOffset(address, region, 4));
+
+        if (isStore) {
+            prepareStores(region, offset, listedRegisters.length);
+        }
+
+        listedRegisters.forEach((register, index) => {
+            block.spendCycles(getAccessOperation(region, 4, index > 0));
+            transferRegister(register, index, region, offset);
+        });
+    };
+
+    return {
+        load: (address, byteCount) => {
+            const region = selectRegion(address, 0, isPlainForLoad, true);
+
+            if (region === null) {
+                return 0;
+            }
+
+            block.spendCycles(getAccessOperation(region, byteCount, false));
+
+            return isPlainForLoad(region)
+                ? loadPlain(region, getOffset(address, region, byteCount), 0, byteCount)
+                : callDevice(IMPORT.READ_DEVICE, address, byteCount);
+        },
+
+        store: (address, value, byteCount) => {
+            const region = selectRegion(address, 0, (candidate) => isPlainForStore(candidate, byteCount), true);
+
+            if (region === null) {
+                return;
+            }
+
+            if (isPlainForStore(region, byteCount)) {
+                const offset = cache.evaluate(getOffset(address, region, byteCount));
+
+                prepareStores(region, offset, 1);
+                storePlain(region, offset, 0, value, byteCount);
+            }
+
+            block.spendCycles(getAccessOperation(region, byteCount, false));
+
+            if (!isPlainForStore(region, byteCount)) {
+                callDevice(IMPORT.WRITE_DEVICE, address, value, byteCount);
+            }
+
+            if (region === IO) {
+                // The write may have brought the deadline forward, which the next block checks.
+                block.endAfterInstruction();
+            }
+        },
+
+        loadRegisters: (firstAddress, list) =>
+            transferRegisters(firstAddress, list, false, (register, index, region, offset) =>
+                block.setRegister(register, loadPlain(region, offset, index * 4, 4)),
+            ),
+
+        storeRegisters: (firstAddress, list, getValue) =>
+            transferRegisters(firstAddress, list, true, (register, index, region, offset) =>
+                storePlain(region, offset, index * 4, getValue(register, index), 4),
+            ),
+    };
+};

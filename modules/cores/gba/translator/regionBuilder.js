@@ -1,0 +1,137 @@
+import {BIOS_SIZE, REGION, getRegion, isRomRegion} from '../bus/memoryMap.js';
+import {REGISTER} from '../cpu/registers.js';
+import {createBlockTranslator} from './blockTranslator.js';
+import {OUTCOME, encodeOutcome} from './dispatcher.js';
+import {COUNT_SHIFT, RECORD} from './profile.js';
+import {branchByIndex, branchTo, createBlock, createLoop, getLocal, returnValue, runAll, setLocal, storeField} from './statements.js';
+import {REGION_PARAMETER_COUNT} from './wasmEncoder.js';
+
+/** Code joins a region once it has run this many times. */
+const WARM_COUNT = 2;
+
+/** A region takes no new blocks beyond this size. */
+const MAX_INSTRUCTION_COUNT = 300;
+
+const LABEL_PARAMETER = getLocal(0);
+
+const getLocationKey = ({address, size, busState, variantIndex}) => ((address + (size >> 2)) * 256 + busState) * 16 + variantIndex;
+
+/** Lays the blocks out in address order. A forward branch is direct, and a backward one goes through the table at the function's start. */
+const linkBlocks = (blocks) => {
+    const dispatchLabel = {};
+
+    blocks.sort((left, right) => left.start.address - right.start.address || left.start.variantIndex - right.start.variantIndex);
+    blocks.forEach((block, label) => {
+        block.label = label;
+    });
+
+    let statements = blocks.length > 1 ? [branchByIndex(LABEL_PARAMETER, blocks)] : [];
+
+    for (const block of blocks) {
+        const isLoop = block.links.some(({target}) => target === block);
+
+        for (const {target, linkStatements} of block.links) {
+            linkStatements.push(...(target.label >= block.label ? [branchTo(target)] : [setLocal(LABEL_PARAMETER, target.label), branchTo(dispatchLabel)]));
+        }
+
+        statements = [createBlock(block, statements), isLoop ? createLoop(block, block.code.statements) : runAll(block.code.statements)];
+    }
+
+    return [createLoop(dispatchLabel, statements)];
+};
+
+/**
+ * A region is one function: the blocks that have run and that a start location reaches by direct branches.
+ * `hasEntry(location)` says whether another region already has a block for a location.
+ */
+export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry}) => {
+    const translateBlock = createBlockTranslator(views, {memory, workspace, profile});
+
+    /** The instruction and the two that are fetched behind it must be in memory whose changes are tracked. */
+    const isTranslatable = (address, size) => {
+        const region = getRegion(address);
+
+        if (profile.getRecord(address) & (RECORD.IS_EXCLUDED | RECORD.IS_IDLE_LOOP)) {
+            return false;
+        }
+
+        if (region === REGION.BIOS) {
+            return address + 3 * size <= BIOS_SIZE;
+        }
+
+        return (region === REGION.EWRAM || region === REGION.IWRAM || isRomRegion(region)) && memory.getPlainLength(address) >= 3 * size;
+    };
+
+    const isWarm = (address, size) => profile.getRecord(address) >> COUNT_SHIFT >= WARM_COUNT && isTranslatable(address, size);
+
+    const leaveRegion = (outcome, address, busState) => [storeField(views.registers, REGISTER.PC, address), returnValue(encodeOutcome(outcome, busState))];
+
+    const buildRegion = (seed) => {
+        const blocksByKey = new Map();
+        const instructions = [];
+        const exits = [];
+        let currentBlock = null;
+        let lastExitInstruction = null;
+
+        const addBlock = ({address, size, busState, variantIndex}) => {
+            const block = {start: {address, size, busState, variantIndex}, links: [], code: null, label: 0};
+
+            blocksByKey.set(getLocationKey(block.start), block);
+
+            return block;
+        };
+
+        const canAddBlock = (location) =>
+            location.variantIndex > 0 ||
+            (instructions.length < MAX_INSTRUCTION_COUNT &&
+                getRegion(location.address) === getRegion(seed.address) &&
+                isWarm(location.address, location.size) &&
+                !hasEntry(location));
+
+        const region = {
+            addInstruction: ({address, size, opcode}) => instructions.push({address, size, opcode}),
+            canExtendBlock: (address, size) => isWarm(address, size) && !(profile.getRecord(address) & RECORD.IS_JUMP_TARGET),
+            jumpTo: (target, busState) => leaveRegion(OUTCOME.JUMP, target, busState),
+
+            goTo: (location) => {
+                const target = blocksByKey.get(getLocationKey(location)) ?? (canAddBlock(location) ? addBlock(location) : null);
+                const linkStatements = [];
+
+                if (target === null) {
+                    return leaveRegion(OUTCOME.CONTINUE, location.address, location.busState);
+                }
+
+                currentBlock.links.push({target, linkStatements});
+
+                return [runAll(linkStatements)];
+            },
+
+            exitToInterpreter: (instruction) => {
+                const {address, busState, cycleCount, seenVariants} = instruction;
+
+                if (instruction !== lastExitInstruction) {
+                    lastExitInstruction = instruction;
+                    exits.push({address, busState, cycleCount, seenVariants});
+                }
+
+                return [returnValue(encodeOutcome(OUTCOME.FIRST_EXIT + exits.length - 1, 0))];
+            },
+        };
+
+        addBlock(seed);
+
+        // Iterating over a Map also visits the blocks that are added meanwhile.
+        for (currentBlock of blocksByKey.values()) {
+            currentBlock.code = translateBlock(currentBlock.start, region);
+        }
+
+        const blocks = [...blocksByKey.values()];
+        const statements = linkBlocks(blocks);
+        const localCount = Math.max(...blocks.map(({code}) => code.localCount));
+        const entries = blocks.filter(({start, code}) => start.variantIndex === 0 && !code.isEmpty).map(({start, label}) => ({location: start, label}));
+
+        return {instructions, exits, entries, source: {parameterCount: REGION_PARAMETER_COUNT, localCount, statements}};
+    };
+
+    return {isTranslatable, buildRegion};
+};

@@ -1,0 +1,195 @@
+import {REGION, getRegion} from '../bus/memoryMap.js';
+import {ENTRY_SLOT_COUNT, createEntryTable} from './dispatcher.js';
+import {RECORD} from './profile.js';
+
+/** Reaching any of these limits empties the cache. */
+export const MAX_REGION_COUNT = 12_000;
+
+const MAX_INSTRUCTION_COUNT = 250_000;
+const MAX_USED_SLOT_COUNT = ENTRY_SLOT_COUNT * 0.6;
+
+/** How many inactive regions are kept for one entry address, as when overlays take turns in the same RAM. */
+const MAX_INACTIVE_REGIONS_PER_ENTRY = 4;
+
+const isInWorkRam = (address) => getRegion(address) === REGION.EWRAM || getRegion(address) === REGION.IWRAM;
+
+/**
+ * The translated regions. A region is active, and has entries, only while memory holds its opcodes and the wait states are those it was made for.
+ * Otherwise it is kept inactive until that is so again. `handleOpcodeChanged(address)` hears of the changes that first deactivate a region.
+ */
+export const createRegionCache = ({memory, workspace, profile, handleOpcodeChanged}) => {
+    const {codeMap} = workspace;
+    const codeMapWords = new Int32Array(codeMap.buffer, codeMap.byteOffset, Math.ceil(codeMap.length / 4));
+    const watcherCounts = new Uint16Array(codeMap.length);
+    const entryTable = createEntryTable(workspace);
+    const activeRegions = new Set();
+    const activeRamRegions = new Set();
+    const inactiveRegionsByAddress = new Map();
+
+    // Indexed by function index, in which 0 means none.
+    let regions = [null];
+    let instructionCount = 0;
+    let romTiming = 0;
+
+    const getFunctionIndex = ({address, size, busState}) => entryTable.getFunctionIndex(entryTable.findSlot(address, size, busState));
+    const isUnchanged = ({address, size, opcode}) => memory.readOpcode(address, size) === opcode;
+
+    /** A store to an opcode that is already in the pipeline must not take effect, so the two after each instruction are watched too. */
+    const listWatchedWords = (instructions) => {
+        const words = new Set();
+
+        for (const {address, size} of isInWorkRam(instructions[0].address) ? instructions : []) {
+            for (let index = 0; index < 3; index++) {
+                words.add(memory.locate(address + index * size) >> 2);
+            }
+        }
+
+        return Int32Array.from(words).sort();
+    };
+
+    const addWatchers = ({watchedWords}, change) => {
+        for (const word of watchedWords) {
+            watcherCounts[word] += change;
+            codeMap[word] = watcherCounts[word] > 0 ? 1 : 0;
+        }
+    };
+
+    const activate = (region) => {
+        activeRegions.add(region);
+
+        if (region.watchedWords.length > 0) {
+            activeRamRegions.add(region);
+        }
+
+        addWatchers(region, 1);
+        region.instructions.forEach(({address}) => profile.setFlags(address, RECORD.IS_TRANSLATED));
+
+        for (const {location, label} of region.entries) {
+            entryTable.set(location, region.functionIndex, label);
+            profile.setFlags(location.address, RECORD.HAS_ENTRY);
+        }
+    };
+
+    const discard = (region) => {
+        if (!activeRegions.delete(region)) {
+            return;
+        }
+
+        activeRamRegions.delete(region);
+        addWatchers(region, -1);
+        region.instructions.forEach(({address}) => profile.clearFlags(address, RECORD.IS_TRANSLATED));
+
+        for (const {location} of region.entries) {
+            if (getFunctionIndex(location) === region.functionIndex) {
+                entryTable.set(location, 0, 0);
+            }
+        }
+    };
+
+    const deactivate = (region) => {
+        discard(region);
+
+        for (const {location} of region.entries) {
+            const otherRegions = inactiveRegionsByAddress.get(location.address)?.filter((other) => other !== region) ?? [];
+
+            inactiveRegionsByAddress.set(location.address, [region, ...otherRegions].slice(0, MAX_INACTIVE_REGIONS_PER_ENTRY));
+        }
+    };
+
+    const hasCode = (offset, byteCount) => {
+        for (let index = offset >> 4; index <= (offset + byteCount - 1) >> 4; index++) {
+            if (codeMapWords[index] !== 0) {
+                return true;
+            }
+        }
+
+        return false;
+    };
+
+    const deactivateOverwrittenRegions = (firstWord, lastWord) => {
+        for (const region of activeRamRegions) {
+            const {watchedWords, instructions} = region;
+
+            if (watchedWords[0] <= lastWord && watchedWords[watchedWords.length - 1] >= firstWord && !instructions.every(isUnchanged)) {
+                deactivate(region);
+
+                if (!region.wasOverwritten) {
+                    region.wasOverwritten = true;
+                    new Set(instructions.filter((instruction) => !isUnchanged(instruction)).map(({address}) => address)).forEach(handleOpcodeChanged);
+                }
+            }
+        }
+    };
+
+    /** Discarding for good, unlike deactivating. */
+    const retire = (region) => {
+        region.isRetired = true;
+        discard(region);
+    };
+
+    return {
+        entryTable,
+        retire,
+        hasEntry: (location) => getFunctionIndex(location) !== 0,
+        getRegion: (functionIndex) => regions[functionIndex],
+        getRegionCount: () => regions.length - 1,
+        getActiveRegionCount: () => activeRegions.size,
+        isFull: () => regions.length >= MAX_REGION_COUNT || instructionCount >= MAX_INSTRUCTION_COUNT || entryTable.getUsedSlotCount() >= MAX_USED_SLOT_COUNT,
+
+        /** Returns the function index under which the region's code must be installed before anything runs. */
+        add: ({instructions, exits, entries}) => {
+            const watchedWords = listWatchedWords(instructions);
+            const functionIndex = regions.length;
+
+            regions.push({functionIndex, instructions, exits, entries, watchedWords, romTiming, mismatchCount: 0, wasOverwritten: false, isRetired: false});
+            instructionCount += instructions.length;
+            activate(regions[functionIndex]);
+
+            return functionIndex;
+        },
+
+        /** Activates a region with an entry at `address` that has become valid again, and returns whether there was one. */
+        reactivateAt: (address) => {
+            const region = inactiveRegionsByAddress
+                .get(address)
+                ?.find((other) => !other.isRetired && !activeRegions.has(other) && other.romTiming === romTiming && other.instructions.every(isUnchanged));
+
+            if (region) {
+                activate(region);
+            }
+
+            return region !== undefined;
+        },
+
+        retireRegionsAt: (address) => regions.filter((region) => region?.instructions.some((instruction) => instruction.address === address)).forEach(retire),
+
+        handleWrite: (offset, byteCount) => {
+            if (hasCode(offset, byteCount)) {
+                deactivateOverwrittenRegions(offset >> 2, (offset + byteCount - 1) >> 2);
+            }
+        },
+
+        handleStateLoaded: () => {
+            for (const region of activeRamRegions) {
+                if (!region.instructions.every(isUnchanged)) {
+                    deactivate(region);
+                }
+            }
+        },
+
+        setRomTiming: (newRomTiming) => {
+            if (newRomTiming !== romTiming) {
+                romTiming = newRomTiming;
+                activeRegions.forEach(deactivate);
+            }
+        },
+
+        clear: () => {
+            activeRegions.forEach(discard);
+            inactiveRegionsByAddress.clear();
+            entryTable.clear();
+            regions = [null];
+            instructionCount = 0;
+        },
+    };
+};

@@ -1,0 +1,64 @@
+import {isConstant} from '../cpu/expressions.js';
+import {REGISTER} from '../cpu/registers.js';
+import {getLocal, loadField, setLocal, storeField} from './statements.js';
+import {REGION_PARAMETER_COUNT} from './wasmEncoder.js';
+
+const {NEGATIVE, CONTROL} = REGISTER;
+
+/**
+ * Keeps a block's registers in locals, each of which is assigned once. A flag stays an unevaluated expression
+ * until it is read or flushed, so a flag that is overwritten first costs nothing.
+ */
+export const createRegisterCache = (registers, emit) => {
+    let values = new Array(CONTROL).fill(null);
+    let dirtyRegisters = 0;
+    let localCount = 0;
+
+    const evaluate = (expression) => {
+        if (isConstant(expression) || expression.kind === 'local') {
+            return expression;
+        }
+
+        const local = getLocal(REGION_PARAMETER_COUNT + localCount++);
+
+        emit(setLocal(local, expression));
+
+        return local;
+    };
+
+    return {
+        evaluate,
+        getLocalCount: () => localCount,
+        get: (register) => (values[register] ??= evaluate(loadField(registers, register))),
+
+        set: (register, value) => {
+            if (value !== values[register]) {
+                values[register] = register < NEGATIVE ? evaluate(value) : value;
+                dirtyRegisters |= 1 << register;
+            }
+        },
+
+        reset: () => {
+            values.fill(null);
+            dirtyRegisters = 0;
+            localCount = 0;
+        },
+
+        /** Stores the changed registers, which must precede anything that can leave the block. */
+        flush: () => {
+            for (; dirtyRegisters !== 0; dirtyRegisters &= dirtyRegisters - 1) {
+                const register = 31 - Math.clz32(dirtyRegisters & -dirtyRegisters);
+
+                emit(storeField(registers, register, values[register]));
+            }
+        },
+
+        /** Conditional code runs between `save` and `restore`. If it can fall through, the registers that it touched are loaded again. */
+        save: () => values.slice(),
+
+        restore: (savedValues, canFallThrough) => {
+            values = canFallThrough ? savedValues.map((value, register) => (value === values[register] ? value : null)) : savedValues;
+            dirtyRegisters = 0;
+        },
+    };
+};
