@@ -8,6 +8,7 @@ const SOUNDBIAS = 0x88;
 const WAVE_RAM = 0x90;
 const FIFO_A = 0xa0;
 const FIFO_B = 0xa4;
+const REQUEST_DELAY = 1;
 
 /** A timer write looks one cycle ahead, and the sound unit's time must never decrease. LATEST_TIME is the latest that it has seen. */
 const FIELD = defineFields(['LATEST_TIME', 'SERVED_FIFOS']);
@@ -35,7 +36,7 @@ export const createSoundPort = (views, {scheduler, stability, dma}) => {
     };
 
     scheduler.setHandler(FIFO_REQUEST, (time) => {
-        dma.refillFifos(sound.takeFifoRequests(advanceTime(time)), time);
+        dma.refillFifos(sound.takeFifoRequests(advanceTime(time)), time + REQUEST_DELAY);
         scheduleFifoRequest();
     });
 

@@ -1,6 +1,7 @@
 import {ROM_TIMING_MASK, getTimingTable} from './bus/timing.js';
 
-const WAITCNT = 0x204;
+export const WAITCNT = 0x204;
+
 const POSTFLG = 0x300;
 const WAITCNT_WRITABLE_BITS = 0x5fff;
 const HALTCNT_BITS = 0xff00;

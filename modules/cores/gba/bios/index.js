@@ -23,10 +23,10 @@ const CALL = {
 };
 
 /** Cycle counts that make the public timing tests agree with the hardware. ENTER and LEAVE run with interrupts masked. */
-const CYCLES = {ENTER: 20, LEAVE: 14, FINISH: 4, BEFORE_HALT: 12, BEFORE_WAIT: 40, AFTER_CHECK: 22};
+const CYCLES = {ENTER: 19, LEAVE: 14, FINISH: 4, BEFORE_HALT: 12, BEFORE_WAIT: 40, AFTER_CHECK: 22};
 
-/** What the routines of any call take: ENTER, FINISH, LEAVE and the two fetches that refill the pipeline at the vector. */
-const CALL_OVERHEAD_CYCLES = CYCLES.ENTER + CYCLES.LEAVE + 2;
+/** What the routines of any call take: ENTER, LEAVE, the read of the call's number and the two fetches that refill the pipeline at the vector. */
+const CALL_OVERHEAD_CYCLES = CYCLES.ENTER + CYCLES.LEAVE + 3;
 
 const IME_ADDRESS = 0x04000208;
 const SYSTEM_AREA = {START: 0x03007e00, SIZE: 0x200, INTERRUPT_FLAGS: 0x03007ff8, RESTARTS_IN_RAM: 0x03007ffa};
@@ -138,7 +138,7 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
 
     /** A call runs in System mode with the caller's interrupt mask. In both ARM and Thumb, its number is two bytes before the return address. */
     const enterCall = () => {
-        const number = memory.read(registers[LR] - 2, 1);
+        const number = bus.load((registers[LR] - 2) | 0, 1, false);
         const callerStatus = status.getSaved();
 
         registers[SP] -= CALL_FRAME_SIZE;

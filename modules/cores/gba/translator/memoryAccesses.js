@@ -1,6 +1,7 @@
 import {REGION, ROM_PAGE_SIZE, getRegion, isRomRegion} from '../bus/memoryMap.js';
 import {getAccessOperation} from '../bus/timing.js';
-import {and, isAtLeastUnsigned, isConstant, isNotEqual, or, shiftRight, subtract} from '../cpu/expressions.js';
+import {and, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftRight, subtract} from '../cpu/expressions.js';
+import {WAITCNT} from '../systemControl.js';
 import {callImport, loadMemory, storeMemory} from './statements.js';
 
 const {EWRAM, IWRAM, IO, PALETTE, OAM, ROM, SAVE} = REGION;
@@ -136,22 +137,21 @@ export const createMemoryAccesses = (block, {memory, workspace}) => {
                 return;
             }
 
+            if (region === IO) {
+                // New wait states invalidate the running code. Other writes may bring the deadline forward, which the next block checks.
+                block.interpretIf(isEqual(and(address, ~3), (IO << 24) + WAITCNT));
+                block.endAfterInstruction();
+            }
+
+            block.spendCycles(getAccessOperation(region, byteCount, false));
+
             if (isPlainForStore(region, byteCount)) {
                 const offset = cache.evaluate(getOffset(address, region, byteCount));
 
                 prepareStores(region, offset, 1);
                 storePlain(region, offset, 0, value, byteCount);
-            }
-
-            block.spendCycles(getAccessOperation(region, byteCount, false));
-
-            if (!isPlainForStore(region, byteCount)) {
+            } else {
                 callDevice(IMPORT.WRITE_DEVICE, address, value, byteCount);
-            }
-
-            if (region === IO) {
-                // The write may have brought the deadline forward, which the next block checks.
-                block.endAfterInstruction();
             }
         },
 
