@@ -14,7 +14,6 @@ export default defineConfig({
     use: {
         viewport: {width: 390, height: 844},
         hasTouch: true,
-        contextOptions: {reducedMotion: 'reduce'},
         actionTimeout: 20_000,
         screenshot: 'only-on-failure',
         launchOptions: getLaunchOptions(),

@@ -70,6 +70,26 @@ export const createAppDriver = (page, {deviceName = 'Phone', hasPanel = false} =
     /** Reads a little-endian variable of the demo cartridge that was imported last. */
     const readVariable = async (name, byteLength = 1) => Buffer.from(await callSession('readMemory', symbols[name], byteLength)).readUIntLE(0, byteLength);
 
+    /** Holds an on-screen control for as long as `operation` runs. */
+    const holdButton = async (name, operation) => {
+        await getButton(name).hover();
+        await page.mouse.down();
+        await operation();
+        await page.mouse.up();
+    };
+
+    /** Headless Chromium never hides a page, so this reports the change to the app and to the session page itself. */
+    const setBackgrounded = (isHidden) =>
+        page.evaluate((hidden) => {
+            for (const pageDocument of [document, ...[...document.querySelectorAll('iframe')].map((frame) => frame.contentDocument)]) {
+                Object.defineProperties(pageDocument, {
+                    hidden: {value: hidden, configurable: true},
+                    visibilityState: {value: hidden ? 'hidden' : 'visible', configurable: true},
+                });
+                pageDocument.dispatchEvent(new Event('visibilitychange'));
+            }
+        }, isHidden);
+
     const chooseFromMenu = async (name) => {
         await pressButton('Menu');
         await pressButton(name);
@@ -96,6 +116,8 @@ export const createAppDriver = (page, {deviceName = 'Phone', hasPanel = false} =
         playGame,
         playDemo,
         readVariable,
+        holdButton,
+        setBackgrounded,
         chooseFromMenu,
         quitGame,
         grantPro: () => page.evaluate(() => window.cartwheel.services.purchases.approvePurchase()),

@@ -1,7 +1,8 @@
 import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell starts each page much faster than the full browser.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 const findChromium = () => {
     const candidatePaths = EXECUTABLE_NAMES.flatMap((name) => process.env.PATH.split(delimiter).map((directory) => join(directory, name)));
@@ -14,5 +15,8 @@ const findChromium = () => {
     return executablePath;
 };
 
-// The phone's web view is configured to play sound with no gesture too.
-export const getLaunchOptions = () => ({executablePath: findChromium(), args: ['--autoplay-policy=no-user-gesture-required', '--disable-quic']});
+// The phone's web view is configured to play sound with no gesture too. Headless, the GPU is emulated, which is slower than none.
+export const getLaunchOptions = () => ({
+    executablePath: findChromium(),
+    args: ['--autoplay-policy=no-user-gesture-required', '--disable-gpu', '--disable-quic'],
+});
