@@ -13,12 +13,16 @@ import {
 } from './registers.js';
 
 const OPAQUE = 0x8000;
+const OPAQUE_PAIR = OPAQUE | (OPAQUE << 16);
 const SECOND_FRAME_ADDRESS = 0xa000;
 const SMALL_BITMAP_WIDTH = 160;
 const SMALL_BITMAP_HEIGHT = 128;
 
+/** True if the line shows one row of a bitmap as it is stored, which can then be read a word at a time. */
+const isWholeRow = (startX, startY, stepX, stepY, height) => stepX === AFFINE_ONE && stepY === 0 && startX >> 8 === 0 && startY >>> 8 < height;
+
 /** Returns the painter of rotated and scaled backgrounds: the tile maps of modes 1 and 2, and the bitmaps of modes 3-5. Coordinates have 8 fraction bits. */
-export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords}, latches, {pixels}, {colors}, {paintRow256Colors}) => {
+export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords, vramWords}, latches, {pixels, pairs}, {colors}, {paintRow256Colors}) => {
     const paintTileMap = (control, startX, startY, stepX, stepY, target, pixelMask) => {
         const columnBits = 4 + (control >> 14);
         const columnMask = (1 << columnBits) - 1;
@@ -43,9 +47,8 @@ export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords}, la
         const width = SCREEN_WIDTH;
         const height = SCREEN_HEIGHT;
         const end = target + width;
-        const isWholeRow = stepX === AFFINE_ONE && stepY === 0 && startX >> 8 === 0 && startY >>> 8 < height;
 
-        if (isWholeRow) {
+        if (isWholeRow(startX, startY, stepX, stepY, height)) {
             for (let position = target, rowIndex = (frameAddress + (startY >> 8) * width) >> 2; position < end; position += 8, rowIndex += 2) {
                 paintRow256Colors(position, rowIndex, false, 0, pixelMask);
             }
@@ -67,6 +70,17 @@ export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords}, la
     const paintDirectBitmap = (frameAddress, width, height, startX, startY, stepX, stepY, target, pixelMask) => {
         const frameIndex = frameAddress >> 1;
         const end = target + SCREEN_WIDTH;
+
+        if (isWholeRow(startX, startY, stepX, stepY, height)) {
+            const rowIndex = (frameIndex + (startY >> 8) * width) >> 1;
+            const pairMask = pixelMask | (pixelMask << 16);
+
+            for (let index = 0; index < width >> 1; index++) {
+                pairs[(target >> 1) + index] = (vramWords[rowIndex + index] | OPAQUE_PAIR) & pairMask;
+            }
+
+            return;
+        }
 
         for (let position = target, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
             if (x >>> 8 < width && y >>> 8 < height) {

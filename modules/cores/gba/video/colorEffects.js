@@ -12,6 +12,7 @@ const BLEND_MODE = Object.freeze({NONE: 0, ALPHA: 1, BRIGHTEN: 2, DARKEN: 3});
 const TARGET_MASK = 0x3f;
 const FULL_WEIGHT = 16;
 const WINDOW_EFFECT_BIT = 5;
+const PAIR_COLOR_MASK = 0x7fff7fff;
 
 // The six channels of a pixel pair are computed in two groups of three, with 5 spare bits above each channel.
 // The even group is the pair itself and the odd group is the pair shifted right by 5. These have bit 0 of each channel set.
@@ -75,6 +76,14 @@ export const createColorEffects = (io, {pairs}, {controlPairs}) => {
         pairs.copyWithin(unblended, output, output + pairCount);
     };
 
+    /** Clears the second-target flags from the output. */
+    const finishBlending = () => {
+        for (let index = output; index < output + pairCount; index += 2) {
+            pairs[index] &= PAIR_COLOR_MASK;
+            pairs[index + 1] &= PAIR_COLOR_MASK;
+        }
+    };
+
     /** Changes the brightness of the line composed so far. */
     const applyBrightness = () => {
         const weight = getBrightnessWeight();
@@ -123,5 +132,5 @@ export const createColorEffects = (io, {pairs}, {controlPairs}) => {
         }
     };
 
-    return {startBlending, applyBrightness, mergeLayer};
+    return {startBlending, finishBlending, applyBrightness, mergeLayer};
 };

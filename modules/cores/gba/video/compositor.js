@@ -23,11 +23,11 @@ const getSlotsInFront = (slots) => (slots === 0 ? 0 : (1 << getRearSlot(slots)) 
  * A layer is painted straight onto the line unless a window, a color effect or a mosaic makes it go through the scratch buffer.
  */
 export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds, spriteLayer) => {
-    const {pairs} = lineBuffers;
+    const {outputLine} = lineBuffers;
     const windows = createWindows(io, latches, lineBuffers, spriteLayer);
     const colorEffects = createColorEffects(io, lineBuffers, windows);
-    const firstPair = BUFFER.OUTPUT >> 1;
-    const endPair = (BUFFER.OUTPUT + SCREEN_WIDTH) >> 1;
+    // Copying a line is several times faster than filling one.
+    const backdropLine = new Uint16Array(SCREEN_WIDTH);
 
     /** Converts a bit set of layers to the slots that they can occupy. */
     const getLayerSlots = (layers) => {
@@ -55,21 +55,21 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
     };
 
     const paintBackdrop = (pixelMask) => {
-        const pair = Math.imul(colors[0] & pixelMask, 0x00010001);
-
-        for (let index = firstPair; index < endPair; index++) {
-            pairs[index] = pair;
+        if (backdropLine[0] !== (colors[0] & pixelMask)) {
+            backdropLine.fill(colors[0] & pixelMask);
         }
+
+        outputLine.set(backdropLine);
     };
 
-    /** `isUnderBlend` says that a layer in front will read this one from the unblended buffer. */
-    const paintSlot = (slot, line, effects, secondTargets, isUnderBlend) => {
+    /** The pixels of `flaggedLayers` are marked as second targets. `isUnderBlend` says that a layer in front will read this one from the unblended buffer. */
+    const paintSlot = (slot, line, effects, flaggedLayers, isUnderBlend) => {
         const priority = (slot / SLOTS_PER_PRIORITY) | 0;
         const slotInPriority = slot - priority * SLOTS_PER_PRIORITY;
         const isSpritePlane = slotInPriority < FIRST_BACKGROUND_SLOT;
         const layer = isSpritePlane ? LAYER.SPRITES : slotInPriority - FIRST_BACKGROUND_SLOT;
         const plane = priority * 2 + slotInPriority;
-        const pixelMask = secondTargets & (1 << layer) ? PIXEL_MASK.FLAGGED : PIXEL_MASK.COLOR_ONLY;
+        const pixelMask = flaggedLayers & (1 << layer) ? PIXEL_MASK.FLAGGED : PIXEL_MASK.COLOR_ONLY;
         const isClipped = (windows.getEnabledEverywhere() & (1 << layer)) === 0;
         const needsMerge = effects !== EFFECT.NONE || isUnderBlend || isClipped || (!isSpritePlane && backgrounds.hasHorizontalMosaic(layer));
         const target = needsMerge ? BUFFER.SCRATCH : BUFFER.OUTPUT;
@@ -96,6 +96,7 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
         const alphaSlots = blendableSlots & getLayerSlots(alphaTargets);
         const forcedAlphaSlots = blendableSlots & SEMI_TRANSPARENT_SLOTS;
         const blendedSlots = alphaSlots | forcedAlphaSlots;
+        const flaggedLayers = blendedSlots === 0 ? 0 : secondTargets;
         const brightnessSlots = slots & getLayerSlots(brightnessTargets);
         const hasBackdropBrightness = (brightnessTargets & backdropBit) !== 0;
 
@@ -103,10 +104,10 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
         const differingSlots = blendedSlots | (hasBackdropBrightness ? slots & ~brightnessSlots : brightnessSlots);
         const frontSlots = slots & (differingSlots | getSlotsInFront(differingSlots));
 
-        paintBackdrop(secondTargets & backdropBit ? PIXEL_MASK.FLAGGED : PIXEL_MASK.COLOR_ONLY);
+        paintBackdrop(flaggedLayers & backdropBit ? PIXEL_MASK.FLAGGED : PIXEL_MASK.COLOR_ONLY);
 
         for (let remaining = slots & ~frontSlots; remaining !== 0; remaining &= getSlotsInFront(remaining)) {
-            paintSlot(getRearSlot(remaining), line, EFFECT.NONE, secondTargets, false);
+            paintSlot(getRearSlot(remaining), line, EFFECT.NONE, flaggedLayers, false);
         }
 
         if (blendedSlots !== 0) {
@@ -125,7 +126,11 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
                 (forcedAlphaSlots & slotBit ? EFFECT.FORCED_ALPHA : 0) |
                 (brightnessSlots & slotBit ? EFFECT.BRIGHTNESS : 0);
 
-            paintSlot(slot, line, effects, secondTargets, (remaining & blendedSlots) !== 0);
+            paintSlot(slot, line, effects, flaggedLayers, (remaining & blendedSlots) !== 0);
+        }
+
+        if (blendedSlots !== 0) {
+            colorEffects.finishBlending();
         }
     };
 

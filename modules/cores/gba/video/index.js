@@ -1,7 +1,7 @@
 import {createBackgrounds} from './backgrounds.js';
 import {createCompositor} from './compositor.js';
 import {createLatches} from './latches.js';
-import {BUFFER, createLineBuffers} from './lineBuffers.js';
+import {createLineBuffers} from './lineBuffers.js';
 import {createPaletteCache} from './paletteCache.js';
 import {AFFINE_ONE, AFFINE_REGISTER_STRIDE, DISPCNT, LAST_LINE, REGISTER, SCREEN_HEIGHT, SCREEN_WIDTH} from './registers.js';
 import {createSpriteLayer} from './spriteLayer.js';
@@ -12,15 +12,17 @@ export {VIDEO_STATE_PARTS} from './latches.js';
 export {SCREEN_HEIGHT, SCREEN_WIDTH};
 
 const WHITE = 0x7fff;
-const PAIR_COLOR_MASK = 0x7fff7fff;
 const GREEN_MASK = 0x03e0;
 
 const createView = (ArrayType, {buffer, byteOffset, byteLength}) => new ArrayType(buffer, byteOffset, byteLength / ArrayType.BYTES_PER_ELEMENT);
 
-const createFrame = () => {
-    const pixels = new Uint16Array(SCREEN_WIDTH * SCREEN_HEIGHT);
+const swapGreen = (pixels) => {
+    for (let x = 0; x < pixels.length; x += 2) {
+        const difference = (pixels[x] ^ pixels[x + 1]) & GREEN_MASK;
 
-    return {pixels, pairs: new Int32Array(pixels.buffer)};
+        pixels[x] ^= difference;
+        pixels[x + 1] ^= difference;
+    }
 };
 
 /**
@@ -43,9 +45,8 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
     const backgrounds = createBackgrounds(memory, latches, lineBuffers, paletteCache, tilePainter);
     const spriteLayer = createSpriteLayer(memory, lineBuffers, createSpritePainter(memory, lineBuffers, paletteCache, tilePainter));
     const composeLine = createCompositor(io, latches, lineBuffers, paletteCache, backgrounds, spriteLayer);
-    const outputPairs = lineBuffers.pairs.subarray(BUFFER.OUTPUT >> 1, (BUFFER.OUTPUT + SCREEN_WIDTH) >> 1);
-    let frontFrame = createFrame();
-    let backFrame = createFrame();
+    let frontFrame = new Uint16Array(SCREEN_WIDTH * SCREEN_HEIGHT);
+    let backFrame = new Uint16Array(SCREEN_WIDTH * SCREEN_HEIGHT);
     let isPaletteStale = true;
     let isOamStale = true;
 
@@ -55,37 +56,17 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
             io[register + AFFINE_REGISTER_STRIDE] = AFFINE_ONE;
         }
 
-        frontFrame.pixels.fill(WHITE);
-        backFrame.pixels.fill(WHITE);
+        frontFrame.fill(WHITE);
+        backFrame.fill(WHITE);
         paletteCache.refresh();
         spriteLayer.latchOam();
-    };
-
-    const storeLine = (line) => {
-        const {pairs} = backFrame;
-        const start = line * outputPairs.length;
-
-        for (let index = 0; index < outputPairs.length; index++) {
-            pairs[start + index] = outputPairs[index] & PAIR_COLOR_MASK;
-        }
-    };
-
-    const swapGreen = (line) => {
-        const {pixels} = backFrame;
-
-        for (let index = line * SCREEN_WIDTH; index < (line + 1) * SCREEN_WIDTH; index += 2) {
-            const difference = (pixels[index] ^ pixels[index + 1]) & GREEN_MASK;
-
-            pixels[index] ^= difference;
-            pixels[index + 1] ^= difference;
-        }
     };
 
     const drawLine = (line) => {
         const displayControl = latches.getDisplayControl();
 
         if (displayControl & DISPCNT.FORCED_BLANK) {
-            backFrame.pixels.fill(WHITE, line * SCREEN_WIDTH, (line + 1) * SCREEN_WIDTH);
+            backFrame.fill(WHITE, line * SCREEN_WIDTH, (line + 1) * SCREEN_WIDTH);
 
             return;
         }
@@ -96,11 +77,12 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
         }
 
         composeLine(line, displayControl);
-        storeLine(line);
 
         if (io[REGISTER.GREENSWAP] & 1) {
-            swapGreen(line);
+            swapGreen(lineBuffers.outputLine);
         }
+
+        backFrame.set(lineBuffers.outputLine, line * SCREEN_WIDTH);
     };
 
     const swapFrames = () => {
@@ -138,7 +120,7 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
     return {
         reset,
         runLine,
-        getPixels: () => frontFrame.pixels,
+        getPixels: () => frontFrame,
         handleReferencePointWrite: latches.handleReferencePointWrite,
         handlePaletteWrite: () => {
             isPaletteStale = true;

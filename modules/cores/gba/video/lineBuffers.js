@@ -21,5 +21,10 @@ export const PIXEL_MASK = Object.freeze({FLAGGED: 0xffff, COLOR_ONLY: 0x7fff});
 export const createLineBuffers = () => {
     const pixels = new Uint16Array(Object.keys(BUFFER).length * STRIDE);
 
-    return {pixels, pairs: new Int32Array(pixels.buffer), unalignedPairs: new DataView(pixels.buffer)};
+    return {
+        pixels,
+        pairs: new Int32Array(pixels.buffer),
+        unalignedPairs: new DataView(pixels.buffer),
+        outputLine: pixels.subarray(BUFFER.OUTPUT, BUFFER.OUTPUT + SCREEN_WIDTH),
+    };
 };

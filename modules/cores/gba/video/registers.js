@@ -38,7 +38,6 @@ export const DISPCNT = Object.freeze({
     HBLANK_FREE: 0x0020,
     LINEAR_SPRITE_TILES: 0x0040,
     FORCED_BLANK: 0x0080,
-    BG0: 0x0100,
     BG2: 0x0400,
     SPRITES: 0x1000,
     LAYERS: 0x1f00,
