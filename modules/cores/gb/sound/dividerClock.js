@@ -19,19 +19,23 @@ export const createDividerClock = (state, {sequencer, isEnabled}) => {
         state[FIELD.TICK_DELAY] = delay;
     };
 
-    const resetDivider = (time) => {
+    /** Clearing the divider is a falling edge if its bit was set at `sampleTime`. */
+    const clearDivider = (time, sampleTime) => {
         sequencer.advance(time);
 
-        if (isDividerBitSet(time)) {
+        if (isDividerBitSet(sampleTime)) {
             sequencer.tick(time);
         }
 
         sequencer.setNextTickTime(time + SEQUENCER_PERIOD + state[FIELD.TICK_DELAY]);
     };
 
+    const resetDivider = (time) => clearDivider(time, time);
+
     /** Each switch to double speed shifts the running sound clock by half a cycle against the divider. */
     const switchSpeed = (time, isDoubleSpeed) => {
-        resetDivider(time);
+        // A switch misses a bit that rises in the same cycle.
+        clearDivider(time, time - DOUBLE_SPEED_CYCLE);
 
         if (isDoubleSpeed && isEnabled()) {
             state[FIELD.IS_PHASE_INVERTED] ^= 1;
