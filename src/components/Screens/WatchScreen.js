@@ -1,0 +1,107 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {useServices} from '../../contexts/ServicesContext.js';
+import {useWindowClass} from '../../hooks/useWindowClass.js';
+import {clamp} from '../../lib/controls/geometry.js';
+import {canStream, describeWatch} from '../../lib/watch/describeWatch.js';
+import {selectGame} from '../../reducers/games.js';
+import {selectSession} from '../../reducers/session.js';
+import {selectIsWatchConnected, selectIsWatchUnlocked, selectWatch, startStreaming, stopStreaming} from '../../reducers/watch.js';
+import {SESSION_STATE} from '../../session/sessionState.js';
+import {SPACING} from '../../theme/tokens.js';
+import {Banner} from '../Banner/Banner.js';
+import {Button} from '../Button/Button.js';
+import {EmptyState} from '../EmptyState/EmptyState.js';
+import {Screen} from '../Screen/Screen.js';
+import {Text} from '../Text/Text.js';
+import {StreamStatistics} from '../WatchPlay/StreamStatistics.js';
+import {TouchGuard} from '../WatchPlay/TouchGuard.js';
+import {WatchPreview} from '../WatchPlay/WatchPreview.js';
+import {WatchTips} from '../WatchPlay/WatchTips.js';
+import {useWatchStatusPolling} from '../WatchPlay/useWatchStatusPolling.js';
+
+const TITLE = 'Watch play';
+const PREVIEW_WIDTH = {min: 160, max: 356};
+const PREVIEW_HEIGHT_SHARE = {portrait: 0.26, landscape: 0.44};
+
+const styles = StyleSheet.create({
+    stack: {gap: SPACING.xl},
+    row: {flexDirection: 'row', alignItems: 'flex-start'},
+    centered: {flexGrow: 1, justifyContent: 'center'},
+    centeredRow: {alignItems: 'center'},
+    column: {flex: 1},
+    summary: {gap: SPACING.md},
+    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+    action: {flexGrow: 1, paddingHorizontal: SPACING.md},
+});
+
+const StreamActions = ({watch: {status, isStreaming}, onDim}) => {
+    const dispatch = useDispatch();
+
+    return isStreaming ? (
+        <View style={styles.actions}>
+            <Button variant="secondary" icon="stop" label="Stop streaming" onPress={() => dispatch(stopStreaming())} style={styles.action} />
+            <Button icon="brightness-4" label="Dim screen" onPress={onDim} style={styles.action} />
+        </View>
+    ) : (
+        <Button icon="play" label="Start streaming" disabled={!canStream(status)} onPress={() => dispatch(startStreaming())} />
+    );
+};
+
+const UnlockedWatchScreen = ({game}) => {
+    const {session} = useServices();
+    const {height, isLandscape, isTablet} = useWindowClass();
+    const watch = useSelector(selectWatch);
+    const isConnected = useSelector(selectIsWatchConnected);
+    const isPaused = useSelector((state) => selectSession(state).state === SESSION_STATE.PAUSED);
+    const [isDimmed, setIsDimmed] = useState(false);
+    const {icon, color, title, message} = describeWatch(watch);
+    const previewWidth = clamp(Math.round(height * PREVIEW_HEIGHT_SHARE[isLandscape ? 'landscape' : 'portrait']), PREVIEW_WIDTH.min, PREVIEW_WIDTH.max);
+    const actions = <StreamActions watch={watch} onDim={() => setIsDimmed(true)} />;
+
+    // The Player polls while streaming.
+    useWatchStatusPolling(!watch.isStreaming);
+
+    return (
+        <Screen title={TITLE} subtitle={game.title} isWide={isLandscape} footer={!isLandscape && actions}>
+            <View style={[styles.stack, isLandscape && styles.row, isTablet && styles.centered, isTablet && isLandscape && styles.centeredRow]}>
+                <View style={[styles.summary, isLandscape && styles.column]}>
+                    <WatchPreview system={game.system} width={previewWidth} isLive={isConnected && !isDimmed} icon={icon} iconColor={color} />
+                    <View role="status" aria-live="polite">
+                        <Text role="heading" aria-level={2} variant="title" align="center">
+                            {title}
+                        </Text>
+                        <Text color="muted" align="center">
+                            {message}
+                        </Text>
+                    </View>
+                </View>
+                <View style={[styles.stack, isLandscape && styles.column]}>
+                    {isLandscape && actions}
+                    {isConnected && isPaused && (
+                        <Banner tone="warning" icon="pause" title="The game is paused" action={{label: 'Resume', onPress: () => session.send('resume')}} />
+                    )}
+                    {isConnected && <StreamStatistics report={watch.report} />}
+                    <WatchTips system={game.system} />
+                </View>
+            </View>
+            <TouchGuard isVisible={isDimmed} title={isPaused ? 'The game is paused' : title} onWake={() => setIsDimmed(false)} />
+        </Screen>
+    );
+};
+
+export const WatchScreen = ({navigation, route}) => {
+    const game = useSelector((state) => selectGame(state, route.params.gameId));
+    const isUnlocked = useSelector(selectIsWatchUnlocked);
+
+    return isUnlocked ? (
+        <UnlockedWatchScreen game={game} />
+    ) : (
+        <Screen title={TITLE} subtitle={game.title}>
+            <EmptyState icon="lock-outline" iconColor="accent" title="Watch play is part of Pro" message="Play on your wrist while your phone runs the game.">
+                <Button label="See Cartwheel Pro" onPress={() => navigation.navigate('Pro')} />
+            </EmptyState>
+        </Screen>
+    );
+};

@@ -1,0 +1,73 @@
+import {CONNECTION_TIMEOUT_MS} from '../../lib/watch/protocol.js';
+
+const SAMPLE_COUNT = 5;
+const INITIAL_BYTES_PER_MS = 20;
+const MAX_TRACKED_KEEPALIVE_COUNT = 16;
+
+// A shorter transfer is lost in jitter, and would let a small picture suggest an enormous bandwidth.
+const MIN_TRANSFER_MS = 8;
+
+const createMedianFilter = (initialValue) => {
+    let samples = [];
+    let median = initialValue;
+
+    const addSample = (value) => {
+        samples = [...samples, value].slice(-SAMPLE_COUNT);
+        median = [...samples].sort((first, second) => first - second)[(samples.length - 1) >> 1];
+    };
+
+    return {addSample, getMedian: () => median};
+};
+
+/**
+ * Tracks the frames in flight and measures the link from their acknowledgements.
+ * A keepalive's round trip is the link's latency. What a picture takes beyond that is its transfer time, which gives the bandwidth.
+ */
+export const createLinkMonitor = (getTime) => {
+    const latencyMs = createMedianFilter(0);
+    const roundTripMs = createMedianFilter(0);
+    const bytesPerMs = createMedianFilter(INITIAL_BYTES_PER_MS);
+    let pictures = [];
+    let keepalives = [];
+    let ackTime = -Infinity;
+
+    const recordFrame = ({sequence, png}) => {
+        if (png) {
+            pictures.push({sequence, sendTime: getTime(), byteLength: png.length});
+        } else {
+            keepalives = [...keepalives, {sequence, sendTime: getTime()}].slice(-MAX_TRACKED_KEEPALIVE_COUNT);
+        }
+    };
+
+    /** Earlier frames have arrived or are lost, so they leave the flight too. There is no timeout, which would feed a stalled link. */
+    const recordAck = ({frameSequence, ackDelayMs}) => {
+        const frame = [...pictures, ...keepalives].find(({sequence}) => sequence === frameSequence);
+
+        ackTime = getTime();
+        pictures = pictures.filter(({sequence}) => sequence > frameSequence);
+        keepalives = keepalives.filter(({sequence}) => sequence > frameSequence);
+
+        if (!frame) {
+            return;
+        }
+
+        const elapsedMs = Math.max(0, ackTime - frame.sendTime - ackDelayMs);
+
+        roundTripMs.addSample(elapsedMs);
+
+        if (frame.byteLength) {
+            bytesPerMs.addSample(frame.byteLength / Math.max(MIN_TRANSFER_MS, elapsedMs - latencyMs.getMedian()));
+        } else {
+            latencyMs.addSample(elapsedMs);
+        }
+    };
+
+    return {
+        recordFrame,
+        recordAck,
+        isConnected: () => getTime() - ackTime <= CONNECTION_TIMEOUT_MS,
+        getInFlightPictureCount: () => pictures.length,
+        getRoundTripMs: roundTripMs.getMedian,
+        getBytesPerMs: bytesPerMs.getMedian,
+    };
+};

@@ -1,0 +1,56 @@
+import {concatBytes} from '@noble/hashes/utils.js';
+import CRC32 from 'crc-32';
+import {Zlib, strToU8} from 'fflate';
+
+const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+const COLOR_TYPE_PALETTE = 3;
+const BIT_DEPTHS = [1, 2, 4, 8];
+
+// The least input for which fflate emits a block.
+const STEP_BYTE_LENGTH = 8192;
+
+const encodeUint32 = (value) => Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
+
+const createChunk = (type, data) => {
+    const body = concatBytes(strToU8(type), data);
+
+    return concatBytes(encodeUint32(data.length), body, encodeUint32(CRC32.buf(body)));
+};
+
+/** Each scanline starts with filter type 0. The predicting filters make palette pictures larger. */
+const packScanlines = ({width, height, indexes}, bitDepth) => {
+    const stride = 1 + Math.ceil((width * bitDepth) / 8);
+    const scanlines = new Uint8Array(stride * height);
+
+    for (let row = 0; row < height; row++) {
+        for (let column = 0; column < width; column++) {
+            const bitOffset = column * bitDepth;
+
+            scanlines[row * stride + 1 + (bitOffset >> 3)] |= indexes[row * width + column] << (8 - bitDepth - (bitOffset & 7));
+        }
+    }
+
+    return scanlines;
+};
+
+/** Returns the PNG of `{width, height, palette, indexes}`. The PNG libraries encode in one call, which cannot be spread over display frames. */
+export function* encodePalettePngInSteps(picture) {
+    const {width, height, palette} = picture;
+    const bitDepth = BIT_DEPTHS.find((depth) => palette.length <= 1 << depth);
+    const scanlines = packScanlines(picture, bitDepth);
+    const compressedParts = [];
+    const compressor = new Zlib({level: 6, mem: 3}, (part) => compressedParts.push(part));
+
+    for (let offset = 0; offset < scanlines.length; offset += STEP_BYTE_LENGTH) {
+        yield;
+        compressor.push(scanlines.subarray(offset, offset + STEP_BYTE_LENGTH), offset + STEP_BYTE_LENGTH >= scanlines.length);
+    }
+
+    return concatBytes(
+        SIGNATURE,
+        createChunk('IHDR', Uint8Array.of(...encodeUint32(width), ...encodeUint32(height), bitDepth, COLOR_TYPE_PALETTE, 0, 0, 0)),
+        createChunk('PLTE', Uint8Array.from(palette.flatMap((color) => [color, color >> 8, color >> 16]))),
+        createChunk('IDAT', concatBytes(...compressedParts)),
+        createChunk('IEND', new Uint8Array(0)),
+    );
+}
