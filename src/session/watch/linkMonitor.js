@@ -1,22 +1,26 @@
 import {CONNECTION_TIMEOUT_MS} from '../../lib/watch/protocol.js';
 
-const SAMPLE_COUNT = 5;
 const INITIAL_BYTES_PER_MS = 20;
 const MAX_TRACKED_KEEPALIVE_COUNT = 16;
 
 // A shorter transfer is lost in jitter, and would let a small picture suggest an enormous bandwidth.
 const MIN_TRANSFER_MS = 8;
 
-const createMedianFilter = (initialValue) => {
-    let samples = [];
-    let median = initialValue;
+const getMedian = (samples) => [...samples].sort((first, second) => first - second)[(samples.length - 1) >> 1];
 
-    const addSample = (value) => {
-        samples = [...samples, value].slice(-SAMPLE_COUNT);
-        median = [...samples].sort((first, second) => first - second)[(samples.length - 1) >> 1];
+const getMinimum = (samples) => Math.min(...samples);
+
+/** Applies `summarize` to the last `sampleCount` samples. */
+const createEstimate = ({initialValue, sampleCount, summarize}) => {
+    let samples = [];
+    let value = initialValue;
+
+    const addSample = (sample) => {
+        samples = [...samples, sample].slice(-sampleCount);
+        value = summarize(samples);
     };
 
-    return {addSample, getMedian: () => median};
+    return {addSample, getValue: () => value};
 };
 
 /**
@@ -24,9 +28,10 @@ const createMedianFilter = (initialValue) => {
  * A keepalive's round trip is the link's latency. What a picture takes beyond that is its transfer time, which gives the bandwidth.
  */
 export const createLinkMonitor = (getTime) => {
-    const latencyMs = createMedianFilter(0);
-    const roundTripMs = createMedianFilter(0);
-    const bytesPerMs = createMedianFilter(INITIAL_BYTES_PER_MS);
+    // The minimum, so that time spent in a queue counts against the bandwidth and the queue drains.
+    const latencyMs = createEstimate({initialValue: 0, sampleCount: 10, summarize: getMinimum});
+    const roundTripMs = createEstimate({initialValue: 0, sampleCount: 5, summarize: getMedian});
+    const bytesPerMs = createEstimate({initialValue: INITIAL_BYTES_PER_MS, sampleCount: 5, summarize: getMedian});
     let pictures = [];
     let keepalives = [];
     let ackTime = -Infinity;
@@ -56,7 +61,7 @@ export const createLinkMonitor = (getTime) => {
         roundTripMs.addSample(elapsedMs);
 
         if (frame.byteLength) {
-            bytesPerMs.addSample(frame.byteLength / Math.max(MIN_TRANSFER_MS, elapsedMs - latencyMs.getMedian()));
+            bytesPerMs.addSample(frame.byteLength / Math.max(MIN_TRANSFER_MS, elapsedMs - latencyMs.getValue()));
         } else {
             latencyMs.addSample(elapsedMs);
         }
@@ -67,7 +72,7 @@ export const createLinkMonitor = (getTime) => {
         recordAck,
         isConnected: () => getTime() - ackTime <= CONNECTION_TIMEOUT_MS,
         getInFlightPictureCount: () => pictures.length,
-        getRoundTripMs: roundTripMs.getMedian,
-        getBytesPerMs: bytesPerMs.getMedian,
+        getRoundTripMs: roundTripMs.getValue,
+        getBytesPerMs: bytesPerMs.getValue,
     };
 };

@@ -4,15 +4,15 @@ import {encodePalettePngInSteps} from './palettePng.js';
 import {quantizePictureInSteps} from './quantizePicture.js';
 import {scalePictureInSteps} from './scalePicture.js';
 
-/** Best first. Colors go before pixels, because text needs every pixel and few colors. The last level always fits a message. */
+/** Best first. Colors go before pixels, because text needs few colors and is illegible below two thirds of its size. The last level always fits a message. */
 export const QUALITY_LEVELS = [
     {scale: 1, colorCount: 128},
     {scale: 1, colorCount: 32},
     {scale: 1, colorCount: 16},
     {scale: 1, colorCount: 8},
-    {scale: 3 / 4, colorCount: 8},
-    {scale: 2 / 3, colorCount: 6},
-    {scale: 1 / 2, colorCount: 6},
+    {scale: 1, colorCount: 5},
+    {scale: 3 / 4, colorCount: 6},
+    {scale: 2 / 3, colorCount: 4},
 ];
 
 // A better level must fit with room to spare, or the quality would alternate.
