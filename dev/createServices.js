@@ -9,6 +9,7 @@ import {createPickerStandIn} from './standIns/picker.js';
 import {createPurchasesStandIn} from './standIns/purchases.js';
 import {createRecordsStandIn} from './standIns/records.js';
 import {createShareStandIn} from './standIns/share.js';
+import {createWatchStandIn} from './standIns/watch.js';
 
 /** Each `deviceName` has its own storage, so two tabs can be two devices. */
 export const createBrowserServices = (deviceName) => {
@@ -26,5 +27,6 @@ export const createBrowserServices = (deviceName) => {
         purchases: createPurchasesStandIn({accountStore: createIndexedDbStore('cartwheel-store-account'), deviceName}),
         records: createRecordsStandIn(createIndexedDbStore(`cartwheel-records-${deviceName}`)),
         share: createShareStandIn({files}),
+        watch: createWatchStandIn(),
     };
 };

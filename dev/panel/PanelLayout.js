@@ -13,6 +13,8 @@ import {CartridgesPanel} from './CartridgesPanel.js';
 import {DevicePanel} from './DevicePanel.js';
 import {KeyboardPanel} from './KeyboardPanel.js';
 import {StorePanel} from './StorePanel.js';
+import {WatchDock} from './WatchDock.js';
+import {WatchPanel} from './WatchPanel.js';
 
 const PANEL_WIDTH = 330;
 const DOCKED_MIN_WINDOW_WIDTH = 1200;
@@ -21,6 +23,7 @@ const theme = createPaperTheme(FREE_THEME_ID);
 
 const styles = StyleSheet.create({
     layout: {flex: 1, flexDirection: 'row'},
+    portraitLayout: {flexDirection: 'column'},
     app: {flex: 1, overflow: 'hidden'},
     panel: {flexGrow: 0, width: PANEL_WIDTH, borderLeftWidth: 1, borderColor: theme.palette.line, backgroundColor: '#03121A'},
     floatingPanel: {position: 'absolute', top: 0, right: 0, bottom: 0},
@@ -31,14 +34,16 @@ const styles = StyleSheet.create({
 
 /** Shows the developer panel beside the app, or behind a small button in a narrow window. */
 export const PanelLayout = ({services, deviceName, children}) => {
-    const isDocked = useWindowDimensions().width >= DOCKED_MIN_WINDOW_WIDTH;
+    const {width, height} = useWindowDimensions();
+    const isDocked = width >= DOCKED_MIN_WINDOW_WIDTH;
     const [isOpen, setIsOpen] = useState(false);
 
     return (
-        <View style={styles.layout}>
+        <View style={[styles.layout, !isDocked && width < height && styles.portraitLayout]}>
             <View style={styles.app}>{children}</View>
             <ThemeProvider theme={theme}>
                 <ServicesContext value={services}>
+                    <WatchDock />
                     {isDocked || isOpen ? (
                         <ScrollView style={[styles.panel, !isDocked && styles.floatingPanel]} contentContainerStyle={styles.content}>
                             <View style={styles.header}>
@@ -48,6 +53,7 @@ export const PanelLayout = ({services, deviceName, children}) => {
                             <CartridgesPanel onAdded={() => setIsOpen(false)} />
                             <KeyboardPanel />
                             <StorePanel />
+                            <WatchPanel />
                             <DevicePanel deviceName={deviceName} />
                         </ScrollView>
                     ) : (

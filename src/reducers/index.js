@@ -7,6 +7,7 @@ import {importsReducer} from './imports.js';
 import {savesReducer} from './saves.js';
 import {sessionReducer} from './session.js';
 import {settingsReducer} from './settings.js';
+import {watchReducer} from './watch.js';
 
 export const rootReducer = combineReducers({
     cheats: cheatsReducer,
@@ -17,6 +18,7 @@ export const rootReducer = combineReducers({
     saves: savesReducer,
     session: sessionReducer,
     settings: settingsReducer,
+    watch: watchReducer,
 });
 
 export const PERSISTED_SLICES = {singletonNames: ['controlProfile', 'entitlement', 'settings'], collectionNames: ['cheats', 'games']};

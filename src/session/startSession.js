@@ -5,9 +5,10 @@ import {createGameLoaderFeature} from './gameLoaderFeature.js';
 import {createPlaybackFeature} from './playbackFeature.js';
 import {createSavesFeature} from './saves/savesFeature.js';
 import {createSession} from './session.js';
+import {createWatchFeature} from './watch/watchFeature.js';
 
 // A feature is `(session) => commands`. Diagnostics come last, so that they time the others.
-const FEATURES = [createGameLoaderFeature, createPlaybackFeature, createSavesFeature, createDiagnosticsFeature];
+const FEATURES = [createGameLoaderFeature, createPlaybackFeature, createSavesFeature, createWatchFeature, createDiagnosticsFeature];
 
 /** Starts a session that the app drives through `host.postMessage` and the returned `receiveMessage`. Call `runTick` on each display frame. */
 export const startSession = (host, hostFeatures = []) => {

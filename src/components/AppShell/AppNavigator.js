@@ -14,6 +14,7 @@ import {ProScreen} from '../Screens/ProScreen.js';
 import {SaveHistoryScreen} from '../Screens/SaveHistoryScreen.js';
 import {SaveStatesScreen} from '../Screens/SaveStatesScreen.js';
 import {SettingsScreen} from '../Screens/SettingsScreen.js';
+import {WatchScreen} from '../Screens/WatchScreen.js';
 
 const Stack = createNativeStackNavigator();
 
@@ -47,6 +48,7 @@ export const AppNavigator = () => {
                 <Stack.Screen name="CheatEditor" component={CheatEditorScreen} />
                 <Stack.Screen name="Controls" component={ControlsScreen} />
                 <Stack.Screen name="CustomLayout" component={CustomLayoutScreen} options={CONTROLS_SURFACE_OPTIONS} />
+                <Stack.Screen name="Watch" component={WatchScreen} />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
                 <Stack.Screen name="Pro" component={ProScreen} />
             </Stack.Navigator>

@@ -16,6 +16,7 @@ const DESTINATIONS = [
     {label: 'Load state', icon: 'history', route: 'SaveStates', breaksLink: true},
     {label: 'Cheats', icon: 'auto-fix', route: 'Cheats'},
     {label: 'Controls', icon: 'controller-classic-outline', route: 'Controls'},
+    {label: 'Watch', icon: 'watch', route: 'Watch', feature: 'watch'},
 ];
 
 export const PlayerMenu = ({game, isVisible, isLinked, onResume, onRestart}) => {

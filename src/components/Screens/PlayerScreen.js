@@ -22,6 +22,8 @@ import {SpeedSheet} from '../Player/SpeedSheet.js';
 import {useGameSession} from '../Player/useGameSession.js';
 import {SessionPage} from '../SessionPage/SessionPage.js';
 import {SkinBackground} from '../SkinBackground/SkinBackground.js';
+import {WatchIndicator} from '../WatchPlay/WatchIndicator.js';
+import {useWatchStream} from '../WatchPlay/useWatchStream.js';
 
 const createStyles = (colors) => ({
     screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
@@ -44,6 +46,7 @@ export const PlayerScreen = ({route}) => {
     const pictureStyle = getFrameStyle(pictureRect ?? layout.pictureRect);
 
     useGameSession(gameId, initialEntry);
+    useWatchStream(game.system);
     useEffect(() => (isActive ? device.keepScreenAwake() : undefined), [device, isActive]);
 
     const openSpeedSheet = () => {
@@ -77,6 +80,7 @@ export const PlayerScreen = ({route}) => {
             <View style={[getFrameStyle(layout.statusRect), styles.status]}>
                 {state === SESSION_STATE.FAST_FORWARD && <SpeedIndicator key={speed} speed={speed} />}
                 <RewindIndicator isVisible={state === SESSION_STATE.REWINDING} />
+                <WatchIndicator />
             </View>
             {error && (
                 <View style={StyleSheet.absoluteFill}>
