@@ -47,11 +47,11 @@ const createLibrary = (dispatch, getState) => ({
 });
 
 const createProgressReporter = (dispatch) => {
-    let lastReportMs = -Infinity;
+    let lastReport = {};
 
     return (progress) => {
-        if (Date.now() - lastReportMs >= PROGRESS_INTERVAL_MS) {
-            lastReportMs = Date.now();
+        if (progress.fileName !== lastReport.fileName || Date.now() - lastReport.timeMs >= PROGRESS_INTERVAL_MS) {
+            lastReport = {fileName: progress.fileName, timeMs: Date.now()};
             dispatch(importProgressed(progress));
         }
     };

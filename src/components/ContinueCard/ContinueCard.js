@@ -17,8 +17,18 @@ const createStyles = (colors) => ({
     overlaidCaption: {position: 'absolute', right: 0, bottom: 0, left: 0, paddingTop: SPACING.xxl},
     sideCaption: {flex: 1, paddingLeft: SPACING.md, paddingRight: 44},
     captionRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+    captionStack: {flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.edge, paddingLeft: SPACING.edge},
     texts: {flex: 1},
-    playMark: {width: 48, height: 48, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill, backgroundColor: colors.accent},
+    playMark: {
+        minWidth: 48,
+        minHeight: 48,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.pill,
+        backgroundColor: colors.accent,
+    },
+    playPill: {gap: SPACING.xs, paddingLeft: SPACING.lg, paddingRight: SPACING.xl},
     detailsButton: {top: SPACING.xs, right: SPACING.xs},
     overlaidDetailsButton: {top: SPACING.sm, right: SPACING.sm, backgroundColor: `${colors.background}A6`},
 });
@@ -43,6 +53,7 @@ const CaptionShade = ({color}) => (
 export const ContinueCard = ({game, lastPlayedText}) => {
     const {colors, styles} = useAppTheme(createStyles);
     const {isWide, isTablet} = useWindowClass();
+    const isStacked = isWide && isTablet;
     const sideCoverStyle = isTablet ? styles.tabletCover : styles.landscapeCover;
 
     return (
@@ -55,17 +66,22 @@ export const ContinueCard = ({game, lastPlayedText}) => {
             <GameCover game={game} style={isWide ? sideCoverStyle : styles.bannerCover} />
             <View style={isWide ? styles.sideCaption : styles.overlaidCaption}>
                 {!isWide && <CaptionShade color={colors.background} />}
-                <View style={styles.captionRow}>
-                    <View style={styles.texts}>
-                        <Text variant={isTablet ? 'display' : 'title'} numberOfLines={isTablet ? 3 : 1}>
+                <View style={[styles.captionRow, isStacked && styles.captionStack]}>
+                    <View style={!isStacked && styles.texts}>
+                        <Text variant={isStacked ? 'display' : 'title'} numberOfLines={isStacked ? 3 : 1}>
                             {game.title}
                         </Text>
                         <Text variant={isWide ? 'body' : 'caption'} color={isWide ? 'muted' : 'text'}>
                             {lastPlayedText}
                         </Text>
                     </View>
-                    <View style={styles.playMark}>
+                    <View style={[styles.playMark, isWide && styles.playPill]}>
                         <Icon name="play" size={28} color="onAccent" />
+                        {isWide && (
+                            <Text variant="strong" color="onAccent">
+                                Play
+                            </Text>
+                        )}
                     </View>
                 </View>
             </View>

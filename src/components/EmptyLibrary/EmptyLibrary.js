@@ -1,6 +1,7 @@
 import {ScrollView, View} from 'react-native';
 
 import {useAppTheme} from '../../hooks/useAppTheme.js';
+import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {RADIUS, SPACING} from '../../theme/tokens.js';
 import {Button} from '../Button/Button.js';
 import {GameCover} from '../GameCover/GameCover.js';
@@ -8,17 +9,18 @@ import {Text} from '../Text/Text.js';
 
 /** The illustration is three generated covers. Each hash selects one landscape. */
 const ILLUSTRATION_COVERS = [
-    {position: 'left', system: 'gb', fileHash: 'f29bc91b'},
-    {position: 'center', system: 'gba', fileHash: 'd6d90169'},
-    {position: 'right', system: 'gbc', fileHash: '1ae16bef'},
+    {position: 'left', fileHash: 'f29bc91b'},
+    {position: 'center', fileHash: 'd6d90169'},
+    {position: 'right', fileHash: '1ae16bef'},
 ];
 
 const createStyles = (colors) => ({
     content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.edge, paddingBottom: SPACING.xxl},
     illustration: {flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xl},
+    tabletIllustration: {marginBottom: 2 * SPACING.xxl, transform: [{scale: 1.6}]},
     cover: {width: 116, borderWidth: 3, borderColor: colors.background, borderRadius: RADIUS.card},
     left: {marginRight: -SPACING.xxl, transform: [{translateY: 14}, {rotate: '-10deg'}]},
-    center: {width: 140},
+    center: {width: 140, zIndex: 1},
     right: {marginLeft: -SPACING.xxl, transform: [{translateY: 14}, {rotate: '10deg'}]},
     message: {maxWidth: 320},
     button: {minWidth: 200, marginTop: SPACING.md},
@@ -26,12 +28,13 @@ const createStyles = (colors) => ({
 
 export const EmptyLibrary = ({onImport}) => {
     const {styles} = useAppTheme(createStyles);
+    const {isTablet} = useWindowClass();
 
     return (
         <ScrollView contentContainerStyle={styles.content}>
-            <View aria-hidden style={styles.illustration}>
+            <View aria-hidden style={[styles.illustration, isTablet && styles.tabletIllustration]}>
                 {ILLUSTRATION_COVERS.map((cover) => (
-                    <GameCover key={cover.position} game={cover} style={[styles.cover, styles[cover.position]]} />
+                    <GameCover key={cover.position} game={cover} hasBadge={false} style={[styles.cover, styles[cover.position]]} />
                 ))}
             </View>
             <Text role="heading" aria-level={2} variant="title" align="center">

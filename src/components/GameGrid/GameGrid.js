@@ -1,6 +1,7 @@
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {formatLastPlayed} from '../../lib/library/formatting.js';
 import {CONTENT_MAX_WIDTH, SPACING} from '../../theme/tokens.js';
 import {GameCard} from '../GameCard/GameCard.js';
@@ -21,7 +22,7 @@ const styles = StyleSheet.create({
 /** A virtualised grid of game cards, with as many columns as fit. `now` is the time that last-played times are relative to. */
 export const GameGrid = ({games, now, header, emptyState}) => {
     const insets = useSafeAreaInsets();
-    const windowWidth = useWindowDimensions().width;
+    const windowWidth = useWindowClass().width;
     const gridWidth = Math.min(windowWidth - insets.left - insets.right, CONTENT_MAX_WIDTH.wide) - 2 * SPACING.edge;
     const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor((gridWidth + CARD_GAP) / (PREFERRED_CARD_WIDTH + CARD_GAP)));
     const cardWidth = (gridWidth + CARD_GAP) / columnCount - CARD_GAP;

@@ -14,25 +14,23 @@ export const describeResult = (result) => RESULT_DESCRIPTIONS[result.status](res
 
 /** Returns the `{title, subtitle}` that sums up a batch. */
 export const summarizeResults = (results) => {
-    const joinCounts = (formattersByStatus) =>
-        Object.entries(formattersByStatus)
-            .flatMap(([status, formatStatusCount]) => {
-                const count = results.filter((result) => result.status === status).length;
+    const formatCounts = (formattersByStatus) =>
+        Object.entries(formattersByStatus).flatMap(([status, formatStatusCount]) => {
+            const count = results.filter((result) => result.status === status).length;
 
-                return count > 0 ? [formatStatusCount(count)] : [];
-            })
-            .join(', ');
+            return count > 0 ? [formatStatusCount(count)] : [];
+        });
 
-    const changes = joinCounts({
+    const [title = 'Nothing added', ...otherChanges] = formatCounts({
         imported: (count) => `${formatCount(count, 'game')} added`,
         repaired: (count) => `${formatCount(count, 'game')} restored`,
         saveImported: (count) => `${formatCount(count, 'save')} imported`,
     });
-    const omissions = joinCounts({
+    const omissions = formatCounts({
         duplicate: (count) => formatCount(count, 'duplicate'),
         failed: (count) => `${formatCount(count, 'file')} not imported`,
         cancelled: (count) => `${formatCount(count, 'file')} cancelled`,
     });
 
-    return {title: changes || 'Nothing added', subtitle: omissions};
+    return {title, subtitle: [...otherChanges, ...omissions].join(', ')};
 };

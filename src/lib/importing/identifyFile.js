@@ -1,5 +1,5 @@
 import {hasSignature} from './byteReader.js';
-import {hasSaveExtension} from './fileNames.js';
+import {getExtension, hasSaveExtension} from './fileNames.js';
 import {HEADER_BYTE_LENGTH, parseGameHeader} from './gameHeader.js';
 import {MAX_SAVE_BYTES} from './limits.js';
 import {isPatch} from './patches/applyPatch.js';
@@ -8,7 +8,7 @@ import {isSaveContainer} from './saves/saveContainers.js';
 const ARCHIVE_SIGNATURES = [
     {format: 'zip', signature: 'PK\x03\x04'},
     {format: 'zip', signature: 'PK\x05\x06'}, // no entries
-    {format: 'zip', signature: 'PK\x07\x08'}, // first part of a split archive
+    {format: 'Split zip', signature: 'PK\x07\x08'},
     {format: '7z', signature: '7z\xbc\xaf\x27\x1c'},
     {format: 'RAR', signature: 'Rar!\x1a\x07'},
     {format: 'Gzip', signature: '\x1f\x8b\x08'},
@@ -32,7 +32,12 @@ const identifyContent = (leadingBytes, name, size) => {
 
     const header = parseGameHeader(leadingBytes);
 
-    return header ? {kind: 'game', header} : {kind: 'unknown'};
+    if (header) {
+        return {kind: 'game', header};
+    }
+
+    // The last part of a split zip has no leading signature. Reading its directory names the cause.
+    return getExtension(name) === 'zip' ? {kind: 'archive', format: 'zip'} : {kind: 'unknown'};
 };
 
 /**
@@ -41,7 +46,7 @@ const identifyContent = (leadingBytes, name, size) => {
  */
 export const identifyFile = async (files, path, name) => {
     const size = await files.getSize(path);
-    const leadingBytes = size === 0 ? new Uint8Array() : await files.readRange(path, 0, Math.min(size, HEADER_BYTE_LENGTH));
+    const leadingBytes = await files.readRange(path, 0, HEADER_BYTE_LENGTH);
 
     return {name, path, size, ...identifyContent(leadingBytes, name, size)};
 };

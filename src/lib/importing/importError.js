@@ -19,7 +19,7 @@ const USER_MESSAGES = {
         `The limit is ${formatByteCount(MAX_GAME_BYTES.gba)} for GBA, and ${formatByteCount(MAX_GAME_BYTES.gb)} for GB and GBC.`,
     ],
     differentGame: ({title}) => ['That’s a different game', `The saves of ${title} need the very same file that you first imported.`],
-    gameFileMissing: () => ['The game’s file is missing', 'Re-import the game, then try again.'],
+    gameFileMissing: () => ['The game’s file is missing or damaged', 'Re-import the game, then try again.'],
 
     unsupportedArchive: ({format}) => [`${format} archives aren’t supported`, 'Unpack it first, or pack it again as a zip.'],
     nestedArchive: () => ['An archive inside a zip', 'Unpack the outer zip, then import this one.'],

@@ -38,7 +38,7 @@ const assertRangeInArchive = (archive, offset, length) => {
 const readArchiveRange = async (files, archive, offset, length) => {
     assertRangeInArchive(archive, offset, length);
 
-    return createZipReader(length === 0 ? new Uint8Array() : await files.readRange(archive.path, offset, length));
+    return createZipReader(await files.readRange(archive.path, offset, length));
 };
 
 // The UTF-8 flag is not consulted, because macOS writes UTF-8 without setting it.

@@ -18,6 +18,10 @@ export const installSave = async ({files, library}, game, bytes) => {
 
     const {header} = await identifyFile(files, game.filePath, '');
 
+    if (!header) {
+        throw new ImportError('gameFileMissing', {filePath: game.filePath});
+    }
+
     await library.importBatterySave(game.id, convertSave(bytes, header));
 
     return createGameOutcome('saveImported', game);
