@@ -2,6 +2,7 @@ import {SessionView} from './standIns/SessionView.js';
 import {createArchivesStandIn} from './standIns/archives.js';
 import {createDeviceStandIn} from './standIns/device.js';
 import {createFilesStandIn} from './standIns/files.js';
+import {createGamepadStandIn} from './standIns/gamepad.js';
 import {createHapticsStandIn} from './standIns/haptics.js';
 import {createIncomingFilesStandIn} from './standIns/incomingFiles.js';
 import {createIndexedDbStore} from './standIns/keyValueStores.js';
@@ -21,6 +22,7 @@ export const createBrowserServices = (deviceName) => {
         createId: () => crypto.randomUUID(),
         device: createDeviceStandIn(),
         files,
+        gamepad: createGamepadStandIn(),
         haptics: createHapticsStandIn(),
         incomingFiles: createIncomingFilesStandIn({files}),
         picker: createPickerStandIn({files}),

@@ -11,6 +11,7 @@ import {createPaperTheme} from '../../src/theme/paperTheme.js';
 import {RADIUS, SPACING} from '../../src/theme/tokens.js';
 import {CartridgesPanel} from './CartridgesPanel.js';
 import {DevicePanel} from './DevicePanel.js';
+import {GamepadPanel} from './GamepadPanel.js';
 import {KeyboardPanel} from './KeyboardPanel.js';
 import {StorePanel} from './StorePanel.js';
 import {WatchDock} from './WatchDock.js';
@@ -52,6 +53,7 @@ export const PanelLayout = ({services, deviceName, children}) => {
                             </View>
                             <CartridgesPanel onAdded={() => setIsOpen(false)} />
                             <KeyboardPanel />
+                            <GamepadPanel />
                             <StorePanel />
                             <WatchPanel />
                             <DevicePanel deviceName={deviceName} />
