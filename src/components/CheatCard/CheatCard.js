@@ -38,9 +38,7 @@ const getNote = ({isRunnable, operations}) => {
         return {icon: 'key-variant', color: 'secondAccent', text: 'Master code: works on or off'};
     }
 
-    return usesCheatButton(operations)
-        ? {icon: 'gesture-tap-button', color: 'secondAccent', text: 'While playing, open Cheats and press the cheat button'}
-        : null;
+    return usesCheatButton(operations) ? {icon: 'gesture-tap-button', color: 'secondAccent', text: 'Uses the cheat button, shown here during play'} : null;
 };
 
 /** `decoded` is the cheat's result from `decodeCheats`. */

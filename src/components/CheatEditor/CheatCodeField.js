@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {Keyboard, Platform, StyleSheet, View} from 'react-native';
+import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {FORMAT_LABELS, getLineShapes} from '../../lib/cheats/formats.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Button} from '../Button/Button.js';
@@ -12,13 +13,15 @@ const styles = StyleSheet.create({
     field: {gap: SPACING.sm},
     // A long code scrolls inside the field, so that its error stays above the keyboard.
     input: {minHeight: 112, maxHeight: 152, fontFamily: CODE_FONT, letterSpacing: 1, verticalAlign: 'top'},
+    tabletInput: {minHeight: 208, maxHeight: 280},
     suggestion: {alignSelf: 'flex-start'},
 });
 
 /** The code input of `form` (from `useCheatForm`), its error, and the offer of a format that fits better. */
-export const CheatCodeField = ({system, form, inputRef, scrollViewRef}) => {
+export const CheatCodeField = ({system, form, inputRef, formRef, scrollViewRef}) => {
     const [isFocused, setIsFocused] = useState(false);
-    const offsetRef = useRef(0);
+    const fieldRef = useRef(null);
+    const {isTablet} = useWindowClass();
     const [lineShape] = getLineShapes(system, form.format);
 
     // The system scrolls only the caret into view, which would leave the error under the keyboard.
@@ -27,7 +30,7 @@ export const CheatCodeField = ({system, form, inputRef, scrollViewRef}) => {
             return undefined;
         }
 
-        const scrollToField = () => scrollViewRef.current?.scrollTo({y: offsetRef.current});
+        const scrollToField = () => fieldRef.current.measureLayout(formRef.current, (_x, y) => scrollViewRef.current?.scrollTo({y}));
         const subscription = Keyboard.addListener('keyboardDidShow', scrollToField);
 
         if (Keyboard.isVisible()) {
@@ -35,11 +38,7 @@ export const CheatCodeField = ({system, form, inputRef, scrollViewRef}) => {
         }
 
         return () => subscription.remove();
-    }, [isFocused, scrollViewRef]);
-
-    const handleLayout = ({nativeEvent}) => {
-        offsetRef.current = nativeEvent.layout.y;
-    };
+    }, [formRef, isFocused, scrollViewRef]);
 
     const handleBlur = () => {
         setIsFocused(false);
@@ -47,7 +46,7 @@ export const CheatCodeField = ({system, form, inputRef, scrollViewRef}) => {
     };
 
     return (
-        <View onLayout={handleLayout} style={styles.field}>
+        <View ref={fieldRef} collapsable={false} style={styles.field}>
             <TextField
                 ref={inputRef}
                 label="Code"
@@ -63,7 +62,7 @@ export const CheatCodeField = ({system, form, inputRef, scrollViewRef}) => {
                 onChangeText={form.changeText}
                 onFocus={() => setIsFocused(true)}
                 onBlur={handleBlur}
-                inputStyle={styles.input}
+                inputStyle={[styles.input, isTablet && styles.tabletInput]}
             />
             {form.suggestedFormat && (
                 <Button

@@ -1,8 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {FORMAT_LABELS} from '../../lib/cheats/formats.js';
 import {MAX_NAME_LENGTH} from '../../lib/cheats/validateCheat.js';
 import {addCheat, updateCheat} from '../../reducers/cheatChanges.js';
 import {cheatRemoved, selectGameCheats} from '../../reducers/cheats.js';
@@ -10,18 +9,15 @@ import {selectGame} from '../../reducers/games.js';
 import {Button} from '../Button/Button.js';
 import {CheatCodeField} from '../CheatEditor/CheatCodeField.js';
 import {CheatExplanation} from '../CheatEditor/CheatExplanation.js';
+import {FormatPicker} from '../CheatEditor/FormatPicker.js';
 import {useCheatForm} from '../CheatEditor/useCheatForm.js';
-import {ChoiceChips} from '../ChoiceChips/ChoiceChips.js';
 import {Columns} from '../Columns/Columns.js';
 import {ConfirmationDialog} from '../ConfirmationDialog/ConfirmationDialog.js';
 import {ListGroup} from '../ListGroup/ListGroup.js';
 import {ListRow} from '../ListRow/ListRow.js';
 import {Screen} from '../Screen/Screen.js';
-import {Section} from '../Section/Section.js';
 import {TextField} from '../TextField/TextField.js';
 import {runAndReportFailure} from '../Toast/reportFailure.js';
-
-const FORMAT_OPTIONS = Object.entries(FORMAT_LABELS).map(([value, label]) => ({value, label}));
 
 export const CheatEditorScreen = ({navigation, route}) => {
     const {gameId, cheatId} = route.params;
@@ -31,6 +27,7 @@ export const CheatEditorScreen = ({navigation, route}) => {
     const cheat = cheats.find(({id}) => id === cheatId);
     const form = useCheatForm(system, cheats, cheat);
     const scrollViewRef = useRef(null);
+    const formRef = useRef(null);
     const codeInputRef = useRef(null);
     const [isSaving, setIsSaving] = useState(false);
     const [isFinished, setIsFinished] = useState(false);
@@ -83,37 +80,43 @@ export const CheatEditorScreen = ({navigation, route}) => {
             isWide
             scrollViewRef={scrollViewRef}
             actions={<Button isCompact icon="check" label="Save" isBusy={isSaving} onPress={saveCheat} />}>
-            <Columns
-                start={
-                    <>
-                        <TextField
-                            label="Name"
-                            value={form.name}
-                            error={form.nameError}
-                            placeholder="Such as Infinite lives"
-                            maxLength={MAX_NAME_LENGTH}
-                            returnKeyType="next"
-                            submitBehavior="submit"
-                            onChangeText={form.changeName}
-                            onSubmitEditing={() => codeInputRef.current.focus()}
-                        />
-                        <Section title="Format">
-                            <ChoiceChips label="Format" options={FORMAT_OPTIONS} value={form.format} onChange={form.changeFormat} />
-                        </Section>
-                        <CheatCodeField system={system} form={form} inputRef={codeInputRef} scrollViewRef={scrollViewRef} />
-                    </>
-                }
-                end={
-                    <>
-                        <CheatExplanation validation={form.validation} />
-                        {cheatId && (
-                            <ListGroup>
-                                <ListRow icon="trash-can-outline" title="Delete cheat" isDestructive trailing={null} onPress={() => setOpenDialog('delete')} />
-                            </ListGroup>
-                        )}
-                    </>
-                }
-            />
+            <View ref={formRef} collapsable={false}>
+                <Columns
+                    start={
+                        <>
+                            <TextField
+                                label="Name"
+                                value={form.name}
+                                error={form.nameError}
+                                placeholder="Such as Infinite lives"
+                                maxLength={MAX_NAME_LENGTH}
+                                returnKeyType="next"
+                                submitBehavior="submit"
+                                onChangeText={form.changeName}
+                                onSubmitEditing={() => codeInputRef.current.focus()}
+                            />
+                            <FormatPicker value={form.format} onChange={form.changeFormat} />
+                        </>
+                    }
+                    end={
+                        <>
+                            <CheatCodeField system={system} form={form} inputRef={codeInputRef} formRef={formRef} scrollViewRef={scrollViewRef} />
+                            <CheatExplanation validation={form.validation} />
+                            {cheatId && (
+                                <ListGroup>
+                                    <ListRow
+                                        icon="trash-can-outline"
+                                        title="Delete cheat"
+                                        isDestructive
+                                        trailing={null}
+                                        onPress={() => setOpenDialog('delete')}
+                                    />
+                                </ListGroup>
+                            )}
+                        </>
+                    }
+                />
+            </View>
             <ConfirmationDialog
                 isVisible={openDialog === 'discard'}
                 title="Discard your changes?"

@@ -33,6 +33,8 @@ const LINE_SHAPES_BY_SYSTEM = {gb: GB_LINE_SHAPES, gbc: GB_LINE_SHAPES, gba: GBA
 
 export const getSystemFormats = (system) => Object.keys(LINE_SHAPES_BY_SYSTEM[system]);
 
+export const getFormatSystems = (format) => Object.keys(LINE_SHAPES_BY_SYSTEM).filter((system) => getSystemFormats(system).includes(format));
+
 /** The shapes that `format` accepts on `system`, the usual one first. Empty when the format belongs to another system. */
 export const getLineShapes = (system, format) => (getSystemFormats(system).includes(format) ? LINE_SHAPES_BY_SYSTEM[system][format] : []);
 
