@@ -19,6 +19,9 @@ export const listTestRoms = () => readList('tests.tsv').map((row) => ({...row, r
 /** The public homebrew games, each `{name, system, romPath}`. */
 export const listGames = () => readList('games.tsv').map((row) => ({...row, romPath: join(ROM_DIRECTORY, 'games', `${row.name}.${row.system}`)}));
 
+/** The games called `names`, or all of them if there are none. */
+export const selectGames = (names) => listGames().filter(({name}) => names.length === 0 || names.includes(name));
+
 export const isRomPresent = ({romPath}) => existsSync(romPath);
 
 export const readRom = (row) => {
