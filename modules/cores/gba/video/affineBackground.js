@@ -18,6 +18,9 @@ const SECOND_FRAME_ADDRESS = 0xa000;
 const SMALL_BITMAP_WIDTH = 160;
 const SMALL_BITMAP_HEIGHT = 128;
 
+// From a coordinate to a tile: 8 fraction bits, then 3 bits within the tile.
+const TILE_SHIFT = 11;
+
 /** True if the line shows one row of a bitmap as it is stored, which can then be read a word at a time. */
 const isWholeRow = (startX, startY, stepX, stepY, height) => stepX === AFFINE_ONE && stepY === 0 && startX >> 8 === 0 && startY >>> 8 < height;
 
@@ -26,14 +29,16 @@ export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords, vra
     const paintTileMap = (control, startX, startY, stepX, stepY, target, pixelMask) => {
         const columnBits = 4 + (control >> 14);
         const columnMask = (1 << columnBits) - 1;
-        const overflowMask = control & BGCNT.WRAP ? 0 : -1 << (columnBits + 11);
+        const rowShift = TILE_SHIFT - columnBits;
+        const rowMask = columnMask << columnBits;
+        const overflowMask = control & BGCNT.WRAP ? 0 : -1 << (columnBits + TILE_SHIFT);
         const mapAddress = getMapBaseAddress(control);
         const tileAddress = getTileBaseAddress(control);
         const end = target + SCREEN_WIDTH;
 
         for (let position = target, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
             if (((x | y) & overflowMask) === 0) {
-                const tile = vramBytes[mapAddress + ((((y >> 11) & columnMask) << columnBits) | ((x >> 11) & columnMask))];
+                const tile = vramBytes[(mapAddress + (((y >> rowShift) & rowMask) | ((x >> TILE_SHIFT) & columnMask))) | 0];
                 const colorIndex = vramBytes[tileAddress | (tile << 6) | ((y >> 5) & 0x38) | ((x >> 8) & 7)];
 
                 if (colorIndex !== 0) {

@@ -55,13 +55,18 @@ export const createSpriteTable = (oam) => {
         const sizeIndex = shape * 4 + (attribute1 >> 14);
         const boxScale = attribute0 & ATTRIBUTE_0.DOUBLE_SIZE ? 2 : 1;
         const y = attribute0 & 0xff;
+        const top = y + HEIGHTS[sizeIndex] * boxScale > 256 ? y - 256 : y;
+
+        if (top >= SCREEN_HEIGHT) {
+            return false;
+        }
 
         sprite.width = WIDTHS[sizeIndex];
         sprite.height = HEIGHTS[sizeIndex];
         sprite.boxWidth = sprite.width * boxScale;
         sprite.boxHeight = sprite.height * boxScale;
         sprite.left = (attribute1 << 23) >> 23;
-        sprite.top = y + sprite.boxHeight > 256 ? y - 256 : y;
+        sprite.top = top;
         sprite.mode = (attribute0 >> 10) & 3;
         sprite.tileIndex = attribute2 & 0x3ff;
         sprite.priority = (attribute2 >> 10) & 3;
@@ -82,7 +87,7 @@ export const createSpriteTable = (oam) => {
             sprite.isFlippedY = (attribute1 & ATTRIBUTE_1.FLIP_Y) !== 0;
         }
 
-        return sprite.top < SCREEN_HEIGHT && sprite.mode !== SPRITE_MODE.PROHIBITED;
+        return sprite.mode !== SPRITE_MODE.PROHIBITED;
     };
 
     /** Fills the start of `sprites` with the displayed entries, in OAM order, and returns their count. */

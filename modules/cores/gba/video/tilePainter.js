@@ -35,6 +35,8 @@ export const createTilePainter = ({vramWords}, {pixels, unalignedPairs}, {colors
     };
 
     const paintRow256Colors = (position, rowIndex, isFlipped, firstColor, pixelMask) => {
+        const pairMask = pixelMask | (pixelMask << 16);
+
         for (let half = 0; half < 2; half++) {
             const word = isFlipped ? reverseBytes(vramWords[rowIndex + 1 - half]) : vramWords[rowIndex + half];
             const start = position + half * 4;
@@ -46,10 +48,11 @@ export const createTilePainter = ({vramWords}, {pixels, unalignedPairs}, {colors
                     }
                 }
             } else {
-                pixels[start] = colors[firstColor | (word & 0xff)] & pixelMask;
-                pixels[start + 1] = colors[firstColor | ((word >> 8) & 0xff)] & pixelMask;
-                pixels[start + 2] = colors[firstColor | ((word >> 16) & 0xff)] & pixelMask;
-                pixels[start + 3] = colors[firstColor | (word >>> 24)] & pixelMask;
+                const leftPair = colors[firstColor | (word & 0xff)] | (colors[firstColor | ((word >> 8) & 0xff)] << 16);
+                const rightPair = colors[firstColor | ((word >> 16) & 0xff)] | (colors[firstColor | (word >>> 24)] << 16);
+
+                unalignedPairs.setInt32(start << 1, leftPair & pairMask, true);
+                unalignedPairs.setInt32((start + 2) << 1, rightPair & pairMask, true);
             }
         }
     };

@@ -14,6 +14,8 @@ const BURST_FILL_CYCLES = 5;
 
 /** CpuSet and CpuFastSet: r0 is the source, r1 the destination and r2 the count and mode. */
 export const createMemoryCopyCalls = (registers, bus) => {
+    const burstWords = new Int32Array(BURST_BYTES / 4);
+
     /** A misaligned LDRH rotates the halfword, which leaves its high byte. */
     const loadHalfword = (address) => bus.read16(address) >> ((address & 1) * 8);
 
@@ -21,19 +23,20 @@ export const createMemoryCopyCalls = (registers, bus) => {
     const tryBlockCopy = (source, destination, byteLength, alignmentMask) =>
         ((source | destination) & alignmentMask) === 0 && (destination - source) >>> 0 >= byteLength && bus.copyBlock?.(source, destination, byteLength);
 
+    const tryBlockFill = (destination, halfword, byteLength) =>
+        ((destination | byteLength) & 3) === 0 && bus.fillBlock?.(destination, halfword | (halfword << 16), byteLength);
+
     const transferHalfwords = (source, destination, byteLength, isFill) => {
-        if (!isFill && tryBlockCopy(source, destination, byteLength, 1)) {
+        const fillValue = isFill ? loadHalfword(source) : 0;
+
+        if (isFill ? tryBlockFill(destination, fillValue, byteLength) : tryBlockCopy(source, destination, byteLength, 1)) {
             return;
         }
-
-        const fillValue = isFill ? loadHalfword(source) : 0;
 
         for (let offset = 0; offset < byteLength; offset += 2) {
             bus.write16((destination + offset) | 0, isFill ? fillValue : loadHalfword((source + offset) | 0));
         }
     };
-
-    const burstWords = new Int32Array(BURST_BYTES / 4);
 
     const copyWords = (source, destination, byteLength, wordsPerBurst) => {
         for (let offset = 0; offset < byteLength; offset += wordsPerBurst * 4) {
