@@ -7,9 +7,9 @@ import {startVideo} from './video/control.js';
 import {FIRST_OBJECT_PALETTE, WHITE} from './video/palettes.js';
 
 // The state in which each boot ROM hands over to the cartridge. `pairs` is BC, DE, HL and AF; `divider` is in T-cycles.
-export const MONOCHROME_HANDOVER = {pairs: [0x0013, 0x00d8, 0x014d, 0x01b0], divider: 0xabcc, line: 153, position: 805};
+export const MONOCHROME_HANDOVER = {pairs: [0x0013, 0x00d8, 0x014d, 0x01b0], divider: 0xabcc, line: 153, position: 813};
 export const COMPATIBILITY_HANDOVER = {pairs: [0x0000, 0x0008, 0x007c, 0x1180], divider: 0x2678, line: 148, position: 717};
-export const COLOR_HANDOVER = {pairs: [0x0000, 0xff56, 0x000d, 0x1180], divider: 0x1ea0, line: 144, position: 341};
+export const COLOR_HANDOVER = {pairs: [0x0000, 0xff56, 0x000d, 0x1180], divider: 0x1ea0, line: 144, position: 349};
 
 const STACK_POINTER = 0xfffe;
 const ENTRY_POINT = 0x0100;
@@ -42,6 +42,10 @@ const LOGO_TILES_INDEX = 0x0010;
 const LOGO_MAP_INDEX = 0x1904;
 const LOGO_ROW_TILES = 12;
 const MARK_MAP_INDEX = 0x1910;
+const MARK_TILE_INDEX = 0x0190;
+
+/** A circled R, which is left in the tile after the header's logo. */
+const MARK_ROWS = [0x3c, 0x42, 0xb9, 0xa5, 0xb9, 0xa5, 0x42, 0x3c];
 
 const doubleBits = (nibble) => [0, 1, 2, 3].reduce((byte, bit) => byte | (((nibble >> bit) & 1) * (3 << (bit * 2))), 0);
 
@@ -51,6 +55,9 @@ const unpackLogoTiles = ({rom, videoRam}) => {
         for (let row = 0; row < 4; row++) {
             videoRam[LOGO_TILES_INDEX + index * 8 + row * 2] = doubleBits(row < 2 ? byte >> 4 : byte);
         }
+    });
+    MARK_ROWS.forEach((plane, row) => {
+        videoRam[MARK_TILE_INDEX + row * 2] = plane;
     });
 };
 

@@ -48,11 +48,11 @@ export const scheduleSerial = (machine) => {
     const edgesLeft = machine.serial[SERIAL.EDGES_LEFT];
     const endTime = getTapEdgeTime(machine, getTap(machine), machine.times[TIME.SERIAL_SYNC], edgesLeft);
 
-    scheduleEvent(machine, EVENT.SERIAL, edgesLeft > 0 ? endTime + machine.timing.serialInterrupt : NEVER);
+    scheduleEvent(machine, EVENT.SERIAL, edgesLeft > 0 ? endTime : NEVER);
 };
 
 export const handleSerialEvent = (machine, time) => {
-    syncSerial(machine, time - machine.timing.serialInterrupt);
+    syncSerial(machine, time);
     scheduleSerial(machine);
 };
 

@@ -13,8 +13,8 @@ export const selectTiming = (machine) => {
     machine.timing = isDoubleSpeed(machine) ? DOUBLE_SPEED_TIMING : normalTiming;
 };
 
-const restartDivider = (machine, time) => {
-    clockTimerOnDividerReset(machine, time);
+const restartDivider = (machine, time, isStop) => {
+    clockTimerOnDividerReset(machine, time, isStop);
     clockSerialOnDividerReset(machine, time);
     machine.times[TIME.DIVIDER_RESET] = time;
     selectTiming(machine);
@@ -23,13 +23,13 @@ const restartDivider = (machine, time) => {
 };
 
 export const resetDivider = (machine, time) => {
-    restartDivider(machine, time);
+    restartDivider(machine, time, false);
     machine.sound.resetDivider(convertToDots(time));
 };
 
 export const switchSpeed = (machine, time) => {
     machine.io[IO.KEY1] = (machine.io[IO.KEY1] ^ KEY1.DOUBLE_SPEED) & ~KEY1.SWITCH_ARMED;
-    restartDivider(machine, time);
+    restartDivider(machine, time, true);
     machine.sound.switchSpeed(convertToDots(time), isDoubleSpeed(machine));
-    delayVideo(machine, machine.timing.speedSwitchVideoShift, time);
+    delayVideo(machine, machine.timing.speedSwitchVideoShift);
 };

@@ -51,13 +51,13 @@ export const syncTimer = (machine, time) => {
 };
 
 export const scheduleTimer = (machine) => {
-    const nextReloadTime = isEnabled(machine) ? getOverflowTime(machine) + machine.timing.cycle + machine.timing.timerInterrupt : NEVER;
+    const nextReloadTime = isEnabled(machine) ? getOverflowTime(machine) + machine.timing.cycle : NEVER;
 
-    scheduleEvent(machine, EVENT.TIMER, isReloadPending(machine) ? machine.times[TIME.TIMER_RELOAD] + machine.timing.timerInterrupt : nextReloadTime);
+    scheduleEvent(machine, EVENT.TIMER, isReloadPending(machine) ? machine.times[TIME.TIMER_RELOAD] : nextReloadTime);
 };
 
 export const handleTimerEvent = (machine, time) => {
-    syncTimer(machine, time - machine.timing.timerInterrupt);
+    syncTimer(machine, time);
     scheduleTimer(machine);
 };
 
@@ -107,11 +107,13 @@ export const writeTimerControl = (machine, value, time) => {
     scheduleTimer(machine);
 };
 
-/** Call just before the divider is cleared, which is a falling edge for a tap that is high. */
-export const clockTimerOnDividerReset = (machine, time) => {
+/** Call just before the divider is cleared, which is a falling edge for a tap that is high. STOP misses the slowest tap if it has only just risen. */
+export const clockTimerOnDividerReset = (machine, time, isStop) => {
     syncTimer(machine, time);
 
-    if (isInputHigh(machine, time)) {
+    const isMissed = isStop && getTap(machine) === TAC_TAPS[0] && !isInputHigh(machine, time - machine.timing.cycle);
+
+    if (isInputHigh(machine, time) && !isMissed) {
         addToCounter(machine, 1, time);
     }
 };

@@ -10,113 +10,83 @@ export const NEVER = 0x3fffffff;
 
 export const convertToDots = (time) => time >> 1;
 
-export const MONOCHROME_TIMING = {
-    cycle: 8,
-    cycleShift: 3,
-    interruptSample: 4,
-    haltEntrySample: 4,
-    haltSample: 0,
-    haltMinimum: 1,
-    vectorSample: 4,
-    acknowledge: 8,
-    flagRead: 4,
-    flagWrite: 7,
-    timerInterrupt: 0,
-    serialInterrupt: 0,
-    speedSwitchReset: 0,
-    speedSwitchPause: 0,
-    speedSwitchVideoShift: 0,
-    enableLineStart: -21,
-    disableWrite: 4,
-    scanSourceStart: 16,
-    scanSourceEnd: 24,
-    blankSourceStart: 0,
-    blankSourceEnd: 18,
-    compareEdge: 19,
-    compareWrapEdge: 35,
-    verticalBlankStart: 20,
-    verticalBlankEnd: 20,
-    verticalBlankInterrupt: 20,
-    statSet: 4,
-    statClear: 4,
-    lycWrite: 4,
-    lyRead: 11,
-    lyWrapRead: 19,
-    scanModeRead: 17,
-    verticalBlankRead: 17,
-    verticalBlankEndRead: 13,
-    transferRead: -2,
-    transferEndRead: -6,
-    coincidenceEarly: 3,
-    coincidenceLate: 7,
-    oamReadLock: 11,
-    oamWriteLock: 17,
-    oamWriteGap: -6,
-    oamTransferLock: -2,
-    oamReadUnlock: -6,
-    oamWriteUnlock: -6,
-    vramReadLock: -6,
-    vramWriteLock: -2,
-    vramFirstLineLock: -2,
-    vramReadUnlock: -6,
-    vramWriteUnlock: -6,
-    paletteLock: -2,
-    paletteUnlock: -2,
-    windowYWrite: 4,
-    windowArmWrite: 4,
-    windowArmEdge: 20,
-    windowArmFirstEdge: 20,
-    windowArmEnd: 16,
-    windowArmDelay: 0,
-    xAbort: 0,
-    scanSizeWrite: 4,
-    scanDmaStart: 0,
-    scanDmaEnd: 0,
-    objectDmaRead: 2,
-    corruptionRow: 13,
-    vramDmaRequest: 0,
-    vramDmaWrite: 4,
-    vramDmaLineEnd: 16,
-    vramDmaHalt: 4,
-    vramDmaWake: 4,
-    scrollYDelay: 5,
-    scrollXDelay: 5,
-    fineScrollDelay: 5,
-    paletteDelay: 3,
-    windowXDelay: 5,
-    backgroundEnableDelay: 5,
-    objectMixDelay: 5,
-    objectFetchDelay: 3,
-    objectSizeDelay: 5,
-    mapDelay: 5,
-    tileSelectDelay: 5,
-    windowEnableDelay: 5,
-    windowDisableDelay: 5,
+/**
+ * Where each signal falls within a machine cycle or a line, in ticks: [monochrome, color, color at double speed].
+ * The values come from published gate-level measurements and from test ROMs that were verified on hardware.
+ */
+const TIMING_TABLE = {
+    cycle: [8, 8, 4],
+    cycleShift: [3, 3, 2],
+
+    // Ticks into a cycle at which the processor samples or clears the interrupt flags.
+    interruptSample: [4, 4, 2],
+    haltSample: [0, -4, -2],
+    acknowledge: [8, 9, 4],
+    flagWrite: [6, 6, 2],
+
+    // Ticks into a cycle at which a write reaches a part of the video unit.
+    enableWrite: [4, 4, 2],
+    statWrite: [4, 8, 4],
+    lycWrite: [4, 7, 3],
+    windowArmWrite: [4, 8, 4],
+    scanSizeWrite: [1, 4, -1],
+    scanDmaEnd: [0, 0, -1],
+
+    // The same for the inputs of the pixel pipeline.
+    scrollYDelay: [4, 8, 4],
+    scrollXDelay: [4, 7, 4],
+    fineScrollDelay: [5, 7, 5],
+    paletteDelay: [3, 3, 3],
+    windowXDelay: [5, 5, 4],
+    windowEnableDelay: [3, 9, 5],
+    windowDisableDelay: [5, 7, 4],
+    mixerEnableDelay: [3, 7, 7],
+    objectFetchDelay: [3, 3, 3],
+    objectSizeDelay: [2, 7, 7],
+    mapDelay: [4, 8, 4],
+    tileSelectDelay: [4, 5, 4],
+    hasTileSelectGlitch: [false, true, false],
+
+    // Positions in a line.
+    blankSourceEnd: [18, 16, 16],
+    firstWindowCompare: [20, 28, 28],
+
+    // The position of the first cycle whose access sees a change at the start of a line.
+    lyRead: [11, 11, 14],
+    lyWrapRead: [19, 19, 22],
+    modeRead: [17, 17, 17],
+    verticalBlankEndRead: [13, 17, 17],
+    oamReadLock: [11, 13, 16],
+    oamWriteLock: [17, 13, 14],
+
+    // Ticks into a read of STAT between which the coincidence flag must stay set.
+    coincidenceEarly: [3, 3, 3],
+    coincidenceLate: [7, 3, 3],
+
+    // The first cycle whose access sees the start of the transfer, relative to that start.
+    transferRead: [-2, -2, -2],
+    oamTransferLock: [-2, -2, -3],
+    oamWriteGap: [-6, -2, -2],
+    vramReadLock: [-6, 0, 0],
+    vramWriteLock: [-2, 0, 0],
+    paletteLock: [0, 3, 2],
+
+    // The same for the end of the transfer.
+    transferEndRead: [-6, -6, -2],
+    paletteUnlock: [0, 2, 2],
+
+    // Ticks into a cycle at which VRAM DMA samples horizontal blank.
+    vramDmaWrite: [0, 4, 2],
+    vramDmaHalt: [0, 2, 2],
+    vramDmaWake: [0, 4, 0],
+
+    // How far a switch to this speed delays the video clock.
+    speedSwitchVideoShift: [0, 4, -2],
 };
 
-export const COLOR_TIMING = {
-    ...MONOCHROME_TIMING,
-    haltSample: -4,
-    verticalBlankEndRead: 17,
-    coincidenceLate: 3,
-    oamWriteGap: -2,
-    vramReadLock: -2,
-};
+/** The copy through JSON gives the three objects one compact shape, which keeps their property reads fast. */
+const selectColumn = (column) => JSON.parse(JSON.stringify(TIMING_TABLE, (name, value) => (Array.isArray(value) ? value[column] : value)));
 
-export const DOUBLE_SPEED_TIMING = {
-    ...COLOR_TIMING,
-    cycle: 4,
-    cycleShift: 2,
-    interruptSample: 2,
-    haltEntrySample: 2,
-    haltSample: -2,
-    vectorSample: 2,
-    acknowledge: 4,
-    flagRead: 2,
-    flagWrite: 3,
-    statSet: 2,
-    statClear: 2,
-    lycWrite: 2,
-    lyRead: 14,
-    transferEndRead: -2,
-};
+export const MONOCHROME_TIMING = selectColumn(0);
+export const COLOR_TIMING = selectColumn(1);
+export const DOUBLE_SPEED_TIMING = selectColumn(2);

@@ -55,7 +55,7 @@ const writeSerialData = (machine, value, time) => {
 };
 
 const readInterruptFlags = (machine, time) => {
-    runEventsBefore(machine, time + machine.timing.flagRead);
+    runEventsBefore(machine, time + machine.timing.interruptSample);
 
     return machine.io[IO.IF];
 };

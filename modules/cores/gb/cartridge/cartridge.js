@@ -13,6 +13,7 @@ import {ROM_ONLY} from './romOnly.js';
 
 const MAPPERS = {none: ROM_ONLY, mbc1: MBC1, mbc2: MBC2, mbc3: MBC3, mbc5: MBC5, huc1: HUC1, huc3: HUC3, camera: CAMERA};
 const FIXED_RAM_BYTE_LENGTHS = {mbc2: MBC2_CELL_COUNT, camera: CAMERA_RAM_BYTE_LENGTH};
+const CLOCK_OVERRIDES = {on: true, off: false};
 const RAM_BANK_COUNTS = [0, 1, 1, 4, 16, 8];
 const MULTICART_BYTE_LENGTH = 0x100000;
 const MULTICART_GAME_BYTE_LENGTH = 0x40000;
@@ -53,7 +54,7 @@ export const createCartridge = (source, overrides) => {
 
     const rom = copyRom(source);
     const mapper = type.mapper === 'mbc1' && isMulticart(rom) ? MBC1_MULTICART : MAPPERS[type.mapper];
-    const hasClock = mapper === MBC3 ? (overrides?.hasClock ?? type.hasClock) : type.hasClock;
+    const hasClock = mapper === MBC3 ? (CLOCK_OVERRIDES[overrides?.clock] ?? type.hasClock) : type.hasClock;
     const ramByteLength = getRamByteLength(rom, type);
 
     return {rom, mapper, ramByteLength, hasClock, hasRumble: type.hasRumble, hasSave: hasClock || (type.hasBattery && ramByteLength > 0)};

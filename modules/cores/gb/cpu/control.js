@@ -21,7 +21,7 @@ const dispatchInterrupt = (machine) => {
     const lowPushTime = times[TIME.NOW] + 4 * timing.cycle;
 
     pushByte(machine, pairs[PAIR.PC] >> 8, lowPushTime - timing.cycle);
-    runEventsBefore(machine, lowPushTime + timing.vectorSample);
+    runEventsBefore(machine, lowPushTime + timing.interruptSample);
 
     const pending = getPendingInterrupts(machine);
     const interrupt = pending & -pending;

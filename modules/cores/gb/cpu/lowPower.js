@@ -1,15 +1,15 @@
 import {readBus} from '../bus/bus.js';
 import {syncOamDma} from '../dma/oamDma.js';
-import {pauseVramDma, resumeVramDma} from '../dma/vramDma.js';
+import {abortRequestedVramDma, pauseVramDma, resumeVramDma} from '../dma/vramDma.js';
 import {runEventsBefore} from '../events.js';
 import {getPendingInterrupts} from '../interrupts.js';
 import {isSelectedKeyHeld} from '../joypad.js';
 import {IO, KEY1} from '../registers.js';
-import {CPU, CPU_MODE, PAIR, TIME} from '../state.js';
-import {resetDivider, switchSpeed} from '../systemClock.js';
+import {CPU, CPU_MODE, PAIR, TIME, VRAM_DMA} from '../state.js';
+import {isDoubleSpeed, resetDivider, switchSpeed} from '../systemClock.js';
 import {NEVER} from '../timing.js';
 
-const SPEED_SWITCH_CYCLES = 0x8000;
+const SPEED_SWITCH_CYCLES = 0x8001;
 
 /** Latches the next opcode, as the last cycle of every instruction does. */
 export const prefetchOpcode = (machine) => {
@@ -28,50 +28,60 @@ const changeMode = (machine, mode) => {
     syncOamDma(machine, machine.times[TIME.NOW]);
 };
 
-const suspendCpu = (machine, mode, endTime) => {
-    const {times, timing} = machine;
-
-    pauseVramDma(machine, times[TIME.NOW]);
-    times[TIME.NOW] += timing.haltMinimum * timing.cycle;
-    times[TIME.HALT_END] = endTime;
+const suspendCpu = (machine, mode) => {
+    machine.times[TIME.NOW] += machine.timing.cycle;
     changeMode(machine, mode);
 };
 
+/** Returns whether an interrupt is pending in the cycle that follows HALT or STOP. */
+const sampleOnEntry = (machine) => {
+    pauseVramDma(machine, machine.times[TIME.NOW]);
+    runEventsBefore(machine, machine.times[TIME.NOW] + machine.timing.interruptSample);
+
+    return getPendingInterrupts(machine) !== 0;
+};
+
 const enterHalt = (machine) => {
-    runEventsBefore(machine, machine.times[TIME.NOW] + machine.timing.haltEntrySample);
-
-    if (getPendingInterrupts(machine) === 0) {
-        suspendCpu(machine, CPU_MODE.HALTED, NEVER);
-
-        return;
-    }
+    const isInterruptPending = sampleOnEntry(machine);
 
     // The halt bug: the next opcode is fetched, but PC is not incremented.
-    prefetchOpcode(machine);
-    machine.pairs[PAIR.PC]--;
-    machine.cpu[CPU.MODE] = CPU_MODE.RUNNING;
+    if (isInterruptPending || machine.vramDma[VRAM_DMA.IS_REQUESTED]) {
+        prefetchOpcode(machine);
+        machine.pairs[PAIR.PC]--;
+    }
+
+    if (isInterruptPending) {
+        machine.cpu[CPU.MODE] = CPU_MODE.RUNNING;
+    } else {
+        suspendCpu(machine, CPU_MODE.HALTED);
+    }
 };
 
 const enterStop = (machine) => {
     const {times} = machine;
 
-    runEventsBefore(machine, times[TIME.NOW] + machine.timing.haltEntrySample);
-
-    // STOP skips the byte after it unless an interrupt is pending.
-    if (getPendingInterrupts(machine) === 0) {
-        machine.pairs[PAIR.PC]++;
+    // STOP skips the byte after it unless an interrupt is pending. A waiting VRAM DMA leaves that byte latched as the next opcode.
+    if (!sampleOnEntry(machine)) {
+        if (machine.vramDma[VRAM_DMA.IS_REQUESTED]) {
+            prefetchOpcode(machine);
+        } else {
+            machine.pairs[PAIR.PC]++;
+        }
     }
 
     if (isSelectedKeyHeld(machine)) {
-        suspendCpu(machine, CPU_MODE.HALTED, NEVER);
+        suspendCpu(machine, CPU_MODE.HALTED);
     } else if (machine.io[IO.KEY1] & KEY1.SWITCH_ARMED) {
-        times[TIME.NOW] += machine.timing.speedSwitchReset * machine.timing.cycle;
-        syncOamDma(machine, times[TIME.NOW]);
+        suspendCpu(machine, CPU_MODE.HALTED);
         switchSpeed(machine, times[TIME.NOW]);
-        suspendCpu(machine, CPU_MODE.HALTED, times[TIME.NOW] + (SPEED_SWITCH_CYCLES + machine.timing.speedSwitchPause) * machine.timing.cycle);
+        times[TIME.HALT_END] = times[TIME.NOW] + SPEED_SWITCH_CYCLES * machine.timing.cycle;
+
+        if (isDoubleSpeed(machine)) {
+            abortRequestedVramDma(machine);
+        }
     } else {
         resetDivider(machine, times[TIME.NOW]);
-        suspendCpu(machine, CPU_MODE.STOPPED, NEVER);
+        suspendCpu(machine, CPU_MODE.STOPPED);
     }
 };
 

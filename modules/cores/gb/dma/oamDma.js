@@ -76,7 +76,7 @@ export const syncOamDma = (machine, time) => {
     // A transfer that is under way goes on until its replacement starts.
     if (startTime <= time) {
         advanceTransfer(machine, startTime);
-        prepareScanChange(machine, startTime, timing.scanDmaStart);
+        prepareScanChange(machine, startTime, 0);
         oamDma[OAM_DMA.IS_ACTIVE] = 1;
         oamDma[OAM_DMA.SOURCE] = machine.io[IO.DMA] << 8;
         oamDma[OAM_DMA.INDEX] = 0;

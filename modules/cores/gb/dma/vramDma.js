@@ -98,6 +98,11 @@ const copyBlock = (machine) => {
     vramDma[VRAM_DMA.DESTINATION] = (vramDma[VRAM_DMA.DESTINATION] + BLOCK_BYTE_LENGTH) & 0xffff;
 };
 
+const stopLineRequests = (machine) => {
+    machine.vramDma[VRAM_DMA.IS_PER_LINE] = 0;
+    scheduleVramDmaRequest(machine, machine.times[TIME.NOW]);
+};
+
 /** Copies one block while the processor stalls. A general-purpose transfer keeps its request until the last block. */
 export const runVramDma = (machine) => {
     const {io, vramDma} = machine;
@@ -113,7 +118,16 @@ export const runVramDma = (machine) => {
     }
 
     if (isFinished) {
-        vramDma[VRAM_DMA.IS_PER_LINE] = 0;
-        scheduleVramDmaRequest(machine, machine.times[TIME.NOW]);
+        stopLineRequests(machine);
+    }
+};
+
+/** A block that is waiting at the switch to double speed is copied during the pause. It is not counted, and the transfer stops. */
+export const abortRequestedVramDma = (machine) => {
+    if (machine.vramDma[VRAM_DMA.IS_REQUESTED]) {
+        copyBlock(machine);
+        machine.io[IO.HDMA5] |= HDMA5.INACTIVE;
+        machine.vramDma[VRAM_DMA.IS_REQUESTED] = 0;
+        stopLineRequests(machine);
     }
 };

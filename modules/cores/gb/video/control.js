@@ -3,18 +3,22 @@ import {INTERRUPT, IO, LCDC} from '../registers.js';
 import {interruptExecution, scheduleEvent} from '../scheduler.js';
 import {EVENT, TIME, VIDEO} from '../state.js';
 import {FRAME_TICKS, LINE_TICKS, NEVER} from '../timing.js';
-import {SCREEN_HEIGHT, TRANSFER_START} from './geometry.js';
+import {FIRST_LINE_CLOCK, SCREEN_HEIGHT, TRANSFER_START, getNextClockEdge} from './geometry.js';
 import {scheduleVramDmaRequest} from './horizontalBlank.js';
 import {isLcdOn, startLine, syncLine, syncVideo} from './lineCounter.js';
 import {TIMING_SIGNALS, WINDOW_SIGNALS, logLineWrite} from './lineWrites.js';
 import {commitScan, skipScan} from './objectScan.js';
 import {invalidateMonochromePalette} from './palettes.js';
 import {clearPicture, presentPicture} from './screen.js';
-import {holdCoincidence, scheduleStatEvent, syncStatSignal} from './statInterrupt.js';
-import {compareWindowY, getNextCompare} from './window.js';
+import {FIRST_COMPARE, holdCoincidence, scheduleStatEvent, syncStatSignal} from './statInterrupt.js';
+import {compareWindowY} from './window.js';
 
 /** No write before this position can reach the transfer late, whatever its delay. */
 const FIRST_LATE_POSITION = TRANSFER_START - 24;
+
+/** Enabling the display starts line 0 at this position, which makes that line short. */
+const ENABLE_POSITION = 25;
+const VIDEO_EVENTS = [EVENT.STAT, EVENT.VRAM_DMA, EVENT.VERTICAL_BLANK];
 
 const endFrame = (machine) => {
     machine.hasFrameEnded = true;
@@ -63,7 +67,7 @@ const invalidateTransferEnd = (machine, time) => {
 
 /** Starts the line counter at `line`, whose first tick is at `lineStartTime`. */
 export const startVideo = (machine, line, lineStartTime) => {
-    const ticksToBlank = (SCREEN_HEIGHT - line) * LINE_TICKS + machine.timing.verticalBlankInterrupt;
+    const ticksToBlank = (SCREEN_HEIGHT - line) * LINE_TICKS + FIRST_LINE_CLOCK;
 
     machine.times[TIME.LINE_START] = lineStartTime;
     startLine(machine, line);
@@ -75,18 +79,18 @@ const enableLcd = (machine, value, time) => {
     const {times, timing, video} = machine;
 
     machine.io[IO.LCDC] = value;
-    startVideo(machine, 0, time + timing.enableLineStart);
+    startVideo(machine, 0, time + timing.enableWrite - ENABLE_POSITION);
     skipScan(machine);
     video[VIDEO.IS_FIRST_LINE] = 1;
     video[VIDEO.IS_FIRST_FRAME] = 1;
-    times[TIME.COINCIDENCE_HOLD_END] = times[TIME.LINE_START] + getNextCompare(timing.compareEdge + 1, timing.compareEdge);
+    times[TIME.COINCIDENCE_HOLD_END] = times[TIME.LINE_START] + getNextClockEdge(ENABLE_POSITION, FIRST_COMPARE);
     rescheduleLineEvents(machine, time);
 };
 
 const disableLcd = (machine, value, time) => {
     const {times, video} = machine;
 
-    holdCoincidence(machine, syncStatSignal(machine, time, machine.timing.disableWrite) - 1, NEVER);
+    holdCoincidence(machine, syncStatSignal(machine, time, machine.timing.enableWrite) - 1, NEVER);
     machine.io[IO.LCDC] = value;
     startLine(machine, 0);
     video[VIDEO.IS_TRANSFER_DONE] = 1;
@@ -95,21 +99,22 @@ const disableLcd = (machine, value, time) => {
 
     // With no line under way, every position is negative: before any lock, scan or transfer.
     times[TIME.LINE_START] = NEVER;
-    scheduleEvent(machine, EVENT.STAT, NEVER);
-    scheduleEvent(machine, EVENT.VRAM_DMA, NEVER);
-    scheduleEvent(machine, EVENT.VERTICAL_BLANK, NEVER);
+
+    for (const event of VIDEO_EVENTS) {
+        scheduleEvent(machine, event, NEVER);
+    }
+
     scheduleEvent(machine, EVENT.BLANK_FRAME, Math.max(time, times[TIME.FRAME_START] + FRAME_TICKS));
 };
 
-/** Holds the video clock for `tickCount` ticks, as a speed switch does. */
-export const delayVideo = (machine, tickCount, time) => {
+/** A speed switch moves the video clock by `tickCount` ticks against the processor's. */
+export const delayVideo = (machine, tickCount) => {
     if (isLcdOn(machine)) {
-        const position = syncLine(machine, time);
-        const ticksToBlank = (SCREEN_HEIGHT - machine.video[VIDEO.LINE]) * LINE_TICKS + machine.timing.verticalBlankInterrupt - position;
-
         machine.times[TIME.LINE_START] += tickCount;
-        scheduleEvent(machine, EVENT.VERTICAL_BLANK, time + tickCount + ticksToBlank + (ticksToBlank > 0 ? 0 : FRAME_TICKS));
-        rescheduleLineEvents(machine, time);
+
+        for (const event of VIDEO_EVENTS) {
+            scheduleEvent(machine, event, machine.events[event] === NEVER ? NEVER : machine.events[event] + tickCount);
+        }
     }
 };
 
@@ -145,10 +150,15 @@ export const writeDrawingRegister = (machine, value, time, port) => {
     }
 };
 
-const updateWindowArming = (machine, time, delay) => {
+const updateWindowArming = (machine, time) => {
     const position = syncLine(machine, time);
 
-    if (isLcdOn(machine) && compareWindowY(machine, position + delay) && position >= FIRST_LATE_POSITION && !machine.video[VIDEO.IS_TRANSFER_DONE]) {
+    if (
+        isLcdOn(machine) &&
+        compareWindowY(machine, position + machine.timing.windowArmWrite) &&
+        position >= FIRST_LATE_POSITION &&
+        !machine.video[VIDEO.IS_TRANSFER_DONE]
+    ) {
         machine.video[VIDEO.WRITTEN_SIGNALS] |= WINDOW_SIGNALS;
         invalidateTransferEnd(machine, time);
     }
@@ -157,7 +167,7 @@ const updateWindowArming = (machine, time, delay) => {
 export const writeWindowY = (machine, value, time) => {
     syncVideo(machine, time);
     machine.io[IO.WY] = value;
-    updateWindowArming(machine, time, machine.timing.windowYWrite);
+    updateWindowArming(machine, time);
 };
 
 export const writeLcdControl = (machine, value, time) => {
@@ -176,6 +186,6 @@ export const writeLcdControl = (machine, value, time) => {
     writeDrawingRegister(machine, value, time, IO.LCDC);
 
     if (changedBits & LCDC.WINDOW_ENABLE) {
-        updateWindowArming(machine, time, machine.timing.windowArmWrite);
+        updateWindowArming(machine, time);
     }
 };

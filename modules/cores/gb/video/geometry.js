@@ -6,7 +6,13 @@ export const LAST_LINE = 153;
 
 // A position is a count of ticks from the start of a line. A line starts 16 ticks before LY changes,
 // so that an access which straddles the change is already evaluated on the new line.
+export const LY_CHANGE = 16;
 export const SCAN_START = 18;
+
+/** The comparators and the vertical blank latch are clocked every four dots from here. */
+export const FIRST_LINE_CLOCK = 20;
+export const LINE_CLOCK_TICKS = 8;
+
 export const TRANSFER_START = 178;
 const FIRST_LINE_TRANSFER_START = 182;
 
@@ -18,3 +24,6 @@ export const FETCH_DOTS = 6;
 export const MIN_TRANSFER_DOTS = FETCH_DOTS + LAST_PIXEL;
 
 export const getTransferStart = ({video}) => (video[VIDEO.IS_FIRST_LINE] ? FIRST_LINE_TRANSFER_START : TRANSFER_START);
+
+/** Returns the first edge, at or after `position`, of the four-dot clock that has an edge at `firstEdge`. */
+export const getNextClockEdge = (position, firstEdge) => position + ((firstEdge - position) & (LINE_CLOCK_TICKS - 1));

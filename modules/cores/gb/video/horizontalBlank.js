@@ -1,9 +1,11 @@
 import {scheduleEvent} from '../scheduler.js';
 import {EVENT, TIME, VIDEO, VRAM_DMA} from '../state.js';
 import {LINE_COUNT, LINE_TICKS, NEVER} from '../timing.js';
-import {SCREEN_HEIGHT} from './geometry.js';
+import {LY_CHANGE, SCREEN_HEIGHT} from './geometry.js';
 import {isLcdOn, syncLine} from './lineCounter.js';
 import {EARLIEST_TRANSFER_END, getLastPixelPosition} from './transfer.js';
+
+const DMA_REQUEST_DELAY = 2;
 
 export const hasReachedLastPixel = (machine, position) =>
     machine.video[VIDEO.LINE] < SCREEN_HEIGHT && position >= EARLIEST_TRANSFER_END && position >= getLastPixelPosition(machine);
@@ -31,9 +33,7 @@ export const isInHorizontalBlank = (machine, time) => {
     const position = syncLine(machine, time);
     const line = machine.video[VIDEO.LINE];
 
-    return position < machine.timing.vramDmaLineEnd
-        ? line > 0 && line <= SCREEN_HEIGHT
-        : hasReachedLastPixel(machine, position - machine.timing.vramDmaRequest);
+    return position < LY_CHANGE ? line > 0 && line <= SCREEN_HEIGHT : hasReachedLastPixel(machine, position - DMA_REQUEST_DELAY);
 };
 
 /** Schedules the first request at or after `time`. */
@@ -44,8 +44,7 @@ export const scheduleVramDmaRequest = (machine, time) => {
         return;
     }
 
-    const delay = machine.timing.vramDmaRequest;
-    const position = predictHorizontalBlank(machine, syncLine(machine, time) - delay) + delay;
+    const position = predictHorizontalBlank(machine, syncLine(machine, time) - DMA_REQUEST_DELAY) + DMA_REQUEST_DELAY;
 
     scheduleEvent(machine, EVENT.VRAM_DMA, machine.times[TIME.LINE_START] + position);
 };

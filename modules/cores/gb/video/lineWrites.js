@@ -14,8 +14,8 @@ const SIGNALS = {
     OBJECT_PALETTE_1: {port: IO.OBP1, mask: 0xff, delayName: 'paletteDelay'},
     WINDOW_X: {port: IO.WX, mask: 0xff, delayName: 'windowXDelay'},
     WINDOW_ENABLE: {port: IO.LCDC, mask: LCDC.WINDOW_ENABLE, delayName: 'windowEnableDelay'},
-    BACKGROUND_ENABLE: {port: IO.LCDC, mask: LCDC.BACKGROUND_ENABLE, delayName: 'backgroundEnableDelay'},
-    OBJECT_MIX: {port: IO.LCDC, mask: LCDC.OBJECT_ENABLE, delayName: 'objectMixDelay'},
+    BACKGROUND_ENABLE: {port: IO.LCDC, mask: LCDC.BACKGROUND_ENABLE, delayName: 'mixerEnableDelay'},
+    OBJECT_MIX: {port: IO.LCDC, mask: LCDC.OBJECT_ENABLE, delayName: 'mixerEnableDelay'},
     OBJECT_FETCH: {port: IO.LCDC, mask: LCDC.OBJECT_ENABLE, delayName: 'objectFetchDelay'},
     OBJECT_SIZE: {port: IO.LCDC, mask: LCDC.TALL_OBJECTS, delayName: 'objectSizeDelay'},
     MAPS: {port: IO.LCDC, mask: LCDC.BACKGROUND_MAP | LCDC.WINDOW_MAP, delayName: 'mapDelay'},
@@ -27,9 +27,11 @@ const SIGNAL_LIST = Object.values(SIGNALS);
 export const SIGNAL = defineFields(Object.keys(SIGNALS));
 export const SIGNAL_COUNT = SIGNAL_LIST.length;
 
-/** Masks for VIDEO.WRITTEN_SIGNALS. */
-export const WINDOW_SIGNALS = (1 << SIGNAL.WINDOW_X) | (1 << SIGNAL.WINDOW_ENABLE);
-export const TIMING_SIGNALS = WINDOW_SIGNALS | (1 << SIGNAL.FINE_SCROLL) | (1 << SIGNAL.OBJECT_FETCH);
+const createSignalMask = (names) => names.reduce((mask, name) => mask | (1 << SIGNAL[name]), 0);
+
+export const WINDOW_SIGNALS = createSignalMask(['WINDOW_X', 'WINDOW_ENABLE']);
+export const TIMING_SIGNALS = WINDOW_SIGNALS | createSignalMask(['FINE_SCROLL', 'OBJECT_FETCH']);
+const MIXER_SIGNALS = createSignalMask(['BACKGROUND_PALETTE', 'OBJECT_PALETTE_0', 'OBJECT_PALETTE_1', 'BACKGROUND_ENABLE', 'OBJECT_MIX']);
 
 // An entry of `machine.lineWrites` packs the dot, the signal, and its values before and after.
 export const getWriteDot = (entry) => entry >> 20;
@@ -64,10 +66,10 @@ export const logLineWrite = (machine, port, value, position) => {
             const delay = signal === SIGNAL.WINDOW_ENABLE && previousValue & mask ? machine.timing.windowDisableDelay : machine.timing[delayName];
             const dot = convertToDots(position + delay - getTransferStart(machine));
 
-            // A monochrome palette shows the old and new values combined for one dot.
-            if (!machine.isColor && port >= IO.BGP && port <= IO.OBP1) {
-                insertWrite(machine, dot, signal, previousValue, previousValue | value);
-                insertWrite(machine, dot + 1, signal, previousValue | value, value);
+            // On monochrome hardware bits rise sooner than they fall, so the mixer sees both values combined for one dot.
+            if (!machine.isColor && MIXER_SIGNALS & (1 << signal)) {
+                insertWrite(machine, dot, signal, previousValue & mask, (previousValue | value) & mask);
+                insertWrite(machine, dot + 1, signal, (previousValue | value) & mask, value & mask);
             } else {
                 insertWrite(machine, dot, signal, previousValue & mask, value & mask);
             }

@@ -41,16 +41,10 @@ const isLockedByScan = (machine, time, startPosition, endPosition) => {
     return isLcdOn(machine) && video[VIDEO.LINE] < SCREEN_HEIGHT && !video[VIDEO.IS_FIRST_LINE] && position >= startPosition && position < endPosition;
 };
 
-const isVideoRamLocked = (machine, time, lockDelay, unlockDelay) => {
-    syncLine(machine, time);
-
-    return isLockedByTransfer(machine, time, machine.video[VIDEO.IS_FIRST_LINE] ? machine.timing.vramFirstLineLock : lockDelay, unlockDelay);
-};
-
-export const isVideoRamReadable = (machine, time) => !isVideoRamLocked(machine, time, machine.timing.vramReadLock, machine.timing.vramReadUnlock);
+export const isVideoRamReadable = (machine, time) => !isLockedByTransfer(machine, time, machine.timing.vramReadLock, machine.timing.transferEndRead);
 
 export const writeVideoRam = (machine, address, value, time) => {
-    if (!isVideoRamLocked(machine, time, machine.timing.vramWriteLock, machine.timing.vramWriteUnlock)) {
+    if (!isLockedByTransfer(machine, time, machine.timing.vramWriteLock, machine.timing.transferEndRead)) {
         machine.videoRam[getVideoRamIndex(machine, address)] = value;
     }
 };
@@ -59,9 +53,9 @@ export const writeVideoRam = (machine, address, value, time) => {
 const getOamIndex = (lowByte) => (lowByte < OAM_BYTE_LENGTH ? lowByte : lowByte & 0xe7);
 
 export const readOam = (machine, lowByte, time) => {
-    const {oamReadLock, oamReadUnlock, oamTransferLock} = machine.timing;
+    const {oamReadLock, transferEndRead, oamTransferLock} = machine.timing;
 
-    if (isLockedByTransfer(machine, time, oamTransferLock, oamReadUnlock) || isLockedByScan(machine, time, oamReadLock, TRANSFER_START + oamTransferLock)) {
+    if (isLockedByTransfer(machine, time, oamTransferLock, transferEndRead) || isLockedByScan(machine, time, oamReadLock, TRANSFER_START + oamTransferLock)) {
         corruptOamByRead(machine, time);
 
         return OPEN_BUS;
@@ -71,9 +65,9 @@ export const readOam = (machine, lowByte, time) => {
 };
 
 export const writeOam = (machine, lowByte, value, time) => {
-    const {oamTransferLock, oamWriteGap, oamWriteLock, oamWriteUnlock} = machine.timing;
+    const {oamTransferLock, oamWriteGap, oamWriteLock, transferEndRead} = machine.timing;
 
-    if (isLockedByTransfer(machine, time, oamTransferLock, oamWriteUnlock) || isLockedByScan(machine, time, oamWriteLock, TRANSFER_START + oamWriteGap)) {
+    if (isLockedByTransfer(machine, time, oamTransferLock, transferEndRead) || isLockedByScan(machine, time, oamWriteLock, TRANSFER_START + oamWriteGap)) {
         corruptOamByWrite(machine, time);
     } else if (lowByte < OAM_BYTE_LENGTH || machine.isColor) {
         commitScan(machine, syncLine(machine, time));

@@ -11,7 +11,7 @@ const THIRD_WORD = 4;
 /** Returns the row that the scan is reading, or 0, which cannot be corrupted. */
 const getScannedRow = (machine, time) => {
     const {oamDma, video} = machine;
-    const row = (syncLine(machine, time) - machine.timing.corruptionRow) >> 3;
+    const row = (syncLine(machine, time) - machine.timing.oamReadLock) >> 3;
     const isScanning = video[VIDEO.LINE] < SCREEN_HEIGHT && !video[VIDEO.IS_FIRST_LINE] && !oamDma[OAM_DMA.IS_ACTIVE];
 
     return !machine.isColor && isScanning && row > 0 && row < ROW_COUNT ? row : 0;

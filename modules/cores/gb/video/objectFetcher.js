@@ -14,8 +14,8 @@ const getPixelObjectIndex = (objectPixel) => objectPixel >> 16;
 
 /** While DMA drives the OAM address, the fetcher gets whichever pair of bytes is being written. */
 const getTileByteIndex = ({oamDma, times, timing}, object, dot) => {
-    const time = times[TIME.LINE_START] + TRANSFER_START + dot * TICKS_PER_DOT;
-    const dmaIndex = oamDma[OAM_DMA.INDEX] + ((time + timing.objectDmaRead - times[TIME.OAM_DMA_SYNC]) >> timing.cycleShift);
+    const time = times[TIME.LINE_START] + TRANSFER_START + (dot + 1) * TICKS_PER_DOT;
+    const dmaIndex = oamDma[OAM_DMA.INDEX] + ((time - times[TIME.OAM_DMA_SYNC]) >> timing.cycleShift);
 
     return dmaIndex >= 0 && dmaIndex < OAM_BYTE_LENGTH ? dmaIndex & ~1 : getObjectIndex(object) * 4 + 2;
 };
@@ -49,6 +49,7 @@ export const stepObjectFetch = (machine, pipeline, step, object, dot) => {
     } else if (step === FETCH_STEP.LOW_PLANE) {
         pipeline.objectLowPlane = fetchPlane(machine, pipeline, object, 0);
     } else if (step === FETCH_STEP.HIGH_PLANE) {
-        mergeObject(machine, pipeline, object, pipeline.objectLowPlane, fetchPlane(machine, pipeline, object, 1));
+        pipeline.stalePlane = fetchPlane(machine, pipeline, object, 1);
+        mergeObject(machine, pipeline, object, pipeline.objectLowPlane, pipeline.stalePlane);
     }
 };

@@ -23,6 +23,8 @@ const pipeline = {
     fetchedAttributes: 0,
     fetchedLowPlane: 0,
     fetchedHighPlane: 0,
+    tileSelectDot: 0,
+    stalePlane: 0,
     attributes: 0,
     lowPlane: 0,
     highPlane: 0,
@@ -40,6 +42,7 @@ const resetPipeline = (machine) => {
     pipeline.isInWindow = machine.video[VIDEO.IS_WINDOW_CARRIED] === 1 && pipeline.signals[SIGNAL.WINDOW_ENABLE] !== 0;
     pipeline.windowColumn = 0;
     pipeline.windowRow = machine.video[VIDEO.WINDOW_ROW];
+    pipeline.tileSelectDot = -1;
     pipeline.lastPixelDot = MAX_TRANSFER_DOTS;
 };
 
@@ -63,7 +66,7 @@ export const runPixelPipeline = (machine, isDrawing) => {
     const pixelOffset = video[VIDEO.LINE] * SCREEN_WIDTH - FIRST_VISIBLE_PIXEL;
     const objectCount = selectLineObjects(machine);
     const writeCount = video[VIDEO.WRITE_COUNT];
-    const windowArmDot = convertToDots(video[VIDEO.WINDOW_ARM_POSITION] - getTransferStart(machine) + machine.timing.windowArmDelay);
+    const windowArmDot = convertToDots(video[VIDEO.WINDOW_ARM_POSITION] - getTransferStart(machine));
     let writeIndex = 0;
     let objectIndex = 0;
     let objectStep = NOT_FETCHING;
@@ -80,12 +83,18 @@ export const runPixelPipeline = (machine, isDrawing) => {
     for (; dot < MAX_TRANSFER_DOTS; dot++) {
         for (; writeIndex < writeCount && getWriteDot(lineWrites[writeIndex]) <= dot; writeIndex++) {
             signals[getWriteSignal(lineWrites[writeIndex])] = getWriteValue(lineWrites[writeIndex]);
+
+            if (machine.timing.hasTileSelectGlitch && getWriteSignal(lineWrites[writeIndex]) === SIGNAL.TILE_SELECT) {
+                pipeline.tileSelectDot = dot;
+            }
         }
 
         if (signals[SIGNAL.WINDOW_ENABLE] === 0) {
-            if (isColor && pipeline.isInWindow && dot > FETCH_DOTS && machine.timing.xAbort) {
+            // Color hardware stops waiting for the window's first tile.
+            if (isColor && pipeline.isInWindow && dot > FETCH_DOTS) {
                 isShifterEmpty = false;
             }
+
             leaveWindow();
         } else if (wasWindowMatched && !pipeline.isInWindow) {
             pipeline.isInWindow = true;
@@ -109,7 +118,10 @@ export const runPixelPipeline = (machine, isDrawing) => {
         }
 
         if (isDrawing) {
-            stepTileFetch(machine, pipeline, tileStep, pixel);
+            // Monochrome hardware forms the map address a dot later, when the pixel counter may have moved on.
+            const isAdvancing = isScrollAligned && !isShifterEmpty && !isObjectMatched;
+
+            stepTileFetch(machine, pipeline, tileStep, isAdvancing && !isColor ? pixel + 1 : pixel, dot);
         }
 
         if (objectStep !== NOT_FETCHING) {

@@ -3,23 +3,26 @@ import {INTERRUPT, IO, STAT} from '../registers.js';
 import {scheduleEvent} from '../scheduler.js';
 import {EVENT, TIME, VIDEO} from '../state.js';
 import {FRAME_TICKS, LINE_TICKS, NEVER} from '../timing.js';
-import {LAST_LINE, SCREEN_HEIGHT} from './geometry.js';
+import {FIRST_LINE_CLOCK, LAST_LINE, LINE_CLOCK_TICKS, LY_CHANGE, SCREEN_HEIGHT, getNextClockEdge} from './geometry.js';
 import {hasReachedLastPixel, predictHorizontalBlank} from './horizontalBlank.js';
 import {isLcdOn, syncLine} from './lineCounter.js';
-import {getNextCompare} from './window.js';
 
 // The enabled sources are ORed into one signal, and only its rising edge requests the interrupt.
 // Each source is a function of the position, so an event is needed only where an enabled one rises.
 
+/** The coincidence latch settles just before the other sources that share its clock. */
+export const FIRST_COMPARE = FIRST_LINE_CLOCK - 1;
+const WRAPPED_COMPARE = FIRST_COMPARE + 2 * LINE_CLOCK_TICKS;
+
 /** LY becomes 0 early in the last line. */
-const getComparedLine = ({timing, video}, position) => {
+const getComparedLine = ({video}, position) => {
     const line = video[VIDEO.LINE];
 
-    if (position < timing.compareEdge) {
+    if (position < FIRST_COMPARE) {
         return Math.max(line - 1, 0);
     }
 
-    return line === LAST_LINE && position >= timing.compareWrapEdge ? 0 : line;
+    return line === LAST_LINE && position >= WRAPPED_COMPARE ? 0 : line;
 };
 
 /** The LY = LYC latch. It holds its value from a write to LYC until the next comparison, and while the display is off. */
@@ -38,14 +41,14 @@ export const holdCoincidence = (machine, position, endTime) => {
     machine.times[TIME.COINCIDENCE_HOLD_END] = endTime;
 };
 
-const isInVerticalBlank = ({timing, video}, position) => {
+const isInVerticalBlank = ({video}, position) => {
     const line = video[VIDEO.LINE];
 
     if (line === 0) {
-        return position < timing.verticalBlankEnd && !video[VIDEO.IS_FIRST_LINE];
+        return position < FIRST_LINE_CLOCK && !video[VIDEO.IS_FIRST_LINE];
     }
 
-    return line > SCREEN_HEIGHT || (line === SCREEN_HEIGHT && position >= timing.verticalBlankStart);
+    return line > SCREEN_HEIGHT || (line === SCREEN_HEIGHT && position >= FIRST_LINE_CLOCK);
 };
 
 const isSignalHigh = (machine, position) => {
@@ -66,13 +69,13 @@ const isSignalHigh = (machine, position) => {
     }
 
     // The scan source is a short pulse at the start of the line, not the whole of mode 2.
-    if (sources & STAT.OAM_SCAN_SOURCE && position >= timing.scanSourceStart && position < timing.scanSourceEnd && !video[VIDEO.IS_FIRST_LINE]) {
+    if (sources & STAT.OAM_SCAN_SOURCE && position >= LY_CHANGE && position < LY_CHANGE + LINE_CLOCK_TICKS && !video[VIDEO.IS_FIRST_LINE]) {
         return true;
     }
 
     const isStillBlank = line === SCREEN_HEIGHT || (line > 0 && position < timing.blankSourceEnd);
 
-    return (sources & STAT.HORIZONTAL_BLANK_SOURCE) !== 0 && (isStillBlank || hasReachedLastPixel(machine, position - timing.blankSourceStart));
+    return (sources & STAT.HORIZONTAL_BLANK_SOURCE) !== 0 && (isStillBlank || hasReachedLastPixel(machine, position));
 };
 
 /** Returns the first occurrence, at or after `position`, of `targetPosition` on `targetLine`. */
@@ -83,7 +86,7 @@ const findInFrame = ({video}, position, targetLine, targetPosition) => {
 };
 
 const predictCoincidence = (machine, position) => {
-    const {times, timing} = machine;
+    const {times} = machine;
     const compareLine = machine.io[IO.LYC];
     const holdEnd = times[TIME.COINCIDENCE_HOLD_END] - times[TIME.LINE_START];
 
@@ -92,20 +95,19 @@ const predictCoincidence = (machine, position) => {
     }
 
     if (compareLine === 0) {
-        return findInFrame(machine, position, LAST_LINE, timing.compareWrapEdge);
+        return findInFrame(machine, position, LAST_LINE, WRAPPED_COMPARE);
     }
 
-    return compareLine <= LAST_LINE ? findInFrame(machine, position, compareLine, timing.compareEdge) : NEVER;
+    return compareLine <= LAST_LINE ? findInFrame(machine, position, compareLine, FIRST_COMPARE) : NEVER;
 };
 
 const predictScan = (machine, position) => {
-    const {timing, video} = machine;
-    const line = video[VIDEO.LINE];
-    const nextLine = position <= (line === 0 ? timing.verticalBlankEnd : timing.scanSourceStart) ? line : line + 1;
+    const line = machine.video[VIDEO.LINE];
+    const nextLine = position <= (line === 0 ? FIRST_LINE_CLOCK : LY_CHANGE) ? line : line + 1;
 
     return nextLine === 0 || nextLine > SCREEN_HEIGHT
-        ? findInFrame(machine, position, 0, timing.verticalBlankEnd)
-        : findInFrame(machine, position, nextLine, timing.scanSourceStart);
+        ? findInFrame(machine, position, 0, FIRST_LINE_CLOCK)
+        : findInFrame(machine, position, nextLine, LY_CHANGE);
 };
 
 /** Schedules the first possible rise at or after `time`. */
@@ -115,13 +117,12 @@ export const scheduleStatEvent = (machine, time) => {
 
     if (sources !== 0 && isLcdOn(machine)) {
         const position = time - machine.times[TIME.LINE_START];
-        const {blankSourceStart, verticalBlankStart} = machine.timing;
 
         risePosition = Math.min(
             sources & STAT.COINCIDENCE_SOURCE ? predictCoincidence(machine, position) : NEVER,
             sources & STAT.OAM_SCAN_SOURCE ? predictScan(machine, position) : NEVER,
-            sources & STAT.VERTICAL_BLANK_SOURCE ? findInFrame(machine, position, SCREEN_HEIGHT, verticalBlankStart) : NEVER,
-            sources & STAT.HORIZONTAL_BLANK_SOURCE ? predictHorizontalBlank(machine, position - blankSourceStart) + blankSourceStart : NEVER,
+            sources & STAT.VERTICAL_BLANK_SOURCE ? findInFrame(machine, position, SCREEN_HEIGHT, FIRST_LINE_CLOCK) : NEVER,
+            sources & STAT.HORIZONTAL_BLANK_SOURCE ? predictHorizontalBlank(machine, position) : NEVER,
         );
     }
 
@@ -147,7 +148,8 @@ export const syncStatSignal = (machine, time, delay) => {
     return syncLine(machine, time) + delay;
 };
 
-const setSources = (machine, sources, time, delay) => {
+const setSources = (machine, sources, time) => {
+    const delay = machine.timing.statWrite;
     const position = syncStatSignal(machine, time, delay) - 1;
     const wasHigh = isSignalHigh(machine, position);
 
@@ -162,23 +164,20 @@ const setSources = (machine, sources, time, delay) => {
 
 /** On monochrome hardware every source is enabled for a moment while the data bus settles. */
 export const writeStatSources = (machine, value, time) => {
-    const {statSet, statClear} = machine.timing;
-
-    if (statSet <= statClear) {
-        setSources(machine, machine.isColor ? machine.io[IO.STAT] | value : STAT.SOURCES, time, statSet);
-    } else {
-        setSources(machine, machine.io[IO.STAT] & value, time, statClear);
+    if (!machine.isColor) {
+        setSources(machine, STAT.SOURCES, time);
     }
-    setSources(machine, value, time, Math.max(statSet, statClear));
+
+    setSources(machine, value, time);
 };
 
 export const writeLineCompare = (machine, value, time) => {
-    const {compareEdge, lycWrite} = machine.timing;
+    const {lycWrite} = machine.timing;
 
     if (isLcdOn(machine)) {
         const position = syncStatSignal(machine, time, lycWrite);
 
-        holdCoincidence(machine, position - 1, machine.times[TIME.LINE_START] + getNextCompare(position, compareEdge));
+        holdCoincidence(machine, position - 1, machine.times[TIME.LINE_START] + getNextClockEdge(position, FIRST_COMPARE));
     }
 
     machine.io[IO.LYC] = value;

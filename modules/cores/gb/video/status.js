@@ -44,7 +44,7 @@ const getMode = (machine, position) => {
     const line = video[VIDEO.LINE];
 
     if (line >= SCREEN_HEIGHT) {
-        return line === SCREEN_HEIGHT && position < timing.verticalBlankRead ? MODE.HORIZONTAL_BLANK : MODE.VERTICAL_BLANK;
+        return line === SCREEN_HEIGHT && position < timing.modeRead ? MODE.HORIZONTAL_BLANK : MODE.VERTICAL_BLANK;
     }
 
     const ticksToTransfer = getTransferStart(machine) + timing.transferRead - position;
@@ -56,7 +56,7 @@ const getMode = (machine, position) => {
             return MODE.HORIZONTAL_BLANK;
         }
 
-        if (position >= timing.scanModeRead) {
+        if (position >= timing.modeRead) {
             return MODE.OAM_SCAN;
         }
 

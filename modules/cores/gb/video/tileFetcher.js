@@ -19,21 +19,33 @@ const fetchMapEntry = (machine, pipeline, pixel) => {
     pipeline.fetchedAttributes = machine.isColorMode ? machine.videoRam[SECOND_BANK + mapIndex] : 0;
 };
 
-const fetchPlane = (machine, pipeline, planeIndex) => {
+/** On color hardware, a read whose address changes under it returns stale data: the tile number, or the last byte from the unsigned tiles. */
+const getGlitchedPlane = ({videoRam}, pipeline, planeIndex, isUnsigned) => {
+    if (isUnsigned) {
+        return pipeline.stalePlane;
+    }
+
+    pipeline.stalePlane = videoRam[getTileRowIndex(true, pipeline.fetchedTile, pipeline.fetchedAttributes, pipeline.fetchedY) + planeIndex];
+
+    return pipeline.fetchedTile;
+};
+
+const fetchPlane = (machine, pipeline, planeIndex, dot) => {
     // Color hardware latches the row with the map entry. Monochrome hardware adds SCY again for each plane.
     const y = machine.isColor ? pipeline.fetchedY : getLayerY(machine, pipeline);
     const isUnsigned = pipeline.signals[SIGNAL.TILE_SELECT] !== 0;
+    const plane = machine.videoRam[getTileRowIndex(isUnsigned, pipeline.fetchedTile, pipeline.fetchedAttributes, y) + planeIndex];
 
-    return machine.videoRam[getTileRowIndex(isUnsigned, pipeline.fetchedTile, pipeline.fetchedAttributes, y) + planeIndex];
+    return dot === pipeline.tileSelectDot && pipeline.fetchedTile < 0x80 ? getGlitchedPlane(machine, pipeline, planeIndex, isUnsigned) : plane;
 };
 
-export const stepTileFetch = (machine, pipeline, step, pixel) => {
+export const stepTileFetch = (machine, pipeline, step, pixel, dot) => {
     if (step === FETCH_STEP.MAP) {
         fetchMapEntry(machine, pipeline, pixel);
     } else if (step === FETCH_STEP.LOW_PLANE) {
-        pipeline.fetchedLowPlane = fetchPlane(machine, pipeline, 0);
+        pipeline.fetchedLowPlane = fetchPlane(machine, pipeline, 0, dot);
     } else if (step === FETCH_STEP.HIGH_PLANE) {
-        pipeline.fetchedHighPlane = fetchPlane(machine, pipeline, 1);
+        pipeline.fetchedHighPlane = fetchPlane(machine, pipeline, 1, dot);
     }
 };
 

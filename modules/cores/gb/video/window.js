@@ -1,31 +1,37 @@
 import {IO, LCDC} from '../registers.js';
 import {VIDEO} from '../state.js';
-import {LINE_TICKS, NEVER} from '../timing.js';
-import {LAST_PIXEL} from './geometry.js';
-
-const COMPARE_PERIOD_TICKS = 8;
+import {NEVER} from '../timing.js';
+import {FIRST_LINE_CLOCK, LAST_PIXEL, LY_CHANGE, getNextClockEdge} from './geometry.js';
 
 /** The last WX that the pixel counter matches while it still runs. */
-export const LAST_WINDOW_X = LAST_PIXEL - 1;
+const LAST_WINDOW_X = LAST_PIXEL - 1;
 
 const isEnabled = ({io}) => (io[IO.LCDC] & LCDC.WINDOW_ENABLE) !== 0;
 
 const isArmed = ({video}) => video[VIDEO.WINDOW_ARM_POSITION] !== NEVER;
 
-const matchesLine = (machine) => machine.io[IO.WY] === machine.video[VIDEO.LINE] && isEnabled(machine);
+const matchesLine = (machine, line) => machine.io[IO.WY] === line && isEnabled(machine);
 
-const getFirstCompare = ({timing, video}) => (video[VIDEO.LINE] === 0 ? timing.windowArmFirstEdge : timing.windowArmEdge);
-
-/** Returns the first position, at or after `position`, at which a comparator that is clocked every four dots from `firstEdge` samples. */
-export const getNextCompare = (position, firstEdge) => position + ((firstEdge - position) & (COMPARE_PERIOD_TICKS - 1));
+const getFirstCompare = ({timing}, line) => (line === 0 ? timing.firstWindowCompare : FIRST_LINE_CLOCK);
 
 /** Once WY has matched LY with the window enabled, the window stays armed for the rest of the frame. */
 export const startWindowLine = (machine, line) => {
     if (line !== 0 && isArmed(machine)) {
         machine.video[VIDEO.WINDOW_ARM_POSITION] = 0;
     } else {
-        machine.video[VIDEO.WINDOW_ARM_POSITION] = matchesLine(machine) ? getFirstCompare(machine) : NEVER;
+        machine.video[VIDEO.WINDOW_ARM_POSITION] = matchesLine(machine, line) ? getFirstCompare(machine, line) : NEVER;
     }
+};
+
+const predictArmPosition = (machine, position) => {
+    const line = machine.video[VIDEO.LINE];
+    const nextEdge = getNextClockEdge(position, FIRST_LINE_CLOCK);
+
+    if (nextEdge < LY_CHANGE && matchesLine(machine, line - 1)) {
+        return 0;
+    }
+
+    return matchesLine(machine, line) ? Math.max(nextEdge, getFirstCompare(machine, line)) : NEVER;
 };
 
 /** Repeats the WY comparison after WY or LCDC changed at `position`. Returns whether the result changed. */
@@ -34,19 +40,7 @@ export const compareWindowY = (machine, position) => {
     const previousPosition = video[VIDEO.WINDOW_ARM_POSITION];
 
     if (previousPosition !== 0 && previousPosition >= position) {
-        const firstCompare = getFirstCompare(machine);
-        const nextCompare = Math.max(getNextCompare(position, machine.timing.windowArmEdge), firstCompare);
-
-        video[VIDEO.WINDOW_ARM_POSITION] = matchesLine(machine) && nextCompare < LINE_TICKS + machine.timing.windowArmEnd ? nextCompare : NEVER;
-
-        // LY still holds the previous line's number at the start of a line.
-        if (
-            getNextCompare(position, machine.timing.windowArmEdge) < machine.timing.windowArmEnd &&
-            machine.io[IO.WY] === video[VIDEO.LINE] - 1 &&
-            isEnabled(machine)
-        ) {
-            video[VIDEO.WINDOW_ARM_POSITION] = 0;
-        }
+        video[VIDEO.WINDOW_ARM_POSITION] = predictArmPosition(machine, position);
     }
 
     return video[VIDEO.WINDOW_ARM_POSITION] !== previousPosition;
