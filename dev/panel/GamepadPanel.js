@@ -30,6 +30,7 @@ export const GamepadPanel = () => {
                             isCompact
                             variant="secondary"
                             label={label}
+                            delayPressIn={0}
                             onPressIn={() => options.set({heldButtons: [index]})}
                             onPressOut={() => setTimeout(() => options.set({heldButtons: []}), RELEASE_DELAY_MS)}
                         />

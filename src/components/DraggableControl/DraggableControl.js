@@ -24,7 +24,6 @@ const createStyles = (colors) => ({
         outlineWidth: 1,
         outlineStyle: 'dashed',
         outlineColor: colors.accent,
-        backgroundColor: `${colors.scrim}33`,
     },
 });
 

@@ -1,5 +1,6 @@
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
+import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {useControlLayout} from '../../hooks/useControlLayout.js';
 import {computePositionsAfterDrag} from '../../lib/controls/customLayout.js';
 import {getFrameStyle} from '../../lib/controls/geometry.js';
@@ -11,8 +12,9 @@ import {DraggableControl} from '../DraggableControl/DraggableControl.js';
 import {SkinBackground} from '../SkinBackground/SkinBackground.js';
 import {Text} from '../Text/Text.js';
 
-const styles = StyleSheet.create({
+const createStyles = (colors) => ({
     screen: {flex: 1, overflow: 'hidden'},
+    scrim: {backgroundColor: colors.scrim, opacity: 0.45},
     instructions: {alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.md},
     actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm, marginTop: SPACING.md},
 });
@@ -20,6 +22,7 @@ const styles = StyleSheet.create({
 /** The Player's controls at full size, to be dragged. Every drop is saved. */
 export const CustomLayoutScreen = ({navigation, route}) => {
     const dispatch = useDispatch();
+    const {styles} = useAppTheme(createStyles);
     const {layout, profile} = useControlLayout(route.params.system);
     const {orientation} = layout;
     const hasChanges = Object.keys(profile.customPositions[orientation]).length > 0;
@@ -27,8 +30,9 @@ export const CustomLayoutScreen = ({navigation, route}) => {
 
     return (
         <View style={styles.screen}>
-            <StatusBar hidden />
+            <StatusBar hidden={orientation === 'landscape'} />
             <SkinBackground layout={layout} skinId={profile.skinId} />
+            <View style={[StyleSheet.absoluteFill, styles.scrim]} />
             <View style={[getFrameStyle(layout.pictureRect), styles.instructions]}>
                 <Text role="heading" aria-level={1} variant="title" align="center">
                     Drag the buttons
