@@ -2,6 +2,13 @@
 const BIN_COUNT = 1 << 15;
 const COMPARISONS_PER_STEP = 16_384;
 
+// Area counts for little, so a few pixels of contrasting text outrank one more shade of a large background.
+const AREA_EXPONENT = 0.25;
+
+// Scratch tables, each used within a single step.
+const pixelCounts = new Uint16Array(BIN_COUNT);
+const paletteIndexes = new Uint8Array(BIN_COUNT);
+
 const getBin = (color) => ((color >> 3) & 0x001f) | ((color >> 6) & 0x03e0) | ((color >> 9) & 0x7c00);
 
 /** Squared distance, with the channels weighted roughly by their share of brightness. */
@@ -14,8 +21,9 @@ const getColorDistance = (first, second) => {
 };
 
 const createHistogram = (rgbaPixels) => {
-    const pixelCounts = new Uint16Array(BIN_COUNT);
     const colors = [];
+
+    pixelCounts.fill(0);
 
     for (let index = 0; index < rgbaPixels.length; index++) {
         if (pixelCounts[getBin(rgbaPixels[index])]++ === 0) {
@@ -23,8 +31,7 @@ const createHistogram = (rgbaPixels) => {
         }
     }
 
-    // The square root lets a few pixels of contrasting text outrank one more shade of a large background.
-    return colors.map((color) => ({color, weight: Math.sqrt(pixelCounts[getBin(color)]), error: Infinity, paletteIndex: 0}));
+    return colors.map((color) => ({color, weight: pixelCounts[getBin(color)] ** AREA_EXPONENT, error: Infinity, paletteIndex: 0}));
 };
 
 /** Maps to the last color of `palette` the entries that are nearest to it. Returns the entry with the largest weighted error, or null if all are exact. */
@@ -51,7 +58,6 @@ const assignNewestColor = (histogram, palette) => {
 };
 
 const mapPixels = (rgbaPixels, histogram) => {
-    const paletteIndexes = new Uint8Array(BIN_COUNT);
     const indexes = new Uint8Array(rgbaPixels.length);
 
     for (const {color, paletteIndex} of histogram) {

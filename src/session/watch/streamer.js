@@ -2,7 +2,7 @@ import {FRAME_DURATION_MS} from '../../interfaces/core.js';
 import {FRAME_HEADER_LENGTH, KEEPALIVE_INTERVAL_MS} from '../../lib/watch/protocol.js';
 import {createLinkMonitor} from './linkMonitor.js';
 import {encodeWithinBudgetInSteps} from './pictureEncoder.js';
-import {getByteBudget, getPictureIntervalMs} from './ratePolicy.js';
+import {MIN_PICTURE_INTERVAL_MS, getByteBudget, getPictureIntervalMs} from './ratePolicy.js';
 
 export const MAX_IN_FLIGHT_PICTURE_COUNT = 3;
 
@@ -29,7 +29,7 @@ const arePixelsEqual = (first, second) => {
  */
 export const createStreamer = ({getTime, getPicture, sendFrame}) => {
     const link = createLinkMonitor(getTime);
-    const schedule = {captureTime: 0, keepaliveTime: 0, upgradeTime: 0, linkIdleTime: 0};
+    const schedule = {captureTime: -Infinity, pictureIntervalMs: 0, keepaliveTime: 0, upgradeTime: 0, linkIdleTime: 0};
     let sequence = 0;
     let displayWidth = Infinity;
     let encodingSteps = null;
@@ -63,7 +63,7 @@ export const createStreamer = ({getTime, getPicture, sendFrame}) => {
         lastSent = {...encoded, sequence};
         isLastSentLost = false;
         schedule.linkIdleTime = getTime() + byteLength / bytesPerMs;
-        schedule.captureTime += getPictureIntervalMs(byteLength, bytesPerMs);
+        schedule.pictureIntervalMs = getPictureIntervalMs(byteLength, bytesPerMs);
     };
 
     const chooseFirstLevelIndex = (isStill) => {
@@ -88,6 +88,11 @@ export const createStreamer = ({getTime, getPicture, sendFrame}) => {
         }
     }
 
+    // Once every picture is acknowledged the link is known to be free, whatever the bandwidth estimate says.
+    const getCaptureDueTime = () => schedule.captureTime + (link.getInFlightPictureCount() === 0 ? MIN_PICTURE_INTERVAL_MS : schedule.pictureIntervalMs);
+
+    const canSendPicture = () => getTime() >= getCaptureDueTime() && link.isConnected() && link.getInFlightPictureCount() < MAX_IN_FLIGHT_PICTURE_COUNT;
+
     const capturePictureIfNeeded = () => {
         const picture = getPicture();
 
@@ -96,14 +101,14 @@ export const createStreamer = ({getTime, getPicture, sendFrame}) => {
         }
 
         const {width, height, rgbaPixels} = picture;
-        const isStill = getTime() - schedule.linkIdleTime >= STILL_DELAY_MS;
+        const isStill = link.getInFlightPictureCount() === 0 && getTime() - schedule.linkIdleTime >= STILL_DELAY_MS;
         const canRefine = isStill && lastSent?.levelIndex > 0 && !lastCapture.isStill;
 
         if (!lastCapture || isLastSentLost || canRefine || !arePixelsEqual(rgbaPixels, lastCapture.rgbaPixels)) {
             lastCapture = {width, height, rgbaPixels: rgbaPixels.slice(), isStill};
             encodingSteps = encodeAndSendInSteps(lastCapture);
             // Up to a tick of lateness is carried over, so that rounding to ticks does not lower the rate.
-            schedule.captureTime = Math.max(schedule.captureTime, getTime() - FRAME_DURATION_MS);
+            schedule.captureTime = Math.max(getCaptureDueTime(), getTime() - FRAME_DURATION_MS);
         }
     };
 
@@ -113,7 +118,7 @@ export const createStreamer = ({getTime, getPicture, sendFrame}) => {
             sendKeepaliveIfDue();
         }
 
-        if (!encodingSteps && getTime() >= schedule.captureTime && link.isConnected() && link.getInFlightPictureCount() < MAX_IN_FLIGHT_PICTURE_COUNT) {
+        if (!encodingSteps && canSendPicture()) {
             capturePictureIfNeeded();
         }
 
