@@ -8,8 +8,8 @@ import {createTimeSlicer} from '../../src/lib/importing/timeSlicer.js';
 const READ_BYTE_LENGTH = 2 * MIB;
 const WRITE_BYTE_LENGTH = 2 * MIB;
 
-// Deflate expands at most 1,032 times, so one push produces about 4 MiB at most.
-const PUSH_BYTE_LENGTH = 4 * KIB;
+// Deflate expands at most 1,032 times, so one push produces about 1 MiB at most.
+const PUSH_BYTE_LENGTH = KIB;
 
 /** Returns a function from each consecutive piece of entry data to the bytes that it extracts to. */
 const createDecoder = (isDeflated) => {
@@ -38,7 +38,7 @@ const createBufferedWriter = (files, path) => {
     let bufferedLength = 0;
 
     const flush = async () => {
-        await files.appendBytes(path, buffer.slice(0, bufferedLength));
+        await files.appendBytes(path, buffer.subarray(0, bufferedLength));
         bufferedLength = 0;
     };
 

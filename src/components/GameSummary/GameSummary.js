@@ -15,8 +15,10 @@ import {Text} from '../Text/Text.js';
 
 const styles = StyleSheet.create({
     landscapeCover: {aspectRatio: 2},
-    row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg},
-    texts: {flex: 1, gap: 2},
+    // A long title pushes the button onto a line of its own, which it then fills.
+    row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg},
+    texts: {flexGrow: 100, flexShrink: 1, gap: 2},
+    button: {flexGrow: 1},
 });
 
 /** Checks again after each import, which may have put the file back. */
@@ -56,9 +58,9 @@ export const GameSummary = ({game, onPlay}) => {
                     </Text>
                 </View>
                 {isFileMissing ? (
-                    <Button label="Re-import" onPress={() => dispatch(reimportGame(game.id))} />
+                    <Button label="Re-import" onPress={() => dispatch(reimportGame(game.id))} style={styles.button} />
                 ) : (
-                    <Button icon="play" label="Play" onPress={onPlay} />
+                    <Button icon="play" label="Play" onPress={onPlay} style={styles.button} />
                 )}
             </View>
         </Card>

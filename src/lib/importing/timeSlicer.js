@@ -1,6 +1,6 @@
 import {throwIfAborted} from './importError.js';
 
-const SLICE_DURATION_MS = 30;
+const SLICE_DURATION_MS = 24;
 
 /** Splits long synchronous work, so that rendering and input run in between. `waitForNextSlice` rejects once `signal` is aborted. */
 export const createTimeSlicer = (signal) => {
