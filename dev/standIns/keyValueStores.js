@@ -2,7 +2,7 @@ import {openDB} from 'idb';
 
 const STORE_NAME = 'values';
 
-// A store is `{get(key), put(key, value), delete(key), getKeys(prefix)}`, all async.
+// A store is `{get(key), put(key, value), delete(key), getKeys(prefix), getAll()}`, all async. `getAll` resolves to a Map.
 export const createMemoryStore = () => {
     const values = new Map();
 
@@ -11,6 +11,7 @@ export const createMemoryStore = () => {
         put: async (key, value) => values.set(key, value),
         delete: async (key) => values.delete(key),
         getKeys: async (prefix) => [...values.keys()].filter((key) => key.startsWith(prefix)),
+        getAll: async () => new Map(values),
     };
 };
 
@@ -22,5 +23,11 @@ export const createIndexedDbStore = (databaseName) => {
         put: async (key, value) => (await pendingDatabase).put(STORE_NAME, value, key),
         delete: async (key) => (await pendingDatabase).delete(STORE_NAME, key),
         getKeys: async (prefix) => (await pendingDatabase).getAllKeys(STORE_NAME, IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
+        getAll: async () => {
+            const {store} = (await pendingDatabase).transaction(STORE_NAME);
+            const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()]);
+
+            return new Map(keys.map((key, index) => [key, values[index]]));
+        },
     };
 };

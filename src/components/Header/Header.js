@@ -14,7 +14,7 @@ export const Header = ({title, subtitle, onBack, actions, style}) => (
     <View style={[styles.header, style]}>
         {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
         <View style={styles.titles}>
-            <Text role="heading" aria-level={1} variant={onBack ? 'title' : 'display'} numberOfLines={1}>
+            <Text role="heading" aria-level={1} variant={onBack ? 'title' : 'display'} numberOfLines={1} adjustsFontSizeToFit={!onBack}>
                 {title}
             </Text>
             {subtitle ? (
