@@ -21,7 +21,7 @@ const FIRST_CAPTURE_LINE = 2;
 const CAPTURE_END_LINE = FIRST_CAPTURE_LINE + VISIBLE_LINE_COUNT;
 
 /** Where the beam is when the BIOS hands over to the cartridge: within line 126. */
-export const BOOT_TIME = (BLANK_LINE_COUNT + 126) * LINE_CYCLES + 800;
+export const BOOT_TIME = (BLANK_LINE_COUNT + 126) * LINE_CYCLES + 826;
 
 const DISPSTAT = 0x04;
 const VCOUNT = 0x06;

@@ -27,7 +27,7 @@ const CYCLES_PER_SECOND = 2 ** 24;
 const BAUD_RATES = [9600, 38400, 57600, 115200];
 const SLOW_BIT_CYCLES = 64;
 const FAST_BIT_CYCLES = 8;
-const NORMAL_START_DELAY = 5;
+const NORMAL_START_DELAY = 7;
 
 /** Each player sends a start bit, 16 data bits and a stop bit. The transfer ends once no further player has answered in time. */
 const MULTIPLAYER_FRAME_BITS = 18;
