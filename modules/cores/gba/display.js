@@ -47,7 +47,7 @@ const READABLE_BITS = {
 const FIELD = defineFields(['LINES_RUN']);
 const {LINES_RUN} = FIELD;
 const {NOW} = CLOCK;
-const {DRAW_LINE, LINE_START, HORIZONTAL_BLANK} = EVENT;
+const {LINE_START, HORIZONTAL_BLANK} = EVENT;
 
 export const DISPLAY_STATE_PARTS = {display: defineFieldPart(FIELD)};
 
@@ -70,7 +70,7 @@ const getNextVisibleHorizontalBlank = (time) => {
 const isReferencePoint = (offset) => (offset & ~0x17) === 0x28;
 
 /** The display's timing and registers. The beam's position is computed from the clock, so a line has an event only if something happens on it. */
-export const createDisplay = ({display: fields, io, clock}, {scheduler, interrupts, stability, dma, video, writtenRegions}) => {
+export const createDisplay = ({display: fields, io, clock}, {scheduler, interrupts, stability, dma, video, workspace: {writtenRegions, nextDrawTime}}) => {
     let isDrawing = false;
 
     const getMatchLine = () => io[DISPSTAT >> 1] >> 8;
@@ -85,12 +85,14 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
         }
     };
 
-    const runPendingLines = (time) => {
-        const lineCount = countHorizontalBlanks(time);
+    /** Lines are drawn late: just before something that they depend on changes. */
+    const runPendingLines = () => {
+        const lineCount = countHorizontalBlanks(clock[NOW]);
 
         if (isDrawing) {
             reportWrites(REGION.PALETTE, video.handlePaletteWrite);
             reportWrites(REGION.OAM, video.handleOamWrite);
+            nextDrawTime[0] = getNextHorizontalBlank(clock[NOW]);
         }
 
         while (fields[LINES_RUN] < lineCount) {
@@ -149,11 +151,6 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
         }
     };
 
-    scheduler.setHandler(DRAW_LINE, (time) => {
-        runPendingLines(time);
-        scheduler.schedule(DRAW_LINE, getNextVisibleHorizontalBlank(time));
-    });
-
     scheduler.setHandler(LINE_START, (time) => {
         const line = getLine(time);
 
@@ -188,6 +185,7 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
     return {
         registerRanges: [[0, LAST_REGISTER]],
         scheduleEvents,
+        runPendingLines,
         handleStateLoaded: () => writtenRegions.fill(1),
 
         readRegister: (offset) => {
@@ -204,7 +202,7 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
             if (offset === DISPSTAT) {
                 writeStatus(value);
             } else if (offset !== VCOUNT) {
-                runPendingLines(clock[NOW]);
+                runPendingLines();
                 io[offset >> 1] = value;
 
                 if (isReferencePoint(offset)) {
@@ -213,16 +211,9 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
             }
         },
 
-        /** Video memory is written without notice, so a frame that is shown draws each line on time. */
-        resume: (shouldDraw) => {
+        setDrawing: (shouldDraw) => {
             isDrawing = shouldDraw;
-            scheduler.schedule(DRAW_LINE, shouldDraw ? getNextVisibleHorizontalBlank(clock[NOW]) : NEVER);
-        },
-
-        /** Leaves the same state whether or not lines were being drawn. */
-        suspend: () => {
-            runPendingLines(clock[NOW]);
-            scheduler.schedule(DRAW_LINE, NEVER);
+            nextDrawTime[0] = shouldDraw ? getNextHorizontalBlank(clock[NOW]) : NEVER;
         },
 
         endFrame: () => {

@@ -18,8 +18,9 @@ const MAX_FAILURE_COUNT = 64;
 /**
  * Skips polling loops. If an iteration changes nothing and returns to the state in which it began, every further one is the same
  * until an event or a change in what it reads. Only whole iterations are skipped, so the machine ends exactly as if it had run them.
+ * A loop is remembered, and kept from the translator, once `minSkippedCount` iterations are skipped in one go.
  */
-export const createIdleLoops = ({registers, clock, bus: busFields}, {cpu, stability, profile, isInterruptDue, handleLoopFound}) => {
+export const createIdleLoops = ({registers, clock, bus: busFields}, {cpu, stability, profile, isInterruptDue, minSkippedCount, handleLoopFound}) => {
     const startRegisters = new Int32Array(registers.length);
     let failureCount = 0;
 
@@ -95,12 +96,16 @@ export const createIdleLoops = ({registers, clock, bus: busFields}, {cpu, stabil
             }
 
             if (areRegistersUnchanged() && busFields[STATE] === startBusState && clock[NOW] < stability.getEndTime()) {
-                const idleCycles = stability.getEndTime() - 1 - clock[NOW];
+                const period = clock[NOW] - startTime;
+                const skippedCount = ((stability.getEndTime() - 1 - clock[NOW]) / period) | 0;
 
-                clock[NOW] += idleCycles - (idleCycles % (clock[NOW] - startTime));
-                rememberLoop();
-                isIdle = true;
-                unsettledCount = -1;
+                clock[NOW] += skippedCount * period;
+
+                if (skippedCount >= minSkippedCount) {
+                    rememberLoop();
+                    isIdle = true;
+                    unsettledCount = -1;
+                }
             }
         }
 

@@ -1,5 +1,5 @@
 import {defineFieldPart, defineFields} from '../shared/machineState.js';
-import {CLOCK, EVENT, IMMEDIATELY} from './scheduler.js';
+import {CLOCK, EVENT, IMMEDIATELY, NEVER} from './scheduler.js';
 
 export const INTERRUPT = {
     VERTICAL_BLANK: 0x0001,
@@ -23,11 +23,15 @@ const IME = 0x208;
 const SYNCHRONIZER_DELAY = 3;
 const WAKE_DELAY = 2;
 
-/** WAKE_INTERRUPTS is 0 while the CPU runs. NEW_FLAGS were raised at NEW_FLAGS_TIME, and become readable a cycle later. */
-const FIELD = defineFields(['IS_REQUESTED', 'IS_LINE_ASSERTED', 'WAKE_INTERRUPTS', 'NEW_FLAGS', 'NEW_FLAGS_TIME']);
-const {IS_REQUESTED, IS_LINE_ASSERTED, WAKE_INTERRUPTS, NEW_FLAGS, NEW_FLAGS_TIME} = FIELD;
+/**
+ * The CPU sees the IRQ line until LINE_END_TIME, and the last withdrawn request reaches it at RELEASE_TIME.
+ * WAKE_INTERRUPTS is 0 while the CPU runs. NEW_FLAGS were raised at NEW_FLAGS_TIME, and become readable a cycle later.
+ */
+const FIELD = defineFields(['IS_REQUESTED', 'LINE_END_TIME', 'RELEASE_TIME', 'WAKE_INTERRUPTS', 'NEW_FLAGS', 'NEW_FLAGS_TIME']);
+const {IS_REQUESTED, LINE_END_TIME, RELEASE_TIME, WAKE_INTERRUPTS, NEW_FLAGS, NEW_FLAGS_TIME} = FIELD;
 const {NOW} = CLOCK;
-const {IRQ_ASSERT, IRQ_RELEASE, WAKE} = EVENT;
+const {IRQ_ASSERT, WAKE} = EVENT;
+const TIME_FIELDS = [LINE_END_TIME, RELEASE_TIME, NEW_FLAGS_TIME];
 
 export const INTERRUPT_STATE_PARTS = {interrupts: defineFieldPart(FIELD)};
 
@@ -37,10 +41,14 @@ export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, st
         const pendingFlags = io[IE >> 1] & io[IF >> 1];
         const isRequested = pendingFlags === 0 ? 0 : io[IME >> 1];
 
-        if (isRequested !== fields[IS_REQUESTED]) {
-            fields[IS_REQUESTED] = isRequested;
-            scheduler.schedule(isRequested ? IRQ_ASSERT : IRQ_RELEASE, time + SYNCHRONIZER_DELAY);
+        if (isRequested > fields[IS_REQUESTED]) {
+            scheduler.schedule(IRQ_ASSERT, time + SYNCHRONIZER_DELAY);
+        } else if (isRequested < fields[IS_REQUESTED]) {
+            fields[RELEASE_TIME] = time + SYNCHRONIZER_DELAY;
+            fields[LINE_END_TIME] = Math.min(fields[LINE_END_TIME], fields[RELEASE_TIME]);
         }
+
+        fields[IS_REQUESTED] = isRequested;
 
         if ((pendingFlags & fields[WAKE_INTERRUPTS]) !== 0 && !scheduler.isScheduled(WAKE)) {
             scheduler.schedule(WAKE, time + WAKE_DELAY);
@@ -53,10 +61,7 @@ export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, st
     };
 
     scheduler.setHandler(IRQ_ASSERT, () => {
-        fields[IS_LINE_ASSERTED] = 1;
-    });
-    scheduler.setHandler(IRQ_RELEASE, () => {
-        fields[IS_LINE_ASSERTED] = scheduler.isScheduled(IRQ_ASSERT) ? 0 : fields[IS_REQUESTED];
+        fields[LINE_END_TIME] = fields[IS_REQUESTED] ? NEVER : fields[RELEASE_TIME];
     });
     scheduler.setHandler(WAKE, () => {
         fields[WAKE_INTERRUPTS] = 0;
@@ -100,10 +105,12 @@ export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, st
         halt: () => sleepUntil(ALL_INTERRUPTS),
         stop: () => sleepUntil(STOP_WAKE_INTERRUPTS),
         isHalted: () => fields[WAKE_INTERRUPTS] !== 0,
-        isLineAsserted: () => fields[IS_LINE_ASSERTED] !== 0,
+        isLineAsserted: () => clock[NOW] < fields[LINE_END_TIME],
 
         rebase: (cycleCount) => {
-            fields[NEW_FLAGS_TIME] = Math.max(IMMEDIATELY, fields[NEW_FLAGS_TIME] - cycleCount);
+            for (const field of TIME_FIELDS) {
+                fields[field] = fields[field] === NEVER ? NEVER : Math.max(IMMEDIATELY, fields[field] - cycleCount);
+            }
         },
     };
 };

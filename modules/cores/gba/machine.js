@@ -52,7 +52,7 @@ export const createMachine = ({translate}) => {
     const {state, workspace} = createWorkspace(STATE_PARTS, translate);
     const {views} = state;
     const {clock} = views;
-    const {timingTable, writtenRegions} = workspace;
+    const {timingTable} = workspace;
 
     const scheduler = createScheduler(views);
     const stability = createStability();
@@ -60,8 +60,10 @@ export const createMachine = ({translate}) => {
     const cartridge = createCartridge({views});
     const video = createVideo({views, io: views.io, palette: views.palette, vram: views.vram, oam: views.oam});
     const io = createIo(views, {scheduler, stability, readOpenBus: () => memory.openBus.readWord()});
+    const drawPendingLines = () => display.runPendingLines();
     const memory = createMemory(views, {
         workspace,
+        drawPendingLines,
         cartridge,
         stability,
         io,
@@ -70,18 +72,28 @@ export const createMachine = ({translate}) => {
     const bus = createBus(views, {timingTable, memory, scheduler, runDma: () => dma.run()});
     const cpu = createCpu(views, {bus, memory, runBiosRoutine: () => bios.runRoutine()});
     const bios = createBios(views, {cpu, bus, memory, interrupts, stability});
-    const profile = createProfile();
-    const translator = translate ? createTranslator(views, {cpu, bus, memory, workspace, profile}) : createInterpreterOnly(cpu);
     const isInterruptDue = () => interrupts.isLineAsserted() && cpu.acceptsInterrupts();
-    const idleLoops = createIdleLoops(views, {cpu, stability, profile, isInterruptDue, handleLoopFound: translator.retireRegionsAt});
+    const profile = createProfile();
+    const translator = translate
+        ? createTranslator(views, {cpu, bus, memory, scheduler, stability, workspace, profile, isInterruptDue, drawPendingLines})
+        : createInterpreterOnly(cpu);
+    const idleLoops = createIdleLoops(views, {
+        cpu,
+        stability,
+        profile,
+        isInterruptDue,
+        minSkippedCount: translator.iterationsPerProbe,
+        handleLoopFound: translator.retireRegionsAt,
+    });
 
     const handleTriggersChanged = () => {
         display.scheduleEvents();
         soundPort.handleDmaChanged();
     };
 
-    const dma = createDma(views, {scheduler, interrupts, bus, memory, handleTriggersChanged});
-    const display = createDisplay(views, {scheduler, interrupts, stability, dma, video, writtenRegions});
+    const fifoPort = {writeWord: (address, value) => soundPort.writeFifo(address, value), finishRefill: () => soundPort.scheduleFifoRequest()};
+    const dma = createDma(views, {scheduler, interrupts, bus, memory, workspace, fifoPort, handleTriggersChanged});
+    const display = createDisplay(views, {scheduler, interrupts, stability, dma, video, workspace});
     const soundPort = createSoundPort(views, {scheduler, stability, dma});
     const timers = createTimers(views, {scheduler, interrupts, stability, setSoundTimer: soundPort.setTimer});
     const serial = createSerial(views, {scheduler, interrupts});
@@ -170,7 +182,7 @@ export const createMachine = ({translate}) => {
 
         /** Runs to the first instruction boundary at or after `stopTime`, or until the link peer has no reply. */
         runUntil: (stopTime, shouldDraw) => {
-            display.resume(shouldDraw);
+            display.setDrawing(shouldDraw);
 
             if (serial.isWaiting()) {
                 serial.requestReply();
@@ -178,7 +190,8 @@ export const createMachine = ({translate}) => {
 
             runWithIdleProbes(stopTime);
             scheduler.setStopTime(NEVER);
-            display.suspend();
+            display.runPendingLines();
+            timers.suspend();
         },
 
         /** Makes every time relative to the vertical blank that has just begun. */

@@ -2,9 +2,9 @@ import {defineFieldPart, defineFields} from '../shared/machineState.js';
 
 /** Events that are due on the same cycle run in this order. */
 export const EVENT = defineFields([
-    ...['DRAW_LINE', 'LINE_START', 'HORIZONTAL_BLANK', 'TIMER_OVERFLOW', 'FIFO_REQUEST', 'SERIAL_END'],
+    ...['LINE_START', 'HORIZONTAL_BLANK', 'TIMER_OVERFLOW', 'FIFO_REQUEST', 'SERIAL_END'],
     ...['DMA0_START', 'DMA1_START', 'DMA2_START', 'DMA3_START'],
-    ...['IRQ_ASSERT', 'IRQ_RELEASE', 'WAKE'],
+    ...['IRQ_ASSERT', 'WAKE'],
 ]);
 
 /**
@@ -23,6 +23,7 @@ const EVENT_COUNT = Object.keys(EVENT).length;
 
 export const createScheduler = ({clock, eventTimes}) => {
     const handlers = new Array(EVENT_COUNT).fill(null);
+    let scheduledEvents = 0;
     let nextEvent = 0;
     let nextEventTime = NEVER;
     let stopTime = NEVER;
@@ -35,7 +36,9 @@ export const createScheduler = ({clock, eventTimes}) => {
         let earliestEvent = 0;
         let earliestTime = NEVER;
 
-        for (let event = 0; event < EVENT_COUNT; event++) {
+        for (let events = scheduledEvents; events !== 0; events &= events - 1) {
+            const event = 31 - Math.clz32(events & -events);
+
             if (eventTimes[event] < earliestTime) {
                 earliestEvent = event;
                 earliestTime = eventTimes[event];
@@ -50,6 +53,7 @@ export const createScheduler = ({clock, eventTimes}) => {
     /** Replaces the event's earlier time, if any. NEVER cancels it. */
     const schedule = (event, time) => {
         eventTimes[event] = time;
+        scheduledEvents = time === NEVER ? scheduledEvents & ~(1 << event) : scheduledEvents | (1 << event);
 
         if (time < nextEventTime || (time === nextEventTime && event <= nextEvent)) {
             nextEvent = event;
@@ -60,10 +64,15 @@ export const createScheduler = ({clock, eventTimes}) => {
         }
     };
 
+    const indexEvents = () => {
+        scheduledEvents = eventTimes.reduce((events, time, event) => (time === NEVER ? events : events | (1 << event)), 0);
+        findNextEvent();
+    };
+
     return {
         schedule,
         updateDeadline,
-        handleStateLoaded: findNextEvent,
+        handleStateLoaded: indexEvents,
         getNextEventTime: () => nextEventTime,
         isScheduled: (event) => eventTimes[event] !== NEVER,
 
@@ -74,7 +83,7 @@ export const createScheduler = ({clock, eventTimes}) => {
 
         reset: () => {
             eventTimes.fill(NEVER);
-            findNextEvent();
+            indexEvents();
         },
 
         runDueEvents: () => {
@@ -83,6 +92,7 @@ export const createScheduler = ({clock, eventTimes}) => {
                 const time = nextEventTime;
 
                 eventTimes[event] = NEVER;
+                scheduledEvents &= ~(1 << event);
                 findNextEvent();
                 handlers[event](time);
             }

@@ -37,8 +37,8 @@ const MULTIPLAYER_TIMEOUT_CYCLES = 512;
 const NO_REPLY = -1;
 
 /** RECEIVED is what the transfer in progress will deliver. In multiplayer mode it has the parent's halfword, then the child's. */
-const FIELD = defineFields(['IS_WAITING', 'SENT', 'RECEIVED']);
-const {IS_WAITING, SENT, RECEIVED} = FIELD;
+const FIELD = defineFields(['IS_WAITING', 'IS_OUTPUT_HIGH', 'SENT', 'RECEIVED']);
+const {IS_WAITING, IS_OUTPUT_HIGH, SENT, RECEIVED} = FIELD;
 
 export const SERIAL_STATE_PARTS = {serial: defineFieldPart(FIELD)};
 
@@ -121,6 +121,7 @@ export const createSerial = ({serial: fields, io, clock}, {scheduler, interrupts
     const writeControl = (value) => {
         const multiplayerStatus = isMultiplayerMode() ? io[SIOCNT] & (CONTROL.BUSY | MULTIPLAYER.FIRST_CHILD_ID) : 0;
 
+        fields[IS_OUTPUT_HIGH] = isSerialOutHigh() && value & NORMAL.IDLE_OUTPUT_HIGH ? 1 : 0;
         io[SIOCNT] = value;
 
         if (isMultiplayerMode()) {
@@ -158,7 +159,8 @@ export const createSerial = ({serial: fields, io, clock}, {scheduler, interrupts
         return peer === null || peer.isSerialOutHigh?.() ? NORMAL.INPUT_HIGH : 0;
     };
 
-    const isSerialOutHigh = () => !isNormalMode() || (io[SIOCNT] & NORMAL.IDLE_OUTPUT_HIGH) !== 0;
+    /** A high idle level that is written together with the start bit applies only after the transfer. */
+    const isSerialOutHigh = () => !isNormalMode() || (isBusy() ? fields[IS_OUTPUT_HIGH] : io[SIOCNT] & NORMAL.IDLE_OUTPUT_HIGH) !== 0;
 
     const getPinLevels = () => {
         if (getMode() === MODE.GENERAL_PURPOSE) {

@@ -45,6 +45,7 @@ export const createSoundPort = (views, {scheduler, stability, dma}) => {
             [SOUND1CNT_L, SOUNDBIAS + 2],
             [WAVE_RAM, FIFO_B + 2],
         ],
+        scheduleFifoRequest,
         reset: () => sound.powerOn(advanceTime(clock[NOW])),
         beginFrame: (isAudioEnabled) => sound.beginFrame(advanceTime(clock[NOW]), isAudioEnabled),
         endFrame: () => sound.endFrame(advanceTime(clock[NOW])),
@@ -68,6 +69,9 @@ export const createSoundPort = (views, {scheduler, stability, dma}) => {
 
             scheduleFifoRequest();
         },
+
+        /** For DMA, which calls `scheduleFifoRequest` once after its four words. */
+        writeFifo: (address, value) => sound.writeWord(address & 0xff, value, advanceTime(clock[NOW])),
 
         /** A request made while no channel was listening is lost. */
         handleDmaChanged: () => {

@@ -30,6 +30,8 @@ export const createTimers = ({timers: fields, timerCounters: counters, io, clock
     /** All timers share one free-running prescaler. */
     const countPrescalerTicks = (timer, time) => (time + fields[PRESCALER_PHASE]) >> getPrescalerShift(timer);
 
+    const getTickTime = (timer, time, tickCount) => ((countPrescalerTicks(timer, time) + tickCount) << getPrescalerShift(timer)) - fields[PRESCALER_PHASE];
+
     /** Returns the number of overflows. */
     const addTicks = (timer, tickCount, time) => {
         const excessTicks = counters[timer] + tickCount - COUNTER_RANGE;
@@ -104,7 +106,7 @@ export const createTimers = ({timers: fields, timerCounters: counters, io, clock
                 period = 0;
             } else if (!(control & CONTROL.CASCADE)) {
                 period = 1 << getPrescalerShift(timer);
-                overflowTime = (countPrescalerTicks(timer, fields[SYNC_TIME] + startDelay) + 1) * period - fields[PRESCALER_PHASE];
+                overflowTime = getTickTime(timer, fields[SYNC_TIME] + startDelay, 1);
             }
 
             overflowTime += (COUNTER_RANGE - 1 - (startDelay ? getReload(timer) : counters[timer])) * period;
@@ -122,6 +124,37 @@ export const createTimers = ({timers: fields, timerCounters: counters, io, clock
         scheduler.schedule(EVENT.TIMER_OVERFLOW, eventTime | 0);
     };
 
+    const isPrescaled = (timer) => (getControl(timer) & (CONTROL.ENABLE | CONTROL.CASCADE)) === CONTROL.ENABLE;
+
+    /** The counter keeps its value until at least this time. */
+    const getNextChangeTime = (timer) => {
+        if (!(getControl(timer) & CONTROL.ENABLE)) {
+            return NEVER;
+        }
+
+        if (isPrescaled(timer)) {
+            return getTickTime(timer, fields[SYNC_TIME], 1);
+        }
+
+        return isPrescaled(timer - 1) ? getTickTime(timer - 1, fields[SYNC_TIME], COUNTER_RANGE - counters[timer - 1]) : getNextChangeTime(timer - 1);
+    };
+
+    const readCounter = (timer) => {
+        const count = counters[timer] + countPrescalerTicks(timer, clock[NOW]) - countPrescalerTicks(timer, fields[SYNC_TIME]);
+
+        // Games poll counters, so the common case leaves the other timers alone.
+        if (isPrescaled(timer) && fields[STARTING_TIMERS] === 0 && count < COUNTER_RANGE && count >= counters[timer]) {
+            stability.limitTo(getTickTime(timer, clock[NOW], 1));
+
+            return count;
+        }
+
+        catchUp(clock[NOW]);
+        stability.limitTo(fields[STARTING_TIMERS] === 0 ? getNextChangeTime(timer) : clock[NOW]);
+
+        return counters[timer];
+    };
+
     scheduler.setHandler(EVENT.TIMER_OVERFLOW, (time) => {
         catchUp(time);
         scheduleOverflows(false);
@@ -134,16 +167,7 @@ export const createTimers = ({timers: fields, timerCounters: counters, io, clock
             counters[0] = BOOT_COUNTER;
         },
 
-        readRegister: (offset) => {
-            if (offset & 2) {
-                return io[offset >> 1];
-            }
-
-            catchUp(clock[NOW]);
-            stability.markChanged();
-
-            return counters[(offset - TM0CNT_L) >> 2];
-        },
+        readRegister: (offset) => (offset & 2 ? io[offset >> 1] : readCounter((offset - TM0CNT_L) >> 2)),
 
         /** A write takes effect after the next cycle. */
         writeRegister: (offset, value) => {
@@ -164,8 +188,10 @@ export const createTimers = ({timers: fields, timerCounters: counters, io, clock
             scheduleOverflows(timer < SOUND_TIMER_COUNT);
         },
 
+        /** Leaves the same state however often the counters were read. */
+        suspend: () => catchUp(clock[NOW]),
+
         rebase: (cycleCount) => {
-            catchUp(clock[NOW]);
             fields[SYNC_TIME] -= cycleCount;
             fields[PRESCALER_PHASE] = (fields[PRESCALER_PHASE] + cycleCount) & PRESCALER_MASK;
         },

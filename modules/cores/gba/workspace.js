@@ -2,6 +2,7 @@
 import {createMachineState} from '../shared/machineState.js';
 import {MAX_ROM_SIZE, REGION_COUNT} from './bus/memoryMap.js';
 import {TIMING_TABLE_LENGTH} from './bus/timing.js';
+import {LAST_READ} from './translator/hostFunctions.js';
 
 const PAGE_SIZE = 0x10000;
 
@@ -10,9 +11,14 @@ export const ENTRY_TABLE_LENGTH = 0x40000;
 const roundUpToPage = (byteLength) => Math.ceil(byteLength / PAGE_SIZE) * PAGE_SIZE;
 
 /**
- * Allocates the buffer that translated code can address. It begins with the machine state, which is followed by what a snapshot leaves out:
- * `timingTable` for the current WAITCNT, `writtenRegions` with a flag that tells the renderer of a write, `codeMap` with a nonzero
- * byte for each word of state that has been translated, the translator's `entryTable`, and `romSpace`. Pages that are never touched take no memory.
+ * Allocates the buffer that translated code can address. Pages that are never touched take no memory.
+ * It begins with the machine state, which is followed by what a snapshot leaves out:
+ *   timingTable           the bus timing for the current WAITCNT
+ *   writtenRegions        a flag for each region, which tells the renderer of a write
+ *   nextDrawTime          from when a write to video memory must wait for a line to be drawn
+ *   codeMap               a nonzero byte for each word of the state that has been translated
+ *   lastRead, entryTable  see the translator's hostFunctions.js and dispatcher.js
+ *   romSpace              the ROM
  */
 export const createWorkspace = (stateParts, usesWebAssembly) => {
     const workspace = {};
@@ -21,7 +27,9 @@ export const createWorkspace = (stateParts, usesWebAssembly) => {
         const sections = [
             {name: 'timingTable', ArrayType: Uint16Array, length: TIMING_TABLE_LENGTH},
             {name: 'writtenRegions', ArrayType: Uint8Array, length: REGION_COUNT},
+            {name: 'nextDrawTime', ArrayType: Int32Array, length: 1},
             {name: 'codeMap', ArrayType: Uint8Array, length: stateByteLength / 4},
+            {name: 'lastRead', ArrayType: Int32Array, length: Object.keys(LAST_READ).length},
             {name: 'entryTable', ArrayType: Int32Array, length: ENTRY_TABLE_LENGTH},
             {name: 'romSpace', ArrayType: Uint8Array, length: MAX_ROM_SIZE},
         ];

@@ -89,14 +89,10 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
             write(address, value, byteCount);
         },
 
-        /** The bus stays locked between the read and the write. */
-        swap: (address, value, byteCount) => {
-            const oldValue = load(address, byteCount, false);
-
-            spendCycles(getAccessOperation(getRegion(address), byteCount, false));
+        /** SWP keeps DMA off the bus between its read and its write. */
+        storeLocked: (address, value, byteCount, isSequential) => {
+            spendCycles(getAccessOperation(getRegion(address), byteCount, isSequential));
             write(address, value, byteCount);
-
-            return oldValue;
         },
 
         idleForMultiplier: (roundCount, extraCycleCount) => {

@@ -1,6 +1,7 @@
 import {defineArrayPart} from '../../shared/machineState.js';
 import {BIOS_WORDS} from '../bios/image.js';
 import {REGISTER} from '../cpu/registers.js';
+import {CLOCK} from '../scheduler.js';
 import {BIOS_SIZE, EWRAM_SIZE, IWRAM_SIZE, MAX_ROM_SIZE, OAM_SIZE, PALETTE_SIZE, REGION, VRAM_SIZE, getRegion, isRomRegion} from './memoryMap.js';
 import {OPEN_BUS_FIELD, createOpenBus} from './openBus.js';
 
@@ -17,6 +18,7 @@ export const NOT_PLAIN = -1;
 
 const {BIOS, EWRAM, IWRAM, IO, PALETTE, VRAM, OAM, ROM, EEPROM, SAVE} = REGION;
 const {PC} = REGISTER;
+const {NOW} = CLOCK;
 const {BIOS_OPCODE} = OPEN_BUS_FIELD;
 const VRAM_MIRROR_SIZE = 0x20000;
 const VRAM_OBJECT_SIZE = 0x8000;
@@ -33,9 +35,9 @@ export const selectByteLanes = (word, address, byteCount) =>
  * The address decoder: reads and writes with their side effects, but with no timing. A read gives the zero-extended
  * value at the aligned address. `io` is the I/O registers, and `handleCodeWrite(offset, byteCount)` hears of changes to translated code.
  */
-export const createMemory = (views, {workspace, cartridge, stability, io, handleCodeWrite}) => {
-    const {registers} = views;
-    const {bytes, halfwords, words, codeMap, romSpace, writtenRegions} = workspace;
+export const createMemory = (views, {workspace, cartridge, stability, io, drawPendingLines, handleCodeWrite}) => {
+    const {registers, clock} = views;
+    const {bytes, halfwords, words, codeMap, romSpace, writtenRegions, nextDrawTime} = workspace;
 
     // For each value of an address's top byte: the offsets from `starts` to `ends`, after `masks`, lie at `bases` in the workspace.
     const [masks, starts, ends, bases] = Array.from({length: 4}, () => new Int32Array(256));
@@ -113,13 +115,9 @@ export const createMemory = (views, {workspace, cartridge, stability, io, handle
         return offset < romLength ? halfwords[(romSpace.byteOffset + offset) >> 1] : (offset >> 1) & 0xffff;
     };
 
-    /** Reads memory that has no side effects and no read protection. Anything else gives 0. */
-    const peekWord = (address) => {
+    /** Reads the parts of the ROM and VRAM regions that are not plain memory. Anything else gives 0. */
+    const readMirroredWord = (address) => {
         const region = getRegion(address);
-
-        if (address >>> 0 < BIOS_SIZE) {
-            return BIOS_WORDS[address >> 2];
-        }
 
         if (isRomRegion(region)) {
             return readRomHalfword(address & ~3) | (readRomHalfword(address | 2) << 16);
@@ -131,7 +129,11 @@ export const createMemory = (views, {workspace, cartridge, stability, io, handle
     const readOpcode = (address, byteCount) => {
         const offset = locate(address);
 
-        return offset >= 0 ? readPlain(offset, byteCount) : selectByteLanes(peekWord(address), address, byteCount);
+        if (offset >= 0) {
+            return readPlain(offset, byteCount);
+        }
+
+        return selectByteLanes(address >>> 0 < BIOS_SIZE ? BIOS_WORDS[address >> 2] : readMirroredWord(address), address, byteCount);
     };
 
     const openBus = createOpenBus(views, readOpcode);
@@ -155,10 +157,18 @@ export const createMemory = (views, {workspace, cartridge, stability, io, handle
         }
 
         if (region === BIOS && address < BIOS_SIZE) {
-            return selectByteLanes(isExecutingBios() ? peekWord(address) : views.openBus[BIOS_OPCODE], address, byteCount);
+            return selectByteLanes(isExecutingBios() ? BIOS_WORDS[address >> 2] : views.openBus[BIOS_OPCODE], address, byteCount);
         }
 
-        return selectByteLanes(region < EWRAM ? openBus.readWord() : peekWord(address), address, byteCount);
+        return selectByteLanes(region < EWRAM ? openBus.readWord() : readMirroredWord(address), address, byteCount);
+    };
+
+    const prepareVideoWrite = (region) => {
+        if (clock[NOW] >= nextDrawTime[0]) {
+            drawPendingLines();
+        }
+
+        writtenRegions[region] = 1;
     };
 
     /** Video memory has no byte writes: backgrounds and the palette take the byte twice, and sprite memory ignores it. */
@@ -170,7 +180,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, handle
             return;
         }
 
-        writtenRegions[region] = 1;
+        prepareVideoWrite(region);
 
         if (byteCount > 1) {
             writePlain(offset, value, byteCount);
@@ -215,8 +225,9 @@ export const createMemory = (views, {workspace, cartridge, stability, io, handle
 
     const getWritableLength = (address) => (address >>> 24 < ROM ? getPlainLength(address) : 0);
 
+    const prepareBlockWrite = (address) => address >>> 24 >= PALETTE && prepareVideoWrite(address >>> 24);
+
     const finishBlockWrite = (address, byteCount) => {
-        writtenRegions[address >>> 24] = 1;
         stability.markChanged();
         handleCodeWrite(locate(address), byteCount);
 
@@ -274,6 +285,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, handle
                 return false;
             }
 
+            prepareBlockWrite(destination);
             bytes.copyWithin(offset, sourceOffset, sourceOffset + byteCount);
 
             return finishBlockWrite(destination, byteCount);
@@ -287,6 +299,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, handle
                 return false;
             }
 
+            prepareBlockWrite(destination);
             words.fill(word, offset >> 2, (offset + byteCount) >> 2);
 
             return finishBlockWrite(destination, byteCount);

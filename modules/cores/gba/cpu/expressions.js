@@ -34,6 +34,7 @@ const defineOperator = (kind, evaluate, rightIdentity) => (left, right) => {
 export const add = defineOperator('add', (left, right) => left + right, 0);
 export const subtract = defineOperator('subtract', (left, right) => left - right, 0);
 export const multiply = defineOperator('multiply', Math.imul, 1);
+export const divideUnsigned = defineOperator('divideUnsigned', (left, right) => (left >>> 0) / (right >>> 0), 1);
 export const multiplyHighSigned = defineOperator('multiplyHighSigned', INTEGER_FUNCTIONS.multiplyHighSigned);
 export const multiplyHighUnsigned = defineOperator('multiplyHighUnsigned', INTEGER_FUNCTIONS.multiplyHighUnsigned);
 export const and = defineOperator('and', (left, right) => left & right, -1);

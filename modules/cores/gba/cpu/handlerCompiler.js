@@ -85,7 +85,8 @@ const generateSource = (instructionSize, describe) => {
         setRegister,
         requireCondition: (conditionCode) => lines.push(`if (!${toSource(describeCondition(cpu, conditionCode))}) {return false;}`),
         load: (address, byteCount) => declareVariable(`bus.load(${toSource(address)}, ${byteCount}, false)`),
-        store: (address, value, byteCount) => lines.push(`bus.store(${toSource(address)}, ${toSource(value)}, ${byteCount}, false);`),
+        store: (address, value, byteCount, {isLocked} = {}) =>
+            lines.push(`bus.${isLocked ? 'storeLocked' : 'store'}(${toSource(address)}, ${toSource(value)}, ${byteCount}, false);`),
         loadRegisters: (firstAddress, list) =>
             forEachRegister(firstAddress, list, (register) => setRegister(register, declareVariable('bus.load(address, 4, index > 0)'))),
         storeRegisters: (firstAddress, list, getValue) =>

@@ -48,7 +48,6 @@ export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
         restoreStatus: () => status.setCurrent(status.getSaved()),
         enterUserBank: status.enterUserBank,
         leaveUserBank: status.leaveUserBank,
-        swap: bus.swap,
         raiseSoftwareInterrupt: () => enterException(VECTOR.SOFTWARE_INTERRUPT, MODE.SUPERVISOR, getNextAddress()),
         raiseUndefined: () => {
             if (!runBiosRoutine()) {
@@ -75,6 +74,7 @@ export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
     return {
         status,
         pipeline,
+        system,
 
         /** Executes one instruction. Its first cycle is the fetch of the opcode two instructions ahead. */
         step: () => {

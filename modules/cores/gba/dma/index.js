@@ -10,6 +10,7 @@ import {
     CONTROL,
     DESTINATION_MASKS,
     DMA_TRIGGER,
+    FIFO_B_ADDRESS,
     FIRST_REGISTER,
     SOURCE_MASKS,
     getDestinationMode,
@@ -23,7 +24,6 @@ const {DMA0_START} = EVENT;
 const {IMMEDIATE, SOUND_FIFO, VIDEO_CAPTURE, NONE} = DMA_TRIGGER;
 const START_DELAY = 2;
 const FIFO_WORD_COUNT = 4;
-const FIFO_B_ADDRESS = 0x040000a4;
 const LAST_CHANNEL = CHANNEL_COUNT - 1;
 const CONTROL_WRITABLE_BITS = 0xffe0;
 
@@ -31,9 +31,9 @@ const CONTROL_WRITABLE_BITS = 0xffe0;
 const STARVATION_TIME = 1_685_376;
 
 /** The four channels' registers, triggers and priorities. `handleTriggersChanged()` hears when a channel starts or stops waiting for a trigger. */
-export const createDma = (views, {scheduler, interrupts, bus, memory, handleTriggersChanged}) => {
+export const createDma = (views, {scheduler, interrupts, bus, memory, workspace, fifoPort, handleTriggersChanged}) => {
     const {dmaSources: sources, dmaDestinations: destinations, dmaCounts: counts, dmaLatches: latches, io, clock} = views;
-    const transfer = createTransfer(views, {scheduler, bus, memory});
+    const transfer = createTransfer(views, {scheduler, bus, memory, workspace, fifoPort});
 
     const getControl = (channel) => io[getRegisterIndex(channel, CHANNEL_REGISTER.CONTROL)];
     const getChannelTrigger = (channel) => getTrigger(channel, getControl(channel));

@@ -4,6 +4,9 @@ export const CHANNEL_COUNT = 4;
 export const FIRST_REGISTER = 0xb0;
 export const CHANNEL_REGISTER_SIZE = 12;
 
+export const FIFO_A_ADDRESS = 0x040000a0;
+export const FIFO_B_ADDRESS = 0x040000a4;
+
 /** Offsets within a channel's registers. */
 export const CHANNEL_REGISTER = {SOURCE: 0, DESTINATION: 4, COUNT: 8, CONTROL: 10};
 

@@ -1,10 +1,20 @@
 import {BUS} from '../bus/index.js';
 import {selectByteLanes} from '../bus/memory.js';
-import {EWRAM_START, ROM_PAGE_SIZE, isRomRegion} from '../bus/memoryMap.js';
+import {EWRAM_START, REGION, ROM_PAGE_SIZE, isRomRegion} from '../bus/memoryMap.js';
 import {duplicateHalfword} from '../bus/openBus.js';
 import {getAccessOperation, getTransitionCycles, getTransitionState} from '../bus/timing.js';
-import {CLOCK} from '../scheduler.js';
-import {CONTROL, DESTINATION_MASKS, DMA_TRIGGER, SOURCE_MASKS, getDestinationMode, getSourceMode, getTrigger} from './registers.js';
+import {CLOCK, NEVER} from '../scheduler.js';
+import {
+    CONTROL,
+    DESTINATION_MASKS,
+    DMA_TRIGGER,
+    FIFO_A_ADDRESS,
+    FIFO_B_ADDRESS,
+    SOURCE_MASKS,
+    getDestinationMode,
+    getSourceMode,
+    getTrigger,
+} from './registers.js';
 
 const {NOW, DMA_REQUESTS} = CLOCK;
 const {SOUND_FIFO} = DMA_TRIGGER;
@@ -17,7 +27,7 @@ const MIN_BLOCK_UNIT_COUNT = 8;
 const STEP_DIRECTIONS = [1, -1, 0, 1];
 
 /** Returns `transfer(channel, control)`, which moves data until the channel finishes or loses the bus. */
-export const createTransfer = (views, {scheduler, bus, memory}) => {
+export const createTransfer = (views, {scheduler, bus, memory, workspace, fifoPort}) => {
     const {dmaSources: sources, dmaDestinations: destinations, dmaCounts: counts, dmaLatches: latches, clock} = views;
     let burstAddress = NO_BURST;
 
@@ -37,7 +47,7 @@ export const createTransfer = (views, {scheduler, bus, memory}) => {
     };
 
     /** DMA cannot read the BIOS or the gap after it, and writes the last value that it read instead. */
-    const transferUnit = (channel, unitSize) => {
+    const transferUnit = (channel, unitSize, feedsFifo) => {
         const source = spendAccess(sources[channel] & -unitSize, unitSize);
 
         if (source >= EWRAM_START) {
@@ -49,7 +59,12 @@ export const createTransfer = (views, {scheduler, bus, memory}) => {
         const destination = destinations[channel] & -unitSize;
 
         spendAccess(destination, unitSize);
-        memory.write(destination, selectByteLanes(latches[channel], destination, unitSize), unitSize);
+
+        if (feedsFifo && (destination === FIFO_A_ADDRESS || destination === FIFO_B_ADDRESS)) {
+            fifoPort.writeWord(destination, latches[channel]);
+        } else {
+            memory.write(destination, selectByteLanes(latches[channel], destination, unitSize), unitSize);
+        }
     };
 
     /** Copies or fills plain memory in one go, with the result and the timing of single units. Returns the number of units, which may be 0. */
@@ -65,8 +80,9 @@ export const createTransfer = (views, {scheduler, bus, memory}) => {
             return 0;
         }
 
+        const endTime = Math.min(scheduler.getNextEventTime(), destination >>> 24 >= REGION.PALETTE ? workspace.nextDrawTime[0] : NEVER);
         const unitCycles = getTransitionCycles(read) + getTransitionCycles(write);
-        const unitsBeforeEvent = ((scheduler.getNextEventTime() - clock[NOW]) / unitCycles) | 0;
+        const unitsBeforeEvent = ((endTime - clock[NOW]) / unitCycles) | 0;
         const sourceLength = sourceStep === 0 ? ROM_PAGE_SIZE : Math.min(memory.getPlainLength(source), ROM_PAGE_SIZE - unitSize - (source & PAGE_OFFSET_MASK));
         const byteCount = Math.min(Math.min(counts[channel], unitsBeforeEvent) * unitSize, sourceLength, memory.getWritableLength(destination));
 
@@ -105,7 +121,7 @@ export const createTransfer = (views, {scheduler, bus, memory}) => {
             let unitCount = allowsBlocks && counts[channel] >= MIN_BLOCK_UNIT_COUNT ? transferBlock(channel, unitSize, sourceStep) : 0;
 
             if (unitCount === 0) {
-                transferUnit(channel, unitSize);
+                transferUnit(channel, unitSize, feedsFifo);
                 unitCount = 1;
             }
 
@@ -113,6 +129,10 @@ export const createTransfer = (views, {scheduler, bus, memory}) => {
             destinations[channel] = (destinations[channel] + unitCount * destinationStep) & DESTINATION_MASKS[channel];
             counts[channel] -= unitCount;
             scheduler.runDueEvents();
+        }
+
+        if (feedsFifo) {
+            fifoPort.finishRefill();
         }
     };
 };

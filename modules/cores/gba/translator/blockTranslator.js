@@ -7,14 +7,16 @@ import {describeCondition} from '../cpu/instructions/conditions.js';
 import {describeThumbInstruction} from '../cpu/instructions/thumb.js';
 import {REGISTER} from '../cpu/registers.js';
 import {CLOCK} from '../scheduler.js';
+import {HOST_FUNCTION} from './hostFunctions.js';
 import {createMemoryAccesses, listSetBits} from './memoryAccesses.js';
+import {describePollingSkip} from './pollingLoops.js';
 import {RECORD} from './profile.js';
 import {createRegisterCache} from './registerCache.js';
-import {addToField, loadField, runIf, storeField} from './statements.js';
+import {addToField, callImport, loadField, runIf, storeField} from './statements.js';
 
 const {PC, THUMB} = REGISTER;
 const {NOW, DEADLINE} = CLOCK;
-const MAX_BLOCK_INSTRUCTION_COUNT = 32;
+const MAX_BLOCK_INSTRUCTION_COUNT = 16;
 const MAX_MULTIPLIER_ROUND_COUNT = 4;
 
 /** The slowest first fetch after a jump. The second fetch must begin before the deadline too. */
@@ -32,6 +34,7 @@ const describeConditionalArmInstruction = (cpu, getBits) => {
  */
 export const createBlockTranslator = (views, {memory, workspace, profile}) => {
     const {clock} = views;
+    let start = null;
     let region = null;
     let statements = [];
     let busState = 0;
@@ -76,7 +79,12 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
         instruction.hasLeft = true;
     };
 
-    const continueAt = (address, size) => leave(withCycles(cycleCount, region.goTo({address, size, busState, variantIndex: 0})));
+    const continueAt = (address, size) => {
+        const isLoop = address === start.address && size === start.size && busState === start.busState && start.variantIndex === 0;
+        const skipStatements = isLoop && maxVariableCycleCount === 0 ? describePollingSkip(block, cycleCount, {clock, workspace}) : [];
+
+        leave(withCycles(cycleCount, [...skipStatements, ...region.goTo({address, size, busState, variantIndex: 0})]));
+    };
 
     /** Register writes alone become selects. Any other effect of a conditional instruction opens an `if`. */
     const beginEffects = () => {
@@ -158,7 +166,26 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
         }
     };
 
+    /** A function that switches modes works on the stored registers, and leaves the cached ones stale, so it ends the block. */
+    const callSystem = (name, ...operands) => {
+        const isReturn = name === 'restoreStatus';
+
+        if (instruction.hasLeft || !(name in HOST_FUNCTION) || (isReturn && instruction.target === null)) {
+            return leaveToInterpreter();
+        }
+
+        beginEffects();
+        instruction.writes.splice(0).forEach(({register, value}) => cache.set(register, value));
+        cache.flush();
+        block.effects.hasWrites = true;
+        instruction.endsBlock = isReturn || name === 'writeStatus';
+        instruction.targetSize = isReturn ? null : instruction.size;
+
+        return cache.evaluate(callImport(HOST_FUNCTION[name], instruction.endsBlock ? [...operands, cycleCount] : operands));
+    };
+
     const block = {
+        effects: {hasWrites: false, deviceReadCount: 0},
         cache,
         emit,
         spendCycles,
@@ -174,7 +201,7 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
     };
 
     const cpu = {
-        ...createMemoryAccesses(block, {memory, workspace}),
+        ...createMemoryAccesses(block, {clock, memory, workspace}),
         instructionSize: 0,
         evaluate: cache.evaluate,
         getRegister: (register) => (register === PC ? getProgramCounter() : cache.get(register)),
@@ -193,8 +220,8 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
             instruction.targetSize = isConstant(target) ? 4 >> (target & 1) : null;
             setRegister(THUMB, extractBits(target, 0));
         },
-        callSystem: leaveToInterpreter,
-        callSystemIf: (condition) => condition && leaveToInterpreter(),
+        callSystem,
+        callSystemIf: (condition, name) => condition && callSystem(name),
     };
 
     const jump = ({address, target, targetSize, continuesPrefetch}) => {
@@ -202,7 +229,7 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
             emit(storeField(views.openBus, OPEN_BUS_FIELD.BIOS_OPCODE, memory.readOpcode(getProgramCounter(), 4)));
         }
 
-        if (isConstant(target)) {
+        if (isConstant(target) && targetSize !== null) {
             const targetAddress = target & -targetSize;
 
             spendCycles(getTargetOperation(targetAddress, targetSize, continuesPrefetch));
@@ -281,10 +308,12 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
         return instruction;
     };
 
-    return (start, startRegion) => {
-        const {size} = start;
+    return (blockStart, blockRegion) => {
+        const {size} = blockStart;
 
-        region = startRegion;
+        start = blockStart;
+        region = blockRegion;
+        block.effects = {hasWrites: false, deviceReadCount: 0};
         statements = [];
         busState = start.busState;
         cycleCount = maxVariableCycleCount = maxCycleCount = 0;

@@ -3,6 +3,7 @@ import {BUS} from '../bus/index.js';
 import {REGISTER} from '../cpu/registers.js';
 import {CLOCK} from '../scheduler.js';
 import {compileDispatcher, getResultExitIndex, getResultFunctionIndex} from './dispatcher.js';
+import {createHostFunctions} from './hostFunctions.js';
 import {COUNT_SHIFT, HOT_COUNT, RECORD} from './profile.js';
 import {createRegionBuilder} from './regionBuilder.js';
 import {MAX_REGION_COUNT, createRegionCache} from './regionCache.js';
@@ -19,6 +20,9 @@ const BATCH_THRESHOLD = 8192;
 /** Leaving translated code costs about as much as interpreting this many instructions. */
 const MISSING_ENTRY_COST = 8;
 
+/** Closer to the deadline than this, entering translated code is not worth its cost. */
+const MIN_RUN_CYCLES = 8;
+
 /** A region is translated again after this many exits caused by variants that it does not know. */
 const MAX_MISMATCH_COUNT = 256;
 
@@ -27,7 +31,7 @@ const MAX_OVERWRITE_COUNT = 4;
 const EXCLUSION_PERIOD_FRAMES = 1800;
 
 /** Interprets code while counting how often it runs, and translates what is hot to WebAssembly. Both leave exactly the same machine state. */
-export const createTranslator = (views, {cpu, bus, memory, workspace, profile}) => {
+export const createTranslator = (views, {cpu, bus, memory, scheduler, stability, workspace, profile, isInterruptDue, drawPendingLines}) => {
     const {registers, clock, bus: busFields} = views;
     const {pipeline} = cpu;
     const {trace} = bus;
@@ -62,29 +66,8 @@ export const createTranslator = (views, {cpu, bus, memory, workspace, profile}) 
     const {isTranslatable, buildRegion} = createRegionBuilder(views, {memory, workspace, profile, hasEntry: cache.hasEntry});
     const functionTable = new WebAssembly.Table({element: 'anyfunc', initial: MAX_REGION_COUNT});
     const dispatch = compileDispatcher(views, workspace, functionTable);
-
-    // A block adds its cycles to the clock only when it ends, so `cycleCount` says how far it has come.
-    const imports = {
-        readDevice: (address, byteCount, programCounter, cycleCount) => {
-            registers[PC] = programCounter;
-            clock[NOW] += cycleCount;
-
-            const value = memory.read(address, byteCount);
-
-            clock[NOW] -= cycleCount;
-
-            return value;
-        },
-        writeDevice: (address, value, byteCount, programCounter, cycleCount) => {
-            registers[PC] = programCounter;
-            clock[NOW] += cycleCount;
-            memory.write(address, value, byteCount);
-            clock[NOW] -= cycleCount;
-
-            return 0;
-        },
-        memory: workspace.wasmMemory,
-    };
+    const host = createHostFunctions(views, {cpu, memory, stability, workspace, isInterruptDue, drawPendingLines});
+    const imports = {...host.functions, memory: workspace.wasmMemory};
 
     const clearCache = () => {
         for (let functionIndex = 1; functionIndex <= cache.getRegionCount(); functionIndex++) {
@@ -168,7 +151,7 @@ export const createTranslator = (views, {cpu, bus, memory, workspace, profile}) 
 
         pipeline.moveTo(address);
 
-        if (record >> COUNT_SHIFT === HOT_COUNT && !(record & (IS_EXCLUDED | IS_IDLE_LOOP))) {
+        if (record >> COUNT_SHIFT === HOT_COUNT && !(record & (IS_EXCLUDED | IS_IDLE_LOOP)) && !host.isInterruptReturnAddress(address)) {
             queueSeed(address, true);
         }
     };
@@ -196,9 +179,11 @@ export const createTranslator = (views, {cpu, bus, memory, workspace, profile}) 
             return cache.reactivateAt(address);
         }
 
-        if (clock[NOW] >= clock[DEADLINE] || !pipeline.matchesMemory()) {
+        if (clock[NOW] + MIN_RUN_CYCLES >= clock[DEADLINE] || !pipeline.matchesMemory()) {
             return false;
         }
+
+        host.forgetLastRead();
 
         const result = dispatch(entryTable.getFunctionIndex(slot), entryTable.getLabel(slot));
         const region = cache.getRegion(getResultFunctionIndex(result));
@@ -208,6 +193,8 @@ export const createTranslator = (views, {cpu, bus, memory, workspace, profile}) 
         } else {
             handleExit(region, region.exits[getResultExitIndex(result)]);
         }
+
+        scheduler.updateDeadline();
 
         return true;
     };
@@ -226,6 +213,8 @@ export const createTranslator = (views, {cpu, bus, memory, workspace, profile}) 
             }
         },
 
+        /** How many iterations of a short loop take as long as proving that it is idle. */
+        iterationsPerProbe: 200,
         getRegionCount: cache.getActiveRegionCount,
         retireRegionsAt: cache.retireRegionsAt,
         handleCodeWrite: cache.handleWrite,
@@ -243,6 +232,7 @@ export const createInterpreterOnly = (cpu) => {
 
     return {
         execute: cpu.step,
+        iterationsPerProbe: 1,
         getRegionCount: () => 0,
         endFrame: ignore,
         retireRegionsAt: ignore,

@@ -1,14 +1,13 @@
 import {REGION, ROM_PAGE_SIZE, getRegion, isRomRegion} from '../bus/memoryMap.js';
 import {getAccessOperation} from '../bus/timing.js';
-import {and, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftRight, subtract} from '../cpu/expressions.js';
+import {add, and, isAtLeast, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftRight, subtract, xor} from '../cpu/expressions.js';
+import {CLOCK} from '../scheduler.js';
 import {WAITCNT} from '../systemControl.js';
-import {callImport, loadMemory, storeMemory} from './statements.js';
+import {HOST_FUNCTION, LAST_READ} from './hostFunctions.js';
+import {callImport, discard, loadField, loadMemory, runIf, setLocal, storeMemory} from './statements.js';
 
 const {EWRAM, IWRAM, IO, PALETTE, OAM, ROM, SAVE} = REGION;
 const REGISTER_LIST_BIT_COUNT = 16;
-
-/** The order of the functions that a region's module imports. */
-const IMPORT = {READ_DEVICE: 0, WRITE_DEVICE: 1};
 
 export const listSetBits = (mask, bitCount) => {
     const bits = [];
@@ -30,7 +29,7 @@ const isPlainForStore = (region, byteCount) => isWorkRam(region) || (region >= P
  * Translates loads and stores. Each is specialized to a region that the interpreter has seen it access, which makes its timing a constant.
  * Plain memory is accessed inline, and anything else through an imported function. `block` is the block being translated.
  */
-export const createMemoryAccesses = (block, {memory, workspace}) => {
+export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
     const {cache, emit} = block;
 
     const isOutsideRegion = (address, region) => isNotEqual(shiftRight(address, 24), region);
@@ -69,29 +68,57 @@ export const createMemoryAccesses = (block, {memory, workspace}) => {
         return cache.evaluate(loadMemory(byteCount, base + displacement, offset));
     };
 
+    const hasReached = (time) => isAtLeast(add(loadField(clock, CLOCK.NOW), block.getCycleCount()), time);
+
     /** The interpreter performs any store that would land on translated code. */
-    const prepareStores = (region, offset, wordCount) => {
+    const guardTranslatedCode = (region, offset, wordCount) => {
+        const mapBase = workspace.codeMap.byteOffset + memory.getMapping(region).base / 4;
+        let codeFlags = 0;
+
+        for (let index = 0; index < wordCount;) {
+            const flagCount = [4, 2, 1].find((count) => index + count <= wordCount);
+
+            codeFlags = or(loadMemory(flagCount, mapBase + index, shiftRight(offset, 2)), codeFlags);
+            index += flagCount;
+        }
+
+        block.interpretIf(codeFlags);
+    };
+
+    const prepareVideoWrite = (region) => {
+        emit(runIf(hasReached(loadField(workspace.nextDrawTime, 0)), [discard(callImport(HOST_FUNCTION.drawPendingLines, [block.getCycleCount()]))]));
+
         if (region === PALETTE || region === OAM) {
             emit(storeMemory(1, workspace.writtenRegions.byteOffset + region, 0, 1));
-        } else if (isWorkRam(region)) {
-            const mapBase = workspace.codeMap.byteOffset + memory.getMapping(region).base / 4;
-            let codeFlags = 0;
+        }
+    };
 
-            for (let index = 0; index < wordCount;) {
-                const flagCount = [4, 2, 1].find((count) => index + count <= wordCount);
+    const prepareStores = (region, offset, wordCount) => {
+        block.effects.hasWrites = true;
 
-                codeFlags = or(loadMemory(flagCount, mapBase + index, shiftRight(offset, 2)), codeFlags);
-                index += flagCount;
-            }
-
-            block.interpretIf(codeFlags);
+        if (isWorkRam(region)) {
+            guardTranslatedCode(region, offset, wordCount);
+        } else {
+            prepareVideoWrite(region);
         }
     };
 
     const storePlain = (region, offset, displacement, value, byteCount) =>
         emit(storeMemory(byteCount, memory.getMapping(region).base + displacement, offset, value));
 
-    const callDevice = (importIndex, ...operands) => cache.evaluate(callImport(importIndex, [...operands, block.getProgramCounter(), block.getCycleCount()]));
+    const callDevice = (importIndex, ...operands) => callImport(importIndex, [...operands, block.getProgramCounter(), block.getCycleCount()]);
+
+    const readDevice = (address, byteCount) => {
+        const loadLastRead = (field) => loadField(workspace.lastRead, field);
+        const isOtherRead = or(xor(loadLastRead(LAST_READ.PROGRAM_COUNTER), block.getProgramCounter()), xor(loadLastRead(LAST_READ.ADDRESS), address));
+        const hasExpired = hasReached(loadLastRead(LAST_READ.END_TIME));
+        const value = cache.evaluate(loadLastRead(LAST_READ.VALUE));
+
+        block.effects.deviceReadCount++;
+        emit(runIf(or(isOtherRead, hasExpired), [setLocal(value, callDevice(HOST_FUNCTION.readDevice, address, byteCount))]));
+
+        return value;
+    };
 
     const transferRegisters = (firstAddress, list, isStore, transferRegister) => {
         const listedRegisters = listSetBits(list, REGISTER_LIST_BIT_COUNT);
@@ -125,9 +152,7 @@ export const createMemoryAccesses = (block, {memory, workspace}) => {
 
             block.spendCycles(getAccessOperation(region, byteCount, false));
 
-            return isPlainForLoad(region)
-                ? loadPlain(region, getOffset(address, region, byteCount), 0, byteCount)
-                : callDevice(IMPORT.READ_DEVICE, address, byteCount);
+            return isPlainForLoad(region) ? loadPlain(region, getOffset(address, region, byteCount), 0, byteCount) : readDevice(address, byteCount);
         },
 
         store: (address, value, byteCount) => {
@@ -151,7 +176,8 @@ export const createMemoryAccesses = (block, {memory, workspace}) => {
                 prepareStores(region, offset, 1);
                 storePlain(region, offset, 0, value, byteCount);
             } else {
-                callDevice(IMPORT.WRITE_DEVICE, address, value, byteCount);
+                block.effects.hasWrites = true;
+                emit(discard(callDevice(HOST_FUNCTION.writeDevice, address, value, byteCount)));
             }
         },
 

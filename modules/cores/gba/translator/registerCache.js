@@ -12,6 +12,8 @@ const {NEGATIVE, CONTROL} = REGISTER;
 export const createRegisterCache = (registers, emit) => {
     let values = new Array(CONTROL).fill(null);
     let dirtyRegisters = 0;
+    let loadedRegisters = 0;
+    let changedRegisters = 0;
     let localCount = 0;
 
     const evaluate = (expression) => {
@@ -29,19 +31,30 @@ export const createRegisterCache = (registers, emit) => {
     return {
         evaluate,
         getLocalCount: () => localCount,
-        get: (register) => (values[register] ??= evaluate(loadField(registers, register))),
+
+        /** Whether the block has changed a register whose initial value it used. */
+        hasChangedInputs: () => (loadedRegisters & changedRegisters) !== 0,
+
+        get: (register) => {
+            if (values[register] === null) {
+                values[register] = evaluate(loadField(registers, register));
+                loadedRegisters |= 1 << register;
+            }
+
+            return values[register];
+        },
 
         set: (register, value) => {
             if (value !== values[register]) {
                 values[register] = register < NEGATIVE ? evaluate(value) : value;
                 dirtyRegisters |= 1 << register;
+                changedRegisters |= 1 << register;
             }
         },
 
         reset: () => {
             values.fill(null);
-            dirtyRegisters = 0;
-            localCount = 0;
+            dirtyRegisters = loadedRegisters = changedRegisters = localCount = 0;
         },
 
         /** Stores the changed registers, which must precede anything that can leave the block. */

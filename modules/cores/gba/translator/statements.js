@@ -15,6 +15,7 @@ export const addToField = (view, index, value) => storeField(view, index, add(lo
 
 export const callImport = (importIndex, operands) => createNode('call', importIndex, operands);
 export const callRegion = (functionIndex, label) => createNode('callIndirect', functionIndex, label);
+export const discard = (value) => createNode('discard', value);
 export const returnValue = (value) => createNode('return', value);
 
 export const runAll = (statements) => createNode('sequence', statements);

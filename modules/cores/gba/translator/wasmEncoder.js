@@ -21,6 +21,7 @@ const OPCODE = {
     RETURN: 0x0f,
     CALL: 0x10,
     CALL_INDIRECT: 0x11,
+    DROP: 0x1a,
     SELECT: 0x1b,
     LOCAL_GET: 0x20,
     LOCAL_SET: 0x21,
@@ -47,6 +48,7 @@ const OPERATOR_OPCODES = {
     add: 0x6a,
     subtract: 0x6b,
     multiply: 0x6c,
+    divideUnsigned: 0x6e,
     and: 0x71,
     or: 0x72,
     xor: 0x73,
@@ -201,6 +203,10 @@ const NODE_WRITERS = {
     callIndirect: ({first: functionIndex, second: label}) => {
         writeNodes([label, functionIndex]);
         writeBytes([OPCODE.CALL_INDIRECT, REGION_PARAMETER_COUNT, 0]);
+    },
+    discard: ({first: value}) => {
+        writeNode(value);
+        writeByte(OPCODE.DROP);
     },
     return: ({first: value}) => {
         writeNode(value);

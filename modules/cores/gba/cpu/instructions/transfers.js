@@ -45,8 +45,9 @@ export const describeSingleTransfer = (cpu, {isLoad, dataType, register, baseReg
 
 export const describeSwap = (cpu, {dataType, destination, source, baseRegister}) => {
     const address = cpu.getRegister(baseRegister);
-    const value = cpu.callSystem('swap', address, getRegisterAfterFetch(cpu, source), dataType.byteCount);
+    const value = cpu.load(address, dataType.byteCount);
 
+    cpu.store(address, getRegisterAfterFetch(cpu, source), dataType.byteCount, {isLocked: true});
     cpu.idle(1);
     cpu.setRegister(destination, dataType.extend(value, address));
 };
