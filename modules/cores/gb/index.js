@@ -1,5 +1,6 @@
 import {createBatterySave, loadBatterySave} from './cartridge/batterySave.js';
 import {createCartridge} from './cartridge/cartridge.js';
+import {warmUpInterpreter} from './cpu/warmUp.js';
 import {getRegisters, peekByte, pokeByte} from './debugAccess.js';
 import {MAX_RUN_DOTS, createFrameResult, runMachine} from './frameLoop.js';
 import {setKeys} from './joypad.js';
@@ -32,6 +33,8 @@ export const createGbCore = (system, {now = Date.now, cameraFrame = null} = {}) 
         exchange: (value) => exchangeWithExternalClock(getMachine(), value),
         isReady: () => isAwaitingExternalClock(getMachine()),
     };
+
+    warmUpInterpreter();
 
     return {
         load: (rom, battery, overrides) => {

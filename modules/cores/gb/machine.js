@@ -3,6 +3,7 @@ import {UNMAPPED, updateDirectAccess} from './bus/memoryMap.js';
 import {listPorts} from './bus/ports.js';
 import {updateRomOffsets} from './cartridge/cartridge.js';
 import {isColorGame} from './cartridge/header.js';
+import {createInterpreterCalls} from './cpu/interpreter.js';
 import {findNextEvent} from './scheduler.js';
 import {createSound} from './sound/index.js';
 import {MAX_LINE_OBJECTS, defineStateParts} from './state.js';
@@ -31,6 +32,7 @@ export const createMachine = (systemName, cartridge, host) => {
         state,
         rom: cartridge.rom,
         ports: listPorts(isColor, isColorMode),
+        interpreterCalls: createInterpreterCalls(),
         sound: createSound(views, {isColor}),
 
         // Machine state.

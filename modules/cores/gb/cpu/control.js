@@ -51,7 +51,7 @@ const runInstructions = (machine, endTime) => {
         }
     }
 
-    interpret(machine);
+    interpret(machine, machine.interpreterCalls);
 };
 
 /** Runs to the first instruction boundary at or after `endTime`, the end of the frame, or a wait for the link peer. */

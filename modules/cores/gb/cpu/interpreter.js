@@ -1,7 +1,6 @@
 import {readBus, readBusWhileStepping, writeBus} from '../bus/bus.js';
 import {readPort, writePort} from '../bus/ports.js';
 import {ADDRESS} from '../registers.js';
-import {interruptExecution} from '../scheduler.js';
 import {CPU, PAIR, TIME} from '../state.js';
 import {NEVER} from '../timing.js';
 import {corruptOamByWrite} from '../video/oamCorruption.js';
@@ -30,7 +29,7 @@ const emitInstruction = ({byteLength, source}) => `pc = (pc + ${byteLength}) & 0
 /** An iteration that changes no memory and ends with the registers it began with will repeat until one of its inputs changes. */
 const SKIP_POLLING_LOOP = `
     if (changes === 0 && pc === loop[0] && registerWords[0] === loop[1] && registerWords[1] === loop[2] && pairs[${PAIR.SP}] === loop[3]) {
-        time = (time + getSkippableTicks(machine, time - loop[4], time)) | 0;
+        time = (time + calls.getSkippableTicks(machine, time - loop[4], time)) | 0;
     }
     loop[0] = pc;
     loop[1] = registerWords[0];
@@ -48,40 +47,52 @@ const FETCH_NEXT_INSTRUCTION = `
         instruction = machine.ioView.getInt32(pc & 0xff, true);
     } else {
         index = pc + workRamOffsets[pc >> 12];
-        instruction = index >= 0 && (pc & 0xfff) < 0xffd ? machine.workRamView.getInt32(index, true) : fetchInstruction(machine, pc, time) | 0;
+        instruction = index >= 0 && (pc & 0xfff) < 0xffd ? machine.workRamView.getInt32(index, true) : calls.fetchInstruction(machine, pc, time) | 0;
     }`;
 
 const INTERPRETER_SOURCE = `
     'use strict';
-    return function interpret(machine) {
-        const {registers, pairs, registerWords, io, workRam, workRamOffsets, romView, romOffsets, loopSnapshot: loop} = machine;
-        const cycle = machine.timing.cycle & 0xff;
-        let pc = pairs[${PAIR.PC}];
-        let time = machine.times[${TIME.NOW}];
-        let changes = 1;
-        let instruction = fetchInstruction(machine, pc, time) | 0;
+    const {registers, pairs, registerWords, io, workRam, workRamOffsets, romView, romOffsets, loopSnapshot: loop} = machine;
+    const cycle = machine.timing.cycle & 0xff;
+    let pc = pairs[${PAIR.PC}];
+    let time = machine.times[${TIME.NOW}];
+    let changes = 1;
+    let instruction = calls.fetchInstruction(machine, pc, time) | 0;
 
-        for (;;) {
-            let address = 0, index = 0, value = 0, result = 0, hasJumpedBack = false;
+    for (;;) {
+        let address = 0, index = 0, value = 0, result = 0;
 
-            ${emitSwitch('instruction & 0xff', INSTRUCTIONS.map(emitInstruction))}
-            if (hasJumpedBack) {${SKIP_POLLING_LOOP}}
-            if (time >= machine.deadline) {
-                break;
+        next: {
+            jumpedBack: {
+                ${emitSwitch('instruction & 0xff', INSTRUCTIONS.map(emitInstruction))}
+                break next;
             }
-            ${FETCH_NEXT_INSTRUCTION}
-            instruction &= 0xffffff;
+            ${SKIP_POLLING_LOOP}
         }
+        if (time >= machine.deadline) {
+            break;
+        }
+        ${FETCH_NEXT_INSTRUCTION}
+        instruction &= 0xffffff;
+    }
 
-        pairs[${PAIR.PC}] = pc;
-        machine.times[${TIME.NOW}] = time;
-    };`;
+    pairs[${PAIR.PC}] = pc;
+    machine.times[${TIME.NOW}] = time;`;
 
-const DEPENDENCIES = {corruptOamByWrite, fetchInstruction, getSkippableTicks, interruptExecution, readBus, readBusWhileStepping, readPort, writeBus, writePort};
+export const createInterpreterCalls = () => ({
+    corruptOamByWrite,
+    fetchInstruction,
+    getSkippableTicks,
+    readBus,
+    readBusWhileStepping,
+    readPort,
+    writeBus,
+    writePort,
+});
 
 /**
- * `interpret(machine)` runs at least one instruction, and goes on until `machine.deadline`.
+ * `interpret(machine, calls)` runs at least one instruction, and goes on until `machine.deadline`.
  * It is generated so that the instruction set is written once per family, yet runs as one switch. No ROM data enters the source.
  */
 // eslint-disable-next-line no-new-func
-export const interpret = new Function(...Object.keys(DEPENDENCIES), INTERPRETER_SOURCE)(...Object.values(DEPENDENCIES));
+export const interpret = new Function('machine', 'calls', INTERPRETER_SOURCE);

@@ -69,9 +69,8 @@ const enterStop = (machine) => {
         }
     }
 
-    if (isSelectedKeyHeld(machine)) {
-        suspendCpu(machine, CPU_MODE.HALTED);
-    } else if (machine.io[IO.KEY1] & KEY1.SWITCH_ARMED) {
+    // Hardware skips the switch while a selected key is held, which hangs a game that is started with a finger on a button.
+    if (machine.io[IO.KEY1] & KEY1.SWITCH_ARMED) {
         suspendCpu(machine, CPU_MODE.HALTED);
         switchSpeed(machine, times[TIME.NOW]);
         times[TIME.HALT_END] = times[TIME.NOW] + SPEED_SWITCH_CYCLES * machine.timing.cycle;
@@ -79,6 +78,8 @@ const enterStop = (machine) => {
         if (isDoubleSpeed(machine)) {
             abortRequestedVramDma(machine);
         }
+    } else if (isSelectedKeyHeld(machine)) {
+        suspendCpu(machine, CPU_MODE.HALTED);
     } else {
         resetDivider(machine, times[TIME.NOW]);
         suspendCpu(machine, CPU_MODE.STOPPED);

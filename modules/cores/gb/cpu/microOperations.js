@@ -6,7 +6,7 @@ import {CPU, CPU_MODE, PAIR} from '../state.js';
 // Writes accumulate changed bits in `changes`, which tells the polling-loop check that an iteration did something.
 
 const SP = `pairs[${PAIR.SP}]`;
-const EXIT = 'interruptExecution(machine);';
+const EXIT = 'machine.deadline = 0;';
 
 export const IMMEDIATE_BYTE = '((instruction >> 8) & 0xff)';
 export const IMMEDIATE_OFFSET = '((instruction << 16) >> 24)';
@@ -22,7 +22,7 @@ export const emitModeChange = (modeName) => `machine.cpu[${CPU.MODE}] = ${CPU_MO
 export const emitRead = (address, busFunction = 'readBus') => `
     address = ${address};
     index = address + workRamOffsets[address >> 12];
-    value = index >= 0 ? workRam[index] : ${busFunction}(machine, address, time) | 0;
+    value = index >= 0 ? workRam[index] : calls.${busFunction}(machine, address, time) | 0;
     ${IDLE}`;
 
 export const emitWrite = (address, value) => `
@@ -34,13 +34,13 @@ export const emitWrite = (address, value) => `
         workRam[index] = value;
     } else {
         changes = 1;
-        writeBus(machine, address, value, time);
+        calls.writeBus(machine, address, value, time);
     }
     ${IDLE}`;
 
 export const emitReadHigh = (lowByte) => `
     index = ${lowByte};
-    value = index >= ${IO.HIGH_RAM} ? io[index] : readPort(machine, index, time) | 0;
+    value = index >= ${IO.HIGH_RAM} ? io[index] : calls.readPort(machine, index, time) | 0;
     ${IDLE}`;
 
 export const emitWriteHigh = (lowByte, value) => `
@@ -50,7 +50,7 @@ export const emitWriteHigh = (lowByte, value) => `
         io[index] = ${value};
     } else {
         changes = 1;
-        writePort(machine, index, ${value}, time);
+        calls.writePort(machine, index, ${value}, time);
     }
     ${IDLE}`;
 
@@ -63,7 +63,7 @@ export const emitAddressStep = (pair, step) => `
     ${pair} = address + ${step};
     if (address >> 8 === ${ADDRESS.OAM >> 8}) {
         changes = 1;
-        corruptOamByWrite(machine, time);
+        calls.corruptOamByWrite(machine, time);
     }
     ${IDLE}`;
 
@@ -79,8 +79,11 @@ export const emitPop = () => `
     ${emitRead('(address + 1) & 0xffff')}
     result |= value << 8;`;
 
+/** A backward jump leaves through the polling-loop check. */
 export const emitJump = (target) => `
-    address = ${target};
-    hasJumpedBack = address < pc;
-    pc = address;
-    ${IDLE}`;
+    address = pc;
+    pc = ${target};
+    ${IDLE}
+    if (pc < address) {
+        break jumpedBack;
+    }`;
