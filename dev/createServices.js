@@ -6,6 +6,7 @@ import {createGamepadStandIn} from './standIns/gamepad.js';
 import {createHapticsStandIn} from './standIns/haptics.js';
 import {createIncomingFilesStandIn} from './standIns/incomingFiles.js';
 import {createIndexedDbStore} from './standIns/keyValueStores.js';
+import {createLinkStandIn} from './standIns/link.js';
 import {createPickerStandIn} from './standIns/picker.js';
 import {createPurchasesStandIn} from './standIns/purchases.js';
 import {createRecordsStandIn} from './standIns/records.js';
@@ -25,6 +26,7 @@ export const createBrowserServices = (deviceName) => {
         gamepad: createGamepadStandIn(),
         haptics: createHapticsStandIn(),
         incomingFiles: createIncomingFilesStandIn({files}),
+        link: createLinkStandIn({deviceName, channel: new BroadcastChannel('cartwheel-link')}),
         picker: createPickerStandIn({files}),
         purchases: createPurchasesStandIn({accountStore: createIndexedDbStore('cartwheel-store-account'), deviceName}),
         records: createRecordsStandIn(createIndexedDbStore(`cartwheel-records-${deviceName}`)),

@@ -2,10 +2,12 @@ import {configureStore} from '@reduxjs/toolkit';
 import {createRecordStore} from './database/recordStore.js';
 import {createSaveStore} from './database/saveStore.js';
 import {TEMPORARY_DIRECTORY} from './interfaces/files.js';
+import {createLinkController} from './lib/link/linkController.js';
 import {createSessionClient} from './lib/session/sessionClient.js';
 import {describeStorageError} from './lib/text/describeStorageError.js';
 import {entitlementVerified, refreshEntitlement} from './reducers/entitlement.js';
 import {PERSISTED_SLICES, rootReducer} from './reducers/index.js';
+import {connectLink} from './reducers/link.js';
 import {refreshSaves} from './reducers/saves.js';
 import {connectSession} from './reducers/session.js';
 
@@ -26,13 +28,15 @@ const persistRecords = (store, {flushRecords, notify}) => {
     });
 };
 
-/** Builds the store on the entry point's services. Resolves to `{store, services}`, with `saveStore`, `session` and `flushRecords` added. */
+/** Builds the store on the entry point's services. Resolves to `{store, services}`, with `saveStore`, `session`, `linkController` and `flushRecords` added. */
 export const startRuntime = async (platformServices) => {
     const recordStore = createRecordStore(platformServices.records, PERSISTED_SLICES);
+    const session = createSessionClient();
     const services = {
         ...platformServices,
         saveStore: createSaveStore(platformServices),
-        session: createSessionClient(),
+        session,
+        linkController: createLinkController({...platformServices, session}),
         flushRecords: () => recordStore.saveState(store.getState),
     };
     const store = configureStore({
@@ -45,6 +49,7 @@ export const startRuntime = async (platformServices) => {
     await services.files.remove(TEMPORARY_DIRECTORY);
     persistRecords(store, services);
     store.dispatch(connectSession());
+    store.dispatch(connectLink());
     services.saveStore.subscribe((gameId) => store.dispatch(refreshSaves(gameId)));
     services.purchases.subscribe((entitlement) => store.dispatch(entitlementVerified(entitlement)));
     store.dispatch(refreshEntitlement());

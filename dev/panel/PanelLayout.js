@@ -13,6 +13,7 @@ import {CartridgesPanel} from './CartridgesPanel.js';
 import {DevicePanel} from './DevicePanel.js';
 import {GamepadPanel} from './GamepadPanel.js';
 import {KeyboardPanel} from './KeyboardPanel.js';
+import {LinkPanel} from './LinkPanel.js';
 import {StorePanel} from './StorePanel.js';
 import {WatchDock} from './WatchDock.js';
 import {WatchPanel} from './WatchPanel.js';
@@ -56,6 +57,7 @@ export const PanelLayout = ({services, deviceName, children}) => {
                             <GamepadPanel />
                             <StorePanel />
                             <WatchPanel />
+                            <LinkPanel />
                             <DevicePanel deviceName={deviceName} />
                         </ScrollView>
                     ) : (

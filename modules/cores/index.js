@@ -2,6 +2,9 @@ import {createCheatEngine} from './cheats/index.js';
 import {createGbCore} from './gb/index.js';
 import {createGbaCore} from './gba/index.js';
 
+/** Increase this in each release that changes what a machine computes. Two devices mirror each other's machines only at the same version. */
+const CORE_VERSION = 1;
+
 const MACHINE_FACTORIES = new Map([
     ['gb', (options) => createGbCore('gb', options)],
     ['gbc', (options) => createGbCore('gbc', options)],
@@ -22,5 +25,5 @@ export const createCore = (system, options = {}) => {
         handleRomLoaded();
     };
 
-    return {...machine, load, setCheats, pressCheatButton};
+    return {...machine, version: CORE_VERSION, load, setCheats, pressCheatButton};
 };

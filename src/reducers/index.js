@@ -4,6 +4,7 @@ import {controlProfileReducer} from './controlProfile.js';
 import {entitlementReducer} from './entitlement.js';
 import {gamesReducer} from './games.js';
 import {importsReducer} from './imports.js';
+import {linkReducer} from './link.js';
 import {savesReducer} from './saves.js';
 import {sessionReducer} from './session.js';
 import {settingsReducer} from './settings.js';
@@ -15,6 +16,7 @@ export const rootReducer = combineReducers({
     entitlement: entitlementReducer,
     games: gamesReducer,
     imports: importsReducer,
+    link: linkReducer,
     saves: savesReducer,
     session: sessionReducer,
     settings: settingsReducer,

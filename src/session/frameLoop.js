@@ -10,11 +10,15 @@ const MAX_FAST_FORWARD_SLICE_MS = 24;
 // Performance mode draws alternate frames. An odd period swaps which ones, so that sprites that flicker stay visible.
 const FRAME_SKIP_PERIOD = 15;
 
+// Frames that had to wait for the link peer run as soon as it answers. Any more than these are skipped, and the game slows down.
+const MAX_OVERDUE_FRAME_COUNT = 2;
+
 /** Runs the frames that are due on each display tick: forwards at the chosen speed, or backwards while rewinding. */
 export const createFrameLoop = (session) => {
     const pacer = createPacer();
     const frameOptions = {video: true, audio: true};
     let drawableFrameIndex = 0;
+    let overdueFrameCount = 0;
 
     const isFrameSkipped = () => session.settings.performanceMode && (drawableFrameIndex++ % FRAME_SKIP_PERIOD) % 2 === 1;
 
@@ -69,6 +73,17 @@ export const createFrameLoop = (session) => {
         }
     };
 
+    /** Every frame is drawn, because any of them can be the last before a wait. */
+    const runLinked = (dueFrameCount) => {
+        let remainingFrameCount = overdueFrameCount + dueFrameCount;
+
+        while (remainingFrameCount > 0 && runFrame(true, session.settings.volume > 0)) {
+            remainingFrameCount--;
+        }
+
+        overdueFrameCount = Math.min(remainingFrameCount, MAX_OVERDUE_FRAME_COUNT);
+    };
+
     const runBackwards = (elapsedMs) => {
         const entryCount = pacer.takeDueFrameCount(elapsedMs, 1);
         const snapshot = entryCount > 0 && session.game.rewindBuffer.stepBack(entryCount);
@@ -83,10 +98,14 @@ export const createFrameLoop = (session) => {
 
         if (state === SESSION_STATE.REWINDING) {
             runBackwards(elapsedMs);
+        } else if (state === SESSION_STATE.RUNNING && session.getStatus().isLinked) {
+            runLinked(pacer.takeDueFrameCount(elapsedMs, 1));
         } else if (state === SESSION_STATE.RUNNING || state === SESSION_STATE.FAST_FORWARD) {
             runForwards(elapsedMs);
         }
     };
+
+    session.on('linkProgress', () => runTick(0));
 
     return {runTick};
 };

@@ -9,6 +9,7 @@ import {ControlsScreen} from '../Screens/ControlsScreen.js';
 import {GameDetailScreen} from '../Screens/GameDetailScreen.js';
 import {CustomLayoutScreen} from '../Screens/CustomLayoutScreen.js';
 import {LibraryScreen} from '../Screens/LibraryScreen.js';
+import {LinkScreen} from '../Screens/LinkScreen.js';
 import {PlayerScreen} from '../Screens/PlayerScreen.js';
 import {ProScreen} from '../Screens/ProScreen.js';
 import {SaveHistoryScreen} from '../Screens/SaveHistoryScreen.js';
@@ -48,6 +49,7 @@ export const AppNavigator = () => {
                 <Stack.Screen name="CheatEditor" component={CheatEditorScreen} />
                 <Stack.Screen name="Controls" component={ControlsScreen} />
                 <Stack.Screen name="CustomLayout" component={CustomLayoutScreen} options={CONTROLS_SURFACE_OPTIONS} />
+                <Stack.Screen name="Link" component={LinkScreen} />
                 <Stack.Screen name="Watch" component={WatchScreen} />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
                 <Stack.Screen name="Pro" component={ProScreen} />

@@ -16,6 +16,7 @@ const DESTINATIONS = [
     {label: 'Load state', icon: 'history', route: 'SaveStates', breaksLink: true},
     {label: 'Cheats', icon: 'auto-fix', route: 'Cheats'},
     {label: 'Controls', icon: 'controller-classic-outline', route: 'Controls'},
+    {label: 'Link', icon: 'connection', route: 'Link', feature: 'link'},
     {label: 'Watch', icon: 'watch', route: 'Watch', feature: 'watch'},
 ];
 
@@ -43,7 +44,7 @@ export const PlayerMenu = ({game, isVisible, isLinked, onResume, onRestart}) => 
                         onPress={() => navigation.navigate(isFeatureUnlocked(feature, isPro) ? route : 'Pro', {gameId: game.id})}
                     />
                 ))}
-                <MenuTile label="Restart" icon="restart" onPress={onRestart} />
+                <MenuTile label="Restart" icon="restart" disabled={isLinked} onPress={onRestart} />
                 <MenuTile label="Quit" icon="exit-to-app" onPress={() => navigation.popToTop()} />
             </Grid>
         </Sheet>

@@ -10,6 +10,7 @@ import {selectGame} from '../../reducers/games.js';
 import {selectIsGameLoaded, selectSession} from '../../reducers/session.js';
 import {SESSION_STATE, isPlayingState} from '../../session/sessionState.js';
 import {SPACING} from '../../theme/tokens.js';
+import {LinkIndicator} from '../LinkPlay/LinkIndicator.js';
 import {LoadingState} from '../LoadingState/LoadingState.js';
 import {PlayerControls} from '../Player/PlayerControls.js';
 import {PlayerError} from '../Player/PlayerError.js';
@@ -80,6 +81,7 @@ export const PlayerScreen = ({route}) => {
             <View style={[getFrameStyle(layout.statusRect), styles.status]}>
                 {state === SESSION_STATE.FAST_FORWARD && <SpeedIndicator key={speed} speed={speed} />}
                 <RewindIndicator isVisible={state === SESSION_STATE.REWINDING} />
+                <LinkIndicator />
                 <WatchIndicator />
             </View>
             {error && (
