@@ -22,7 +22,7 @@ import {WatchTips} from '../WatchPlay/WatchTips.js';
 import {useWatchStatusPolling} from '../WatchPlay/useWatchStatusPolling.js';
 
 const TITLE = 'Watch play';
-const PREVIEW_WIDTH = {min: 160, max: 356};
+const PREVIEW_WIDTH = {min: 160, max: 308};
 const PREVIEW_HEIGHT_SHARE = {portrait: 0.26, landscape: 0.44};
 
 const styles = StyleSheet.create({
@@ -79,7 +79,7 @@ const UnlockedWatchScreen = ({game}) => {
                 </View>
                 <View style={[styles.stack, isLandscape && styles.column]}>
                     {isLandscape && actions}
-                    {isConnected && isPaused && (
+                    {watch.isStreaming && isPaused && (
                         <Banner tone="warning" icon="pause" title="The game is paused" action={{label: 'Resume', onPress: () => session.send('resume')}} />
                     )}
                     {isConnected && <StreamStatistics report={watch.report} />}

@@ -10,7 +10,7 @@ export const WatchIndicator = () => {
 
     return isStreaming ? (
         <View accessible role="img" aria-label={isConnected ? 'Streaming to your watch' : 'Waiting for your watch'}>
-            <Icon name={isConnected ? 'watch-vibrate' : 'watch-vibrate-off'} size={18} color={isConnected ? 'secondAccent' : 'muted'} />
+            <Icon name={isConnected ? 'watch' : 'watch-vibrate-off'} size={18} color={isConnected ? 'secondAccent' : 'muted'} />
         </View>
     ) : null;
 };

@@ -7,7 +7,7 @@ const STATUS_DESCRIPTIONS = {
         icon: 'link-variant-off',
         color: 'muted',
         title: 'No watch found',
-        message: 'Pair a watch with this phone in its own app, then come back here.',
+        message: 'Pair a watch with this phone, then come back.',
     },
     [WATCH_STATUS.NOT_INSTALLED]: {
         icon: 'tray-arrow-down',
@@ -25,13 +25,21 @@ const STATUS_DESCRIPTIONS = {
 };
 
 const STREAMING = {icon: 'access-point', color: 'secondAccent', title: 'Streaming to your watch', message: 'Keep Cartwheel open on this phone.'};
-const WAITING = {icon: 'access-point', color: 'accent', title: 'Waiting for your watch', message: 'Raise it with Cartwheel open. Streaming resumes by itself.'};
+const WAITING = {
+    icon: 'access-point',
+    color: 'accent',
+    title: 'Waiting for your watch',
+    message: 'Raise your wrist and open Cartwheel on the watch. Streaming resumes by itself.',
+};
 
 const LINK_QUALITIES = [
     {maxRoundTripMs: 150, label: 'Good link', color: 'secondAccent'},
     {maxRoundTripMs: 400, label: 'Fair link', color: 'accent'},
     {maxRoundTripMs: Infinity, label: 'Weak link', color: 'danger'},
 ];
+
+/** A watch sleeps while its wearer looks at the phone, so a stream can start before the watch is in reach. */
+export const canStream = (status) => status === WATCH_STATUS.PAIRED || status === WATCH_STATUS.OUT_OF_REACH;
 
 /** Returns the `{icon, color, title, message}` for the watch slice. */
 export const describeWatch = ({status, isStreaming, report}) => {
@@ -41,8 +49,5 @@ export const describeWatch = ({status, isStreaming, report}) => {
 
     return isStreaming && canStream(status) ? WAITING : (STATUS_DESCRIPTIONS[status] ?? SEARCHING);
 };
-
-/** A watch sleeps while its wearer looks at the phone, so a stream can start before the watch is in reach. */
-export const canStream = (status) => status === WATCH_STATUS.PAIRED || status === WATCH_STATUS.OUT_OF_REACH;
 
 export const describeLinkQuality = (roundTripMs) => LINK_QUALITIES.find(({maxRoundTripMs}) => roundTripMs <= maxRoundTripMs);

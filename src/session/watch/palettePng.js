@@ -5,6 +5,7 @@ import {Zlib, strToU8} from 'fflate';
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const COLOR_TYPE_PALETTE = 3;
 const BIT_DEPTHS = [1, 2, 4, 8];
+const ROWS_PER_STEP = 256;
 
 // The least input for which fflate emits a block.
 const STEP_BYTE_LENGTH = 8192;
@@ -17,27 +18,35 @@ const createChunk = (type, data) => {
     return concatBytes(encodeUint32(data.length), body, encodeUint32(CRC32.buf(body)));
 };
 
+const packRow = (indexes, bitDepth, bytes) => {
+    for (let column = 0; column < indexes.length; column++) {
+        const bitOffset = column * bitDepth;
+
+        bytes[bitOffset >> 3] |= indexes[column] << (8 - bitDepth - (bitOffset & 7));
+    }
+};
+
 /** Each scanline starts with filter type 0. The predicting filters make palette pictures larger. */
-const packScanlines = ({width, height, indexes}, bitDepth) => {
+function* packScanlinesInSteps({width, height, indexes}, bitDepth) {
     const stride = 1 + Math.ceil((width * bitDepth) / 8);
     const scanlines = new Uint8Array(stride * height);
 
     for (let row = 0; row < height; row++) {
-        for (let column = 0; column < width; column++) {
-            const bitOffset = column * bitDepth;
+        packRow(indexes.subarray(row * width, (row + 1) * width), bitDepth, scanlines.subarray(row * stride + 1));
 
-            scanlines[row * stride + 1 + (bitOffset >> 3)] |= indexes[row * width + column] << (8 - bitDepth - (bitOffset & 7));
+        if ((row + 1) % ROWS_PER_STEP === 0) {
+            yield;
         }
     }
 
     return scanlines;
-};
+}
 
 /** Returns the PNG of `{width, height, palette, indexes}`. The PNG libraries encode in one call, which cannot be spread over display frames. */
 export function* encodePalettePngInSteps(picture) {
     const {width, height, palette} = picture;
     const bitDepth = BIT_DEPTHS.find((depth) => palette.length <= 1 << depth);
-    const scanlines = packScanlines(picture, bitDepth);
+    const scanlines = yield* packScanlinesInSteps(picture, bitDepth);
     const compressedParts = [];
     const compressor = new Zlib({level: 6, mem: 3}, (part) => compressedParts.push(part));
 

@@ -10,8 +10,8 @@ export const QUALITY_LEVELS = [
     {scale: 1, colorCount: 32},
     {scale: 1, colorCount: 16},
     {scale: 1, colorCount: 8},
-    {scale: 1, colorCount: 5},
-    {scale: 3 / 4, colorCount: 6},
+    {scale: 1, colorCount: 4},
+    {scale: 3 / 4, colorCount: 4},
     {scale: 2 / 3, colorCount: 4},
 ];
 

@@ -11,13 +11,13 @@ const paletteIndexes = new Uint8Array(BIN_COUNT);
 
 const getBin = (color) => ((color >> 3) & 0x001f) | ((color >> 6) & 0x03e0) | ((color >> 9) & 0x7c00);
 
-/** Squared distance, with the channels weighted roughly by their share of brightness. */
+/** Squared distance, with the channels weighted roughly as the eye weighs them. */
 const getColorDistance = (first, second) => {
     const red = (first & 0xff) - (second & 0xff);
     const green = ((first >> 8) & 0xff) - ((second >> 8) & 0xff);
     const blue = ((first >> 16) & 0xff) - ((second >> 16) & 0xff);
 
-    return 3 * red * red + 6 * green * green + blue * blue;
+    return 3 * red * red + 4 * green * green + 2 * blue * blue;
 };
 
 const createHistogram = (rgbaPixels) => {

@@ -73,7 +73,9 @@ const startStream = (session, {streamId, system}) => {
         session.notifyApp('watchFrame', {streamId, state, system, inputSequence: input.getSequence(), ...frame});
     };
 
-    const streamer = createStreamer({getTime, getPicture: () => session.picture.getCurrent(), sendFrame});
+    // During AI Play the picture is not of the player's game.
+    const getPicture = () => (session.getStatus().isAiPlaying ? null : session.picture.getCurrent());
+    const streamer = createStreamer({getTime, getPicture, sendFrame});
     const reportIfDue = createReporter(session, streamer);
 
     const stopFunctions = [
