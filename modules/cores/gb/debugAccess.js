@@ -4,6 +4,7 @@ import {getRamIndex, loadRamByte, storeRamByte} from './cartridge/banks.js';
 import {refreshDerivedState} from './machine.js';
 import {ADDRESS} from './registers.js';
 import {CPU, PAIR, REGISTER, TIME} from './state.js';
+import {invalidateObjectBands} from './video/objectBands.js';
 
 // Access from outside the machine, for cheats and tests. It takes no time and ignores locks.
 
@@ -41,6 +42,7 @@ export const pokeByte = (machine, address, value, bank = MAPPED_BANK) => {
         writePort(machine, address & 0xff, value, machine.times[TIME.NOW]);
     } else if (address >= ADDRESS.OAM) {
         machine.oam[address & 0xff] = value;
+        invalidateObjectBands(machine);
     } else if (address >= ADDRESS.WORK_RAM) {
         machine.workRam[getWorkRamIndex(machine, address, selectBank(bank))] = value;
     } else if (address >= ADDRESS.CARTRIDGE_RAM) {

@@ -9,6 +9,7 @@ import {createSound} from './sound/index.js';
 import {MAX_LINE_OBJECTS, defineStateParts} from './state.js';
 import {selectTiming} from './systemClock.js';
 import {MONOCHROME_TIMING} from './timing.js';
+import {createObjectBands, invalidateObjectBands} from './video/objectBands.js';
 import {ALL_PALETTES} from './video/palettes.js';
 import {createScreen} from './video/screen.js';
 
@@ -71,13 +72,13 @@ export const createMachine = (systemName, cartridge, host) => {
         nextEventTime: 0,
         isBusShared: false,
         directRomEnd: 0,
+        objectBands: createObjectBands(),
         romOffsets: new Int32Array(2),
         workRamOffsets: new Int32Array(16).fill(UNMAPPED),
 
         // Working values and output of the current run.
         deadline: 0,
         stableTicks: 0,
-        loopSnapshot: new Int32Array(5),
         lineObjects: new Int32Array(MAX_LINE_OBJECTS),
         peekSnapshot: undefined,
         screen: createScreen(),
@@ -94,5 +95,6 @@ export const refreshDerivedState = (machine) => {
     findNextEvent(machine);
     updateDirectAccess(machine);
     updateRomOffsets(machine);
+    invalidateObjectBands(machine);
     machine.screen.stalePalettes = ALL_PALETTES;
 };

@@ -1,9 +1,9 @@
 import {defineArrayPart, defineFieldPart, defineFields} from '../shared/machineState.js';
 import {SOUND_STATE_PARTS} from './sound/index.js';
 
-/** Ordered so that a 16-bit view of the same bytes gives the pairs. */
-export const REGISTER = defineFields(['C', 'B', 'E', 'D', 'L', 'H', 'F', 'A', 'SP_LOW', 'SP_HIGH', 'PC_LOW', 'PC_HIGH']);
-export const PAIR = defineFields(['BC', 'DE', 'HL', 'AF', 'SP', 'PC']);
+/** Ordered so that a 16-bit view of the same bytes gives the pairs, and so that an opcode's operand field, with its low bit flipped, is an index. */
+export const REGISTER = defineFields(['C', 'B', 'E', 'D', 'L', 'H', 'A', 'F', 'SP_LOW', 'SP_HIGH', 'PC_LOW', 'PC_HIGH']);
+export const PAIR = defineFields(['BC', 'DE', 'HL', 'FA', 'SP', 'PC']);
 
 export const CPU = defineFields(['MODE', 'IME', 'IS_ENABLE_PENDING', 'HAS_PREFETCH', 'PREFETCHED_OPCODE']);
 export const CPU_MODE = defineFields(['RUNNING', 'ENTERING_HALT', 'ENTERING_STOP', 'HALTED', 'STOPPED', 'LOCKED']);

@@ -144,7 +144,18 @@ export const readPort = (machine, port, time) => {
         syncOamDma(machine, time);
     }
 
-    return machine.ports[port].read(machine, time, port);
+    // Games poll these two, and a direct call is much cheaper than one through the table.
+    if (port === IO.STAT) {
+        return readStatus(machine, time);
+    }
+
+    if (port === IO.LY) {
+        return readLine(machine, time);
+    }
+
+    const {read} = machine.ports[port];
+
+    return read === readStored ? machine.io[port] : read(machine, time, port);
 };
 
 export const writePort = (machine, port, value, time) => {

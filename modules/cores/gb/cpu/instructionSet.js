@@ -8,6 +8,7 @@ import {
     IMMEDIATE_OFFSET,
     IMMEDIATE_WORD,
     emitAddressStep,
+    emitDelayLoopSkip,
     emitJump,
     emitModeChange,
     emitPop,
@@ -21,19 +22,21 @@ import {
 
 // Each SM83 instruction, as the JavaScript statements that follow the fetch of its opcode and operands.
 
-const [B, C, D, E, H, L, F, A] = [...'BCDEHLFA'].map((name) => `registers[${REGISTER[name]}]`);
-const [BC, DE, HL, AF, SP] = ['BC', 'DE', 'HL', 'AF', 'SP'].map((name) => `pairs[${PAIR[name]}]`);
+const [A, C, F] = [...'ACF'].map((name) => `registers[${REGISTER[name]}]`);
+const [HL, SP] = ['HL', 'SP'].map((name) => `pairs[${PAIR[name]}]`);
 const [ZERO, SUBTRACT, HALF_CARRY, CARRY] = [0x80, 0x40, 0x20, 0x10];
 
-const AT_HL = '[hl]';
-const OPERANDS = [B, C, D, E, H, L, AT_HL, A];
-const CONDITIONS = [`!(${F} & ${ZERO})`, `${F} & ${ZERO}`, `!(${F} & ${CARRY})`, `${F} & ${CARRY}`];
+// Operands that are decoded from the instruction as it runs.
+const SOURCE = 'registers[(instruction ^ 1) & 7]';
+const TARGET = 'registers[((instruction >> 3) ^ 1) & 7]';
+const PREFIXED_OPERAND = 'registers[((instruction >> 8) ^ 1) & 7]';
+const OPERAND_PAIR = 'pairs[(instruction >> 4) & 3]';
+const PAIR_STEP = '(1 - ((instruction >> 2) & 2))';
+const HL_STEP = '(1 - ((instruction >> 3) & 2))';
+const IS_CONDITION_MET = `(((${F} >> (7 - ((instruction >> 4) & 1) * 3)) ^ (instruction >> 3)) & 1) === 0`;
+
 const CARRY_BIT = `((${F} >> 4) & 1)`;
 const ZERO_FLAG = `((((result & 0xff) - 1) >> 8) & ${ZERO})`;
-
-const emitLoad = (operand) => (operand === AT_HL ? emitRead(HL) : `value = ${operand};`);
-
-const emitStore = (operand, source) => (operand === AT_HL ? emitWrite(HL, source) : `${operand} = ${source};`);
 
 /** `carries` has a bit set wherever a carry or borrow entered that bit of an 8-bit sum. */
 const emitCarryFlags = (carries) => `(((${carries}) & 0x10) << 1) | (((${carries}) >> 4) & ${CARRY})`;
@@ -68,11 +71,10 @@ const SHIFT_OPERATIONS = Object.values({
     srl: emitShiftRight('0'),
 });
 
-const emitCount = (operand, step, flags) => `
-    ${emitLoad(operand)}
-    result = value + ${step};
-    ${F} = (${F} & ${CARRY}) | ${ZERO_FLAG} | ${flags} | (((value ^ result) & 0x10) << 1);
-    ${emitStore(operand, 'result & 0xff')}`;
+/** INC, or DEC when bit 0 of the opcode is set. */
+const COUNT = `
+    result = value + 1 - ((instruction & 1) << 1);
+    ${F} = (${F} & ${CARRY}) | ${ZERO_FLAG} | ((instruction & 1) << 6) | (((value ^ result) & 0x10) << 1);`;
 
 const emitAddToHl = (pair) => `
     result = ${HL} + ${pair};
@@ -94,122 +96,105 @@ const DECIMAL_ADJUST = `
     ${A} = result;
     ${F} = ${ZERO_FLAG} | (${F} & ${SUBTRACT}) | (value >= 0x60 ? ${CARRY} : 0);`;
 
-const RETURN = `${emitPop()} pc = result; ${IDLE}`;
-const JUMP_RELATIVE = emitJump(`(pc + ${IMMEDIATE_OFFSET}) & 0xffff`);
-
-const emitCall = (target) => `${emitPush('pc')} pc = ${target};`;
-
-export const emitSwitch = (selector, bodies) => `switch (${selector}) {${bodies.map((body, index) => `case ${index}: ${body} break;`).join('\n')}}`;
-
 const BIT_INDEX = '((instruction >> 11) & 7)';
-const PREFIXED_OPERAND = '(instruction >> 8) & 7';
-const PREFIXED_GROUP = '((instruction >> 14) & 3)';
-const BIT_TEST_GROUP = 1;
-
-const PREFIXED_OPERATIONS = Object.values({
-    shift: emitSwitch(BIT_INDEX, SHIFT_OPERATIONS),
-    bit: `result = value & (1 << ${BIT_INDEX}); ${F} = (${F} & ${CARRY}) | ${HALF_CARRY} | ${ZERO_FLAG};`,
-    res: `result = value & ~(1 << ${BIT_INDEX});`,
-    set: `result = value | (1 << ${BIT_INDEX});`,
-});
-
-const PREFIXED_STORES = OPERANDS.map((operand) => emitStore(operand, 'result & 0xff'));
+const IS_PREFIXED_OPERAND_AT_HL = '(instruction & 0x700) === 0x600';
 
 const PREFIXED_INSTRUCTION = `
-    ${emitSwitch(PREFIXED_OPERAND, OPERANDS.map(emitLoad))}
-    ${emitSwitch(PREFIXED_GROUP, PREFIXED_OPERATIONS)}
-    if (${PREFIXED_GROUP} !== ${BIT_TEST_GROUP}) {${emitSwitch(PREFIXED_OPERAND, PREFIXED_STORES)}}`;
-
-const defineLoads = (define) => {
-    OPERANDS.forEach((target, row) => {
-        OPERANDS.forEach((source, column) => define(0x40 + row * 8 + column, 1, emitLoad(source) + emitStore(target, 'value')));
-        define(0x06 + row * 8, 2, emitStore(target, IMMEDIATE_BYTE));
-    });
-    [BC, DE].forEach((pair, row) => {
-        define(0x02 + row * 16, 1, emitWrite(pair, A));
-        define(0x0a + row * 16, 1, `${emitRead(pair)} ${A} = value;`);
-    });
-    [1, -1].forEach((step, row) => {
-        define(0x22 + row * 16, 1, `${emitWrite(HL, A)} ${HL} = address + ${step};`);
-        define(0x2a + row * 16, 1, `${emitSteppedRead(HL, step)} ${A} = value;`);
-    });
-    [BC, DE, HL, SP].forEach((pair, row) => define(0x01 + row * 16, 3, `${pair} = ${IMMEDIATE_WORD};`));
-    [BC, DE, HL, AF].forEach((pair, row) => {
-        define(0xc1 + row * 16, 1, `${emitPop()} ${pair} = result & ${pair === AF ? 0xfff0 : 0xffff};`);
-        define(0xc5 + row * 16, 1, emitPush(pair));
-    });
-    define(0x08, 3, emitWrite(IMMEDIATE_WORD, `${SP} & 0xff`) + emitWrite('(address + 1) & 0xffff', `${SP} >> 8`));
-    define(0xe0, 2, emitWriteHigh(IMMEDIATE_BYTE, A));
-    define(0xe2, 1, emitWriteHigh(C, A));
-    define(0xea, 3, emitWrite(IMMEDIATE_WORD, A));
-    define(0xf0, 2, `${emitReadHigh(IMMEDIATE_BYTE)} ${A} = value;`);
-    define(0xf2, 1, `${emitReadHigh(C)} ${A} = value;`);
-    define(0xfa, 3, `${emitRead(IMMEDIATE_WORD)} ${A} = value;`);
-    define(0xf8, 2, `${OFFSET_STACK_POINTER} ${HL} = result;`);
-    define(0xf9, 1, `${SP} = ${HL}; ${IDLE}`);
-};
-
-const defineArithmetic = (define) => {
-    ALU_OPERATIONS.forEach((operation, row) => {
-        OPERANDS.forEach((source, column) => define(0x80 + row * 8 + column, 1, emitLoad(source) + operation));
-        define(0xc6 + row * 8, 2, emitLoad(IMMEDIATE_BYTE) + operation);
-    });
-    OPERANDS.forEach((operand, row) => {
-        define(0x04 + row * 8, 1, emitCount(operand, 1, 0));
-        define(0x05 + row * 8, 1, emitCount(operand, -1, SUBTRACT));
-    });
-    [BC, DE, HL, SP].forEach((pair, row) => {
-        define(0x03 + row * 16, 1, emitAddressStep(pair, 1));
-        define(0x0b + row * 16, 1, emitAddressStep(pair, -1));
-        define(0x09 + row * 16, 1, emitAddToHl(pair));
-    });
-    SHIFT_OPERATIONS.slice(0, 4).forEach((rotation, row) => define(0x07 + row * 8, 1, `value = ${A}; ${rotation} ${A} = result; ${F} &= ${CARRY};`));
-    define(0x27, 1, DECIMAL_ADJUST);
-    define(0x2f, 1, `${A} ^= 0xff; ${F} |= ${SUBTRACT | HALF_CARRY};`);
-    define(0x37, 1, `${F} = (${F} & ${ZERO}) | ${CARRY};`);
-    define(0x3f, 1, `${F} = (${F} & ${ZERO | CARRY}) ^ ${CARRY};`);
-    define(0xcb, 2, PREFIXED_INSTRUCTION);
-    define(0xe8, 2, `${OFFSET_STACK_POINTER} ${SP} = result; ${IDLE}`);
-};
-
-const defineControlFlow = (define) => {
-    CONDITIONS.forEach((condition, row) => {
-        define(0x20 + row * 8, 2, `if (${condition}) {${JUMP_RELATIVE}}`);
-        define(0xc0 + row * 8, 1, `${IDLE} if (${condition}) {${RETURN}}`);
-        define(0xc2 + row * 8, 3, `if (${condition}) {${emitJump(IMMEDIATE_WORD)}}`);
-        define(0xc4 + row * 8, 3, `if (${condition}) {${emitCall(IMMEDIATE_WORD)}}`);
-    });
-
-    for (let vector = 0; vector < 0x40; vector += 8) {
-        define(0xc7 + vector, 1, emitCall(vector));
+    if (${IS_PREFIXED_OPERAND_AT_HL}) {${emitRead(HL)}} else {value = ${PREFIXED_OPERAND};}
+    if (instruction & 0x8000) {
+        // RES and SET
+        result = (value & ~(1 << ${BIT_INDEX})) | (((instruction >> 14) & 1) << ${BIT_INDEX});
+    } else if (instruction & 0x4000) {
+        // BIT
+        result = value & (1 << ${BIT_INDEX});
+        ${F} = (${F} & ${CARRY}) | ${HALF_CARRY} | ${ZERO_FLAG};
+        break;
+    } else {
+        switch (${BIT_INDEX}) {${SHIFT_OPERATIONS.map((operation, index) => `case ${index}: ${operation} break;`).join('')}}
     }
+    if (${IS_PREFIXED_OPERAND_AT_HL}) {${emitWrite(HL, 'result & 0xff')}} else {${PREFIXED_OPERAND} = result;}`;
 
-    define(0x00, 1, '');
-    define(0x10, 1, emitModeChange('ENTERING_STOP'));
-    define(0x18, 2, JUMP_RELATIVE);
-    define(0x76, 1, emitModeChange('ENTERING_HALT'));
-    define(0xc3, 3, emitJump(IMMEDIATE_WORD));
-    define(0xc9, 1, RETURN);
-    define(0xcd, 3, emitCall(IMMEDIATE_WORD));
-    define(0xd9, 1, RETURN + ENABLE_INTERRUPTS);
-    define(0xe9, 1, `pc = ${HL};`);
-    define(0xf3, 1, DISABLE_INTERRUPTS);
-    define(0xfb, 1, ENABLE_INTERRUPTS_LATER);
-};
+/** The unconditional form of a jump differs from the conditional ones in `opcodeBit`, which it has as `expectedBit`. */
+const emitBranch = (opcodeBit, expectedBit, source) => `if ((instruction & ${opcodeBit}) === ${expectedBit} || ${IS_CONDITION_MET}) {${source}}`;
 
-const defineInstructions = () => {
-    // The eleven opcodes that stay undefined hang the processor.
-    const instructions = Array(0x100).fill({byteLength: 1, source: emitModeChange('LOCKED')});
-    const define = (opcode, byteLength, source) => {
-        instructions[opcode] = {byteLength, source};
-    };
+const toBits = (number) => number.toString(2).padStart(3, '0');
 
-    defineLoads(define);
-    defineArithmetic(define);
-    defineControlFlow(define);
+/** [opcode patterns, byte length, source]. In a pattern, x is any bit. An opcode belongs to the first row that matches it. */
+const INSTRUCTION_TABLE = [
+    ['00000000', 1, ''], // nop
+    ['00010000', 1, emitModeChange('ENTERING_STOP')], // stop
+    ['01110110', 1, emitModeChange('ENTERING_HALT')], // halt
+    ['11110011', 1, DISABLE_INTERRUPTS], // di
+    ['11111011', 1, ENABLE_INTERRUPTS_LATER], // ei
+
+    ['01110xxx', 1, emitWrite(HL, SOURCE)], // ld [hl], r
+    ['01xxx110', 1, `${emitRead(HL)} ${TARGET} = value;`], // ld r, [hl]
+    ['01xxxxxx', 1, `${TARGET} = ${SOURCE};`], // ld r, r
+    ['00110110', 2, emitWrite(HL, IMMEDIATE_BYTE)], // ld [hl], n
+    ['00xxx110', 2, `${TARGET} = ${IMMEDIATE_BYTE};`], // ld r, n
+    ['000x0010', 1, emitWrite(OPERAND_PAIR, A)], // ld [rr], a
+    ['000x1010', 1, `${emitRead(OPERAND_PAIR)} ${A} = value;`], // ld a, [rr]
+    ['001x0010', 1, `${emitWrite(HL, A)} ${HL} = address + ${HL_STEP};`], // ld [hl+], a and ld [hl-], a
+    ['001x1010', 1, `${emitSteppedRead(HL, HL_STEP)} ${A} = value;`], // ld a, [hl+] and ld a, [hl-]
+    ['11100000', 2, emitWriteHigh(IMMEDIATE_BYTE, A)], // ldh [n], a
+    ['11100010', 1, emitWriteHigh(C, A)], // ldh [c], a
+    ['11101010', 3, emitWrite(IMMEDIATE_WORD, A)], // ld [nn], a
+    ['11110000', 2, `${emitReadHigh(IMMEDIATE_BYTE)} ${A} = value;`], // ldh a, [n]
+    ['11110010', 1, `${emitReadHigh(C)} ${A} = value;`], // ldh a, [c]
+    ['11111010', 3, `${emitRead(IMMEDIATE_WORD)} ${A} = value;`], // ld a, [nn]
+
+    ['00001000', 3, emitWrite(IMMEDIATE_WORD, `${SP} & 0xff`) + emitWrite('(address + 1) & 0xffff', `${SP} >> 8`)], // ld [nn], sp
+    ['11111000', 2, `${OFFSET_STACK_POINTER} ${HL} = result;`], // ld hl, sp + e
+    ['11111001', 1, `${SP} = ${HL}; ${IDLE}`], // ld sp, hl
+    ['11110001', 1, `${emitPop()} ${A} = result >> 8; ${F} = result & 0xf0;`], // pop af
+    ['11xx0001', 1, `${emitPop()} ${OPERAND_PAIR} = result;`], // pop rr
+    ['11110101', 1, emitPush(`((${A} << 8) | ${F})`)], // push af
+    ['11xx0101', 1, emitPush(OPERAND_PAIR)], // push rr
+
+    ...ALU_OPERATIONS.flatMap((operation, index) => [
+        [`10${toBits(index)}xxx`, 1, `if ((instruction & 7) === 6) {${emitRead(HL)}} else {value = ${SOURCE};} ${operation}`],
+        [`11${toBits(index)}110`, 2, `value = ${IMMEDIATE_BYTE}; ${operation}`],
+    ]),
+    ['0011010x', 1, emitRead(HL) + COUNT + emitWrite(HL, 'result & 0xff')], // inc [hl] and dec [hl]
+    ['00xxx100', 1, `value = ${TARGET}; ${COUNT} ${TARGET} = result;`], // inc r
+    ['00xxx101', 1, `${emitDelayLoopSkip(TARGET)} value = ${TARGET}; ${COUNT} ${TARGET} = result;`], // dec r
+    ['00100111', 1, DECIMAL_ADJUST], // daa
+    ['00101111', 1, `${A} ^= 0xff; ${F} |= ${SUBTRACT | HALF_CARRY};`], // cpl
+    ['00110111', 1, `${F} = (${F} & ${ZERO}) | ${CARRY};`], // scf
+    ['00111111', 1, `${F} = (${F} & ${ZERO | CARRY}) ^ ${CARRY};`], // ccf
+    ...Object.entries({11: SP, xx: OPERAND_PAIR}).flatMap(([bits, pair]) => [
+        [`00${bits}0001`, 3, `${pair} = ${IMMEDIATE_WORD};`], // ld rr, nn
+        [`00${bits}x011`, 1, emitAddressStep(pair, PAIR_STEP)], // inc rr and dec rr
+        [`00${bits}1001`, 1, emitAddToHl(pair)], // add hl, rr
+    ]),
+    ['11101000', 2, `${OFFSET_STACK_POINTER} ${SP} = result; ${IDLE}`], // add sp, e
+    ...SHIFT_OPERATIONS.slice(0, 4).map((rotation, index) => [`00${toBits(index)}111`, 1, `value = ${A}; ${rotation} ${A} = result; ${F} &= ${CARRY};`]),
+    ['11001011', 2, PREFIXED_INSTRUCTION],
+
+    ['00011000 001xx000', 2, emitBranch(0x20, 0, emitJump(`(pc + ${IMMEDIATE_OFFSET}) & 0xffff`))], // jr
+    ['11000011 110xx010', 3, emitBranch(0x01, 1, emitJump(IMMEDIATE_WORD))], // jp
+    ['11101001', 1, `pc = ${HL};`], // jp hl
+    ['11001101 110xx100', 3, emitBranch(0x01, 1, `${emitPush('pc')} pc = ${IMMEDIATE_WORD};`)], // call
+    ['11xxx111', 1, `${emitPush('pc')} pc = instruction & 0x38;`], // rst
+    ['110xx000', 1, `${IDLE} if (${IS_CONDITION_MET}) {${emitPop()} pc = result; ${IDLE}}`], // ret cc
+    ['110x1001', 1, `${emitPop()} pc = result; ${IDLE} if (instruction & 0x10) {${ENABLE_INTERRUPTS}}`], // ret and reti
+
+    // The eleven opcodes that remain hang the processor.
+    ['xxxxxxxx', 1, emitModeChange('LOCKED')],
+];
+
+const listInstructions = () => {
+    const instructions = INSTRUCTION_TABLE.map(([, byteLength, source]) => ({opcodes: [], byteLength, source}));
+    const matchers = INSTRUCTION_TABLE.map(([patterns]) => new RegExp(patterns.replace(/x/g, '.').replace(' ', '|')));
+
+    for (let opcode = 0; opcode <= 0xff; opcode++) {
+        const bits = opcode.toString(2).padStart(8, '0');
+
+        instructions[matchers.findIndex((matcher) => matcher.test(bits))].opcodes.push(opcode);
+    }
 
     return instructions;
 };
 
-/** `{byteLength, source}` by opcode. */
-export const INSTRUCTIONS = defineInstructions();
+/** A list of `{opcodes, byteLength, source}`. */
+export const INSTRUCTIONS = listInstructions();

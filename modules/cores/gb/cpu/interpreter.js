@@ -4,10 +4,10 @@ import {ADDRESS} from '../registers.js';
 import {CPU, PAIR, TIME} from '../state.js';
 import {NEVER} from '../timing.js';
 import {corruptOamByWrite} from '../video/oamCorruption.js';
-import {INSTRUCTIONS, emitSwitch} from './instructionSet.js';
-import {getSkippableTicks} from './pollingLoop.js';
+import {INSTRUCTIONS} from './instructionSet.js';
+import {countSkippablePasses, getSkippableTicks} from './pollingLoop.js';
 
-const BYTE_LENGTHS = Uint8Array.from(INSTRUCTIONS, ({byteLength}) => byteLength);
+const BYTE_LENGTHS = Uint8Array.from({length: 0x100}, (_, opcode) => INSTRUCTIONS.find(({opcodes}) => opcodes.includes(opcode)).byteLength);
 
 /** Returns the opcode in the low byte and its operands above it, each read on its own cycle. */
 const fetchInstruction = (machine, pc, time) => {
@@ -24,18 +24,20 @@ const fetchInstruction = (machine, pc, time) => {
     return instruction;
 };
 
-const emitInstruction = ({byteLength, source}) => `pc = (pc + ${byteLength}) & 0xffff; time = (time + cycle * ${byteLength}) | 0; ${source}`;
+const emitRegisterCopy = (target, source) => [0, 1, 2].map((index) => `${target}[${index}] = ${source}[${index}];`).join('');
+
+const emitAdvance = (byteCount) => (byteCount === 0 ? '' : `pc = (pc + ${byteCount}) & 0xffff; time = (time + cycle * ${byteCount}) | 0;`);
+
+const emitCase = ({opcodes, byteLength, source}) => `${opcodes.map((opcode) => `case ${opcode}:`).join(' ')} ${emitAdvance(byteLength - 1)} ${source} break;`;
 
 /** An iteration that changes no memory and ends with the registers it began with will repeat until one of its inputs changes. */
 const SKIP_POLLING_LOOP = `
-    if (changes === 0 && pc === loop[0] && registerWords[0] === loop[1] && registerWords[1] === loop[2] && pairs[${PAIR.SP}] === loop[3]) {
-        time = (time + calls.getSkippableTicks(machine, time - loop[4], time)) | 0;
+    pairs[${PAIR.PC}] = pc;
+    if ((changes | (words[0] ^ loop[0]) | (words[1] ^ loop[1]) | (words[2] ^ loop[2])) === 0) {
+        time = (time + calls.getSkippableTicks(machine, time - loop[3], time)) | 0;
     }
-    loop[0] = pc;
-    loop[1] = registerWords[0];
-    loop[2] = registerWords[1];
-    loop[3] = pairs[${PAIR.SP}];
-    loop[4] = time;
+    ${emitRegisterCopy('loop', 'words')}
+    loop[3] = time;
     changes = 0;
     machine.stableTicks = ${NEVER};`;
 
@@ -52,35 +54,48 @@ const FETCH_NEXT_INSTRUCTION = `
 
 const INTERPRETER_SOURCE = `
     'use strict';
-    const {registers, pairs, registerWords, io, workRam, workRamOffsets, romView, romOffsets, loopSnapshot: loop} = machine;
-    const cycle = machine.timing.cycle & 0xff;
-    let pc = pairs[${PAIR.PC}];
-    let time = machine.times[${TIME.NOW}];
-    let changes = 1;
-    let instruction = calls.fetchInstruction(machine, pc, time) | 0;
+    return function interpret(machine, calls) {
+        const {io, workRam, workRamOffsets, romView, romOffsets} = machine;
+        const cycle = machine.timing.cycle & 0xff;
+        ${emitRegisterCopy('words', 'machine.registerWords')}
+        let pc = pairs[${PAIR.PC}];
+        let time = machine.times[${TIME.NOW}];
+        let changes = 1;
+        let instruction = calls.fetchInstruction(machine, pc, time) | 0;
 
-    for (;;) {
-        let address = 0, index = 0, value = 0, result = 0;
+        for (;;) {
+            let address = 0, index = 0, value = 0, result = 0;
 
-        next: {
-            jumpedBack: {
-                ${emitSwitch('instruction & 0xff', INSTRUCTIONS.map(emitInstruction))}
-                break next;
+            ${emitAdvance(1)}
+            next: {
+                jumpedBack: {
+                    switch (instruction & 0xff) {${INSTRUCTIONS.map(emitCase).join('\n')}}
+                    break next;
+                }
+                ${SKIP_POLLING_LOOP}
             }
-            ${SKIP_POLLING_LOOP}
+            if (time >= machine.deadline) {
+                break;
+            }
+            ${FETCH_NEXT_INSTRUCTION}
+            instruction &= 0xffffff;
         }
-        if (time >= machine.deadline) {
-            break;
-        }
-        ${FETCH_NEXT_INSTRUCTION}
-        instruction &= 0xffffff;
-    }
 
-    pairs[${PAIR.PC}] = pc;
-    machine.times[${TIME.NOW}] = time;`;
+        pairs[${PAIR.PC}] = pc;
+        ${emitRegisterCopy('machine.registerWords', 'words')}
+        machine.times[${TIME.NOW}] = time;
+    };`;
+
+/** The interpreter works on a copy of the registers in arrays that never change identity, which engines address without checks. */
+const createScratchViews = () => {
+    const buffer = new ArrayBuffer(32);
+
+    return [new Uint8Array(buffer), new Uint16Array(buffer), new Int32Array(buffer), new Int32Array(buffer, 16)];
+};
 
 export const createInterpreterCalls = () => ({
     corruptOamByWrite,
+    countSkippablePasses,
     fetchInstruction,
     getSkippableTicks,
     readBus,
@@ -95,4 +110,4 @@ export const createInterpreterCalls = () => ({
  * It is generated so that the instruction set is written once per family, yet runs as one switch. No ROM data enters the source.
  */
 // eslint-disable-next-line no-new-func
-export const interpret = new Function('machine', 'calls', INTERPRETER_SOURCE);
+export const interpret = new Function('registers', 'pairs', 'words', 'loop', INTERPRETER_SOURCE)(...createScratchViews());

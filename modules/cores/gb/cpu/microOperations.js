@@ -6,8 +6,10 @@ import {CPU, CPU_MODE, PAIR} from '../state.js';
 // Writes accumulate changed bits in `changes`, which tells the polling-loop check that an iteration did something.
 
 const SP = `pairs[${PAIR.SP}]`;
+const DELAY_LOOP_CYCLES = 4;
 const EXIT = 'machine.deadline = 0;';
 
+export const JUMP_BACK_IF_NOT_ZERO = 0xfd20;
 export const IMMEDIATE_BYTE = '((instruction >> 8) & 0xff)';
 export const IMMEDIATE_OFFSET = '((instruction << 16) >> 24)';
 export const IMMEDIATE_WORD = '((instruction >> 8) & 0xffff)';
@@ -22,7 +24,13 @@ export const emitModeChange = (modeName) => `machine.cpu[${CPU.MODE}] = ${CPU_MO
 export const emitRead = (address, busFunction = 'readBus') => `
     address = ${address};
     index = address + workRamOffsets[address >> 12];
-    value = index >= 0 ? workRam[index] : calls.${busFunction}(machine, address, time) | 0;
+    if (index >= 0) {
+        value = workRam[index];
+    } else if (address < machine.directRomEnd) {
+        value = romView.getUint8(address + romOffsets[address >> 14]);
+    } else {
+        value = calls.${busFunction}(machine, address, time) & 0xff;
+    }
     ${IDLE}`;
 
 export const emitWrite = (address, value) => `
@@ -86,4 +94,12 @@ export const emitJump = (target) => `
     ${IDLE}
     if (pc < address) {
         break jumpedBack;
+    }`;
+
+/** Skips all but the last pass of `dec r; jr nz, -3`, the usual delay loop, or as many passes as fit before the deadline. */
+export const emitDelayLoopSkip = (register) => `
+    if (${IMMEDIATE_WORD} === ${JUMP_BACK_IF_NOT_ZERO}) {
+        value = calls.countSkippablePasses(machine, (${register} - 1) & 0xff, ${DELAY_LOOP_CYCLES} * cycle, time) & 0xff;
+        time = (time + value * ${DELAY_LOOP_CYCLES} * cycle) | 0;
+        ${register} -= value;
     }`;

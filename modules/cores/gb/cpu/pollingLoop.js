@@ -11,3 +11,5 @@ export const getSkippableTicks = (machine, iterationTicks, time) => {
 
     return tickCount < iterationTicks ? 0 : tickCount - (tickCount % iterationTicks);
 };
+
+export const countSkippablePasses = (machine, maxCount, passTicks, time) => Math.max(0, Math.min(maxCount, ((machine.deadline - time) / passTicks) | 0));

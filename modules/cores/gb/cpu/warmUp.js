@@ -4,48 +4,60 @@ import {createMachine} from '../machine.js';
 import {powerOn} from '../postBoot.js';
 import {ADDRESS} from '../registers.js';
 import {PAIR, TIME} from '../state.js';
+import {INSTRUCTIONS} from './instructionSet.js';
 import {createInterpreterCalls, interpret} from './interpreter.js';
+import {JUMP_BACK_IF_NOT_ZERO} from './microOperations.js';
 
-/** As addresses these are ROM, OAM and work RAM; as low address bytes, a port and high RAM; as flags, each flag both set and clear. */
-const FILL_BYTES = [0x00, 0x70, 0xfe, 0xc1, 0xaa];
+/** As addresses these are ROM, OAM and work RAM; as low address bytes, a port and high RAM; as flags, all clear and all set. */
+const FILL_BYTES = [0x0f, 0x70, 0xfe, 0xc1];
 const CODE_ADDRESSES = [0, ADDRESS.VIDEO_RAM, ADDRESS.WORK_RAM, ADDRESS.HIGH_RAM];
-const PREFIX = 0xcb;
 const JUMP_TO_SELF = 0x4000fe18;
-const LOOP_TICKS = 200;
+const DELAY_LOOP = 0x3d | (JUMP_BACK_IF_NOT_ZERO << 8);
+const PREFIXED_INSTRUCTIONS = [0x06, 0x08, 0x10, 0x18, 0x20, 0x28, 0x30, 0x38, 0x40, 0x80].map((operation) => 0xcb | (operation << 8));
+const LOOP_TICKS = 72;
 
 let isWarm = false;
 let nextInstruction = 0;
 
-const runInstruction = (machine, calls, instruction, tickCount) => {
-    machine.times[TIME.NOW] = 0;
-    machine.deadline = tickCount;
-    nextInstruction = instruction & 0xffffff;
-    interpret(machine, calls);
-};
-
-const runEveryPath = (machine, fetchInstruction, emptyCall) => {
+const createEmptyCalls = (fetchInstruction, emptyCall) => {
     const calls = createInterpreterCalls();
 
     for (const name of Object.keys(calls)) {
         calls[name] = name === 'fetchInstruction' ? fetchInstruction : emptyCall;
     }
 
-    for (const fillByte of FILL_BYTES) {
-        for (let opcode = 0; opcode <= 0xff; opcode++) {
-            for (const instruction of [opcode | (fillByte * 0x10100), PREFIX | (opcode << 8)]) {
-                machine.registers.fill(fillByte);
-                machine.pairs[PAIR.PC] = ADDRESS.VIDEO_RAM;
-                runInstruction(machine, calls, instruction, 0);
-            }
-        }
-    }
+    return calls;
+};
 
-    for (const address of CODE_ADDRESSES) {
-        machine.romView.setInt32(0, JUMP_TO_SELF, true);
-        machine.workRamView.setInt32(0, JUMP_TO_SELF, true);
-        machine.ioView.setInt32(ADDRESS.HIGH_RAM & 0xff, JUMP_TO_SELF, true);
-        machine.pairs[PAIR.PC] = address;
-        runInstruction(machine, calls, JUMP_TO_SELF, LOOP_TICKS);
+const runEveryPath = (machine) => {
+    const firstCalls = createEmptyCalls(
+        () => nextInstruction,
+        () => 0,
+    );
+    const secondCalls = createEmptyCalls(
+        () => nextInstruction,
+        () => 1,
+    );
+    const runInstruction = (instruction, fillByte, address, tickCount) => {
+        for (const calls of [firstCalls, secondCalls]) {
+            machine.registers.fill(fillByte);
+            machine.pairs[PAIR.PC] = address;
+            machine.times[TIME.NOW] = 0;
+            machine.deadline = tickCount;
+            nextInstruction = instruction & 0xffffff;
+            interpret(machine, calls);
+        }
+    };
+
+    machine.romView.setInt32(0, JUMP_TO_SELF, true);
+    machine.workRamView.setInt32(0, JUMP_TO_SELF, true);
+    machine.ioView.setInt32(ADDRESS.HIGH_RAM & 0xff, JUMP_TO_SELF, true);
+
+    for (const fillByte of FILL_BYTES) {
+        const instructions = INSTRUCTIONS.flatMap(({opcodes}) => opcodes.slice(0, 8)).map((opcode) => opcode | (fillByte * 0x10100));
+
+        [...instructions, ...PREFIXED_INSTRUCTIONS, DELAY_LOOP].forEach((instruction) => runInstruction(instruction, fillByte, ADDRESS.VIDEO_RAM, 0));
+        CODE_ADDRESSES.forEach((address) => runInstruction(JUMP_TO_SELF, fillByte, address, LOOP_TICKS));
     }
 };
 
@@ -62,15 +74,9 @@ export const warmUpInterpreter = () => {
     const machine = createMachine('gb', createCartridge(new Uint8Array(HEADER.END)), {});
 
     powerOn(machine);
-    runEveryPath(
-        machine,
-        () => nextInstruction,
-        () => 0,
-    );
-    runEveryPath(
-        machine,
-        () => nextInstruction,
-        () => 1,
-    );
+
+    // Engines record nothing during a function's first calls, so it takes a second round.
+    runEveryPath(machine);
+    runEveryPath(machine);
     isWarm = true;
 };

@@ -5,6 +5,7 @@ import {CPU, CPU_MODE, EVENT, OAM_DMA, TIME} from '../state.js';
 import {NEVER} from '../timing.js';
 import {prepareScanChange} from '../video/control.js';
 import {syncVideo} from '../video/lineCounter.js';
+import {invalidateObjectBands} from '../video/objectBands.js';
 
 const START_DELAY_CYCLES = 2;
 const BUS = {CARTRIDGE: 0, VIDEO: 1, WORK_RAM: 2};
@@ -35,6 +36,8 @@ const copyBytes = (machine, startIndex, endIndex, time) => {
     for (let index = startIndex; index < endIndex; index++) {
         oam[index] = isFromWorkRam ? workRam[workRamIndex + index] : readSource(machine, index, time);
     }
+
+    invalidateObjectBands(machine);
 };
 
 /** Copies one byte for each cycle that has ended by `time`. */
@@ -120,6 +123,7 @@ const finishCurrentByte = (machine, time) => {
     const index = machine.oamDma[OAM_DMA.INDEX];
 
     syncOamDma(machine, time + machine.timing.cycle);
+    invalidateObjectBands(machine);
 
     return index;
 };

@@ -1,10 +1,10 @@
-import {readMemory} from '../bus/memoryMap.js';
+import {getVideoRamIndex, readMemory} from '../bus/memoryMap.js';
 import {ADDRESS, IO, OPEN_BUS} from '../registers.js';
 import {interruptExecution} from '../scheduler.js';
 import {CPU, CPU_MODE, EVENT, TIME, VRAM_DMA} from '../state.js';
 import {isInHorizontalBlank, scheduleVramDmaRequest} from '../video/horizontalBlank.js';
 import {isLcdOn} from '../video/lineCounter.js';
-import {writeVideoRam} from '../video/memoryAccess.js';
+import {isVideoRamWritableFor, writeVideoRam} from '../video/memoryAccess.js';
 
 const BLOCK_BYTE_LENGTH = 16;
 const TICKS_PER_BYTE = 4;
@@ -86,14 +86,25 @@ const readSource = (machine, address, time) => {
 };
 
 const copyBlock = (machine) => {
-    const {times, vramDma} = machine;
+    const {times, videoRam, vramDma, workRam} = machine;
+    const source = vramDma[VRAM_DMA.SOURCE];
+    const workRamIndex = source + machine.workRamOffsets[source >> 12];
+    const targetIndex = getVideoRamIndex(machine, vramDma[VRAM_DMA.DESTINATION]);
+    const startTime = times[TIME.NOW] + TICKS_PER_BYTE;
+    const isUnlocked = isVideoRamWritableFor(machine, startTime, BLOCK_BYTE_LENGTH * TICKS_PER_BYTE);
 
     for (let index = 0; index < BLOCK_BYTE_LENGTH; index++) {
-        const time = (times[TIME.NOW] += TICKS_PER_BYTE);
+        const time = startTime + index * TICKS_PER_BYTE;
+        const value = workRamIndex >= 0 ? workRam[workRamIndex + index] : readSource(machine, source + index, time);
 
-        writeVideoRam(machine, vramDma[VRAM_DMA.DESTINATION] + index, readSource(machine, vramDma[VRAM_DMA.SOURCE] + index, time), time);
+        if (isUnlocked) {
+            videoRam[targetIndex + index] = value;
+        } else {
+            writeVideoRam(machine, targetIndex + index, value, time);
+        }
     }
 
+    times[TIME.NOW] += BLOCK_BYTE_LENGTH * TICKS_PER_BYTE;
     vramDma[VRAM_DMA.SOURCE] = (vramDma[VRAM_DMA.SOURCE] + BLOCK_BYTE_LENGTH) & 0xffff;
     vramDma[VRAM_DMA.DESTINATION] = (vramDma[VRAM_DMA.DESTINATION] + BLOCK_BYTE_LENGTH) & 0xffff;
 };

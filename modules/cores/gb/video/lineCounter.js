@@ -1,9 +1,9 @@
 import {IO, LCDC} from '../registers.js';
 import {TIME, VIDEO} from '../state.js';
-import {LINE_TICKS} from '../timing.js';
+import {LINE_COUNT, LINE_TICKS} from '../timing.js';
 import {LAST_LINE, SCREEN_HEIGHT} from './geometry.js';
 import {completeTransfer, hasTransferEnded} from './transfer.js';
-import {startWindowLine} from './window.js';
+import {skipWindowLines, startWindowLine} from './window.js';
 
 export const isLcdOn = ({io}) => (io[IO.LCDC] & LCDC.ENABLE) !== 0;
 
@@ -22,20 +22,41 @@ export const startLine = (machine, line) => {
     startWindowLine(machine, line);
 };
 
-/** Completes every line that has ended by `time`, and returns the position of `time` in the current one. */
-export const syncLine = (machine, time) => {
+/** Passes, in one step, the whole lines before `time` that nothing has touched and nobody will see. */
+const skipUnseenLines = (machine, time) => {
+    const {times, video} = machine;
+    const line = video[VIDEO.LINE];
+    const isVisible = line < SCREEN_HEIGHT;
+    const lineCount = Math.min(((time - times[TIME.LINE_START]) / LINE_TICKS) | 0, (isVisible ? SCREEN_HEIGHT : LINE_COUNT) - line);
+
+    if (lineCount > 1 && (!isVisible || (!machine.isDrawing && skipWindowLines(machine, lineCount)))) {
+        times[TIME.LINE_START] += (lineCount - 1) * LINE_TICKS;
+        video[VIDEO.LINE] += lineCount - 1;
+        video[VIDEO.IS_TRANSFER_DONE] = 1;
+    }
+};
+
+const advanceLines = (machine, time) => {
     const {times, video} = machine;
 
-    while (time - times[TIME.LINE_START] >= LINE_TICKS) {
+    do {
         if (!video[VIDEO.IS_TRANSFER_DONE]) {
             completeTransfer(machine);
         }
 
         times[TIME.LINE_START] += LINE_TICKS;
         startLine(machine, video[VIDEO.LINE] === LAST_LINE ? 0 : video[VIDEO.LINE] + 1);
+        skipUnseenLines(machine, time);
+    } while (time - times[TIME.LINE_START] >= LINE_TICKS);
+};
+
+/** Completes every line that has ended by `time`, and returns the position of `time` in the current one. */
+export const syncLine = (machine, time) => {
+    if (time - machine.times[TIME.LINE_START] >= LINE_TICKS) {
+        advanceLines(machine, time);
     }
 
-    return time - times[TIME.LINE_START];
+    return time - machine.times[TIME.LINE_START];
 };
 
 /** Like `syncLine`, but also draws the current line if its transfer is over. Call it before changing anything that drawing reads. */

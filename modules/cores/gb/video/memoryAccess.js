@@ -4,6 +4,7 @@ import {IO, OAM_BYTE_LENGTH, OPEN_BUS} from '../registers.js';
 import {VIDEO} from '../state.js';
 import {SCREEN_HEIGHT, TRANSFER_START, getTransferStart} from './geometry.js';
 import {isLcdOn, syncLine} from './lineCounter.js';
+import {invalidateObjectBands} from './objectBands.js';
 import {commitScan} from './objectScan.js';
 import {corruptOamByRead, corruptOamByWrite} from './oamCorruption.js';
 import {completeTransfer, hasTransferEnded} from './transfer.js';
@@ -43,6 +44,13 @@ const isLockedByScan = (machine, time, startPosition, endPosition) => {
 
 export const isVideoRamReadable = (machine, time) => !isLockedByTransfer(machine, time, machine.timing.vramReadLock, machine.timing.transferEndRead);
 
+/** Says whether writes are sure to land for `tickCount` ticks from `time`. The span must be shorter than the scan. */
+export const isVideoRamWritableFor = (machine, time, tickCount) => {
+    const {transferEndRead, vramWriteLock} = machine.timing;
+
+    return !isLockedByTransfer(machine, time, vramWriteLock - tickCount, transferEndRead);
+};
+
 export const writeVideoRam = (machine, address, value, time) => {
     if (!isLockedByTransfer(machine, time, machine.timing.vramWriteLock, machine.timing.transferEndRead)) {
         machine.videoRam[getVideoRamIndex(machine, address)] = value;
@@ -72,6 +80,7 @@ export const writeOam = (machine, lowByte, value, time) => {
     } else if (lowByte < OAM_BYTE_LENGTH || machine.isColor) {
         commitScan(machine, syncLine(machine, time));
         machine.oam[getOamIndex(lowByte)] = value;
+        invalidateObjectBands(machine);
     }
 };
 

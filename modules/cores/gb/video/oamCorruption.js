@@ -1,6 +1,7 @@
 import {OAM_DMA, VIDEO} from '../state.js';
 import {SCREEN_HEIGHT} from './geometry.js';
 import {syncLine} from './lineCounter.js';
+import {invalidateObjectBands} from './objectBands.js';
 
 // On monochrome hardware, putting an OAM address on the bus during the scan mixes the row being scanned with the one before it.
 
@@ -31,6 +32,7 @@ const corruptRow = (machine, time, mixBytes) => {
     }
 
     oam.copyWithin(start + 2, previous + 2, start);
+    invalidateObjectBands(machine);
 };
 
 const mixForWrite = (current, first, third) => ((current ^ third) & (first ^ third)) ^ third;

@@ -1,8 +1,8 @@
 import {IO, LCDC} from '../registers.js';
 import {MAX_LINE_OBJECTS, OAM_DMA, VIDEO} from '../state.js';
 import {SCAN_START} from './geometry.js';
+import {ALL_OBJECTS_BAND, OBJECT_COUNT, refreshObjectBands} from './objectBands.js';
 
-const OBJECT_COUNT = 40;
 const TICKS_PER_OBJECT = 4;
 const OBJECT_Y_OFFSET = 16;
 
@@ -14,19 +14,25 @@ export const getObjectRow = (object) => object & 0x0f;
 const readCoordinates = (oam, index) => oam[index * 4] | (oam[index * 4 + 1] << 8);
 
 /** Goes on from the committed part of the scan up to `endIndex`, appends to `objects`, and returns the new count. */
-const scanObjects = ({io, oam, oamDma, video}, objects, endIndex) => {
+const scanObjects = ({io, oam, oamDma, objectBands, video}, objects, endIndex) => {
     const height = io[IO.LCDC] & LCDC.TALL_OBJECTS ? 16 : 8;
     const y = video[VIDEO.LINE] + OBJECT_Y_OFFSET;
     const isOamTaken = oamDma[OAM_DMA.IS_ACTIVE] === 1;
     const latch = video[VIDEO.SCAN_LATCH];
+    const startIndex = video[VIDEO.SCAN_INDEX];
+    const band = isOamTaken ? ALL_OBJECTS_BAND : y >> 3;
     let count = video[VIDEO.SCAN_COUNT];
 
-    for (let index = video[VIDEO.SCAN_INDEX]; index < endIndex && count < MAX_LINE_OBJECTS; index++) {
+    refreshObjectBands(objectBands, oam);
+
+    for (let slot = 0; slot < objectBands.counts[band] && count < MAX_LINE_OBJECTS; slot++) {
+        const index = objectBands.indexes[band * OBJECT_COUNT + slot];
+
         // While DMA holds OAM, the scan keeps seeing the last pair of bytes that it read.
         const coordinates = isOamTaken ? latch : readCoordinates(oam, index);
         const row = y - (coordinates & 0xff);
 
-        if (row >= 0 && row < height) {
+        if (row >= 0 && row < height && index >= startIndex && index < endIndex) {
             objects[count++] = ((coordinates >> 8) << 16) | (index << 8) | row;
         }
     }

@@ -73,3 +73,20 @@ export const finishWindowLine = (machine) => {
 
     video[VIDEO.IS_WINDOW_CARRIED] = io[IO.WX] === LAST_WINDOW_X && !machine.isColor && isArmed(machine) ? 1 : 0;
 };
+
+/** Advances the window past `lineCount` unchanged lines at once. Returns false, and does nothing, if they depend on each other. */
+export const skipWindowLines = (machine, lineCount) => {
+    const {io, video} = machine;
+    const unarmedCount = isArmed(machine) ? 0 : io[IO.WY] - video[VIDEO.LINE];
+
+    if (io[IO.WX] === LAST_WINDOW_X || video[VIDEO.IS_WINDOW_CARRIED]) {
+        return false;
+    }
+
+    if (isEnabled(machine) && unarmedCount >= 0 && unarmedCount < lineCount) {
+        video[VIDEO.WINDOW_ARM_POSITION] = 0;
+        video[VIDEO.WINDOW_ROW] += isWindowOnLine(machine) ? lineCount - unarmedCount : 0;
+    }
+
+    return true;
+};

@@ -1,0 +1,39 @@
+// A cache that spares the scan most of OAM: for each band of eight values of Y, the objects that could reach into it.
+
+export const OBJECT_COUNT = 40;
+
+/** Bands 0 and 1 are above the screen, so the first is free to list every object. */
+export const ALL_OBJECTS_BAND = 0;
+const FIRST_VISIBLE_BAND = 2;
+const BAND_COUNT = 20;
+const MAX_OBJECT_HEIGHT = 16;
+
+export const createObjectBands = () => ({
+    isStale: true,
+    counts: new Uint8Array(BAND_COUNT).fill(OBJECT_COUNT),
+    indexes: Uint8Array.from({length: BAND_COUNT * OBJECT_COUNT}, (_, slot) => slot % OBJECT_COUNT),
+});
+
+/** Call after any change to OAM. */
+export const invalidateObjectBands = ({objectBands}) => {
+    objectBands.isStale = true;
+};
+
+export const refreshObjectBands = (objectBands, oam) => {
+    if (!objectBands.isStale) {
+        return;
+    }
+
+    const {counts, indexes} = objectBands;
+
+    counts.fill(0, FIRST_VISIBLE_BAND);
+    objectBands.isStale = false;
+
+    for (let index = 0; index < OBJECT_COUNT; index++) {
+        const lastBand = Math.min((oam[index * 4] + MAX_OBJECT_HEIGHT - 1) >> 3, BAND_COUNT - 1);
+
+        for (let band = Math.max(oam[index * 4] >> 3, FIRST_VISIBLE_BAND); band <= lastBand; band++) {
+            indexes[band * OBJECT_COUNT + counts[band]++] = index;
+        }
+    }
+};
