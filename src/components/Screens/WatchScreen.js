@@ -12,9 +12,8 @@ import {SESSION_STATE} from '../../session/sessionState.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
 import {Button} from '../Button/Button.js';
-import {EmptyState} from '../EmptyState/EmptyState.js';
-import {Screen} from '../Screen/Screen.js';
-import {Text} from '../Text/Text.js';
+import {LockedScreen} from '../LockedScreen/LockedScreen.js';
+import {StatusScreen} from '../StatusScreen/StatusScreen.js';
 import {StreamStatistics} from '../WatchPlay/StreamStatistics.js';
 import {TouchGuard} from '../WatchPlay/TouchGuard.js';
 import {WatchPreview} from '../WatchPlay/WatchPreview.js';
@@ -22,16 +21,11 @@ import {WatchTips} from '../WatchPlay/WatchTips.js';
 import {useWatchStatusPolling} from '../WatchPlay/useWatchStatusPolling.js';
 
 const TITLE = 'Watch play';
+const PAUSED_TITLE = 'The game is paused';
 const PREVIEW_WIDTH = {min: 160, max: 308};
 const PREVIEW_HEIGHT_SHARE = {portrait: 0.26, landscape: 0.44};
 
 const styles = StyleSheet.create({
-    stack: {gap: SPACING.xl},
-    row: {flexDirection: 'row', alignItems: 'flex-start'},
-    centered: {flexGrow: 1, justifyContent: 'center'},
-    centeredRow: {alignItems: 'center'},
-    column: {flex: 1},
-    summary: {gap: SPACING.md},
     actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
     action: {flexGrow: 1, paddingHorizontal: SPACING.md},
 });
@@ -51,57 +45,41 @@ const StreamActions = ({watch: {status, isStreaming}, onDim}) => {
 
 const UnlockedWatchScreen = ({game}) => {
     const {session} = useServices();
-    const {height, isLandscape, isTablet} = useWindowClass();
+    const {height, isLandscape} = useWindowClass();
     const watch = useSelector(selectWatch);
     const isConnected = useSelector(selectIsWatchConnected);
     const isPaused = useSelector((state) => selectSession(state).state === SESSION_STATE.PAUSED);
     const [isDimmed, setIsDimmed] = useState(false);
-    const {icon, color, title, message} = describeWatch(watch);
+    const description = describeWatch(watch);
     const previewWidth = clamp(Math.round(height * PREVIEW_HEIGHT_SHARE[isLandscape ? 'landscape' : 'portrait']), PREVIEW_WIDTH.min, PREVIEW_WIDTH.max);
-    const actions = <StreamActions watch={watch} onDim={() => setIsDimmed(true)} />;
 
     // The Player polls while streaming.
     useWatchStatusPolling(!watch.isStreaming);
 
     return (
-        <Screen title={TITLE} subtitle={game.title} isWide={isLandscape} footer={!isLandscape && actions}>
-            <View style={[styles.stack, isLandscape && styles.row, isTablet && styles.centered, isTablet && isLandscape && styles.centeredRow]}>
-                <View style={[styles.summary, isLandscape && styles.column]}>
-                    <WatchPreview system={game.system} width={previewWidth} isLive={isConnected && !isDimmed} icon={icon} iconColor={color} />
-                    <View role="status" aria-live="polite">
-                        <Text role="heading" aria-level={2} variant="title" align="center">
-                            {title}
-                        </Text>
-                        <Text color="muted" align="center">
-                            {message}
-                        </Text>
-                    </View>
-                </View>
-                <View style={[styles.stack, isLandscape && styles.column]}>
-                    {isLandscape && actions}
-                    {watch.isStreaming && isPaused && (
-                        <Banner tone="warning" icon="pause" title="The game is paused" action={{label: 'Resume', onPress: () => session.send('resume')}} />
-                    )}
-                    {isConnected && <StreamStatistics report={watch.report} />}
-                    <WatchTips system={game.system} />
-                </View>
-            </View>
-            <TouchGuard isVisible={isDimmed} title={isPaused ? 'The game is paused' : title} onWake={() => setIsDimmed(false)} />
-        </Screen>
+        <StatusScreen
+            title={TITLE}
+            subtitle={game.title}
+            illustration={<WatchPreview system={game.system} width={previewWidth} isLive={isConnected && !isDimmed} description={description} />}
+            status={description}
+            actions={<StreamActions watch={watch} onDim={() => setIsDimmed(true)} />}>
+            {watch.isStreaming && isPaused && (
+                <Banner tone="warning" icon="pause" title={PAUSED_TITLE} action={{label: 'Resume', onPress: () => session.send('resume')}} />
+            )}
+            {isConnected && <StreamStatistics report={watch.report} />}
+            <WatchTips system={game.system} />
+            <TouchGuard isVisible={isDimmed} title={isPaused ? PAUSED_TITLE : description.title} onWake={() => setIsDimmed(false)} />
+        </StatusScreen>
     );
 };
 
-export const WatchScreen = ({navigation, route}) => {
+export const WatchScreen = ({route}) => {
     const game = useSelector((state) => selectGame(state, route.params.gameId));
     const isUnlocked = useSelector(selectIsWatchUnlocked);
 
     return isUnlocked ? (
         <UnlockedWatchScreen game={game} />
     ) : (
-        <Screen title={TITLE} subtitle={game.title}>
-            <EmptyState icon="lock-outline" iconColor="accent" title="Watch play is part of Pro" message="Play on your wrist while your phone runs the game.">
-                <Button label="See Cartwheel Pro" onPress={() => navigation.navigate('Pro')} />
-            </EmptyState>
-        </Screen>
+        <LockedScreen title={TITLE} subtitle={game.title} message="Play on your wrist while your phone runs the game." />
     );
 };

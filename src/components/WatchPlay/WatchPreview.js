@@ -44,15 +44,15 @@ const LivePicture = ({system}) => {
     return png && <StreamedPicture png={png} label="What your watch shows" style={[styles.picture, {aspectRatio: width / height}]} />;
 };
 
-/** A drawn watch that shows the stream while `isLive`, and otherwise `icon`. */
-export const WatchPreview = ({system, width, isLive, icon, iconColor}) => {
+/** A drawn watch that shows the stream while `isLive`, and otherwise the icon of `description`. */
+export const WatchPreview = ({system, width, isLive, description: {icon, color}}) => {
     const {styles} = useAppTheme(createStyles);
 
     return (
         <View style={[styles.watch, {width}]}>
             <View style={[styles.strap, styles.topStrap]} />
             <View style={styles.crown} />
-            <View style={styles.screen}>{isLive ? <LivePicture system={system} /> : <Icon name={icon} size={width * 0.3} color={iconColor} />}</View>
+            <View style={styles.screen}>{isLive ? <LivePicture system={system} /> : <Icon name={icon} size={width * 0.3} color={color} />}</View>
             <View style={[styles.strap, styles.bottomStrap]} />
         </View>
     );
