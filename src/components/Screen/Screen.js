@@ -31,6 +31,7 @@ export const Screen = ({title, subtitle, actions, footer, isRoot = false, isWide
             <Header title={title} subtitle={subtitle} actions={actions} onBack={isRoot ? undefined : () => navigation.goBack()} style={widthStyle} />
             {isScrollable ? (
                 <ScrollView
+                    tabIndex={0}
                     ref={scrollViewRef}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={[styles.scrollContent, !footer && {paddingBottom: insets.bottom}]}>

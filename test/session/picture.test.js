@@ -1,0 +1,39 @@
+import {DEFAULT_SETTINGS} from '../../src/lib/settings/defaults.js';
+import {createPicture} from '../../src/session/picture/picture.js';
+
+const RED = 0x001f;
+const WHITE = 0x7fff;
+
+/** Presents a flat frame of each colour in turn, and returns the RGB that is shown. */
+const presentColors = (system, settings, colors) => {
+    const picture = createPicture({configure: () => {}, draw: () => {}});
+
+    picture.configure(system, {...DEFAULT_SETTINGS, ...settings});
+    colors.forEach((color) => picture.presentPixels(new Uint16Array(picture.getCurrent().pixels.length).fill(color), {canBlend: true}));
+
+    return [...new Uint8Array(picture.getCurrent().rgbaPixels.buffer, 0, 3)];
+};
+
+test('colours are unchanged by default', () => {
+    expect(presentColors('gba', {}, [RED])).toEqual([255, 0, 0]);
+});
+
+test('a monochrome game takes the chosen palette', () => {
+    expect(presentColors('gb', {monochromePalette: 'paper'}, [WHITE])).toEqual([0xf4, 0xee, 0xdc]);
+});
+
+test('colour correction desaturates a primary', () => {
+    expect(Math.min(...presentColors('gbc', {colorCorrection: true}, [RED]))).toBeGreaterThan(0);
+});
+
+test('colour correction leaves white as it is', () => {
+    expect(presentColors('gbc', {colorCorrection: true}, [WHITE])).toEqual([255, 255, 255]);
+});
+
+test('frame blending shows the mean of the last two frames', () => {
+    expect(presentColors('gbc', {frameBlending: true}, [WHITE, 0])).toEqual([127, 127, 127]);
+});
+
+test('performance mode turns frame blending off', () => {
+    expect(presentColors('gbc', {frameBlending: true, performanceMode: true}, [WHITE, 0])).toEqual([0, 0, 0]);
+});
