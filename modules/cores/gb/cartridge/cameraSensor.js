@@ -10,10 +10,13 @@ const BORDER_ROW_CYCLES = 512;
 const CYCLES_PER_EXPOSURE_STEP = 16;
 const WHITE_LEVEL = 3;
 
-// The host's frame is already well exposed. At the reference exposure it spans the voltages that games put their thresholds in.
-const REFERENCE_EXPOSURE = 0x0800;
-const BLACK_VOLTAGE = 0x78;
-const VOLTAGE_SPAN = 0x68;
+// The host's frame is already well exposed: at the reference exposure, the thresholds that games use by default reproduce it.
+const REFERENCE_EXPOSURE = 0x0300;
+const UNLIT_VOLTAGE = 0x80;
+
+// Each level is twice as bright as the last. Black gives some light too, or a dark subject would drive a game's automatic exposure to its limit.
+const LEVEL_VOLTAGES = [9, 18, 36, 72];
+const GRAY_LEVEL = 2;
 
 const getExposure = (registers) => (registers[CAMERA_REGISTER.EXPOSURE_HIGH] << 8) | registers[CAMERA_REGISTER.EXPOSURE_LOW];
 
@@ -33,7 +36,7 @@ const quantizeVoltage = (registers, voltage, x, y) => {
 };
 
 /**
- * Converts `frame` (levels from 0, black, to 3; mid gray if absent) to tiles in `ram`.
+ * Converts `frame` (levels from 0, black, to 3; gray if absent) to tiles in `ram`.
  * The image area is a viewfinder buffer, so filling it does not count as a change to the save.
  */
 export const captureImage = (registers, frame, ram) => {
@@ -42,8 +45,8 @@ export const captureImage = (registers, frame, ram) => {
 
     for (let y = 0; y < HEIGHT; y++) {
         for (let x = 0; x < WIDTH; x++) {
-            const light = (frame ? frame[y * WIDTH + x] / WHITE_LEVEL : 0.5) * brightness;
-            const color = quantizeVoltage(registers, BLACK_VOLTAGE + VOLTAGE_SPAN * (isInverted ? 1 - light : light), x, y);
+            const level = frame ? frame[y * WIDTH + x] : GRAY_LEVEL;
+            const color = quantizeVoltage(registers, UNLIT_VOLTAGE + LEVEL_VOLTAGES[isInverted ? WHITE_LEVEL - level : level] * brightness, x, y);
             const rowIndex = IMAGE_RAM_OFFSET + ((y >> 3) * (WIDTH / 8) + (x >> 3)) * 16 + (y & 7) * 2;
 
             ram[rowIndex] = (ram[rowIndex] << 1) | (color & 1);
