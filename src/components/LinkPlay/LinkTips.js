@@ -16,7 +16,7 @@ const MODE_TIPS = {
 export const SetupTips = () => (
     <Section title="Before you link">
         <ListGroup>
-            <ListRow icon="wifi" title="Use the same Wi-Fi" description="No internet is needed, and game files are never sent." />
+            <ListRow icon="wifi" title="Use the same Wi-Fi" description="No internet is needed. Games are never sent." />
             <ListRow icon="controller-classic-outline" title="Match your systems" description={FAMILY_RULE} />
             <ListRow icon="history" title="Your game is safe" description="The moment before you link is kept in Save history." />
         </ListGroup>

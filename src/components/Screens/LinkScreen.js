@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
@@ -7,34 +6,21 @@ import {describeLink, describeReason} from '../../lib/link/describeLink.js';
 import {LINK_ROLE, LINK_STATE, SEARCH_FAILURE} from '../../lib/link/linkSession.js';
 import {selectGame} from '../../reducers/games.js';
 import {cancelLinkSetup, selectIsLinkUnlocked, selectLinkSession} from '../../reducers/link.js';
-import {SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
-import {Button} from '../Button/Button.js';
-import {EmptyState} from '../EmptyState/EmptyState.js';
 import {HostList} from '../LinkPlay/HostList.js';
 import {LinkActions} from '../LinkPlay/LinkActions.js';
 import {LinkDiagram} from '../LinkPlay/LinkDiagram.js';
 import {LinkedTips, SetupTips} from '../LinkPlay/LinkTips.js';
-import {Screen} from '../Screen/Screen.js';
-import {Text} from '../Text/Text.js';
+import {LockedScreen} from '../LockedScreen/LockedScreen.js';
+import {StatusScreen} from '../StatusScreen/StatusScreen.js';
 
 const TITLE = 'Link';
 const DIAGRAM_WIDTH_PER_WINDOW_HEIGHT = {portrait: 0.44, landscape: 0.76};
 
-const styles = StyleSheet.create({
-    stack: {gap: SPACING.xl},
-    row: {flexDirection: 'row', alignItems: 'flex-start'},
-    centered: {flexGrow: 1, justifyContent: 'center'},
-    centeredRow: {alignItems: 'center'},
-    column: {flex: 1},
-    summary: {gap: SPACING.lg},
-    texts: {gap: SPACING.xs},
-});
-
 const UnlockedLinkScreen = ({game, linkSession, navigation}) => {
     const dispatch = useDispatch();
     const {device, link, session} = useServices();
-    const {height, isLandscape, isTablet} = useWindowClass();
+    const {height, isLandscape} = useWindowClass();
     const {state, role, hosts, mode, reason} = linkSession;
     const status = describeLink(linkSession, link.deviceName);
     const diagramMaxWidth = height * DIAGRAM_WIDTH_PER_WINDOW_HEIGHT[isLandscape ? 'landscape' : 'portrait'];
@@ -45,34 +31,21 @@ const UnlockedLinkScreen = ({game, linkSession, navigation}) => {
         navigation.popTo('Player', {gameId: game.id});
     };
 
-    const actions = <LinkActions linkSession={linkSession} onPlay={returnToGame} />;
-
     // A device that goes to sleep leaves the network.
     useEffect(() => device.keepScreenAwake(), [device]);
     useEffect(() => () => dispatch(cancelLinkSetup()), [dispatch]);
 
     return (
-        <Screen title={TITLE} subtitle={game.title} isWide={isLandscape} footer={!isLandscape && actions}>
-            <View style={[styles.stack, isLandscape && styles.row, isTablet && styles.centered, isTablet && isLandscape && styles.centeredRow]}>
-                <View style={[styles.summary, isLandscape && styles.column]}>
-                    <LinkDiagram game={game} deviceName={link.deviceName} linkSession={linkSession} status={status} maxWidth={diagramMaxWidth} />
-                    <View role="status" aria-live="polite" style={styles.texts}>
-                        <Text role="heading" aria-level={2} variant="title" align="center">
-                            {status.title}
-                        </Text>
-                        <Text color="muted" align="center">
-                            {status.message}
-                        </Text>
-                    </View>
-                </View>
-                <View style={[styles.stack, isLandscape && styles.column]}>
-                    {isLandscape && actions}
-                    {reason && <Banner tone="warning" {...describeReason(linkSession)} action={settingsAction} />}
-                    {state === LINK_STATE.SEARCHING && role === LINK_ROLE.GUEST && <HostList hosts={hosts} system={game.system} />}
-                    {state === LINK_STATE.LINKED ? <LinkedTips mode={mode} /> : <SetupTips />}
-                </View>
-            </View>
-        </Screen>
+        <StatusScreen
+            title={TITLE}
+            subtitle={game.title}
+            status={status}
+            illustration={<LinkDiagram game={game} deviceName={link.deviceName} linkSession={linkSession} status={status} maxWidth={diagramMaxWidth} />}
+            actions={<LinkActions linkSession={linkSession} onPlay={returnToGame} />}>
+            {reason && <Banner tone="warning" {...describeReason(linkSession)} action={settingsAction} />}
+            {state === LINK_STATE.SEARCHING && role === LINK_ROLE.GUEST && <HostList hosts={hosts} system={game.system} />}
+            {state === LINK_STATE.LINKED ? <LinkedTips mode={mode} /> : <SetupTips />}
+        </StatusScreen>
     );
 };
 
@@ -85,10 +58,6 @@ export const LinkScreen = ({navigation, route}) => {
     return isUnlocked || linkSession.state === LINK_STATE.LINKED ? (
         <UnlockedLinkScreen game={game} linkSession={linkSession} navigation={navigation} />
     ) : (
-        <Screen title={TITLE} subtitle={game.title}>
-            <EmptyState icon="lock-outline" iconColor="accent" title="Link is part of Pro" message="Trade and battle with nearby players over Wi-Fi.">
-                <Button label="See Cartwheel Pro" onPress={() => navigation.navigate('Pro')} />
-            </EmptyState>
-        </Screen>
+        <LockedScreen title={TITLE} subtitle={game.title} message="Trade and battle with nearby players over Wi-Fi." />
     );
 };

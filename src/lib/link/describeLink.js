@@ -7,7 +7,7 @@ const NETWORK_ADVICE = 'Check that both devices are on the same Wi-Fi network.';
 /** Returns `{title, message}` for the `reason` of a LinkSession. */
 export const describeReason = ({reason, peerName}) =>
     ({
-        [SEARCH_FAILURE.ACCESS_DENIED]: {title: 'Local network access needed', message: 'Allow it in Settings, so that Cartwheel can find nearby players.'},
+        [SEARCH_FAILURE.ACCESS_DENIED]: {title: 'Local network access needed', message: 'Allow it to find nearby players.'},
         [SEARCH_FAILURE.NO_NETWORK]: {title: "Can't search this network", message: 'Turn on Wi-Fi, then try again.'},
         [SEARCH_FAILURE.UNREACHABLE]: {title: `Can't reach ${peerName}`, message: NETWORK_ADVICE},
         [CLOSE_REASON.ENDED]: {title: `${peerName} left`, message: 'You can link again whenever you are both ready.'},
@@ -64,7 +64,7 @@ export const describeLink = (linkSession, deviceName) => {
                 icon: 'cable-data',
                 color: 'muted',
                 title: 'Trade and battle nearby',
-                message: 'One of you hosts and the other joins. Wi-Fi is your link cable.',
+                message: 'One of you hosts, and the other joins.',
             };
     }
 };

@@ -5,6 +5,7 @@ import {openPeerConnection} from './peerConnection.js';
 import {MESSAGE, isValidAdvertisement, truncateLabel} from './protocol.js';
 
 const MAX_HOST_COUNT = 32;
+const HELLO_TIMEOUT_MS = 5000;
 
 const createPlayer = (name, {title, system, fileHash}) => ({name: truncateLabel(name), title: truncateLabel(title), system, fileHash});
 
@@ -88,9 +89,13 @@ export const createLinkController = (services) => {
         peerConnection.streamMessages((message) => session.send('receiveLinkMessage', message));
     };
 
-    const handleGuest = () => {
+    /** A guest holds the only connection and is not shown until its hello arrives, so it has a deadline. */
+    const handleGuest = async () => {
+        const timer = setTimeout(() => connection?.close(CLOSE_REASON.CONNECTION_LOST), HELLO_TIMEOUT_MS);
+
         connection = openPeerConnection(link, handleClose);
-        runHandshakeStep(receiveHello);
+        await runHandshakeStep(receiveHello);
+        clearTimeout(timer);
     };
 
     /** Hosts or browses, as `role` says, with the running `game`. `games` is the library. */

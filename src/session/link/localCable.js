@@ -7,6 +7,8 @@ const MAX_SLICE_LINES = 4;
 // A core receives a value at once but takes up to nine lines to send one, so an answer can start before its recipient listens again.
 const MAX_LISTEN_WAIT_LINES = 16;
 
+const TRANSFER = {NONE: 0, NORMAL: 1, MULTIPLAYER: 2};
+
 /**
  * Connects two cores in one process, the host's first, and interleaves them in an order that depends only on what they do.
  *
@@ -15,64 +17,61 @@ const MAX_LISTEN_WAIT_LINES = 16;
  */
 export const createLocalCable = (system, cores) => {
     const lineCycles = getLineCycles(system);
-    const ports = cores.map((core) => core.setLinkPeer(null));
-    let leaderIndex = 0;
+    const ends = cores.map((core, index) => ({core, index, port: core.setLinkPeer(null), pendingTransfer: TRANSFER.NONE}));
+    let [leader, follower] = ends;
     let leadCycles = 0;
     let sliceCycles = MIN_SLICE_CYCLES;
-    let isLeaderWaiting = false;
-    let needsListener = false;
 
-    /** Returns whether the core at `index` has already waited for this transfer. */
-    const claimTransfer = (index, isMultiplayer) => {
-        const isDue = index === leaderIndex && isLeaderWaiting;
+    /** Returns whether `end` has already waited for this transfer. If not, the transfer becomes pending. */
+    const claimTransfer = (end, transfer) => {
+        const isDue = end === leader && end.pendingTransfer !== TRANSFER.NONE;
 
-        isLeaderWaiting = false;
-        needsListener = !isDue && !isMultiplayer;
+        end.pendingTransfer = isDue ? TRANSFER.NONE : transfer;
 
         return isDue;
     };
 
-    const isFollowerNext = () => leadCycles > 0 || (needsListener && !ports[1 - leaderIndex].isReady() && -leadCycles < MAX_LISTEN_WAIT_LINES * lineCycles);
+    const isAwaitingListener = () => leader.pendingTransfer === TRANSFER.NORMAL && follower.pendingTransfer === TRANSFER.NONE && !follower.port.isReady();
+
+    const isFollowerNext = () => leadCycles > (isAwaitingListener() ? -MAX_LISTEN_WAIT_LINES * lineCycles : 0);
 
     const runLeader = (frameOptions) => {
-        sliceCycles = isLeaderWaiting ? MIN_SLICE_CYCLES : Math.min(sliceCycles * 2, MAX_SLICE_LINES * lineCycles);
+        sliceCycles = leader.pendingTransfer === TRANSFER.NONE ? Math.min(sliceCycles * 2, MAX_SLICE_LINES * lineCycles) : MIN_SLICE_CYCLES;
 
-        const result = cores[leaderIndex].runCycles(sliceCycles, frameOptions);
+        const result = leader.core.runCycles(sliceCycles, frameOptions);
 
         leadCycles += result.cyclesRun;
-        isLeaderWaiting = result.waiting;
 
         return result;
     };
 
     const runFollower = (frameOptions) => {
-        const result = cores[1 - leaderIndex].runCycles(leadCycles > 0 ? leadCycles : MIN_SLICE_CYCLES, frameOptions);
+        const result = follower.core.runCycles(leadCycles > 0 ? leadCycles : MIN_SLICE_CYCLES, frameOptions);
 
         leadCycles -= result.cyclesRun;
 
         if (result.waiting) {
-            leaderIndex = 1 - leaderIndex;
+            [leader, follower] = [follower, leader];
             leadCycles = -leadCycles;
-            isLeaderWaiting = true;
         }
 
         return result;
     };
 
-    cores.forEach((core, index) => {
-        const otherPort = ports[1 - index];
+    for (const end of ends) {
+        const otherPort = ends[1 - end.index].port;
 
-        core.setLinkPeer({
+        end.core.setLinkPeer({
             ...otherPort,
-            isChild: index === 1,
-            exchange: (value, bitCount) => (claimTransfer(index, false) ? otherPort.exchange(value, bitCount) : null),
-            exchangeMultiplayer: (value) => (claimTransfer(index, true) ? otherPort.exchangeMultiplayer(value) : null),
+            isChild: end.index === 1,
+            exchange: (value, bitCount) => (claimTransfer(end, TRANSFER.NORMAL) ? otherPort.exchange(value, bitCount) : null),
+            exchangeMultiplayer: (value) => (claimTransfer(end, TRANSFER.MULTIPLAYER) ? otherPort.exchangeMultiplayer(value) : null),
         });
-    });
+    }
 
     return {
         /** The index of the core that `runSlice` will run. */
-        getNextIndex: () => (isFollowerNext() ? 1 - leaderIndex : leaderIndex),
+        getNextIndex: () => (isFollowerNext() ? follower : leader).index,
         runSlice: (frameOptions) => (isFollowerNext() ? runFollower(frameOptions) : runLeader(frameOptions)),
     };
 };
