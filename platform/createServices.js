@@ -5,6 +5,7 @@ import {createDevice} from './device.js';
 import {createFiles} from './files.js';
 import {createHaptics} from './haptics.js';
 import {createIncomingFiles} from './incomingFiles.js';
+import {createLink} from './link.js';
 import {createPicker} from './picker.js';
 import {createPurchases} from './purchases.js';
 import {createRecords} from './records.js';
@@ -22,6 +23,7 @@ export const createPhoneServices = () => {
         files,
         haptics: createHaptics(),
         incomingFiles: createIncomingFiles({files}),
+        link: createLink(),
         picker: createPicker({files}),
         purchases: createPurchases(),
         records: createRecords(),

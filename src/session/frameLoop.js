@@ -11,7 +11,7 @@ const MAX_FAST_FORWARD_SLICE_MS = 24;
 const FRAME_SKIP_PERIOD = 15;
 
 // Frames that had to wait for the link peer run as soon as it answers. Any more than these are skipped, and the game slows down.
-const MAX_OVERDUE_FRAME_COUNT = 2;
+const MAX_OVERDUE_FRAME_COUNT = 6;
 
 /** Runs the frames that are due on each display tick: forwards at the chosen speed, or backwards while rewinding. */
 export const createFrameLoop = (session) => {
