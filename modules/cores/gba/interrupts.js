@@ -19,9 +19,9 @@ const IE = 0x200;
 const IF = 0x202;
 const IME = 0x208;
 
-/** Cycles from a change of IE, IF or IME until the CPU sees it, and until a halted CPU runs again. */
+/** Cycles from a change of IE, IF or IME until the CPU sees it, and until a halted CPU is back from the BIOS's halt routine. */
 const SYNCHRONIZER_DELAY = 3;
-const WAKE_DELAY = 2;
+const WAKE_DELAY = 5;
 
 /**
  * The CPU sees the IRQ line until LINE_END_TIME, and the last withdrawn request reaches it at RELEASE_TIME.
@@ -104,6 +104,7 @@ export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, st
 
         halt: () => sleepUntil(ALL_INTERRUPTS),
         stop: () => sleepUntil(STOP_WAKE_INTERRUPTS),
+        isMasterEnabled: () => io[IME >> 1] !== 0,
         isHalted: () => fields[WAKE_INTERRUPTS] !== 0,
         isLineAsserted: () => clock[NOW] < fields[LINE_END_TIME],
 

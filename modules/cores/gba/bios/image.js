@@ -27,13 +27,11 @@ const UNDEFINED_VECTOR = 0x004;
 const IRQ_VECTOR = 0x018;
 const IRQ_DISPATCHER = 0x128;
 
-const encodeBranch = (address, target) => [address, [0xea000000 | (((target - address - 8) >> 2) & 0xffffff)]];
-
 const SECTIONS = [
     ...Object.values(ROUTINE).map((address) => [address, [ROUTINE_OPCODE]]),
     [UNDEFINED_VECTOR, [0xe1b0f00e]], // movs pc, lr
     [EMPTY_FUNCTION_ADDRESS, [0xe12fff1e]], // bx lr
-    encodeBranch(IRQ_VECTOR, IRQ_DISPATCHER),
+    [IRQ_VECTOR, [0xea000000 | ((IRQ_DISPATCHER - IRQ_VECTOR - 8) >> 2)]], // b IRQ_DISPATCHER
     [
         IRQ_DISPATCHER,
         [
@@ -48,9 +46,6 @@ const SECTIONS = [
         ],
     ],
     [ROUTINE.LEAVE_CALL + 8, [OPCODE_AFTER_CALL]],
-    encodeBranch(ROUTINE.HALT + 4, ROUTINE.FINISH_CALL),
-    encodeBranch(ROUTINE.STOP + 4, ROUTINE.FINISH_CALL),
-    encodeBranch(ROUTINE.WAIT_FOR_INTERRUPT + 4, ROUTINE.CHECK_INTERRUPT_FLAGS),
 ];
 
 export const BIOS_WORDS = new Int32Array(BIOS_SIZE / 4);

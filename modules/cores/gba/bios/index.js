@@ -23,7 +23,7 @@ const CALL = {
 };
 
 /** Cycle counts that make the public timing tests agree with the hardware. ENTER and LEAVE run with interrupts masked. */
-const CYCLES = {ENTER: 19, LEAVE: 14, FINISH: 4, BEFORE_HALT: 12, BEFORE_WAIT: 40, AFTER_CHECK: 25};
+const CYCLES = {ENTER: 19, LEAVE: 14, FINISH: 4, BEFORE_HALT: 12, BEFORE_WAIT: 40, CHECK: 26};
 
 /** What the routines of any call take: ENTER, LEAVE, the read of the call's number and the two fetches that refill the pipeline at the vector. */
 const CALL_OVERHEAD_CYCLES = CYCLES.ENTER + CYCLES.LEAVE + 3;
@@ -101,7 +101,10 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
         const flags = memory.read(SYSTEM_AREA.INTERRUPT_FLAGS, 2);
 
         memory.write(SYSTEM_AREA.INTERRUPT_FLAGS, flags & ~registers[R1], 2);
-        memory.write(IME_ADDRESS, 1, 2);
+
+        if (!interrupts.isMasterEnabled()) {
+            memory.write(IME_ADDRESS, 1, 2);
+        }
 
         return (flags & registers[R1]) !== 0;
     };
@@ -178,16 +181,34 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
         continueAfter(registers[DELAY_CYCLES] - cycleCount, registers[NEXT_ROUTINE] & ~3);
     };
 
+    const sleepBefore = (sleep, routine) => {
+        sleep();
+        pipeline.moveTo(routine);
+    };
+
+    /** Interrupts are off during the check, so none can be missed between it and the next halt. */
+    const checkInterruptFlags = () => {
+        const isFinished = takeInterruptFlags();
+
+        spendRoutineCycles(CYCLES.CHECK);
+
+        if (isFinished) {
+            pipeline.moveTo(ROUTINE.LEAVE_CALL);
+        } else {
+            sleepBefore(interrupts.halt, ROUTINE.CHECK_INTERRUPT_FLAGS);
+        }
+    };
+
     const routines = new Map([
         [ROUTINE.RESET, resetMachine],
         [ROUTINE.ENTER_CALL, enterCall],
         [ROUTINE.FINISH_CALL, () => continueAfter(CYCLES.FINISH - 1, ROUTINE.LEAVE_CALL)],
         [ROUTINE.LEAVE_CALL, leaveCall],
         [ROUTINE.DELAY, delay],
-        [ROUTINE.HALT, interrupts.halt],
-        [ROUTINE.STOP, interrupts.stop],
-        [ROUTINE.WAIT_FOR_INTERRUPT, interrupts.halt],
-        [ROUTINE.CHECK_INTERRUPT_FLAGS, () => continueAfter(CYCLES.AFTER_CHECK, takeInterruptFlags() ? ROUTINE.LEAVE_CALL : ROUTINE.WAIT_FOR_INTERRUPT)],
+        [ROUTINE.HALT, () => sleepBefore(interrupts.halt, ROUTINE.FINISH_CALL)],
+        [ROUTINE.STOP, () => sleepBefore(interrupts.stop, ROUTINE.FINISH_CALL)],
+        [ROUTINE.WAIT_FOR_INTERRUPT, () => sleepBefore(interrupts.halt, ROUTINE.CHECK_INTERRUPT_FLAGS)],
+        [ROUTINE.CHECK_INTERRUPT_FLAGS, checkInterruptFlags],
     ]);
 
     return {

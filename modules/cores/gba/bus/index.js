@@ -1,6 +1,6 @@
 import {defineFieldPart, defineFields} from '../../shared/machineState.js';
 import {CLOCK} from '../scheduler.js';
-import {REGION_COUNT, getRegion, isPageStart} from './memoryMap.js';
+import {getRegion, isPageStart} from './memoryMap.js';
 import {
     END_BURST_OPERATION,
     INTERNAL_OPERATION,
@@ -21,7 +21,7 @@ const {STATE} = BUS;
 export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler, runDma}) => {
     const {read, write, readOpcode} = memory;
 
-    /** What timing has depended on, for the translator: a bit for each region accessed, then one for each count of multiplier rounds. */
+    /** What timing has depended on, for the translator: a bit for each region accessed, or for the count of multiplier rounds. */
     const trace = {variants: 0};
 
     const spendCycles = (operation) => {
@@ -96,7 +96,7 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
         },
 
         idleForMultiplier: (roundCount, extraCycleCount) => {
-            trace.variants |= 1 << (REGION_COUNT + roundCount - 1);
+            trace.variants |= 1 << roundCount;
             idle(roundCount + extraCycleCount);
         },
 

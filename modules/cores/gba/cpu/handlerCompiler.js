@@ -83,7 +83,7 @@ const generateSource = (instructionSize, describe) => {
         evaluate: (expression) => (isConstant(expression) ? expression : declareVariable(toSource(expression))),
         getRegister: (register) => declareVariable(`registers[${toSource(register)}]`),
         setRegister,
-        requireCondition: (conditionCode) => lines.push(`if (!${toSource(describeCondition(cpu, conditionCode))}) {return false;}`),
+        requireCondition: (conditionCode) => lines.push(`if (!${toSource(describeCondition(cpu, conditionCode))}) {return;}`),
         load: (address, byteCount) => declareVariable(`bus.load(${toSource(address)}, ${byteCount}, false)`),
         store: (address, value, byteCount, {isLocked} = {}) =>
             lines.push(`bus.${isLocked ? 'storeLocked' : 'store'}(${toSource(address)}, ${toSource(value)}, ${byteCount}, false);`),
@@ -115,18 +115,23 @@ const createBitReader = (opcode, decodedBits) => {
 
 /** `bindings` are the objects that generated code refers to: `{registers, bus, pipeline, system}`. */
 export const createHandlerCompiler = (bindings) => {
-    /** A handler returns whether its condition was met. */
-    const compileHandler = (instructionSize, describe) => {
-        const declarations = `const {functions, ${Object.keys(bindings)}} = bindings;`;
-        // eslint-disable-next-line no-new-func -- The source holds only the fixed text above and numbers.
-        const createHandler = new Function('bindings', `${declarations} return (opcode) => {${generateSource(instructionSize, describe)} return true;};`);
+    const handlersBySource = new Map();
 
-        return createHandler({...bindings, functions: INTEGER_FUNCTIONS});
+    const compileHandler = (instructionSize, describe) => {
+        const source = generateSource(instructionSize, describe);
+
+        if (!handlersBySource.has(source)) {
+            // eslint-disable-next-line no-new-func -- The source holds only the fixed text above and numbers.
+            const createHandler = new Function('bindings', `const {functions, ${Object.keys(bindings)}} = bindings; return (opcode) => {${source}};`);
+
+            handlersBySource.set(source, createHandler({...bindings, functions: INTEGER_FUNCTIONS}));
+        }
+
+        return handlersBySource.get(source);
     };
 
     return {
         compileArmHandler: (opcode) => compileHandler(4, (cpu) => describeArmInstruction(cpu, createBitReader(opcode, ARM_DECODED_BITS))),
         compileThumbHandler: (opcode) => compileHandler(2, (cpu) => describeThumbInstruction(cpu, createBitReader(opcode, THUMB_DECODED_BITS))),
-        compileConditionTest: (conditionCode) => compileHandler(4, (cpu) => cpu.requireCondition(conditionCode)),
     };
 };

@@ -1,5 +1,5 @@
 import {createHandlerCompiler} from './handlerCompiler.js';
-import {CONDITION_ALWAYS} from './instructions/conditions.js';
+import {CONDITION_ALWAYS, isConditionMet} from './instructions/conditions.js';
 import {createPipeline} from './pipeline.js';
 import {MODE, REGISTER, STATUS, createStatusRegisters} from './registers.js';
 
@@ -56,15 +56,14 @@ export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
         },
     };
 
-    const {compileArmHandler, compileThumbHandler, compileConditionTest} = createHandlerCompiler({registers, bus, pipeline, system});
+    const {compileArmHandler, compileThumbHandler} = createHandlerCompiler({registers, bus, pipeline, system});
     const armHandlers = new Array(0x1000).fill(null);
     const thumbHandlers = new Array(0x400).fill(null);
-    const conditionTests = new Array(16).fill(null);
 
     const executeArm = (opcode) => {
         const conditionCode = opcode >>> 28;
 
-        if (conditionCode === CONDITION_ALWAYS || (conditionTests[conditionCode] ??= compileConditionTest(conditionCode))(opcode)) {
+        if (conditionCode === CONDITION_ALWAYS || isConditionMet(registers, conditionCode)) {
             (armHandlers[((opcode >> 16) & 0xff0) | ((opcode >> 4) & 0xf)] ??= compileArmHandler(opcode))(opcode);
         }
     };

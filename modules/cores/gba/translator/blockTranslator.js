@@ -1,4 +1,4 @@
-import {BIOS_SIZE, REGION_COUNT, isPageStart} from '../bus/memoryMap.js';
+import {BIOS_SIZE, isPageStart} from '../bus/memoryMap.js';
 import {OPEN_BUS_FIELD} from '../bus/openBus.js';
 import {END_BURST_OPERATION, INTERNAL_OPERATION, getFetchOperation, getTargetOperation, getTransitionCycles, getTransitionState} from '../bus/timing.js';
 import {add, extractBits, isAtLeast, isConstant, isNotEqual, select, subtract} from '../cpu/expressions.js';
@@ -152,7 +152,7 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
             addVariableCycles(subtract(roundCount, 1), MAX_MULTIPLIER_ROUND_COUNT - 1);
             idle(1 + extraCycleCount);
         } else {
-            const seenCounts = listSetBits(instruction.seenVariants >> REGION_COUNT, MAX_MULTIPLIER_ROUND_COUNT).map((bit) => bit + 1);
+            const seenCounts = listSetBits(instruction.seenVariants, MAX_MULTIPLIER_ROUND_COUNT + 1);
 
             idle((selectVariant(seenCounts, (count) => isNotEqual(roundCount, count)) ?? 0) + extraCycleCount);
         }

@@ -3,18 +3,18 @@ import {BIOS_SIZE, EWRAM_SIZE, IWRAM_SIZE, REGION} from '../bus/memoryMap.js';
 /** What is known about one instruction address. It guides what gets translated, and never affects the emulated machine. */
 export const RECORD = {
     /** The timing variants seen so far, as in the bus's trace. */
-    VARIANTS: 0xfffff,
-    IS_JUMP_TARGET: 1 << 20,
-    IS_TRANSLATED: 1 << 21,
-    HAS_ENTRY: 1 << 22,
-    IS_QUEUED: 1 << 23,
-    IS_EXCLUDED: 1 << 24,
-    IS_IDLE_LOOP: 1 << 25,
+    VARIANTS: 0xffff,
+    IS_JUMP_TARGET: 1 << 16,
+    IS_TRANSLATED: 1 << 17,
+    HAS_ENTRY: 1 << 18,
+    IS_QUEUED: 1 << 19,
+    IS_EXCLUDED: 1 << 20,
+    IS_IDLE_LOOP: 1 << 21,
 };
 
 /** The execution count takes the bits above the flags, and stops at HOT_COUNT. */
-export const COUNT_SHIFT = 26;
-export const HOT_COUNT = 15;
+export const COUNT_SHIFT = 22;
+export const HOT_COUNT = 255;
 
 /** ROM addresses this far apart share a record. */
 const ROM_WINDOW_SIZE = 0x400000;

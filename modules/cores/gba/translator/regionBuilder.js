@@ -1,22 +1,34 @@
 import {BIOS_SIZE, REGION, getRegion, isRomRegion} from '../bus/memoryMap.js';
+import {isLess} from '../cpu/expressions.js';
 import {REGISTER} from '../cpu/registers.js';
 import {createBlockTranslator} from './blockTranslator.js';
 import {OUTCOME, encodeOutcome} from './dispatcher.js';
 import {COUNT_SHIFT, RECORD} from './profile.js';
-import {branchByIndex, branchTo, createBlock, createLoop, getLocal, returnValue, runAll, setLocal, storeField} from './statements.js';
+import {branchTo, createBlock, createLoop, getLocal, returnValue, runAll, runIf, setLocal, storeField} from './statements.js';
 import {REGION_PARAMETER_COUNT} from './wasmEncoder.js';
 
 /** Code joins a region once it has run this many times. */
-const WARM_COUNT = 2;
+const WARM_COUNT = 16;
 
 /** A region takes no new blocks beyond this size. */
-const MAX_INSTRUCTION_COUNT = 300;
+const MAX_INSTRUCTION_COUNT = 150;
 
 const LABEL_PARAMETER = getLocal(0);
 
 const getLocationKey = ({address, size, busState, variantIndex}) => ((address + (size >> 2)) * 256 + busState) * 16 + variantIndex;
 
-/** Lays the blocks out in address order. A forward branch is direct, and a backward one goes through the table at the function's start. */
+/** Processors predict a binary search better than a jump table. */
+const describeLabelSearch = (blocks) => {
+    const middle = blocks.length >> 1;
+
+    if (middle === 0) {
+        return [branchTo(blocks[0])];
+    }
+
+    return [runIf(isLess(LABEL_PARAMETER, blocks[middle].label), describeLabelSearch(blocks.slice(0, middle))), ...describeLabelSearch(blocks.slice(middle))];
+};
+
+/** Lays the blocks out in address order. A forward branch is direct, and a backward one goes through the search at the function's start. */
 const linkBlocks = (blocks) => {
     const dispatchLabel = {};
 
@@ -25,7 +37,7 @@ const linkBlocks = (blocks) => {
         block.label = label;
     });
 
-    let statements = blocks.length > 1 ? [branchByIndex(LABEL_PARAMETER, blocks)] : [];
+    let statements = describeLabelSearch(blocks);
 
     for (const block of blocks) {
         const isLoop = block.links.some(({target}) => target === block);

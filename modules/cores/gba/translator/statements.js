@@ -26,4 +26,3 @@ export const runIf = (condition, statements) => (isConstant(condition) ? runAll(
 export const createBlock = (label, statements) => createNode('block', label, statements);
 export const createLoop = (label, statements) => createNode('loop', label, statements);
 export const branchTo = (label) => createNode('branch', label);
-export const branchByIndex = (index, labels) => createNode('branchTable', index, labels);

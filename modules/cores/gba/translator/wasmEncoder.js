@@ -17,7 +17,6 @@ const OPCODE = {
     IF: 0x04,
     END: 0x0b,
     BR: 0x0c,
-    BR_TABLE: 0x0e,
     RETURN: 0x0f,
     CALL: 0x10,
     CALL_INDIRECT: 0x11,
@@ -220,11 +219,6 @@ const NODE_WRITERS = {
     block: ({first: label, second: statements}) => writeStructure(OPCODE.BLOCK, label, statements),
     loop: ({first: label, second: statements}) => writeStructure(OPCODE.LOOP, label, statements),
     branch: ({first: label}) => writeInstruction(OPCODE.BR, getLabelDepth(label)),
-    branchTable: ({first: index, second: labels}) => {
-        writeNode(index);
-        writeInstruction(OPCODE.BR_TABLE, labels.length - 1);
-        labels.forEach((label) => writeUnsigned(getLabelDepth(label)));
-    },
 };
 
 const writeNode = (node) => {

@@ -25,3 +25,25 @@ export const describeCondition = (cpu, conditionCode) => {
 
     return conditionCode & 1 ? isEqual(isMet, 0) : isMet;
 };
+
+const FLAG_REGISTERS = [NEGATIVE, NONZERO, CARRY, OVERFLOW];
+const FLAG_VALUES = [-1, 1, 1, -1];
+
+/** For each condition code, a bit for each of the 16 combinations of FLAG_REGISTERS. Constant flags fold the description to its result. */
+const TRUTH_TABLES = Uint16Array.from({length: 16}, (_, conditionCode) => {
+    let table = 0;
+
+    for (let combination = 0; combination < 16; combination++) {
+        const getRegister = (register) => FLAG_VALUES[FLAG_REGISTERS.indexOf(register)] * ((combination >> FLAG_REGISTERS.indexOf(register)) & 1);
+
+        table |= describeCondition({getRegister}, conditionCode) << combination;
+    }
+
+    return table;
+});
+
+export const isConditionMet = (registers, conditionCode) => {
+    const combination = (registers[NEGATIVE] >>> 31) | (registers[NONZERO] === 0 ? 0 : 2) | (registers[CARRY] << 2) | ((registers[OVERFLOW] >>> 31) << 3);
+
+    return ((TRUTH_TABLES[conditionCode] >> combination) & 1) === 1;
+};

@@ -1,5 +1,5 @@
 // Decodes Thumb instructions into the operations that they share with ARM. `getBits` is as in arm.js.
-import {add, and, extendSign, or, shiftLeft, subtract} from '../expressions.js';
+import {add, and, extendSign, extractBits, multiply, or, shiftLeft, subtract} from '../expressions.js';
 import {REGISTER} from '../registers.js';
 import {ALU, describeAluOperation, hasLeftOperand} from './alu.js';
 import {CONDITION_ALWAYS} from './conditions.js';
@@ -21,6 +21,9 @@ const MULTIPLY_CODE = 13;
 
 export const THUMB_DECODED_BITS = 0xffc0;
 
+/** Reads an operand that lies within the decoded bits as if it did not, so that one handler serves all its values. */
+const getOperand = (getBits, lowBit, bitCount) => extractBits(getBits(0, 16), lowBit, bitCount);
+
 const getAlignedProgramCounter = (cpu) => and(cpu.getRegister(PC), ~3);
 
 const describeShiftedMove = (cpu, destination, operand) => describeAluOperation(cpu, {operation: ALU.MOV, destination, left: 0, operand, setsFlags: true});
@@ -35,13 +38,19 @@ const describeShiftOrAddition = (cpu, getBits) => {
     const source = cpu.getRegister(getBits(3, 3));
 
     if (getBits(11, 2) === 0b11) {
-        describeThreeOperands(cpu, getBits(9) ? ALU.SUB : ALU.ADD, getBits(0, 3), source, getBits(10) ? getBits(6, 3) : cpu.getRegister(getBits(6, 3)));
+        describeThreeOperands(
+            cpu,
+            getBits(9) ? ALU.SUB : ALU.ADD,
+            getBits(0, 3),
+            source,
+            getBits(10) ? getOperand(getBits, 6, 3) : cpu.getRegister(getOperand(getBits, 6, 3)),
+        );
     } else {
-        describeShiftedMove(cpu, getBits(0, 3), describeShiftByImmediate(cpu, getBits(11, 2), source, getBits(6, 5)));
+        describeShiftedMove(cpu, getBits(0, 3), describeShiftByImmediate(cpu, getBits(11, 2), source, getOperand(getBits, 6, 5)));
     }
 };
 
-const describeImmediateOperation = (cpu, getBits) => describeTwoOperands(cpu, IMMEDIATE_OPERATIONS[getBits(11, 2)], getBits(8, 3), getBits(0, 8));
+const describeImmediateOperation = (cpu, getBits) => describeTwoOperands(cpu, IMMEDIATE_OPERATIONS[getBits(11, 2)], getOperand(getBits, 8, 3), getBits(0, 8));
 
 const describeRegisterOperation = (cpu, getBits) => {
     const code = getBits(6, 4);
@@ -72,7 +81,7 @@ const describeHighRegisterOperation = (cpu, getBits) => {
 
 const describeRegisterOperationOrLiteralLoad = (cpu, getBits) => {
     if (getBits(11)) {
-        describeLoad(cpu, WORD, getBits(8, 3), cpu.evaluate(add(getAlignedProgramCounter(cpu), shiftLeft(getBits(0, 8), 2))));
+        describeLoad(cpu, WORD, getOperand(getBits, 8, 3), cpu.evaluate(add(getAlignedProgramCounter(cpu), shiftLeft(getBits(0, 8), 2))));
     } else if (getBits(10)) {
         describeHighRegisterOperation(cpu, getBits);
     } else {
@@ -86,17 +95,23 @@ const describeLowRegisterTransfer = (cpu, getBits, isLoad, dataType, offset) =>
 const describeRegisterOffsetTransfer = (cpu, getBits) => {
     const code = getBits(9, 3);
 
-    describeLowRegisterTransfer(cpu, getBits, code >= FIRST_REGISTER_OFFSET_LOAD, REGISTER_OFFSET_DATA_TYPES[code], cpu.getRegister(getBits(6, 3)));
+    describeLowRegisterTransfer(cpu, getBits, code >= FIRST_REGISTER_OFFSET_LOAD, REGISTER_OFFSET_DATA_TYPES[code], cpu.getRegister(getOperand(getBits, 6, 3)));
 };
 
 const createImmediateOffsetFormat = (dataType) => (cpu, getBits) =>
-    describeLowRegisterTransfer(cpu, getBits, getBits(11), dataType, getBits(6, 5) * dataType.byteCount);
+    describeLowRegisterTransfer(cpu, getBits, getBits(11), dataType, multiply(getOperand(getBits, 6, 5), dataType.byteCount));
 
 const describeStackTransfer = (cpu, getBits) =>
-    describeSingleTransfer(cpu, {isLoad: getBits(11), dataType: WORD, register: getBits(8, 3), baseRegister: SP, offset: shiftLeft(getBits(0, 8), 2)});
+    describeSingleTransfer(cpu, {
+        isLoad: getBits(11),
+        dataType: WORD,
+        register: getOperand(getBits, 8, 3),
+        baseRegister: SP,
+        offset: shiftLeft(getBits(0, 8), 2),
+    });
 
 const describeAddressLoad = (cpu, getBits) =>
-    cpu.setRegister(getBits(8, 3), add(getBits(11) ? cpu.getRegister(SP) : getAlignedProgramCounter(cpu), shiftLeft(getBits(0, 8), 2)));
+    cpu.setRegister(getOperand(getBits, 8, 3), add(getBits(11) ? cpu.getRegister(SP) : getAlignedProgramCounter(cpu), shiftLeft(getBits(0, 8), 2)));
 
 const describeStackOperation = (cpu, getBits) => {
     if (getBits(8, 4) === 0) {
@@ -112,7 +127,7 @@ const describeStackOperation = (cpu, getBits) => {
 };
 
 const describeMultipleTransfer = (cpu, getBits) =>
-    describeBlockTransfer(cpu, {isLoad: getBits(11), baseRegister: getBits(8, 3), list: getBits(0, 8), isUp: true, isPreIndexed: false});
+    describeBlockTransfer(cpu, {isLoad: getBits(11), baseRegister: getOperand(getBits, 8, 3), list: getBits(0, 8), isUp: true, isPreIndexed: false});
 
 const describeRelativeBranch = (cpu, getBits, offsetBitCount) =>
     cpu.branch(add(cpu.getRegister(PC), shiftLeft(extendSign(getBits(0, offsetBitCount), offsetBitCount), 1)));
