@@ -1,0 +1,105 @@
+import {SILENT, buildProgram, getRegisters, listStateDifferences, loadCore, runFrames, storeHalfword, storeWord} from './coreHarness.js';
+import {buildRandomProgram} from './randomProgram.js';
+
+const ADD_TO_R4 = 0xe2844000;
+const BX_LR = 0xe12fff1e;
+const CALL_IWRAM = 'mov lr, pc | mov pc, #IWRAM';
+
+/** Runs `rom` with and without the translator, and returns the core that translated. */
+const expectSameStates = (rom, frameCount) => {
+    const [translated, interpreted] = [true, false].map((translate) => loadCore(rom, {translate}));
+    let maxRegionCount = 0;
+
+    for (let frame = 0; frame < frameCount; frame++) {
+        translated.runFrame(SILENT);
+        interpreted.runFrame(SILENT);
+        maxRegionCount = Math.max(maxRegionCount, translated.inspect().translatedRegionCount);
+    }
+
+    expect(listStateDifferences(translated, interpreted)).toEqual([]);
+    expect(maxRegionCount).toBeGreaterThan(0);
+
+    return translated;
+};
+
+const installRoutine = (increment) => `${storeWord('IWRAM + 4', BX_LR)}\n${storeWord('IWRAM', ADD_TO_R4 + increment)}`;
+
+const repeat = (label, count, source) => `ldr r5, =${count}\n${label}: ${source} | subs r5, r5, #1 | bne ${label}`;
+
+test.each(Array.from({length: 24}, (_, index) => index + 1))('random program %i ends in the same state when translated', (seed) => {
+    expectSameStates(buildRandomProgram(seed), 8);
+});
+
+describe('changed code takes effect', () => {
+    test.each([
+        ['a store', storeWord('IWRAM', ADD_TO_R4 + 2)],
+        ['a store to a mirror', storeHalfword('$03FF8000', (ADD_TO_R4 + 2) & 0xffff)],
+        ['DMA', `${storeWord('REG_DMA3SAD', 'overlay')}\n${storeWord('REG_DMA3DAD', 'IWRAM')}\n${storeWord('REG_DMA3CNT_L', '$84000010')}`],
+        ['a BIOS copy', 'ldr r0, =overlay | mov r1, #IWRAM | mov r2, #16 | swi $C0000'],
+    ])('after %s', (_, overwrite) => {
+        const source = [installRoutine(1), repeat('before', 5000, CALL_IWRAM), overwrite, repeat('after', 5000, CALL_IWRAM)].join('\n');
+        const core = expectSameStates(buildProgram(source, `overlay: dd ${ADD_TO_R4 + 2}, ${BX_LR} | ds 64`), 5);
+
+        expect(getRegisters(core).r4).toBe(15000);
+    });
+
+    test('when translated code patches a routine before every call', () => {
+        const source = `${installRoutine(1)}\n${repeat('patch', 256 * 40, `strb r5, [r6] | ${CALL_IWRAM}`)}`;
+
+        expect(getRegisters(expectSameStates(buildProgram(source), 6)).r4).toBe((40 * 255 * 256) / 2);
+    });
+
+    test('only after an opcode that is already in the pipeline has run', () => {
+        const source = `ldr r0, =routine | mov r1, #IWRAM | mov r2, #8 | swi $C0000 | ${repeat('again', 8000, `and r0, r5, #1 | ${CALL_IWRAM}`)}`;
+        const core = expectSameStates(buildProgram(source, 'routine: strb r0, [pc] | mov r1, r1 | add r4, r4, #0 | bx lr | ds 16'), 5);
+
+        expect(getRegisters(core).r4).toBe(3999);
+    });
+
+    test('after a ROM patch', () => {
+        const core = runFrames(
+            loadCore(buildProgram('b again | org $08000100 | value: dd 1 | again: ldr r4, value | add r5, r5, #1 | b again'), {translate: true}),
+            3,
+        );
+
+        expect(core.inspect().translatedRegionCount).toBeGreaterThan(0);
+
+        core.cheatTarget.getRom()[0x100] = 2;
+        core.cheatTarget.handleRomChanged(0x100, 1);
+
+        expect(getRegisters(runFrames(core, 1)).r4).toBe(2);
+    });
+});
+
+test('translated code follows a change of wait states', () => {
+    expectSameStates(buildProgram(`ldr r6, =REG_WAITCNT | again: add r4, r4, #1 | mov r0, r4, lsr #7 | and r0, r0, #$1C | strh r0, [r6] | b again`), 6);
+});
+
+describe('loading a state', () => {
+    const createRunningCore = () =>
+        runFrames(
+            loadCore(buildProgram(`${installRoutine(1)} | again: mov r4, #0 | ${CALL_IWRAM} | mov r5, r4 | add r3, r3, #1 | b again`), {translate: true}),
+            4,
+        );
+
+    test('keeps the translated code', () => {
+        const core = createRunningCore();
+        const regionCount = core.inspect().translatedRegionCount;
+
+        core.loadState(core.saveState());
+
+        expect(regionCount).toBeGreaterThan(0);
+        expect(core.inspect().translatedRegionCount).toBe(regionCount);
+    });
+
+    test('runs the code that the state holds', () => {
+        const core = createRunningCore();
+        const state = core.saveState();
+
+        core.cheatTarget.write(0x03000000, ADD_TO_R4 + 2, 4);
+        expect(getRegisters(runFrames(core, 4)).r5).toBe(2);
+
+        core.loadState(state);
+        expect(getRegisters(runFrames(core, 1)).r5).toBe(1);
+    });
+});
