@@ -1,0 +1,62 @@
+import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
+import {useDispatch} from 'react-redux';
+import {useServices} from '../../contexts/ServicesContext.js';
+import {PERMISSION} from '../../interfaces/permission.js';
+import {gameUpdated} from '../../reducers/games.js';
+
+// Neither system announces a change of permission, and Settings can be open beside a running game.
+const PERMISSION_POLL_INTERVAL_MS = 1000;
+
+/**
+ * Asks for the camera the first time that `isCapturing` is true, and returns `{access, allowGame}`.
+ * `access` is prompting, denied, granted, or needsConsent: the app has the permission, but the player gave it for another game.
+ */
+export const useCameraAccess = (game, isCapturing) => {
+    const dispatch = useDispatch();
+    const {camera, session} = useServices();
+    const [hasAsked, setHasAsked] = useState(false);
+    const [isPrompting, setIsPrompting] = useState(false);
+
+    const subscribeToPermission = useCallback(
+        (onChange) => {
+            const interval = isCapturing ? setInterval(onChange, PERMISSION_POLL_INTERVAL_MS) : undefined;
+
+            return () => clearInterval(interval);
+        },
+        [isCapturing],
+    );
+    const permission = useSyncExternalStore(subscribeToPermission, camera.getPermission);
+    const isGranted = permission === PERMISSION.GRANTED;
+    const allowGame = useCallback(() => dispatch(gameUpdated({id: game.id, changes: {isCameraAllowed: true}})), [dispatch, game.id]);
+
+    useEffect(() => {
+        if (!isCapturing || hasAsked || permission === PERMISSION.GRANTED) {
+            return;
+        }
+
+        const finishPrompt = () => {
+            setIsPrompting(false);
+            // The prompt makes the app inactive, which pauses the game.
+            session.send('resume');
+        };
+
+        setHasAsked(true);
+
+        if (permission === PERMISSION.UNDETERMINED) {
+            setIsPrompting(true);
+            camera.requestPermission().then(finishPrompt, finishPrompt);
+        }
+    }, [camera, hasAsked, isCapturing, permission, session]);
+
+    useEffect(() => {
+        if (hasAsked && isGranted) {
+            allowGame();
+        }
+    }, [allowGame, hasAsked, isGranted]);
+
+    if (!isGranted) {
+        return {access: hasAsked && !isPrompting ? 'denied' : 'prompting', allowGame};
+    }
+
+    return {access: hasAsked || game.isCameraAllowed ? 'granted' : 'needsConsent', allowGame};
+};
