@@ -1,4 +1,5 @@
-import {FlatList, StyleSheet} from 'react-native';
+import {memo, useMemo} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useWindowClass} from '../../hooks/useWindowClass.js';
@@ -16,8 +17,20 @@ const BOTTOM_PADDING = 96;
 
 const styles = StyleSheet.create({
     content: {flexGrow: 1, paddingHorizontal: SPACING.edge},
-    row: {gap: CARD_GAP, paddingBottom: CARD_GAP},
+    row: {flexDirection: 'row', gap: CARD_GAP, paddingBottom: CARD_GAP},
 });
+
+const splitIntoRows = (games, columnCount) =>
+    Array.from({length: Math.ceil(games.length / columnCount)}, (_, index) => games.slice(index * columnCount, (index + 1) * columnCount));
+
+// FlatList's own numColumns would render every mounted row again each time that scrolling mounts another.
+const GameRow = memo(({games, now, cardWidth}) => (
+    <View style={styles.row}>
+        {games.map((game) => (
+            <GameCard key={game.id} game={game} lastPlayedText={formatLastPlayed(game.lastPlayedAt, now)} width={cardWidth} />
+        ))}
+    </View>
+));
 
 /** A virtualised grid of game cards, with as many columns as fit. `now` is the time that last-played times are relative to. */
 export const GameGrid = ({games, now, header, emptyState}) => {
@@ -26,24 +39,21 @@ export const GameGrid = ({games, now, header, emptyState}) => {
     const gridWidth = Math.min(windowWidth - insets.left - insets.right, CONTENT_MAX_WIDTH.wide) - 2 * SPACING.edge;
     const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor((gridWidth + CARD_GAP) / (PREFERRED_CARD_WIDTH + CARD_GAP)));
     const cardWidth = (gridWidth + CARD_GAP) / columnCount - CARD_GAP;
+    const rows = useMemo(() => splitIntoRows(games, columnCount), [games, columnCount]);
 
     return (
         <FlatList
-            // FlatList cannot change numColumns once mounted.
-            key={columnCount}
             testID="game-grid"
-            data={games}
-            numColumns={columnCount}
-            keyExtractor={(game) => game.id}
-            renderItem={({item: game}) => <GameCard game={game} lastPlayedText={formatLastPlayed(game.lastPlayedAt, now)} width={cardWidth} />}
+            data={rows}
+            keyExtractor={(_row, index) => String(index)}
+            renderItem={({item}) => <GameRow games={item} now={now} cardWidth={cardWidth} />}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}
             initialNumToRender={INITIAL_ROW_COUNT}
-            maxToRenderPerBatch={3}
+            maxToRenderPerBatch={2}
             windowSize={7}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            columnWrapperStyle={styles.row}
             contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + BOTTOM_PADDING}]}
         />
     );
