@@ -1,4 +1,5 @@
-import {differenceInCalendarDays, differenceInHours} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {differenceInHours} from 'date-fns/differenceInHours';
 
 import {formatTimeAgo} from '../text/formatTime.js';
 
