@@ -1,17 +1,19 @@
 import {syncOamDma} from './dma/oamDma.js';
 import {handleVramDmaEvent} from './dma/vramDma.js';
+import {scheduleEvent} from './scheduler.js';
 import {handleSerialEvent} from './serial.js';
 import {EVENT} from './state.js';
 import {handleTimerEvent} from './timer.js';
+import {NEVER} from './timing.js';
 import {handleBlankFrame, handleVerticalBlank} from './video/control.js';
 import {handleStatEvent} from './video/statInterrupt.js';
 
 /** Runs, in order, every event that is due before `endTime`. Each handler reschedules or cancels its event. */
 export const runEventsBefore = (machine, endTime) => {
     while (machine.nextEventTime < endTime) {
-        const time = machine.nextEventTime;
+        const {nextEvent: event, nextEventTime: time} = machine;
 
-        switch (machine.nextEvent) {
+        switch (event) {
             case EVENT.STAT:
                 handleStatEvent(machine, time);
                 break;
@@ -32,6 +34,11 @@ export const runEventsBefore = (machine, endTime) => {
                 break;
             default:
                 handleBlankFrame(machine, time);
+        }
+
+        // Only a corrupt snapshot leaves an event due, and it must not hang the host.
+        if (machine.events[event] <= time) {
+            scheduleEvent(machine, event, NEVER);
         }
     }
 };

@@ -4,9 +4,10 @@ import {warmUpInterpreter} from './cpu/warmUp.js';
 import {getRegisters, peekByte, pokeByte} from './debugAccess.js';
 import {MAX_RUN_DOTS, createFrameResult, runMachine} from './frameLoop.js';
 import {setKeys} from './joypad.js';
-import {createMachine, refreshDerivedState} from './machine.js';
+import {createMachine} from './machine.js';
 import {powerOn} from './postBoot.js';
 import {exchangeWithExternalClock, isAwaitingExternalClock} from './serial.js';
+import {loadSnapshot} from './snapshot.js';
 
 /** Creates the monochrome (`system` 'gb') or color ('gbc') core. */
 export const createGbCore = (system, {now = Date.now, cameraFrame = null} = {}) => {
@@ -54,14 +55,7 @@ export const createGbCore = (system, {now = Date.now, cameraFrame = null} = {}) 
             heldKeys = mask;
         },
         saveState: (target) => getMachine().state.createSnapshot(target),
-        loadState: (bytes) => {
-            const machine = getMachine();
-
-            machine.state.restoreSnapshot(bytes);
-            machine.isOutputOpen = false;
-            machine.hasSaveChanged = false;
-            refreshDerivedState(machine);
-        },
+        loadState: (bytes) => loadSnapshot(getMachine(), bytes),
         splitState: (bytes) => getMachine().state.splitSnapshot(bytes),
         joinState: (namedParts) => getMachine().state.joinSnapshot(namedParts),
         setLinkPeer: (peer) => {

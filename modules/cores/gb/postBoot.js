@@ -1,7 +1,8 @@
 import {getLogo} from './cartridge/header.js';
 import {refreshDerivedState} from './machine.js';
-import {IO, OAM_BYTE_LENGTH} from './registers.js';
-import {MAPPER, OAM_DMA, TIME} from './state.js';
+import {IO} from './registers.js';
+import {DISTANT_PAST} from './scheduler.js';
+import {MAPPER, TIME} from './state.js';
 import {NEVER, TICKS_PER_DOT} from './timing.js';
 import {startVideo} from './video/control.js';
 import {FIRST_OBJECT_PALETTE, WHITE} from './video/palettes.js';
@@ -109,7 +110,7 @@ export const powerOn = (machine) => {
     machine.events.fill(NEVER);
     machine.wallTimes.fill(machine.cartridge.hasClock ? machine.host.now() : 0);
     machine.mapper[MAPPER.ROM_BANK] = 1;
-    machine.oamDma[OAM_DMA.INDEX] = OAM_BYTE_LENGTH;
+    times[TIME.OAM_DMA_SYNC] = DISTANT_PAST;
     times[TIME.DIVIDER_RESET] = -divider * TICKS_PER_DOT;
     times[TIME.OAM_DMA_START] = NEVER;
     times[TIME.HALT_END] = NEVER;

@@ -2,7 +2,7 @@ import {TIME} from './state.js';
 import {NEVER} from './timing.js';
 
 /** Timestamps older than this are all "long ago"; the floor keeps them from wrapping. */
-const DISTANT_PAST = -0x1000000;
+export const DISTANT_PAST = -0x1000000;
 const DIVIDER_PERIOD_TICKS = 0x20000;
 
 /** Makes the interpreter return after the current instruction. */

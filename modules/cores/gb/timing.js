@@ -53,7 +53,7 @@ const TIMING_TABLE = {
 
     // The position of the first cycle whose access sees a change at the start of a line.
     lyRead: [11, 11, 14],
-    lyWrapRead: [19, 19, 22],
+    lyWrapRead: [19, 23, 22],
     modeRead: [17, 17, 17],
     verticalBlankEndRead: [13, 17, 17],
     oamReadLock: [11, 13, 16],

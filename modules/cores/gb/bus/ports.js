@@ -71,10 +71,13 @@ const writeInterruptEnable = (machine, value) => {
     interruptExecution(machine);
 };
 
-const writeWorkRamBank = (machine, value) => {
-    machine.io[IO.SVBK] = value | 0xf8;
-    updateDirectAccess(machine);
-};
+/** The byte that OAM DMA copies in this cycle still comes from the old bank. */
+const defineBankPort = (bankBits) =>
+    definePort((machine, value, time, port) => {
+        syncOamDma(machine, time + machine.timing.cycle);
+        machine.io[port] = value | ~bankBits;
+        updateDirectAccess(machine);
+    });
 
 const defineRange = (start, end, port) => Object.fromEntries(Array.from({length: end - start}, (_, index) => [start + index, port]));
 
@@ -122,13 +125,13 @@ const COLOR_PORTS = {
     ...COMPATIBILITY_PORTS,
     ...defineRange(IO.HDMA1, IO.HDMA5, definePort(writeVramDmaAddress, readOpenBus)),
     [IO.KEY1]: defineStoredPort(KEY1.SWITCH_ARMED),
-    [IO.VBK]: defineStoredPort(0x01),
+    [IO.VBK]: defineBankPort(0x01),
     [IO.HDMA5]: definePort(writeVramDmaControl),
     [IO.RP]: defineStoredPort(0xc1),
     [IO.BCPD]: definePort(writePaletteData, readPaletteData),
     [IO.OCPD]: definePort(writePaletteData, readPaletteData),
     [IO.OPRI]: defineStoredPort(0x01),
-    [IO.SVBK]: definePort(writeWorkRamBank),
+    [IO.SVBK]: defineBankPort(0x07),
     [IO.SCRATCH_74]: defineStoredPort(0xff),
 };
 

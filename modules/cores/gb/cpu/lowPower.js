@@ -109,7 +109,7 @@ const waitForWake = (machine, endTime) => {
     } else if (!machine.hasFrameEnded) {
         const tickCount = Math.min(machine.nextEventTime - timing.haltSample + 1, times[TIME.HALT_END], endTime) - times[TIME.NOW];
 
-        times[TIME.NOW] += (tickCount + timing.cycle - 1) & -timing.cycle;
+        times[TIME.NOW] += (Math.max(tickCount, 1) + timing.cycle - 1) & -timing.cycle;
     }
 };
 

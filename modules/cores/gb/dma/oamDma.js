@@ -6,6 +6,7 @@ import {NEVER} from '../timing.js';
 import {prepareScanChange} from '../video/control.js';
 import {syncVideo} from '../video/lineCounter.js';
 import {invalidateObjectBands} from '../video/objectBands.js';
+import {latchScanBytes} from '../video/objectScan.js';
 
 const START_DELAY_CYCLES = 2;
 const BUS = {CARTRIDGE: 0, VIDEO: 1, WORK_RAM: 2};
@@ -80,6 +81,11 @@ export const syncOamDma = (machine, time) => {
     if (startTime <= time) {
         advanceTransfer(machine, startTime);
         prepareScanChange(machine, startTime, 0);
+
+        if (!oamDma[OAM_DMA.IS_ACTIVE]) {
+            latchScanBytes(machine);
+        }
+
         oamDma[OAM_DMA.IS_ACTIVE] = 1;
         oamDma[OAM_DMA.SOURCE] = machine.io[IO.DMA] << 8;
         oamDma[OAM_DMA.INDEX] = 0;

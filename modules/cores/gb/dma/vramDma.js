@@ -56,6 +56,13 @@ export const writeVramDmaControl = (machine, value, time) => {
     scheduleVramDmaRequest(machine, writeTime);
 };
 
+/** Switching the display off looks like the start of a horizontal blank. */
+export const triggerVramDmaOnDisable = (machine, time) => {
+    if (machine.vramDma[VRAM_DMA.IS_PER_LINE] && !sampleHorizontalBlank(machine, time + machine.timing.vramDmaWrite)) {
+        requestTransfer(machine);
+    }
+};
+
 export const pauseVramDma = (machine, time) => {
     const {vramDma} = machine;
 

@@ -1,3 +1,4 @@
+import {triggerVramDmaOnDisable} from '../dma/vramDma.js';
 import {requestInterrupt} from '../interrupts.js';
 import {INTERRUPT, IO, LCDC} from '../registers.js';
 import {interruptExecution, scheduleEvent} from '../scheduler.js';
@@ -90,6 +91,7 @@ const enableLcd = (machine, value, time) => {
 const disableLcd = (machine, value, time) => {
     const {times, video} = machine;
 
+    triggerVramDmaOnDisable(machine, time);
     holdCoincidence(machine, syncStatSignal(machine, time, machine.timing.enableWrite) - 1, NEVER);
     machine.io[IO.LCDC] = value;
     startLine(machine, 0);

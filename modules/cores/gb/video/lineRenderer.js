@@ -3,12 +3,15 @@ import {VIDEO} from '../state.js';
 import {FIRST_VISIBLE_PIXEL, LAST_PIXEL, SCREEN_WIDTH} from './geometry.js';
 import {getObjectIndex, getObjectRow, getObjectX, selectLineObjects} from './objectScan.js';
 import {getObjectPalette, refreshPalettes} from './palettes.js';
-import {SECOND_BANK, getMapRowIndex, getObjectRowIndex, getTileRowIndex} from './tiles.js';
+import {SECOND_BANK, getMapRowIndex, getObjectRowIndex, getTileRowIndex, readObjectAttributes} from './tiles.js';
 import {isWindowOnLine} from './window.js';
 
 // Draws, a tile at a time, a line during which no register changed. X is in pixel counter units throughout.
 
-const BUFFER_LENGTH = LAST_PIXEL + 1 + 16;
+const {COLOR_PALETTE, FLIP_X, PRIORITY} = ATTRIBUTE;
+
+/** Room for a tile at any 8-bit X, so that no store needs a bounds check. */
+const BUFFER_LENGTH = 0x100 + 8;
 const MIRRORED = 0x100;
 const HAS_PRIORITY = 0x10000;
 const WINDOW_SLOT = 32;
@@ -27,7 +30,7 @@ const objectRanks = new Uint8Array(BUFFER_LENGTH);
 const coveredPixels = new Uint16Array(BUFFER_LENGTH);
 
 const readTileRow = (videoRam, rowIndex, attributes) => {
-    const tableOffset = attributes & ATTRIBUTE.FLIP_X ? MIRRORED : 0;
+    const tableOffset = attributes & FLIP_X ? MIRRORED : 0;
 
     return SPREAD_PLANES[tableOffset + videoRam[rowIndex]] | (SPREAD_PLANES[tableOffset + videoRam[rowIndex + 1]] << 1);
 };
@@ -37,18 +40,20 @@ const drawTiles = (machine, mapRowIndex, firstColumn, y, startX, endX, firstSlot
     const {isColorMode, videoRam} = machine;
     const {colorPairs} = machine.screen;
     const isUnsigned = (machine.io[IO.LCDC] & LCDC.UNSIGNED_TILES) !== 0;
+    const tileCount = (endX - startX + 7) >> 3;
 
-    for (let x = startX, count = 0; x < endX; x += 8, count++) {
+    for (let count = 0; count < tileCount; count++) {
+        const byteOffset = ((startX + count * 8) & 0xff) * 2;
         const mapIndex = mapRowIndex + ((firstColumn + count) & 31);
         const attributes = isColorMode ? videoRam[SECOND_BANK + mapIndex] : 0;
         const row = readTileRow(videoRam, getTileRowIndex(isUnsigned, videoRam[mapIndex], attributes, y), attributes);
-        const pairOffset = (attributes & ATTRIBUTE.COLOR_PALETTE) << 4;
+        const pairOffset = (attributes & COLOR_PALETTE) << 4;
 
-        lineView.setInt32(x * 2, colorPairs[pairOffset | (row >> 12)], true);
-        lineView.setInt32(x * 2 + 4, colorPairs[pairOffset | ((row >> 8) & 15)], true);
-        lineView.setInt32(x * 2 + 8, colorPairs[pairOffset | ((row >> 4) & 15)], true);
-        lineView.setInt32(x * 2 + 12, colorPairs[pairOffset | (row & 15)], true);
-        tileRows[firstSlot + count] = attributes & ATTRIBUTE.PRIORITY ? row | HAS_PRIORITY : row;
+        lineView.setInt32(byteOffset, colorPairs[pairOffset | (row >> 12)], true);
+        lineView.setInt32(byteOffset + 4, colorPairs[pairOffset | ((row >> 8) & 15)], true);
+        lineView.setInt32(byteOffset + 8, colorPairs[pairOffset | ((row >> 4) & 15)], true);
+        lineView.setInt32(byteOffset + 12, colorPairs[pairOffset | (row & 15)], true);
+        tileRows[firstSlot + count] = attributes & PRIORITY ? row | HAS_PRIORITY : row;
     }
 };
 
@@ -73,8 +78,8 @@ const drawObjects = (machine, backgroundX, windowX) => {
     for (let index = 0; index < count && getObjectX(lineObjects[index]) <= LAST_PIXEL; index++) {
         const object = lineObjects[index];
         const oamIndex = getObjectIndex(object) * 4;
-        const attributes = oam[oamIndex + 3];
-        const isBehind = (attributes & ATTRIBUTE.PRIORITY) !== 0;
+        const attributes = readObjectAttributes(machine, oamIndex + 3);
+        const isBehind = (attributes & PRIORITY) !== 0;
         const colorOffset = getObjectPalette(machine, attributes) * 4;
         const rank = 0xff - (isColorMode ? oamIndex : index);
         let row = readTileRow(videoRam, getObjectRowIndex(isTall, oam[oamIndex + 2], attributes, getObjectRow(object)), attributes);

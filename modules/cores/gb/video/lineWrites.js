@@ -4,25 +4,30 @@ import {MAX_LINE_WRITES, VIDEO} from '../state.js';
 import {convertToDots} from '../timing.js';
 import {getTransferStart} from './geometry.js';
 
+const getPaletteDelay = (timing) => timing.paletteDelay;
+
+const getMixerEnableDelay = (timing) => timing.mixerEnableDelay;
+
 /** The inputs of the pixel pipeline. Each is some bits of a register, and sees a write after a delay of its own. */
 const SIGNALS = {
-    SCROLL_Y: {port: IO.SCY, mask: 0xff, delayName: 'scrollYDelay'},
-    SCROLL_X: {port: IO.SCX, mask: 0xff, delayName: 'scrollXDelay'},
-    FINE_SCROLL: {port: IO.SCX, mask: 0x07, delayName: 'fineScrollDelay'},
-    BACKGROUND_PALETTE: {port: IO.BGP, mask: 0xff, delayName: 'paletteDelay'},
-    OBJECT_PALETTE_0: {port: IO.OBP0, mask: 0xff, delayName: 'paletteDelay'},
-    OBJECT_PALETTE_1: {port: IO.OBP1, mask: 0xff, delayName: 'paletteDelay'},
-    WINDOW_X: {port: IO.WX, mask: 0xff, delayName: 'windowXDelay'},
-    WINDOW_ENABLE: {port: IO.LCDC, mask: LCDC.WINDOW_ENABLE, delayName: 'windowEnableDelay'},
-    BACKGROUND_ENABLE: {port: IO.LCDC, mask: LCDC.BACKGROUND_ENABLE, delayName: 'mixerEnableDelay'},
-    OBJECT_MIX: {port: IO.LCDC, mask: LCDC.OBJECT_ENABLE, delayName: 'mixerEnableDelay'},
-    OBJECT_FETCH: {port: IO.LCDC, mask: LCDC.OBJECT_ENABLE, delayName: 'objectFetchDelay'},
-    OBJECT_SIZE: {port: IO.LCDC, mask: LCDC.TALL_OBJECTS, delayName: 'objectSizeDelay'},
-    MAPS: {port: IO.LCDC, mask: LCDC.BACKGROUND_MAP | LCDC.WINDOW_MAP, delayName: 'mapDelay'},
-    TILE_SELECT: {port: IO.LCDC, mask: LCDC.UNSIGNED_TILES, delayName: 'tileSelectDelay'},
+    SCROLL_Y: {port: IO.SCY, mask: 0xff, getDelay: (timing) => timing.scrollYDelay},
+    SCROLL_X: {port: IO.SCX, mask: 0xff, getDelay: (timing) => timing.scrollXDelay},
+    FINE_SCROLL: {port: IO.SCX, mask: 0x07, getDelay: (timing) => timing.fineScrollDelay},
+    BACKGROUND_PALETTE: {port: IO.BGP, mask: 0xff, getDelay: getPaletteDelay},
+    OBJECT_PALETTE_0: {port: IO.OBP0, mask: 0xff, getDelay: getPaletteDelay},
+    OBJECT_PALETTE_1: {port: IO.OBP1, mask: 0xff, getDelay: getPaletteDelay},
+    WINDOW_X: {port: IO.WX, mask: 0xff, getDelay: (timing) => timing.windowXDelay},
+    WINDOW_ENABLE: {port: IO.LCDC, mask: LCDC.WINDOW_ENABLE, getDelay: (timing, value) => (value ? timing.windowEnableDelay : timing.windowDisableDelay)},
+    BACKGROUND_ENABLE: {port: IO.LCDC, mask: LCDC.BACKGROUND_ENABLE, getDelay: getMixerEnableDelay},
+    OBJECT_MIX: {port: IO.LCDC, mask: LCDC.OBJECT_ENABLE, getDelay: getMixerEnableDelay},
+    OBJECT_FETCH: {port: IO.LCDC, mask: LCDC.OBJECT_ENABLE, getDelay: (timing) => timing.objectFetchDelay},
+    OBJECT_SIZE: {port: IO.LCDC, mask: LCDC.TALL_OBJECTS, getDelay: (timing) => timing.objectSizeDelay},
+    MAPS: {port: IO.LCDC, mask: LCDC.BACKGROUND_MAP | LCDC.WINDOW_MAP, getDelay: (timing) => timing.mapDelay},
+    TILE_SELECT: {port: IO.LCDC, mask: LCDC.UNSIGNED_TILES, getDelay: (timing) => timing.tileSelectDelay},
 };
 
-const SIGNAL_LIST = Object.values(SIGNALS);
+const SIGNAL_LIST = Object.values(SIGNALS).map(({port, mask, getDelay}, signal) => ({signal, port, mask, getDelay}));
+const SIGNALS_BY_PORT = Array.from({length: IO.WX + 1}, (_, port) => SIGNAL_LIST.filter((entry) => entry.port === port));
 
 export const SIGNAL = defineFields(Object.keys(SIGNALS));
 export const SIGNAL_COUNT = SIGNAL_LIST.length;
@@ -57,14 +62,14 @@ const insertWrite = ({lineWrites, video}, dot, signal, previousValue, value) => 
 /** Logs a write that is about to replace the register at `port`, and returns the mask of the signals that it changes. */
 export const logLineWrite = (machine, port, value, position) => {
     const previousValue = machine.io[port];
+    const portSignals = SIGNALS_BY_PORT[port];
     let changedSignals = 0;
 
-    for (let signal = 0; signal < SIGNAL_COUNT; signal++) {
-        const {port: signalPort, mask, delayName} = SIGNAL_LIST[signal];
+    for (let index = 0; index < portSignals.length; index++) {
+        const {signal, mask, getDelay} = portSignals[index];
 
-        if (signalPort === port && (previousValue ^ value) & mask) {
-            const delay = signal === SIGNAL.WINDOW_ENABLE && previousValue & mask ? machine.timing.windowDisableDelay : machine.timing[delayName];
-            const dot = convertToDots(position + delay - getTransferStart(machine));
+        if ((previousValue ^ value) & mask) {
+            const dot = convertToDots(position + getDelay(machine.timing, value & mask) - getTransferStart(machine));
 
             // On monochrome hardware bits rise sooner than they fall, so the mixer sees both values combined for one dot.
             if (!machine.isColor && MIXER_SIGNALS & (1 << signal)) {

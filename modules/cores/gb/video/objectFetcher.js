@@ -5,7 +5,7 @@ import {TRANSFER_START} from './geometry.js';
 import {SIGNAL} from './lineWrites.js';
 import {getObjectIndex, getObjectRow, getObjectX} from './objectScan.js';
 import {FETCH_STEP} from './tileFetcher.js';
-import {getObjectRowIndex, getPlaneColor, orientPlane} from './tiles.js';
+import {getObjectRowIndex, getPlaneColor, orientPlane, readObjectAttributes} from './tiles.js';
 
 // An entry of `pipeline.objectPixels` packs the OAM index, the attributes and the color. Zero is transparent.
 export const getPixelColor = (objectPixel) => objectPixel & 3;
@@ -45,7 +45,7 @@ export const stepObjectFetch = (machine, pipeline, step, object, dot) => {
         const byteIndex = getTileByteIndex(machine, object, dot);
 
         pipeline.objectTile = machine.oam[byteIndex];
-        pipeline.objectAttributes = machine.oam[byteIndex + 1];
+        pipeline.objectAttributes = readObjectAttributes(machine, byteIndex + 1);
     } else if (step === FETCH_STEP.LOW_PLANE) {
         pipeline.objectLowPlane = fetchPlane(machine, pipeline, object, 0);
     } else if (step === FETCH_STEP.HIGH_PLANE) {

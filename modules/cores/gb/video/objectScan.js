@@ -42,18 +42,18 @@ const scanObjects = ({io, oam, oamDma, objectBands, video}, objects, endIndex) =
 
 /** Fixes the result of the scan up to `position`, before one of its inputs changes. */
 export const commitScan = (machine, position) => {
-    const {oam, oamDma, video} = machine;
+    const {video} = machine;
     const endIndex = Math.min(Math.ceil((position - SCAN_START) / TICKS_PER_OBJECT) | 0, OBJECT_COUNT);
-    const isScanning = !video[VIDEO.IS_TRANSFER_DONE] && endIndex > video[VIDEO.SCAN_INDEX];
 
-    if (isScanning) {
+    if (!video[VIDEO.IS_TRANSFER_DONE] && endIndex > video[VIDEO.SCAN_INDEX]) {
         video[VIDEO.SCAN_COUNT] = scanObjects(machine, machine.scannedObjects, endIndex);
         video[VIDEO.SCAN_INDEX] = endIndex;
     }
+};
 
-    if (!oamDma[OAM_DMA.IS_ACTIVE]) {
-        video[VIDEO.SCAN_LATCH] = readCoordinates(oam, (isScanning ? endIndex : OBJECT_COUNT) - 1);
-    }
+/** Records the last pair of bytes that the scan read, as DMA takes OAM from it. */
+export const latchScanBytes = ({oam, video}) => {
+    video[VIDEO.SCAN_LATCH] = readCoordinates(oam, (video[VIDEO.SCAN_INDEX] || OBJECT_COUNT) - 1);
 };
 
 /** The first line after the display is enabled has no scan. */

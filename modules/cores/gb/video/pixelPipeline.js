@@ -38,7 +38,6 @@ const pipeline = {
 
 const resetPipeline = (machine) => {
     loadInitialSignals(machine, pipeline.signals);
-    pipeline.objectPixels.fill(0);
     pipeline.isInWindow = machine.video[VIDEO.IS_WINDOW_CARRIED] === 1 && pipeline.signals[SIGNAL.WINDOW_ENABLE] !== 0;
     pipeline.windowColumn = 0;
     pipeline.windowRow = machine.video[VIDEO.WINDOW_ROW];
@@ -117,7 +116,7 @@ export const runPixelPipeline = (machine, isDrawing) => {
             objectStep = 0;
         }
 
-        if (isDrawing) {
+        if (isDrawing && tileStep < FETCH_STEP.DONE && tileStep % 2 === 0) {
             // Monochrome hardware forms the map address a dot later, when the pixel counter may have moved on.
             const isAdvancing = isScrollAligned && !isShifterEmpty && !isObjectMatched;
 
@@ -169,6 +168,10 @@ export const runPixelPipeline = (machine, isDrawing) => {
 
     if (isDrawing) {
         pixels[pixelOffset + LAST_PIXEL] = mixPixel(machine, pipeline, LAST_PIXEL);
+    }
+
+    if (isDrawing && objectCount > 0) {
+        pipeline.objectPixels.fill(0);
     }
 
     leaveWindow();

@@ -1,0 +1,39 @@
+import {refreshDerivedState} from './machine.js';
+import {DISTANT_PAST} from './scheduler.js';
+import {TIME} from './state.js';
+import {NEVER} from './timing.js';
+
+/** Beyond the end of the longest camera capture. */
+const DISTANT_FUTURE = 0x1000000;
+const MAX_COUNTER = 0xffff;
+
+/** A snapshot can come from another device, so its times and counters must not be able to send the machine into an endless loop. */
+const validateScalars = ({events, oamDma, serial, times, video}, snapshot) => {
+    const snapshotView = new DataView(snapshot.buffer, snapshot.byteOffset, snapshot.length);
+    const assertRange = (part, min, max, canBeNever) => {
+        for (let byteOffset = part.byteOffset; byteOffset < part.byteOffset + part.byteLength; byteOffset += part.BYTES_PER_ELEMENT) {
+            const value = snapshotView.getInt32(byteOffset, true);
+
+            if ((value < min || value > max) && !(canBeNever && value === NEVER)) {
+                throw new Error(`Snapshot value ${value} at byte ${byteOffset} is out of range`);
+            }
+        }
+    };
+
+    assertRange(times.subarray(TIME.NOW, TIME.NOW + 1), 0, DISTANT_FUTURE, false);
+    assertRange(times, DISTANT_PAST, DISTANT_FUTURE, true);
+    assertRange(events, DISTANT_PAST, DISTANT_FUTURE, true);
+    assertRange(video, 0, MAX_COUNTER, true);
+    assertRange(oamDma, 0, MAX_COUNTER, false);
+    assertRange(serial, 0, MAX_COUNTER, false);
+};
+
+/** Throws before changing anything if `snapshot` is not a valid state of this machine. */
+export const loadSnapshot = (machine, snapshot) => {
+    machine.state.validateSnapshot(snapshot);
+    validateScalars(machine, snapshot);
+    machine.state.restoreSnapshot(snapshot);
+    machine.isOutputOpen = false;
+    machine.hasSaveChanged = false;
+    refreshDerivedState(machine);
+};
