@@ -1,5 +1,6 @@
 import {SessionView} from './standIns/SessionView.js';
 import {createArchivesStandIn} from './standIns/archives.js';
+import {createCameraStandIn} from './standIns/camera.js';
 import {createDeviceStandIn} from './standIns/device.js';
 import {createFilesStandIn} from './standIns/files.js';
 import {createGamepadStandIn} from './standIns/gamepad.js';
@@ -7,6 +8,7 @@ import {createHapticsStandIn} from './standIns/haptics.js';
 import {createIncomingFilesStandIn} from './standIns/incomingFiles.js';
 import {createIndexedDbStore} from './standIns/keyValueStores.js';
 import {createLinkStandIn} from './standIns/link.js';
+import {createPhotosStandIn} from './standIns/photos.js';
 import {createPickerStandIn} from './standIns/picker.js';
 import {createPurchasesStandIn} from './standIns/purchases.js';
 import {createRecordsStandIn} from './standIns/records.js';
@@ -20,6 +22,7 @@ export const createBrowserServices = (deviceName) => {
     return {
         SessionView,
         archives: createArchivesStandIn({files}),
+        camera: createCameraStandIn(),
         createId: () => crypto.randomUUID(),
         device: createDeviceStandIn(),
         files,
@@ -27,6 +30,7 @@ export const createBrowserServices = (deviceName) => {
         haptics: createHapticsStandIn(),
         incomingFiles: createIncomingFilesStandIn({files}),
         link: createLinkStandIn({deviceName, channel: new BroadcastChannel('cartwheel-link')}),
+        photos: createPhotosStandIn({files}),
         picker: createPickerStandIn({files}),
         purchases: createPurchasesStandIn({accountStore: createIndexedDbStore('cartwheel-store-account'), deviceName}),
         records: createRecordsStandIn(createIndexedDbStore(`cartwheel-records-${deviceName}`)),

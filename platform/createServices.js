@@ -1,11 +1,13 @@
 import {randomUUID} from 'expo-crypto';
 import {SessionView} from './SessionView.js';
 import {createArchives} from './archives.js';
+import {createCamera} from './camera.js';
 import {createDevice} from './device.js';
 import {createFiles} from './files.js';
 import {createHaptics} from './haptics.js';
 import {createIncomingFiles} from './incomingFiles.js';
 import {createLink} from './link.js';
+import {createPhotos} from './photos.js';
 import {createPicker} from './picker.js';
 import {createPurchases} from './purchases.js';
 import {createRecords} from './records.js';
@@ -18,12 +20,14 @@ export const createPhoneServices = () => {
     return {
         SessionView,
         archives: createArchives({files}),
+        camera: createCamera(),
         createId: randomUUID,
         device: createDevice(),
         files,
         haptics: createHaptics(),
         incomingFiles: createIncomingFiles({files}),
         link: createLink(),
+        photos: createPhotos({files}),
         picker: createPicker({files}),
         purchases: createPurchases(),
         records: createRecords(),

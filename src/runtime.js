@@ -2,12 +2,14 @@ import {configureStore} from '@reduxjs/toolkit';
 import {createRecordStore} from './database/recordStore.js';
 import {createSaveStore} from './database/saveStore.js';
 import {TEMPORARY_DIRECTORY} from './interfaces/files.js';
+import {serveCameraFrames} from './lib/camera/frameTransfer.js';
 import {createLinkController} from './lib/link/linkController.js';
 import {createSessionClient} from './lib/session/sessionClient.js';
 import {describeStorageError} from './lib/text/describeStorageError.js';
 import {entitlementVerified, refreshEntitlement} from './reducers/entitlement.js';
 import {PERSISTED_SLICES, rootReducer} from './reducers/index.js';
 import {connectLink} from './reducers/link.js';
+import {connectPrinter} from './reducers/printOuts.js';
 import {refreshSaves} from './reducers/saves.js';
 import {connectSession} from './reducers/session.js';
 
@@ -49,6 +51,8 @@ export const startRuntime = async (platformServices) => {
     await services.files.remove(TEMPORARY_DIRECTORY);
     persistRecords(store, services);
     store.dispatch(connectSession());
+    store.dispatch(connectPrinter());
+    serveCameraFrames(services);
     store.dispatch(connectLink());
     services.saveStore.subscribe((gameId) => store.dispatch(refreshSaves(gameId)));
     services.purchases.subscribe((entitlement) => store.dispatch(entitlementVerified(entitlement)));

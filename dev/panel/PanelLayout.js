@@ -9,6 +9,7 @@ import {ServicesContext} from '../../src/contexts/ServicesContext.js';
 import {FREE_THEME_ID} from '../../src/lib/pro/limits.js';
 import {createPaperTheme} from '../../src/theme/paperTheme.js';
 import {RADIUS, SPACING} from '../../src/theme/tokens.js';
+import {AccessoriesPanel} from './AccessoriesPanel.js';
 import {CartridgesPanel} from './CartridgesPanel.js';
 import {DevicePanel} from './DevicePanel.js';
 import {GamepadPanel} from './GamepadPanel.js';
@@ -55,6 +56,7 @@ export const PanelLayout = ({services, deviceName, children}) => {
                             <CartridgesPanel onAdded={() => setIsOpen(false)} />
                             <KeyboardPanel />
                             <GamepadPanel />
+                            <AccessoriesPanel />
                             <StorePanel />
                             <WatchPanel />
                             <LinkPanel />

@@ -5,6 +5,7 @@ import {entitlementReducer} from './entitlement.js';
 import {gamesReducer} from './games.js';
 import {importsReducer} from './imports.js';
 import {linkReducer} from './link.js';
+import {printOutsReducer} from './printOuts.js';
 import {savesReducer} from './saves.js';
 import {sessionReducer} from './session.js';
 import {settingsReducer} from './settings.js';
@@ -17,10 +18,11 @@ export const rootReducer = combineReducers({
     games: gamesReducer,
     imports: importsReducer,
     link: linkReducer,
+    printOuts: printOutsReducer,
     saves: savesReducer,
     session: sessionReducer,
     settings: settingsReducer,
     watch: watchReducer,
 });
 
-export const PERSISTED_SLICES = {singletonNames: ['controlProfile', 'entitlement', 'settings'], collectionNames: ['cheats', 'games']};
+export const PERSISTED_SLICES = {singletonNames: ['controlProfile', 'entitlement', 'settings'], collectionNames: ['cheats', 'games', 'printOuts']};

@@ -1,4 +1,5 @@
 import {createNanoEvents} from 'nanoevents';
+import {GRAY_CAMERA_FRAME} from '../interfaces/camera.js';
 import {DEFAULT_SETTINGS} from '../lib/settings/defaults.js';
 import {createAudioQueue} from './audio/audioQueue.js';
 import {createInputMixer} from './inputMixer.js';
@@ -106,7 +107,7 @@ export const createSession = (host) => {
         audio: createAudioQueue(host.audioSink),
         picture: createPicture(host.display),
         /** Features replace these to take part in emulation. */
-        hooks: {runFrame: runLocalFrame, getWallTime: host.getWallTime, getAccessoryPeer: () => null, getCameraFrame: () => new Uint8Array(128 * 112).fill(2)},
+        hooks: {runFrame: runLocalFrame, getWallTime: host.getWallTime, getAccessoryPeer: () => null, getCameraFrame: () => GRAY_CAMERA_FRAME},
         notifyApp: host.notifyApp,
         callApp: host.callApp,
         on: (eventName, listener) => emitter.on(eventName, listener),

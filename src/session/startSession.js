@@ -1,15 +1,26 @@
 import {createChannel} from '../lib/session/channel.js';
+import {createCameraFeature} from './camera/cameraFeature.js';
 import {createDiagnosticsFeature} from './diagnosticsFeature.js';
 import {createFrameLoop} from './frameLoop.js';
 import {createGameLoaderFeature} from './gameLoaderFeature.js';
 import {createLinkFeature} from './link/linkFeature.js';
 import {createPlaybackFeature} from './playbackFeature.js';
+import {createPrinterFeature} from './printer/printerFeature.js';
 import {createSavesFeature} from './saves/savesFeature.js';
 import {createSession} from './session.js';
 import {createWatchFeature} from './watch/watchFeature.js';
 
 // A feature is `(session) => commands`. Diagnostics come last, so that they time the others.
-const FEATURES = [createGameLoaderFeature, createPlaybackFeature, createSavesFeature, createLinkFeature, createWatchFeature, createDiagnosticsFeature];
+const FEATURES = [
+    createGameLoaderFeature,
+    createPlaybackFeature,
+    createSavesFeature,
+    createCameraFeature,
+    createPrinterFeature,
+    createLinkFeature,
+    createWatchFeature,
+    createDiagnosticsFeature,
+];
 
 /** Starts a session that the app drives through `host.postMessage` and the returned `receiveMessage`. Call `runTick` on each display frame. */
 export const startSession = (host, hostFeatures = []) => {

@@ -1,6 +1,7 @@
 const SHARED_COLORS = {
     danger: '#FF9A8F',
     onAccent: '#14110A',
+    paper: '#FFFFFF',
     scrim: '#000000',
     transparent: 'transparent',
     gbBadge: '#B9DE7E',

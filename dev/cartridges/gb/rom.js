@@ -2,7 +2,7 @@ import {assembleSm83} from '../assembler/index.js';
 import {writeHeaderText} from '../headerText.js';
 import {GB_CONSTANTS} from './hardware.js';
 
-export const CARTRIDGE_TYPE = {ROM_ONLY: 0x00, MBC5_RAM_BATTERY: 0x1b};
+export const CARTRIDGE_TYPE = {ROM_ONLY: 0x00, MBC5_RAM_BATTERY: 0x1b, CAMERA: 0xfc};
 
 const ROM_BYTE_LENGTH = 0x8000;
 const ENTRY_POINT = 0x100;

@@ -11,6 +11,7 @@ import {CustomLayoutScreen} from '../Screens/CustomLayoutScreen.js';
 import {LibraryScreen} from '../Screens/LibraryScreen.js';
 import {LinkScreen} from '../Screens/LinkScreen.js';
 import {PlayerScreen} from '../Screens/PlayerScreen.js';
+import {PrintsScreen} from '../Screens/PrintsScreen.js';
 import {ProScreen} from '../Screens/ProScreen.js';
 import {SaveHistoryScreen} from '../Screens/SaveHistoryScreen.js';
 import {SaveStatesScreen} from '../Screens/SaveStatesScreen.js';
@@ -45,6 +46,7 @@ export const AppNavigator = () => {
                 <Stack.Screen name="Player" component={PlayerScreen} options={CONTROLS_SURFACE_OPTIONS} />
                 <Stack.Screen name="SaveStates" component={SaveStatesScreen} />
                 <Stack.Screen name="SaveHistory" component={SaveHistoryScreen} />
+                <Stack.Screen name="Prints" component={PrintsScreen} />
                 <Stack.Screen name="Cheats" component={CheatsScreen} />
                 <Stack.Screen name="CheatEditor" component={CheatEditorScreen} />
                 <Stack.Screen name="Controls" component={ControlsScreen} />

@@ -10,6 +10,7 @@ import {selectGame} from '../../reducers/games.js';
 import {selectIsGameLoaded, selectSession} from '../../reducers/session.js';
 import {SESSION_STATE, isPlayingState} from '../../session/sessionState.js';
 import {SPACING} from '../../theme/tokens.js';
+import {CameraCapture} from '../CameraCapture/CameraCapture.js';
 import {LinkIndicator} from '../LinkPlay/LinkIndicator.js';
 import {LoadingState} from '../LoadingState/LoadingState.js';
 import {PlayerControls} from '../Player/PlayerControls.js';
@@ -21,6 +22,7 @@ import {RewindIndicator} from '../Player/RewindIndicator.js';
 import {SpeedIndicator} from '../Player/SpeedIndicator.js';
 import {SpeedSheet} from '../Player/SpeedSheet.js';
 import {useGameSession} from '../Player/useGameSession.js';
+import {PlayerPrinter} from '../Printer/PlayerPrinter.js';
 import {SessionPage} from '../SessionPage/SessionPage.js';
 import {SkinBackground} from '../SkinBackground/SkinBackground.js';
 import {WatchIndicator} from '../WatchPlay/WatchIndicator.js';
@@ -40,9 +42,10 @@ export const PlayerScreen = ({route}) => {
     const isLoaded = useSelector((rootState) => selectIsGameLoaded(rootState, gameId));
     const {state, speed, isLinked, error, pictureRect} = useSelector(selectSession);
     const {layout, profile} = useControlLayout(game.system);
-    // What stands in for the menu while the game is paused: 'speed', 'restart', 'quit' or null.
+    // What stands in for the menu while the game is paused: 'speed', 'printer', 'restart', 'quit' or null.
     const [prompt, setPrompt] = useState(null);
     const isActive = isPlayingState(state) || state === SESSION_STATE.AI_PLAYING;
+    const isPlaying = isFocused && isPlayingState(state);
     const isMenuOpen = isFocused && state === SESSION_STATE.PAUSED && prompt === null;
     const pictureStyle = getFrameStyle(pictureRect ?? layout.pictureRect);
 
@@ -50,16 +53,20 @@ export const PlayerScreen = ({route}) => {
     useWatchStream(game.system);
     useEffect(() => (isActive ? device.keepScreenAwake() : undefined), [device, isActive]);
 
-    const openSpeedSheet = () => {
-        setPrompt('speed');
+    const pauseForPrompt = (promptName) => {
+        setPrompt(promptName);
         session.send('pause');
     };
 
-    const resumeAtSpeed = (chosenSpeed) => {
+    const resumeFromPrompt = () => {
         const closePrompt = () => setPrompt(null);
 
-        session.send('setSpeed', chosenSpeed);
         session.call('resume').then(closePrompt, closePrompt);
+    };
+
+    const resumeAtSpeed = (chosenSpeed) => {
+        session.send('setSpeed', chosenSpeed);
+        resumeFromPrompt();
     };
 
     return (
@@ -73,9 +80,9 @@ export const PlayerScreen = ({route}) => {
                     layout={layout}
                     profile={profile}
                     speed={speed}
-                    isPlaying={isFocused && isPlayingState(state)}
+                    isPlaying={isPlaying}
                     isMenuOpen={isMenuOpen}
-                    onChooseSpeed={openSpeedSheet}
+                    onChooseSpeed={() => pauseForPrompt('speed')}
                 />
             )}
             <View style={[getFrameStyle(layout.statusRect), styles.status]}>
@@ -84,6 +91,15 @@ export const PlayerScreen = ({route}) => {
                 <LinkIndicator />
                 <WatchIndicator />
             </View>
+            <CameraCapture game={game} layout={layout} />
+            <PlayerPrinter
+                gameId={gameId}
+                layout={layout}
+                isPlaying={isPlaying}
+                isOpen={prompt === 'printer'}
+                onOpen={() => pauseForPrompt('printer')}
+                onClose={resumeFromPrompt}
+            />
             {error && (
                 <View style={StyleSheet.absoluteFill}>
                     <PlayerError game={game} error={error} />
