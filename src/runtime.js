@@ -6,6 +6,7 @@ import {serveCameraFrames} from './lib/camera/frameTransfer.js';
 import {createLinkController} from './lib/link/linkController.js';
 import {createSessionClient} from './lib/session/sessionClient.js';
 import {describeStorageError} from './lib/text/describeStorageError.js';
+import {connectAiPlay} from './reducers/aiPlay.js';
 import {entitlementVerified, refreshEntitlement} from './reducers/entitlement.js';
 import {PERSISTED_SLICES, rootReducer} from './reducers/index.js';
 import {connectLink} from './reducers/link.js';
@@ -51,6 +52,7 @@ export const startRuntime = async (platformServices) => {
     await services.files.remove(TEMPORARY_DIRECTORY);
     persistRecords(store, services);
     store.dispatch(connectSession());
+    store.dispatch(connectAiPlay());
     store.dispatch(connectPrinter());
     serveCameraFrames(services);
     store.dispatch(connectLink());

@@ -1,4 +1,5 @@
 import {combineReducers} from '@reduxjs/toolkit';
+import {aiPlayReducer} from './aiPlay.js';
 import {cheatsReducer} from './cheats.js';
 import {controlProfileReducer} from './controlProfile.js';
 import {entitlementReducer} from './entitlement.js';
@@ -12,6 +13,7 @@ import {settingsReducer} from './settings.js';
 import {watchReducer} from './watch.js';
 
 export const rootReducer = combineReducers({
+    aiPlay: aiPlayReducer,
     cheats: cheatsReducer,
     controlProfile: controlProfileReducer,
     entitlement: entitlementReducer,

@@ -1,5 +1,6 @@
 import {createChannel} from '../lib/session/channel.js';
 import {createCameraFeature} from './camera/cameraFeature.js';
+import {createAgentFeature} from './agent/agentFeature.js';
 import {createDiagnosticsFeature} from './diagnosticsFeature.js';
 import {createFrameLoop} from './frameLoop.js';
 import {createGameLoaderFeature} from './gameLoaderFeature.js';
@@ -19,6 +20,7 @@ const FEATURES = [
     createPrinterFeature,
     createLinkFeature,
     createWatchFeature,
+    createAgentFeature,
     createDiagnosticsFeature,
 ];
 

@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {createNavigationTheme} from '../../theme/paperTheme.js';
+import {AiPlayScreen} from '../Screens/AiPlayScreen.js';
 import {CheatEditorScreen} from '../Screens/CheatEditorScreen.js';
 import {CheatsScreen} from '../Screens/CheatsScreen.js';
 import {ControlsScreen} from '../Screens/ControlsScreen.js';
@@ -53,6 +54,7 @@ export const AppNavigator = () => {
                 <Stack.Screen name="CustomLayout" component={CustomLayoutScreen} options={CONTROLS_SURFACE_OPTIONS} />
                 <Stack.Screen name="Link" component={LinkScreen} />
                 <Stack.Screen name="Watch" component={WatchScreen} />
+                <Stack.Screen name="AiPlay" component={AiPlayScreen} />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
                 <Stack.Screen name="Pro" component={ProScreen} />
             </Stack.Navigator>

@@ -18,6 +18,7 @@ const DESTINATIONS = [
     {label: 'Controls', icon: 'controller-classic-outline', route: 'Controls'},
     {label: 'Link', icon: 'connection', route: 'Link', feature: 'link'},
     {label: 'Watch', icon: 'watch', route: 'Watch', feature: 'watch'},
+    {label: 'AI Play', icon: 'brain', route: 'AiPlay', feature: 'aiPlay', breaksLink: true},
 ];
 
 export const PlayerMenu = ({game, isVisible, isLinked, onResume, onRestart}) => {
