@@ -2,6 +2,7 @@ const SHARED_COLORS = {
     danger: '#FF9A8F',
     onAccent: '#14110A',
     paper: '#FFFFFF',
+    cameraOff: '#8A8A8A',
     scrim: '#000000',
     transparent: 'transparent',
     gbBadge: '#B9DE7E',
