@@ -3,7 +3,6 @@ import globals from 'globals';
 
 const NATIVE_ONLY_LIBRARIES = [
     '@react-native-async-storage/*',
-    '@react-native-community/netinfo',
     '@react-native-documents/*',
     'expo-media-library',
     'react-native-blob-util',

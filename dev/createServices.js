@@ -1,6 +1,7 @@
 import {SessionView} from './standIns/SessionView.js';
 import {createArchivesStandIn} from './standIns/archives.js';
 import {createCameraStandIn} from './standIns/camera.js';
+import {createCloudStandIn} from './standIns/cloud.js';
 import {createDeviceStandIn} from './standIns/device.js';
 import {createFilesStandIn} from './standIns/files.js';
 import {createGamepadStandIn} from './standIns/gamepad.js';
@@ -23,6 +24,7 @@ export const createBrowserServices = (deviceName) => {
         SessionView,
         archives: createArchivesStandIn({files}),
         camera: createCameraStandIn(),
+        cloud: createCloudStandIn({store: createIndexedDbStore('cartwheel-cloud'), deviceName, channel: new BroadcastChannel('cartwheel-cloud')}),
         createId: () => crypto.randomUUID(),
         device: createDeviceStandIn(),
         files,

@@ -13,6 +13,7 @@ import {connectLink} from './reducers/link.js';
 import {connectPrinter} from './reducers/printOuts.js';
 import {refreshSaves} from './reducers/saves.js';
 import {connectSession} from './reducers/session.js';
+import {startSync} from './reducers/sync.js';
 
 const persistRecords = (store, {flushRecords, notify}) => {
     let isFailing = false;
@@ -31,7 +32,7 @@ const persistRecords = (store, {flushRecords, notify}) => {
     });
 };
 
-/** Builds the store on the entry point's services. Resolves to `{store, services}`, with `saveStore`, `session`, `linkController` and `flushRecords` added. */
+/** Builds the store on the entry point's services. Resolves to `{store, services}`, with the app's own services added. */
 export const startRuntime = async (platformServices) => {
     const recordStore = createRecordStore(platformServices.records, PERSISTED_SLICES);
     const session = createSessionClient();
@@ -60,5 +61,5 @@ export const startRuntime = async (platformServices) => {
     services.purchases.subscribe((entitlement) => store.dispatch(entitlementVerified(entitlement)));
     store.dispatch(refreshEntitlement());
 
-    return {store, services};
+    return {store, services: {...services, syncScheduler: startSync(store, services)}};
 };

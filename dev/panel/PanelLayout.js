@@ -11,6 +11,7 @@ import {createPaperTheme} from '../../src/theme/paperTheme.js';
 import {RADIUS, SPACING} from '../../src/theme/tokens.js';
 import {AccessoriesPanel} from './AccessoriesPanel.js';
 import {CartridgesPanel} from './CartridgesPanel.js';
+import {CloudPanel} from './CloudPanel.js';
 import {DevicePanel} from './DevicePanel.js';
 import {GamepadPanel} from './GamepadPanel.js';
 import {KeyboardPanel} from './KeyboardPanel.js';
@@ -58,6 +59,7 @@ export const PanelLayout = ({services, deviceName, children}) => {
                             <GamepadPanel />
                             <AccessoriesPanel />
                             <StorePanel />
+                            <CloudPanel />
                             <WatchPanel />
                             <LinkPanel />
                             <DevicePanel deviceName={deviceName} />

@@ -10,6 +10,8 @@ import {printOutsReducer} from './printOuts.js';
 import {savesReducer} from './saves.js';
 import {sessionReducer} from './session.js';
 import {settingsReducer} from './settings.js';
+import {syncReducer} from './sync.js';
+import {syncLedgerReducer} from './syncLedger.js';
 import {watchReducer} from './watch.js';
 
 export const rootReducer = combineReducers({
@@ -24,7 +26,12 @@ export const rootReducer = combineReducers({
     saves: savesReducer,
     session: sessionReducer,
     settings: settingsReducer,
+    sync: syncReducer,
+    syncLedger: syncLedgerReducer,
     watch: watchReducer,
 });
 
-export const PERSISTED_SLICES = {singletonNames: ['controlProfile', 'entitlement', 'settings'], collectionNames: ['cheats', 'games', 'printOuts']};
+export const PERSISTED_SLICES = {
+    singletonNames: ['controlProfile', 'entitlement', 'settings'],
+    collectionNames: ['cheats', 'games', 'syncLedger', 'printOuts'],
+};

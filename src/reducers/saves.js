@@ -1,8 +1,9 @@
-import {createAsyncThunk, createSlice} from '@reduxjs/toolkit';
+import {createAsyncThunk, createSelector, createSlice} from '@reduxjs/toolkit';
 import {decodeBatteryFile, encodeBatteryFile} from '../database/batteryFile.js';
 import {AUTOSAVE_KEY, BATTERY_KEY, SAVE_REASON, getKeySlot, getSlotKey} from '../database/saveEntry.js';
 import {gameRemoved, gameUpdated} from './games.js';
 import {runWithGameStopped} from './session.js';
+import {selectSyncRecords} from './syncLedger.js';
 
 const toBatterySave = (gameId, {path, updatedAt, contentId}) => ({gameId, path, updatedAt, contentId});
 
@@ -91,5 +92,15 @@ const savesSlice = createSlice({
 
 export const savesReducer = savesSlice.reducer;
 
+const addSyncedAt = (save, syncRecord) => ({...save, syncedAt: syncRecord?.version?.contentId === save.contentId ? syncRecord.syncedAt : null});
+
 /** Returns `{battery, states, history}`, or undefined before the first `refreshSaves`. */
-export const selectGameSaves = (state, gameId) => state.saves[gameId];
+export const selectGameSaves = createSelector(
+    [(state, gameId) => state.saves[gameId], selectSyncRecords],
+    (saves, syncRecords) =>
+        saves && {
+            battery: saves.battery && addSyncedAt(saves.battery, syncRecords[BATTERY_KEY]),
+            states: saves.states.map((saveState) => addSyncedAt(saveState, syncRecords[getSlotKey(saveState.slot)])),
+            history: saves.history,
+        },
+);

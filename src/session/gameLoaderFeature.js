@@ -8,8 +8,16 @@ import {BOOT_RESULT} from './sessionState.js';
 
 /** The commands that bring a ROM and its saves into the session. */
 export const createGameLoaderFeature = (session) => {
+    const coresBySystem = {};
     let rom = null;
     let receivedLength = 0;
+
+    /** V8 specialises a core's closures only while there is one of its kind, so a restart reuses it. */
+    const getCore = (system) => {
+        coresBySystem[system] ??= session.host.createCore(system, {now: () => session.hooks.getWallTime(), cameraFrame: () => session.hooks.getCameraFrame()});
+
+        return coresBySystem[system];
+    };
 
     const beginRom = (byteLength) => {
         rom = new Uint8Array(byteLength);
@@ -61,7 +69,7 @@ export const createGameLoaderFeature = (session) => {
     /** Returns a BOOT_RESULT. `battery` is a save or null. */
     const loadGame = ({gameId, system, overrides, cheats, battery, autosaveBase64, startsPaused}) => {
         const gameRom = takeRom();
-        const core = session.host.createCore(system, {now: () => session.hooks.getWallTime(), cameraFrame: () => session.hooks.getCameraFrame()});
+        const core = getCore(system);
         const storeSave = (key, save, options) => session.callApp('writeSave', {gameId, key, save, options});
 
         core.load(gameRom, battery ? decodeBatteryFile(battery.base64) : undefined, overrides ?? undefined);

@@ -4,7 +4,7 @@ import {AUTOSAVE_SLOT} from '../../database/saveEntry.js';
 import {useGameSaves} from '../../hooks/useGameSaves.js';
 import {useLoadState} from '../../hooks/useLoadState.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
-import {SLOT_COUNT, isSlotWritable} from '../../lib/pro/limits.js';
+import {MANUAL_SLOTS, isSlotWritable} from '../../lib/pro/limits.js';
 import {formatDateTime, formatSeconds} from '../../lib/text/formatTime.js';
 import {selectIsPro} from '../../reducers/entitlement.js';
 import {selectGame} from '../../reducers/games.js';
@@ -23,7 +23,6 @@ import {useSlotActions} from '../SaveSlots/useSlotActions.js';
 import {Screen} from '../Screen/Screen.js';
 import {Section} from '../Section/Section.js';
 
-const SLOTS = Array.from({length: SLOT_COUNT}, (_, index) => index + 1);
 const MIN_COLUMN_WIDTH = 190;
 const COLUMN_COUNT_RANGE = {min: 2, max: 5};
 
@@ -42,7 +41,7 @@ const SlotList = ({game, states, navigation}) => {
     const closePrompt = () => setSelection({prompt: null, saveState: selectedState});
     const loadOrReport = (saveState) => loadState(saveState.statePath).catch(() => setSelection({prompt: 'damaged', saveState}));
     const autosave = findState(AUTOSAVE_SLOT);
-    const freeSlot = SLOTS.find((slot) => isSlotWritable(slot, isPro) && !findState(slot));
+    const freeSlot = MANUAL_SLOTS.find((slot) => isSlotWritable(slot, isPro) && !findState(slot));
 
     const runAction = (actionName) => {
         const actions = {load: () => loadOrReport(selectedState), overwrite: saveToSlot, export: exportSlot, delete: clearSlot};
@@ -102,7 +101,7 @@ const SlotList = ({game, states, navigation}) => {
             </Section>
             <Section title="Slots">
                 <Grid columnCount={Math.min(Math.max(Math.floor(width / MIN_COLUMN_WIDTH), COLUMN_COUNT_RANGE.min), COLUMN_COUNT_RANGE.max)}>
-                    {SLOTS.map(renderSlot)}
+                    {MANUAL_SLOTS.map(renderSlot)}
                 </Grid>
             </Section>
             {freeSlot && <Button variant="plain" isCompact icon="tray-arrow-down" label="Import an exported state" onPress={() => importToSlot(freeSlot)} />}

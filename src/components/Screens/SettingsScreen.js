@@ -4,6 +4,7 @@ import {AboutSection, ProSection} from '../Settings/AboutSections.js';
 import {PictureSection} from '../Settings/PictureSection.js';
 import {PlaySection} from '../Settings/PlaySection.js';
 import {SoundSection} from '../Settings/SoundSection.js';
+import {SyncSection} from '../Settings/SyncSection.js';
 import {ThemeSection} from '../Settings/ThemeSection.js';
 
 export const SettingsScreen = () => (
@@ -13,6 +14,7 @@ export const SettingsScreen = () => (
                 <>
                     <ThemeSection />
                     <PlaySection />
+                    <SyncSection />
                     <SoundSection />
                 </>
             }
