@@ -70,7 +70,7 @@ export const PlayerScreen = ({route}) => {
     };
 
     return (
-        <View style={styles.screen}>
+        <View aria-hidden={!isFocused} style={styles.screen}>
             <StatusBar hidden={isFocused && layout.orientation === 'landscape'} />
             {!pictureRect && <SkinBackground layout={layout} skinId={profile.skinId} />}
             <SessionPage client={session} style={pictureStyle} />

@@ -9,6 +9,7 @@ import {Banner} from '../Banner/Banner.js';
 
 const styles = StyleSheet.create({
     belowHeader: {marginTop: MIN_TOUCH_SIZE + SPACING.lg},
+    untouchable: {pointerEvents: 'none'},
     toast: {width: '92%', maxWidth: 440, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.45)'},
 });
 
@@ -21,7 +22,13 @@ const ToastBanner = ({hide, action, ...bannerProps}) => {
         action.onPress();
     };
 
-    return <Banner {...bannerProps} action={action && {label: action.label, onPress: handleAction}} style={[styles.toast, !isPlaying && styles.belowHeader]} />;
+    return (
+        <Banner
+            {...bannerProps}
+            action={action && {label: action.label, onPress: handleAction}}
+            style={[styles.toast, !isPlaying && styles.belowHeader, !action && styles.untouchable]}
+        />
+    );
 };
 
 const TOAST_CONFIG = {banner: ({isVisible, hide, props}) => isVisible && <ToastBanner hide={hide} {...props} />};
