@@ -7,6 +7,8 @@ import {savePrintOutToPhotos, sharePrintOut} from '../../reducers/printOuts.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
 import {Button} from '../Button/Button.js';
+import {Icon} from '../Icon/Icon.js';
+import {Text} from '../Text/Text.js';
 import {runAndReportFailure} from '../Toast/reportFailure.js';
 
 const KEPT_MESSAGE = 'Your print is still here.';
@@ -14,7 +16,8 @@ const KEPT_MESSAGE = 'Your print is still here.';
 const styles = StyleSheet.create({
     buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
     button: {flexGrow: 1},
-    fullWidthButton: {width: '100%'},
+    fullWidthButton: {width: '100%', minHeight: 52},
+    savedStatus: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm},
 });
 
 /** Give it the print's id as its `key`, so that a failure is shown only for the print that it happened to. */
@@ -23,7 +26,7 @@ export const PrintActions = ({printOut, isCompact, onDiscard}) => {
     const {device} = useServices();
     const [isSaving, setIsSaving] = useState(false);
     const [failure, setFailure] = useState(null);
-    const isSaved = printOut.savedToPhotos;
+    const saveStyle = isCompact ? styles.button : styles.fullWidthButton;
 
     const saveToPhotos = async () => {
         setIsSaving(true);
@@ -49,16 +52,16 @@ export const PrintActions = ({printOut, isCompact, onDiscard}) => {
         <>
             {failure && <Banner {...failure} />}
             <View style={styles.buttons}>
-                <Button
-                    variant={isSaved ? 'secondary' : 'primary'}
-                    icon={isSaved ? 'check' : 'image-plus-outline'}
-                    label={isSaved ? 'Saved to Photos' : 'Save to Photos'}
-                    isCompact={isCompact}
-                    isBusy={isSaving}
-                    disabled={isSaved}
-                    onPress={saveToPhotos}
-                    style={isCompact ? styles.button : styles.fullWidthButton}
-                />
+                {printOut.savedToPhotos ? (
+                    <View role="status" style={[styles.savedStatus, saveStyle]}>
+                        <Icon name="check" size={18} color="secondAccent" />
+                        <Text variant={isCompact ? 'label' : 'strong'} color="secondAccent">
+                            Saved to Photos
+                        </Text>
+                    </View>
+                ) : (
+                    <Button icon="image-plus-outline" label="Save to Photos" isCompact={isCompact} isBusy={isSaving} onPress={saveToPhotos} style={saveStyle} />
+                )}
                 <Button
                     variant="secondary"
                     icon="share-variant-outline"

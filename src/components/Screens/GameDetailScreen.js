@@ -12,6 +12,7 @@ import {GameSavesSection} from '../GameSavesSection/GameSavesSection.js';
 import {GameSummary} from '../GameSummary/GameSummary.js';
 import {ListGroup} from '../ListGroup/ListGroup.js';
 import {ListRow} from '../ListRow/ListRow.js';
+import {PrintsRow} from '../Printer/PrintsRow.js';
 import {RenameGameDialog} from '../RenameGameDialog/RenameGameDialog.js';
 import {Screen} from '../Screen/Screen.js';
 import {Section} from '../Section/Section.js';
@@ -46,6 +47,7 @@ const GameDetail = ({game, navigation}) => {
                                     onPress={() => setOpenDialog('cover')}
                                 />
                                 <ListRow icon="auto-fix" title="Cheats" onPress={() => navigation.navigate('Cheats', {gameId: game.id})} />
+                                {game.system !== 'gba' && <PrintsRow gameId={game.id} />}
                                 <ListRow
                                     icon="puzzle-outline"
                                     title="Apply patch"

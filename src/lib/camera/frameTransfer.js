@@ -8,6 +8,7 @@ export const encodeCameraFrame = (frame) => {
     const bytes = new Uint8Array(frame.length / PIXELS_PER_BYTE);
 
     for (let index = 0; index < frame.length; index += PIXELS_PER_BYTE) {
+        // Unrolled, because this runs on the app's thread, which has no JIT.
         bytes[index / PIXELS_PER_BYTE] = frame[index] | (frame[index + 1] << 2) | (frame[index + 2] << 4) | (frame[index + 3] << 6);
     }
 
