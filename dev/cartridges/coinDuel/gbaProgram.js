@@ -219,6 +219,7 @@ stepPlayer:
 
 const sprites = `
 OBJ_HIDDEN = $0200
+OBJ_8X16 = $8000
 OBJ_16X16 = $4000
 OBJ_FLIP_X = $1000
 OBJ_PALETTE_SHIFT = 12
@@ -247,13 +248,13 @@ ${beginArmRoutine('drawSprites')}
     pop {lr}
     ldr r0, =frameCount
     ldr r0, [r0]
-    and r0, #0b11000            ; four frames, eight video frames each
+    and r0, #0b11000            ; a picture lasts eight frames and has two tiles
     ldr r2, =2 << OBJ_PALETTE_SHIFT | COIN_TILE
-    add r2, r2, r0, lsr #3
+    add r2, r2, r0, lsr #2
     ldr r0, =coinPointer
     ldr r0, [r0]
     ldrh r0, [r0]
-    ldr r1, =COIN_SPRITE_OFFSET << 8 | COIN_SPRITE_OFFSET
+    ldr r1, =(OBJ_8X16 | COIN_SPRITE_OFFSET) << 8 | COIN_SPRITE_OFFSET
     add r0, r1
     mov r1, #0
     b addSprite
@@ -264,7 +265,7 @@ drawHero:
     add r3, r0, r0, lsr #8
     and r3, #0b100              ; the next frame of four tiles, every four pixels
     add r2, r3
-; Writes the OAM entry at r12 for the position r0 (y << 8 | x), with the attributes r1 and r2.
+; Writes the OAM entry at r12 from r0 ((shape | y) << 8 | x), r1 (size and flip) and r2 (palette and tile).
 addSprite:
     lsr r3, r0, #8
     strh r3, [r12], #2

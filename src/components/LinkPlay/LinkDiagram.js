@@ -44,7 +44,8 @@ export const LinkDiagram = ({game, deviceName, linkSession: {state, peerName, pe
     const {colors, styles} = useAppTheme(createStyles);
     const libraryCopy = useSelector((rootState) => selectAllGames(rootState).find(({fileHash}) => fileHash === peerGame?.fileHash));
     const hasPeer = PEER_STATES.includes(state);
-    const isCableSolid = state === LINK_STATE.LINKED || state === LINK_STATE.DROPPED;
+    const isDropped = state === LINK_STATE.DROPPED;
+    const isCableSolid = state === LINK_STATE.LINKED || isDropped;
     const color = colors[status.color];
 
     return (
@@ -58,7 +59,7 @@ export const LinkDiagram = ({game, deviceName, linkSession: {state, peerName, pe
                 </View>
                 <View style={[styles.device, !hasPeer && styles.missingDevice]}>
                     {hasPeer ? (
-                        <GameCover game={libraryCopy ?? peerGame} style={[styles.cover, state === LINK_STATE.DROPPED && styles.fadedCover]} />
+                        <GameCover game={libraryCopy ?? peerGame} hasBadge={!isDropped} style={[styles.cover, isDropped && styles.fadedCover]} />
                     ) : (
                         <View style={styles.missingCover}>
                             {state === LINK_STATE.SEARCHING ? (
@@ -76,7 +77,7 @@ export const LinkDiagram = ({game, deviceName, linkSession: {state, peerName, pe
             <View style={styles.cable}>
                 <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${CABLE.width} ${CABLE.height}`}>
                     <Path
-                        d={state === LINK_STATE.DROPPED ? CUT_CABLE_PATH : WHOLE_CABLE_PATH}
+                        d={isDropped ? CUT_CABLE_PATH : WHOLE_CABLE_PATH}
                         fill="none"
                         stroke={color}
                         strokeWidth={3.5}
