@@ -1,8 +1,8 @@
 export const INPUT_DELAY_FRAMES = {MIN: 2, MAX: 8};
 
-const WINDOW_FRAME_COUNT = 30;
-const MAX_STALLS_PER_WINDOW = 2;
-const STABLE_WINDOW_COUNT = 10;
+const WINDOW_FRAME_COUNT = 15;
+const MAX_STALLS_PER_WINDOW = 1;
+const STABLE_WINDOW_COUNT = 20;
 
 /** Chooses how many frames ahead the buttons are sent: more while the peer's buttons keep arriving late, and fewer after five seconds on time. */
 export const createInputDelay = () => {
