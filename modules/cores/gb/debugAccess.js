@@ -8,7 +8,7 @@ import {invalidateObjectBands} from './video/objectBands.js';
 
 // Access from outside the machine, for cheats and tests. It takes no time and ignores locks.
 
-export const MAPPED_BANK = -1;
+const MAPPED_BANK = -1;
 
 const selectBank = (bank) => (bank === MAPPED_BANK ? undefined : bank);
 

@@ -3,7 +3,7 @@ import {TIME} from './state.js';
 // The divider is a counter of machine cycles. A "tap" is one of its bits, named by the log2 of its period in cycles.
 const DIV_REGISTER_TAP = 6;
 
-export const getDividerCycles = (machine, time) => (time - machine.times[TIME.DIVIDER_RESET]) >> machine.timing.cycleShift;
+const getDividerCycles = (machine, time) => (time - machine.times[TIME.DIVIDER_RESET]) >> machine.timing.cycleShift;
 
 export const readDivider = (machine, time) => (getDividerCycles(machine, time) >> DIV_REGISTER_TAP) & 0xff;
 

@@ -8,9 +8,9 @@ import {startVideo} from './video/control.js';
 import {FIRST_OBJECT_PALETTE, WHITE} from './video/palettes.js';
 
 // The state in which each boot ROM hands over to the cartridge. `pairs` is BC, DE, HL and FA; `divider` is in T-cycles.
-export const MONOCHROME_HANDOVER = {pairs: [0x0013, 0x00d8, 0x014d, 0xb001], divider: 0xabcc, line: 153, position: 813};
-export const COMPATIBILITY_HANDOVER = {pairs: [0x0000, 0x0008, 0x007c, 0x8011], divider: 0x2678, line: 148, position: 717};
-export const COLOR_HANDOVER = {pairs: [0x0000, 0xff56, 0x000d, 0x8011], divider: 0x1ea0, line: 144, position: 349};
+const MONOCHROME_HANDOVER = {pairs: [0x0013, 0x00d8, 0x014d, 0xb001], divider: 0xabcc, line: 153, position: 813};
+const COMPATIBILITY_HANDOVER = {pairs: [0x0000, 0x0008, 0x007c, 0x8011], divider: 0x2678, line: 148, position: 717};
+const COLOR_HANDOVER = {pairs: [0x0000, 0xff56, 0x000d, 0x8011], divider: 0x1ea0, line: 144, position: 349};
 
 const STACK_POINTER = 0xfffe;
 const ENTRY_POINT = 0x0100;

@@ -16,7 +16,7 @@ export const IMMEDIATE_WORD = '((instruction >> 8) & 0xffff)';
 
 export const IDLE = 'time = (time + cycle) | 0;';
 export const DISABLE_INTERRUPTS = `machine.cpu[${CPU.IME}] = 0;`;
-export const ENABLE_INTERRUPTS = `machine.cpu[${CPU.IME}] = 1; ${EXIT}`;
+export const ENABLE_INTERRUPTS = `machine.cpu[${CPU.IME}] = 1; if (io[${IO.IF}] & io[${IO.IE}]) {${EXIT}}`;
 export const ENABLE_INTERRUPTS_LATER = `machine.cpu[${CPU.IS_ENABLE_PENDING}] = 1; ${EXIT}`;
 
 export const emitModeChange = (modeName) => `machine.cpu[${CPU.MODE}] = ${CPU_MODE[modeName]}; ${EXIT}`;

@@ -2,7 +2,7 @@ import {createCartridge} from '../cartridge/cartridge.js';
 import {HEADER} from '../cartridge/header.js';
 import {createMachine} from '../machine.js';
 import {powerOn} from '../postBoot.js';
-import {ADDRESS} from '../registers.js';
+import {ADDRESS, IO} from '../registers.js';
 import {PAIR, TIME} from '../state.js';
 import {INSTRUCTIONS} from './instructionSet.js';
 import {createInterpreterCalls, interpret} from './interpreter.js';
@@ -41,6 +41,7 @@ const runEveryPath = (machine) => {
     const runInstruction = (instruction, fillByte, address, tickCount) => {
         for (const calls of [firstCalls, secondCalls]) {
             machine.registers.fill(fillByte);
+            machine.io[IO.IE] = fillByte;
             machine.pairs[PAIR.PC] = address;
             machine.times[TIME.NOW] = 0;
             machine.deadline = tickCount;

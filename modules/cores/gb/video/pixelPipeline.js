@@ -10,11 +10,14 @@ import {FETCH_STEP, loadFetchedTile, stepTileFetch} from './tileFetcher.js';
 /** A game that keeps dodging the fine scroll match could stall the transfer past the end of its line. */
 const MAX_TRANSFER_DOTS = 364;
 const NOT_FETCHING = -1;
+const LAST_FETCH_STEP = FETCH_STEP.DONE;
+const {FINE_SCROLL, OBJECT_FETCH, TILE_SELECT, WINDOW_ENABLE, WINDOW_X} = SIGNAL;
 
 /** Scratch memory, dead between runs but for the results that the caller reads at once. */
 const pipeline = {
     signals: new Uint8Array(SIGNAL_COUNT),
     objectPixels: new Int32Array(LAST_PIXEL + 8),
+    writeIndex: 0,
     objectTile: 0,
     objectAttributes: 0,
     objectLowPlane: 0,
@@ -38,11 +41,31 @@ const pipeline = {
 
 const resetPipeline = (machine) => {
     loadInitialSignals(machine, pipeline.signals);
-    pipeline.isInWindow = machine.video[VIDEO.IS_WINDOW_CARRIED] === 1 && pipeline.signals[SIGNAL.WINDOW_ENABLE] !== 0;
+    pipeline.isInWindow = machine.video[VIDEO.IS_WINDOW_CARRIED] === 1 && pipeline.signals[WINDOW_ENABLE] !== 0;
+    pipeline.writeIndex = 0;
     pipeline.windowColumn = 0;
     pipeline.windowRow = machine.video[VIDEO.WINDOW_ROW];
     pipeline.tileSelectDot = -1;
     pipeline.lastPixelDot = MAX_TRANSFER_DOTS;
+};
+
+/** Applies the writes that are logged for `dot`, and returns the dot of the next one. */
+const replayWrites = ({lineWrites, timing, video}, dot) => {
+    for (; pipeline.writeIndex < video[VIDEO.WRITE_COUNT]; pipeline.writeIndex++) {
+        const entry = lineWrites[pipeline.writeIndex];
+
+        if (getWriteDot(entry) > dot) {
+            return getWriteDot(entry);
+        }
+
+        pipeline.signals[getWriteSignal(entry)] = getWriteValue(entry);
+
+        if (timing.hasTileSelectGlitch && getWriteSignal(entry) === TILE_SELECT) {
+            pipeline.tileSelectDot = dot;
+        }
+    }
+
+    return MAX_TRANSFER_DOTS;
 };
 
 /** The window's row counter advances whenever the window ends, so it can advance twice on a line. */
@@ -59,14 +82,13 @@ const leaveWindow = () => {
  * Returns `{lastPixelDot, endDot, windowRow, isWindowCarried}`.
  */
 export const runPixelPipeline = (machine, isDrawing) => {
-    const {isColor, lineObjects, lineWrites, video} = machine;
+    const {isColor, lineObjects, video} = machine;
     const {signals} = pipeline;
     const pixels = machine.screen.backPixels;
     const pixelOffset = video[VIDEO.LINE] * SCREEN_WIDTH - FIRST_VISIBLE_PIXEL;
     const objectCount = selectLineObjects(machine);
-    const writeCount = video[VIDEO.WRITE_COUNT];
     const windowArmDot = convertToDots(video[VIDEO.WINDOW_ARM_POSITION] - getTransferStart(machine));
-    let writeIndex = 0;
+    let nextWriteDot = 0;
     let objectIndex = 0;
     let objectStep = NOT_FETCHING;
     let tileStep = 0;
@@ -80,15 +102,11 @@ export const runPixelPipeline = (machine, isDrawing) => {
     resetPipeline(machine);
 
     for (; dot < MAX_TRANSFER_DOTS; dot++) {
-        for (; writeIndex < writeCount && getWriteDot(lineWrites[writeIndex]) <= dot; writeIndex++) {
-            signals[getWriteSignal(lineWrites[writeIndex])] = getWriteValue(lineWrites[writeIndex]);
-
-            if (machine.timing.hasTileSelectGlitch && getWriteSignal(lineWrites[writeIndex]) === SIGNAL.TILE_SELECT) {
-                pipeline.tileSelectDot = dot;
-            }
+        if (dot === nextWriteDot) {
+            nextWriteDot = replayWrites(machine, dot);
         }
 
-        if (signals[SIGNAL.WINDOW_ENABLE] === 0) {
+        if (signals[WINDOW_ENABLE] === 0) {
             // Color hardware stops waiting for the window's first tile.
             if (isColor && pipeline.isInWindow && dot > FETCH_DOTS) {
                 isShifterEmpty = false;
@@ -106,17 +124,17 @@ export const runPixelPipeline = (machine, isDrawing) => {
         }
 
         // Color hardware fetches objects even while they are disabled.
-        const isObjectMatched = objectIndex < objectCount && getObjectX(lineObjects[objectIndex]) === pixel && (isColor || signals[SIGNAL.OBJECT_FETCH] !== 0);
+        const isObjectMatched = objectIndex < objectCount && getObjectX(lineObjects[objectIndex]) === pixel && (isColor || signals[OBJECT_FETCH] !== 0);
 
         if (pixel === LAST_PIXEL && !isObjectMatched && !(isColor && isShifterEmpty)) {
             break;
         }
 
-        if (isObjectMatched && objectStep === NOT_FETCHING && tileStep >= FETCH_STEP.DONE && !isShifterEmpty) {
+        if (isObjectMatched && objectStep === NOT_FETCHING && tileStep >= LAST_FETCH_STEP && !isShifterEmpty) {
             objectStep = 0;
         }
 
-        if (isDrawing && tileStep < FETCH_STEP.DONE && tileStep % 2 === 0) {
+        if (isDrawing && tileStep < LAST_FETCH_STEP && tileStep % 2 === 0) {
             // Monochrome hardware forms the map address a dot later, when the pixel counter may have moved on.
             const isAdvancing = isScrollAligned && !isShifterEmpty && !isObjectMatched;
 
@@ -134,13 +152,13 @@ export const runPixelPipeline = (machine, isDrawing) => {
             }
         }
 
-        let shouldLoadTile = isShifterEmpty && tileStep === FETCH_STEP.DONE;
+        let shouldLoadTile = isShifterEmpty && tileStep === LAST_FETCH_STEP;
 
         tileStep++;
 
         if (!isShifterEmpty && !isObjectMatched) {
-            wasWindowMatched = pixel === signals[SIGNAL.WINDOW_X] && dot >= windowArmDot;
-            isScrollAligned ||= tilePixel === signals[SIGNAL.FINE_SCROLL];
+            wasWindowMatched = pixel === signals[WINDOW_X] && dot >= windowArmDot;
+            isScrollAligned ||= tilePixel === signals[FINE_SCROLL];
 
             if (isScrollAligned) {
                 if (isDrawing && pixel >= FIRST_VISIBLE_PIXEL) {
@@ -154,7 +172,7 @@ export const runPixelPipeline = (machine, isDrawing) => {
             }
 
             // A WX match holds back the load of the next tile, so an empty pixel is shifted out.
-            shouldLoadTile = tilePixel === 7 && !(wasWindowMatched && (!isColor || signals[SIGNAL.WINDOW_ENABLE] !== 0));
+            shouldLoadTile = tilePixel === 7 && !(wasWindowMatched && (!isColor || signals[WINDOW_ENABLE] !== 0));
             tilePixel = Math.min(tilePixel + 1, 7);
         }
 
