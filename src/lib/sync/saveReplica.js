@@ -149,6 +149,7 @@ export const openSaveReplica = (context, {game, replica, key, cloudFiles}) => {
     };
 
     return {
+        gameId: game.id,
         key,
         recordLocalChange,
         downloadUnseenFiles,

@@ -30,6 +30,8 @@ const runOnReplicas = async (replicas, operation) => {
 export const createSyncEngine = (dependencies) => {
     const {cloud, saveStore, ledger} = dependencies;
     const entriesByGameId = new Map();
+    const changeCounts = new Map();
+    const settledSignatures = new Map();
 
     const listSaves = async (gameId) => {
         if (!entriesByGameId.has(gameId)) {
@@ -41,23 +43,40 @@ export const createSyncEngine = (dependencies) => {
 
     const context = {...dependencies, listSaves};
 
-    /** Battery saves come first, then the states of the games played most recently. */
-    const openReplicas = async (cloudFilesByHash) => {
+    /** Games that may need work, most recently played first. Skipping the rest keeps a pass short however large the library is. */
+    const findUnsettledGames = (cloudFilesByHash) =>
+        dependencies
+            .getGames()
+            .map((game) => {
+                const cloudFiles = cloudFilesByHash.get(game.fileHash) ?? [];
+
+                return {game, cloudFiles, signature: [changeCounts.get(game.id), ...cloudFiles.map(({name, isUploaded}) => name + isUploaded)].join()};
+            })
+            .filter(({game, signature}) => settledSignatures.get(game.id) !== signature)
+            .sort((first, second) => second.game.lastPlayedAt - first.game.lastPlayedAt);
+
+    /** Battery saves come first. */
+    const openReplicas = async (unsettledGames) => {
         const device = await cloud.getDevice();
         const replicas = [];
 
-        for (const game of [...dependencies.getGames()].sort((first, second) => second.lastPlayedAt - first.lastPlayedAt)) {
+        for (const {game, cloudFiles} of unsettledGames) {
             // A game that is deleted and imported again has a new id, and so starts as a new replica.
             const replica = {id: computeContentId(strToU8(device.id + game.id)), deviceName: device.name};
-            const gameFiles = cloudFilesByHash.get(game.fileHash) ?? [];
-            const storedKeys = [...(await listSaves(game.id)), ...gameFiles].map(({key}) => key);
+            const storedKeys = [...(await listSaves(game.id)), ...cloudFiles].map(({key}) => key);
 
             for (const key of new Set([...storedKeys, ...Object.keys(ledger.getRecords(game.id))])) {
-                replicas.push(openSaveReplica(context, {game, replica, key, cloudFiles: gameFiles.filter((file) => file.key === key)}));
+                replicas.push(openSaveReplica(context, {game, replica, key, cloudFiles: cloudFiles.filter((file) => file.key === key)}));
             }
         }
 
         return [...replicas.filter(({key}) => key === BATTERY_KEY), ...replicas.filter(({key}) => key !== BATTERY_KEY)];
+    };
+
+    const markSettledGames = (unsettledGames, replicas) => {
+        const waitingGameIds = new Set(replicas.filter((replica) => replica.isAwaitingUpload() || replica.isAwaitingDownload()).map(({gameId}) => gameId));
+
+        unsettledGames.filter(({game}) => !waitingGameIds.has(game.id)).forEach(({game, signature}) => settledSignatures.set(game.id, signature));
     };
 
     /** Resolves to what is still waiting, and the first error. Calls must not overlap. */
@@ -69,7 +88,8 @@ export const createSyncEngine = (dependencies) => {
             return null;
         });
         const cloudFilesByHash = groupCloudFiles(listing ?? []);
-        const replicas = await openReplicas(cloudFilesByHash);
+        const unsettledGames = findUnsettledGames(cloudFilesByHash);
+        const replicas = await openReplicas(unsettledGames);
         const importedHashes = new Set(dependencies.getGames().map(({fileHash}) => fileHash));
 
         errors.push(...(await runOnReplicas(replicas, (replica) => replica.recordLocalChange())));
@@ -77,6 +97,12 @@ export const createSyncEngine = (dependencies) => {
         if (listing) {
             errors.push(...(await runOnReplicas(replicas, (replica) => replica.downloadUnseenFiles())));
             errors.push(...(await runOnReplicas(replicas, (replica) => replica.uploadCurrentVersion())));
+        }
+
+        unsettledGames.forEach(({game}) => settledSignatures.delete(game.id));
+
+        if (errors.length === 0) {
+            markSettledGames(unsettledGames, replicas);
         }
 
         return {
@@ -87,7 +113,10 @@ export const createSyncEngine = (dependencies) => {
         };
     };
 
-    saveStore.subscribe((gameId) => entriesByGameId.delete(gameId));
+    saveStore.subscribe((gameId) => {
+        entriesByGameId.delete(gameId);
+        changeCounts.set(gameId, (changeCounts.get(gameId) ?? 0) + 1);
+    });
 
     return {runPass};
 };
