@@ -91,6 +91,7 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
 
         if (isDrawing) {
             reportWrites(REGION.PALETTE, video.handlePaletteWrite);
+            reportWrites(REGION.VRAM, video.handleVramWrite);
             reportWrites(REGION.OAM, video.handleOamWrite);
             nextDrawTime[0] = getNextHorizontalBlank(clock[NOW]);
         }
@@ -187,6 +188,11 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
         scheduleEvents,
         runPendingLines,
         handleStateLoaded: () => writtenRegions.fill(1),
+
+        reset: () => {
+            writtenRegions.fill(1);
+            scheduleEvents();
+        },
 
         readRegister: (offset) => {
             if (offset === DISPSTAT || offset === VCOUNT) {

@@ -167,9 +167,8 @@ export const createMachine = ({translate}) => {
             state.reset(romCopy);
             translator.handleRomChanged();
             clock[NOW] = BOOT_TIME;
-            [scheduler, systemControl, video, soundPort, timers].forEach((block) => block.reset());
+            [scheduler, systemControl, video, display, soundPort, timers].forEach((block) => block.reset());
             keypad.setHeldKeys(0);
-            display.scheduleEvents();
             bios.boot();
 
             return romCopy;

@@ -6,7 +6,7 @@ import {WAITCNT} from '../systemControl.js';
 import {HOST_FUNCTION, LAST_READ} from './hostFunctions.js';
 import {callImport, discard, loadField, loadMemory, runIf, setLocal, storeMemory} from './statements.js';
 
-const {EWRAM, IWRAM, IO, PALETTE, OAM, ROM, SAVE} = REGION;
+const {EWRAM, IWRAM, IO, PALETTE, ROM, SAVE} = REGION;
 const REGISTER_LIST_BIT_COUNT = 16;
 
 export const listSetBits = (mask, bitCount) => {
@@ -87,10 +87,7 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
 
     const prepareVideoWrite = (region) => {
         emit(runIf(hasReached(loadField(workspace.nextDrawTime, 0)), [discard(callImport(HOST_FUNCTION.drawPendingLines, [block.getCycleCount()]))]));
-
-        if (region === PALETTE || region === OAM) {
-            emit(storeMemory(1, workspace.writtenRegions.byteOffset + region, 0, 1));
-        }
+        emit(storeMemory(1, workspace.writtenRegions.byteOffset + region, 0, 1));
     };
 
     const prepareStores = (region, offset, wordCount) => {

@@ -1,9 +1,12 @@
-import {createBackgrounds} from './backgrounds.js';
+import {canBackgroundsReadSpriteVram, createBackgrounds} from './backgrounds.js';
+import {createChangeDetector} from './changeDetector.js';
 import {createCompositor} from './compositor.js';
+import {createFrameBuffers} from './frameBuffers.js';
 import {createLatches} from './latches.js';
 import {createLineBuffers} from './lineBuffers.js';
+import {createLineCache} from './lineCache.js';
 import {createPaletteCache} from './paletteCache.js';
-import {AFFINE_ONE, AFFINE_REGISTER_STRIDE, DISPCNT, LAST_LINE, REGISTER, SCREEN_HEIGHT, SCREEN_WIDTH} from './registers.js';
+import {AFFINE_ONE, AFFINE_REGISTER_STRIDE, DISPCNT, LAST_LINE, REGISTER, SCREEN_HEIGHT, SCREEN_WIDTH, SPRITE_VRAM_ADDRESS} from './registers.js';
 import {createSpriteLayer} from './spriteLayer.js';
 import {createSpritePainter} from './spritePainter.js';
 import {createTilePainter} from './tilePainter.js';
@@ -13,6 +16,9 @@ export {SCREEN_HEIGHT, SCREEN_WIDTH};
 
 const WHITE = 0x7fff;
 const GREEN_MASK = 0x03e0;
+const BLANK_LINE = new Uint16Array(SCREEN_WIDTH).fill(WHITE);
+const BACKGROUND_BANKS = 0xffff;
+const FIRST_SPRITE_WORD = SPRITE_VRAM_ADDRESS >> 2;
 
 const createView = (ArrayType, {buffer, byteOffset, byteLength}) => new ArrayType(buffer, byteOffset, byteLength / ArrayType.BYTES_PER_ELEMENT);
 
@@ -27,7 +33,7 @@ const swapGreen = (pixels) => {
 
 /**
  * The line renderer. `io`, `palette`, `vram` and `oam` are typed arrays of any kind over those memories, and `io` holds the last value written to each register.
- * The bus reports writes to palette RAM, OAM and the affine reference points. Loading a state counts as a write to the first two.
+ * The bus reports writes to palette RAM, VRAM, OAM and the affine reference points. Loading a state or a ROM counts as a write to the first three.
  */
 export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
     const io = createView(Uint16Array, ioMemory);
@@ -39,14 +45,18 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
         vramWords: createView(Int32Array, vram),
     };
     const latches = createLatches(views.video, io);
+    const lineCache = createLineCache(createView(Int32Array, ioMemory), views.video);
     const lineBuffers = createLineBuffers();
     const paletteCache = createPaletteCache(createView(Int32Array, palette));
     const tilePainter = createTilePainter(memory, lineBuffers, paletteCache);
     const backgrounds = createBackgrounds(memory, latches, lineBuffers, paletteCache, tilePainter);
-    const spriteLayer = createSpriteLayer(memory, lineBuffers, createSpritePainter(memory, lineBuffers, paletteCache, tilePainter));
+    const spriteLayer = createSpriteLayer(memory, lineBuffers, createSpritePainter(memory, lineBuffers, paletteCache, tilePainter), lineCache);
     const composeLine = createCompositor(io, latches, lineBuffers, paletteCache, backgrounds, spriteLayer);
-    let frontFrame = new Uint16Array(SCREEN_WIDTH * SCREEN_HEIGHT);
-    let backFrame = new Uint16Array(SCREEN_WIDTH * SCREEN_HEIGHT);
+    const frames = createFrameBuffers();
+    const backgroundChanges = createChangeDetector(memory.vramWords.subarray(0, FIRST_SPRITE_WORD));
+    const spriteChanges = createChangeDetector(memory.vramWords.subarray(FIRST_SPRITE_WORD));
+    let backgroundsUsedSpriteVram = false;
+    let isVramStale = true;
     let isPaletteStale = true;
     let isOamStale = true;
 
@@ -56,40 +66,71 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
             io[register + AFFINE_REGISTER_STRIDE] = AFFINE_ONE;
         }
 
-        frontFrame.fill(WHITE);
-        backFrame.fill(WHITE);
+        frames.fill(WHITE);
+        lineCache.invalidateAll();
         paletteCache.refresh();
         spriteLayer.latchOam();
     };
 
-    const drawLine = (line) => {
+    const applyPaletteWrites = () => {
+        const changedBanks = paletteCache.refresh();
+
+        if (changedBanks & BACKGROUND_BANKS) {
+            lineCache.invalidateAll();
+        } else if (changedBanks !== 0) {
+            spriteLayer.invalidateSprites();
+        }
+    };
+
+    const applyVramWrites = () => {
+        const hasSpriteChanges = spriteChanges.hasChanged();
+
+        if (backgroundChanges.hasChanged() || (hasSpriteChanges && backgroundsUsedSpriteVram)) {
+            backgroundsUsedSpriteVram = false;
+            lineCache.invalidateAll();
+        } else if (hasSpriteChanges) {
+            spriteLayer.invalidateSprites();
+        }
+    };
+
+    const renderLine = (line) => {
         const displayControl = latches.getDisplayControl();
 
         if (displayControl & DISPCNT.FORCED_BLANK) {
-            backFrame.fill(WHITE, line * SCREEN_WIDTH, (line + 1) * SCREEN_WIDTH);
-
-            return;
+            return BLANK_LINE;
         }
 
-        if (isPaletteStale) {
-            isPaletteStale = false;
-            paletteCache.refresh();
-        }
-
+        backgroundsUsedSpriteVram ||= canBackgroundsReadSpriteVram(io);
         composeLine(line, displayControl);
 
         if (io[REGISTER.GREENSWAP] & 1) {
             swapGreen(lineBuffers.outputLine);
         }
 
-        backFrame.set(lineBuffers.outputLine, line * SCREEN_WIDTH);
+        return lineBuffers.outputLine;
     };
 
-    const swapFrames = () => {
-        const completedFrame = backFrame;
+    const drawLine = (line) => {
+        if (line === 0) {
+            backgroundChanges.startFrame();
+            spriteChanges.startFrame();
+        }
 
-        backFrame = frontFrame;
-        frontFrame = completedFrame;
+        if (isPaletteStale) {
+            isPaletteStale = false;
+            applyPaletteWrites();
+        }
+
+        if (isVramStale) {
+            isVramStale = false;
+            applyVramWrites();
+        }
+
+        if (lineCache.claimLine(line)) {
+            frames.storeLine(line, renderLine(line));
+        } else {
+            frames.repeatLine(line);
+        }
     };
 
     const runDrawnLine = (line) => {
@@ -98,7 +139,7 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
         }
 
         if (line === SCREEN_HEIGHT - 1) {
-            swapFrames();
+            frames.swap();
         } else if (isOamStale && (line < SCREEN_HEIGHT || line === LAST_LINE)) {
             // The hardware prepares sprites one line ahead, so the next line uses OAM as it is now.
             isOamStale = false;
@@ -120,10 +161,13 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
     return {
         reset,
         runLine,
-        getPixels: () => frontFrame,
+        getPixels: frames.getPixels,
         handleReferencePointWrite: latches.handleReferencePointWrite,
         handlePaletteWrite: () => {
             isPaletteStale = true;
+        },
+        handleVramWrite: () => {
+            isVramStale = true;
         },
         handleOamWrite: () => {
             isOamStale = true;

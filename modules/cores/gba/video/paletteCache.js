@@ -27,8 +27,10 @@ export const createPaletteCache = (paletteWords) => {
         }
     };
 
-    /** Rebuilds only the banks that differ, since many games copy their whole palette every frame. */
+    /** Rebuilds only the banks that differ, since many games copy their whole palette every frame. Returns their bit set. */
     const refresh = () => {
+        let changedBanks = 0;
+
         for (let bank = 0; bank < BANK_COUNT; bank++) {
             let difference = 0;
 
@@ -41,8 +43,11 @@ export const createPaletteCache = (paletteWords) => {
 
             if (difference !== 0) {
                 rebuildPairs(bank);
+                changedBanks |= 1 << bank;
             }
         }
+
+        return changedBanks;
     };
 
     return {colors, colorPairs, refresh};

@@ -1,6 +1,7 @@
 export const SCREEN_WIDTH = 240;
 export const SCREEN_HEIGHT = 160;
 export const LAST_LINE = 227;
+export const SPRITE_VRAM_ADDRESS = 0x10000;
 
 /** Halfword indexes into I/O memory. The registers of the other backgrounds follow those listed. */
 export const REGISTER = Object.freeze({

@@ -17,8 +17,8 @@ const getCoverage = (left, right) => ((2 << ((right - 1) >> 3)) - 1) & (-1 << (l
  * Selects the sprites of a line and groups them into planes, which the compositor stacks like backgrounds.
  * Where stacking would differ from the hardware's single sprite layer, the line is resolved pixel by pixel first.
  */
-export const createSpriteLayer = ({io, oam}, lineBuffers, paintSprite) => {
-    const {sprites, decodeEntries} = createSpriteTable(oam);
+export const createSpriteLayer = ({io, oam}, lineBuffers, paintSprite, lineCache) => {
+    const {sprites, decodeEntries, invalidateSprites} = createSpriteTable(oam, lineCache.invalidateLines);
     const resolver = createSpriteResolver(lineBuffers);
     const selectedIndexes = new Uint8Array(SPRITE_COUNT);
     const selectedPlanes = new Uint8Array(SPRITE_COUNT);
@@ -132,5 +132,5 @@ export const createSpriteLayer = ({io, oam}, lineBuffers, paintSprite) => {
         }
     };
 
-    return {latchOam, selectSprites, paintPlane, getPlaneLeft, getPlaneRight};
+    return {latchOam, invalidateSprites, selectSprites, paintPlane, getPlaneLeft, getPlaneRight};
 };

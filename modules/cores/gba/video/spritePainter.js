@@ -1,6 +1,5 @@
-import {DISPCNT, MODE, MOSAIC_FIELD, REGISTER, getMosaicSize} from './registers.js';
+import {DISPCNT, MODE, MOSAIC_FIELD, REGISTER, SPRITE_VRAM_ADDRESS, getMosaicSize} from './registers.js';
 
-const SPRITE_VRAM_ADDRESS = 0x10000;
 const SPRITE_VRAM_MASK = 0x7fff;
 const BITMAP_END_ADDRESS = 0x14000;
 const TILE_GRID_ROW_BYTES = 32 * 32;

@@ -34,9 +34,29 @@ const createSprite = () => ({
     pd: 0,
 });
 
-/** Decodes OAM into reused records. */
-export const createSpriteTable = (oam) => {
+/** Decodes OAM into reused records. `invalidateLines(top, bottom)` hears of the lines that a changed entry leaves or enters. */
+export const createSpriteTable = (oam, invalidateLines) => {
     const sprites = Array.from({length: SPRITE_COUNT}, createSprite);
+    const lastOam = new Uint16Array(oam.length);
+    const entryTops = new Int16Array(SPRITE_COUNT);
+    const entryBottoms = new Int16Array(SPRITE_COUNT);
+
+    const getChangedBits = (index) => oam[index] ^ lastOam[index];
+    const invalidateEntry = (entryIndex) => invalidateLines(entryTops[entryIndex], entryBottoms[entryIndex]);
+
+    const hasEntryChanged = (entryIndex) => {
+        const first = entryIndex * 4;
+        const matrix = ((oam[first + 1] >> 9) & 31) * 16 + 3;
+
+        if ((getChangedBits(first) | getChangedBits(first + 1) | getChangedBits(first + 2)) !== 0) {
+            return true;
+        }
+
+        return (
+            (oam[first] & ATTRIBUTE_0.AFFINE) !== 0 &&
+            (getChangedBits(matrix) | getChangedBits(matrix + 4) | getChangedBits(matrix + 8) | getChangedBits(matrix + 12)) !== 0
+        );
+    };
 
     const readMatrixParameter = (matrixIndex, parameterIndex) => (oam[matrixIndex * 16 + parameterIndex * 4 + 3] << 16) >> 16;
 
@@ -95,13 +115,30 @@ export const createSpriteTable = (oam) => {
         let count = 0;
 
         for (let entryIndex = 0; entryIndex < SPRITE_COUNT; entryIndex++) {
-            if (decodeEntry(entryIndex, sprites[count])) {
-                count++;
+            const sprite = sprites[count];
+            const isDisplayed = decodeEntry(entryIndex, sprite);
+            const bottom = isDisplayed ? sprite.top + sprite.boxHeight : 0;
+
+            if (hasEntryChanged(entryIndex)) {
+                invalidateEntry(entryIndex);
+                invalidateLines(sprite.top, bottom);
             }
+
+            entryTops[entryIndex] = sprite.top;
+            entryBottoms[entryIndex] = bottom;
+            count += isDisplayed ? 1 : 0;
         }
+
+        lastOam.set(oam);
 
         return count;
     };
 
-    return {sprites, decodeEntries};
+    const invalidateSprites = () => {
+        for (let entryIndex = 0; entryIndex < SPRITE_COUNT; entryIndex++) {
+            invalidateEntry(entryIndex);
+        }
+    };
+
+    return {sprites, decodeEntries, invalidateSprites};
 };

@@ -63,6 +63,8 @@ export const createScene = () => {
 
     /** Runs from one vertical blank to the next, and returns a function that reads the picture's pixel at (x, y). */
     const runFrame = ({onHorizontalBlank, shouldDraw = true} = {}) => {
+        video.handleVramWrite();
+
         for (let count = 0; count < 228; count++) {
             const line = (160 + count) % 228;
 

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import {REGISTER} from '../../../../modules/cores/gba/video/registers.js';
 import {createRandomSource} from '../randomSource.js';
 import {SPRITE_FLAG, createScene} from './fixtures.js';
@@ -124,5 +125,39 @@ test('garbage in every register and in OAM leaves nothing behind for the next fr
         drawWith(...memories.map((memory) => memory.map(() => getRandom(0x10000))));
 
         expect(drawWith(...memories) === expected).toBe(true);
+    }
+});
+
+test('reusing unchanged lines gives the same pictures as drawing every line', () => {
+    const recordPictures = (seed, drawsEveryLine) => {
+        const getRandom = createRandomSource(seed);
+        const {io, palette, vram, oam, video, runFrame} = createRandomScene(getRandom).scene;
+        const fillRandomly = (memory, length) => {
+            const start = getRandom(memory.length / length) * length;
+
+            memory.fill(getRandom(0x10000), start, start + length);
+        };
+        const changes = [
+            () => fillRandomly(io.subarray(REGISTER.BG0CNT), 1),
+            () => fillRandomly(palette, 128),
+            () => fillRandomly(vram, 0x2000),
+            () => fillRandomly(oam.subarray(0, 32), 1),
+        ];
+        const changeSomething = () => {
+            changes[getRandom(changes.length)]();
+            [video.handlePaletteWrite, video.handleVramWrite, video.handleOamWrite].forEach((handleWrite) => handleWrite());
+        };
+
+        return Array.from({length: 12}, (_, frameIndex) => {
+            // The halfword after MOSAIC is unused, but the cache compares it.
+            io[REGISTER.MOSAIC + 1] = drawsEveryLine ? frameIndex : 0;
+            runFrame({onHorizontalBlank: {[getRandom(228)]: changeSomething}, shouldDraw: getRandom(5) !== 0});
+
+            return CRC32.buf(new Uint8Array(video.getPixels().buffer));
+        });
+    };
+
+    for (let seed = 1; seed <= 20; seed++) {
+        expect(recordPictures(seed, false)).toEqual(recordPictures(seed, true));
     }
 });
