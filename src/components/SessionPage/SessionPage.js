@@ -5,7 +5,8 @@ import {useAppStateChange} from '../../hooks/useAppStateChange.js';
 
 const PING_TIMEOUT_MS = 5000;
 
-const styles = StyleSheet.create({page: {pointerEvents: 'none'}});
+// Not 'none': on iOS that disables interaction for the subtree, and the web view must become first responder to see gamepads.
+const styles = StyleSheet.create({page: {pointerEvents: 'box-only'}});
 
 /** Hosts a session page for `client`, and replaces the page if its process dies or stops answering. */
 export const SessionPage = ({client, style}) => {
@@ -13,6 +14,7 @@ export const SessionPage = ({client, style}) => {
     const [generation, setGeneration] = useState(0);
     const viewRef = useRef(null);
     const connectionRef = useRef(null);
+    const pingTimerRef = useRef(null);
 
     const replacePage = () => setGeneration((current) => (current === generation ? current + 1 : current));
 
@@ -27,10 +29,13 @@ export const SessionPage = ({client, style}) => {
 
     // After a long time in the background a web view can be dead without having said so.
     useAppStateChange((isActive) => {
-        if (isActive && client.isConnected()) {
-            const timer = setTimeout(replacePage, PING_TIMEOUT_MS);
-            const cancelTimer = () => clearTimeout(timer);
+        const cancelTimer = () => clearTimeout(pingTimerRef.current);
 
+        // A timer that is suspended in the background would fire on return, before the page can answer.
+        cancelTimer();
+
+        if (isActive && client.isConnected()) {
+            pingTimerRef.current = setTimeout(replacePage, PING_TIMEOUT_MS);
             client.call('getDiagnostics').then(cancelTimer, cancelTimer);
         }
     });

@@ -27,7 +27,9 @@ export const SliderRow = ({icon, title, description, value, valueLabel, min, max
                 }
             />
             <Slider
-                aria-label={title}
+                // The native slider reads only these two; React Native converts aria props for its core components alone.
+                accessibilityLabel={title}
+                accessibilityValue={{text: valueLabel}}
                 aria-valuemin={min}
                 aria-valuemax={max}
                 aria-valuenow={value}
