@@ -2,6 +2,7 @@ import {randomUUID} from 'expo-crypto';
 import {SessionView} from './SessionView.js';
 import {createArchives} from './archives.js';
 import {createCamera} from './camera.js';
+import {createCloud} from './cloud.js';
 import {createDevice} from './device.js';
 import {createFiles} from './files.js';
 import {createHaptics} from './haptics.js';
@@ -21,6 +22,7 @@ export const createPhoneServices = () => {
         SessionView,
         archives: createArchives({files}),
         camera: createCamera(),
+        cloud: createCloud({files, createId: randomUUID}),
         createId: randomUUID,
         device: createDevice(),
         files,
