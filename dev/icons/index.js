@@ -30,6 +30,7 @@ const IMAGES = [
     {path: `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`, ...APPLE_ICON, layers: [BACKDROP, WHEEL]},
     {path: `${IOS_ASSETS}/AppIcon.appiconset/AppIcon-dark.png`, ...APPLE_ICON, layers: [WHEEL]},
     {path: `${IOS_ASSETS}/AppIcon.appiconset/AppIcon-tinted.png`, ...APPLE_ICON, layers: [BLACK_BACKDROP, WHEEL_SILHOUETTE]},
+    {path: 'watch/watchos/Assets.xcassets/AppIcon.appiconset/AppIcon.png', ...APPLE_ICON, layers: [BACKDROP, WHEEL]},
     ...IOS_SCALES.map((scale) => ({...SPLASH_LOGO, path: `${IOS_ASSETS}/SplashLogo.imageset/SplashLogo@${scale}x.png`, size: SPLASH_LOGO.size * scale})),
     ...Object.entries(ANDROID_SCALES).flatMap(([density, scale]) =>
         ANDROID_IMAGES.map((image) => ({...image, path: `${ANDROID_RESOURCES}/${image.type}-${density}/${image.name}.png`, size: image.size * scale})),
