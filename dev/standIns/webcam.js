@@ -1,6 +1,6 @@
 import {CAMERA_POSITION} from '../../src/interfaces/camera.js';
 
-const IMAGE_WIDTH = 320;
+const IMAGE_WIDTH = 256;
 const CAPTURE_INTERVAL_MS = 66;
 
 /** Opens the browser's camera, and resolves to a function that closes it. `onImage` gets `{luma, width, height, bytesPerRow}`. */

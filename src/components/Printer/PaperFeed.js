@@ -10,8 +10,8 @@ const SLOT_HEIGHT = 10;
 
 // The motor advances the paper a few rows at a time.
 const ROWS_PER_STEP = 4;
-const STEP_DURATION_MS = 34;
-const MAX_FEED_DURATION_MS = 2400;
+const STEP_DURATION_MS = 50;
+const MAX_FEED_DURATION_MS = 3000;
 
 const createStyles = (colors) => ({
     printer: {alignItems: 'center'},

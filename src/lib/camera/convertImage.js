@@ -2,6 +2,7 @@ import {CAMERA_FRAME_SIZE, CAMERA_WHITE_LEVEL} from '../../interfaces/camera.js'
 
 // Every function here is a worklet, because a phone runs them on the camera's own thread.
 
+const {width: FRAME_WIDTH, height: FRAME_HEIGHT} = CAMERA_FRAME_SIZE;
 const MAX_LUMA = 255;
 
 /** The share of pixels that may clip at each end, so that a lamp or a shadow does not set the exposure. */
@@ -13,28 +14,28 @@ const MIN_LUMA_SPAN = 48;
 const GAMMA_RANGE = {min: 0.6, max: 1.6};
 
 // Ordered dithering keeps the tones between the four levels and, unlike error diffusion, does not shimmer.
-const DITHER_MATRIX = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5];
 const DITHER_STRENGTH = 0.7;
+const DITHER_OFFSETS = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5].map((rank) => ((rank + 0.5) / 16 - 0.5) * DITHER_STRENGTH);
 
 /** Scales the largest centered area with the frame's proportions. Each pixel is the mean of four samples. */
 const cropAndScale = ({luma, width, height, bytesPerRow}) => {
     'worklet';
 
-    const step = Math.min(width / CAMERA_FRAME_SIZE.width, height / CAMERA_FRAME_SIZE.height);
-    const left = (width - step * CAMERA_FRAME_SIZE.width) / 2;
-    const top = (height - step * CAMERA_FRAME_SIZE.height) / 2;
-    const pixels = new Uint8Array(CAMERA_FRAME_SIZE.width * CAMERA_FRAME_SIZE.height);
+    const step = Math.min(width / FRAME_WIDTH, height / FRAME_HEIGHT);
+    const left = (width - step * FRAME_WIDTH) / 2;
+    const top = (height - step * FRAME_HEIGHT) / 2;
+    const pixels = new Uint8Array(FRAME_WIDTH * FRAME_HEIGHT);
 
-    for (let y = 0; y < CAMERA_FRAME_SIZE.height; y++) {
+    for (let y = 0; y < FRAME_HEIGHT; y++) {
         const upperRow = Math.floor(top + (y + 0.25) * step) * bytesPerRow;
         const lowerRow = Math.floor(top + (y + 0.75) * step) * bytesPerRow;
 
-        for (let x = 0; x < CAMERA_FRAME_SIZE.width; x++) {
+        for (let x = 0; x < FRAME_WIDTH; x++) {
             const leftColumn = Math.floor(left + (x + 0.25) * step);
             const rightColumn = Math.floor(left + (x + 0.75) * step);
             const sum = luma[upperRow + leftColumn] + luma[upperRow + rightColumn] + luma[lowerRow + leftColumn] + luma[lowerRow + rightColumn];
 
-            pixels[y * CAMERA_FRAME_SIZE.width + x] = sum / 4;
+            pixels[y * FRAME_WIDTH + x] = sum / 4;
         }
     }
 
@@ -44,7 +45,7 @@ const cropAndScale = ({luma, width, height, bytesPerRow}) => {
 const findPercentile = (histogram, share) => {
     'worklet';
 
-    let remainingCount = share * CAMERA_FRAME_SIZE.width * CAMERA_FRAME_SIZE.height;
+    let remainingCount = share * FRAME_WIDTH * FRAME_HEIGHT;
     let luma = 0;
 
     while (remainingCount > histogram[luma]) {
@@ -77,14 +78,17 @@ export const convertToCameraFrame = (image) => {
     const pixels = cropAndScale(image);
     const histogram = new Array(MAX_LUMA + 1).fill(0);
 
-    pixels.forEach((luma) => histogram[luma]++);
+    for (let index = 0; index < pixels.length; index++) {
+        histogram[pixels[index]]++;
+    }
 
     const toneCurve = buildToneCurve(histogram);
 
-    return pixels.map((luma, index) => {
-        const row = Math.floor(index / CAMERA_FRAME_SIZE.width);
-        const ditherOffset = (DITHER_MATRIX[(row % 4) * 4 + (index % 4)] + 0.5) / DITHER_MATRIX.length - 0.5;
+    for (let index = 0; index < pixels.length; index++) {
+        const row = Math.floor(index / FRAME_WIDTH);
 
-        return Math.round(toneCurve[luma] * CAMERA_WHITE_LEVEL + ditherOffset * DITHER_STRENGTH);
-    });
+        pixels[index] = Math.round(toneCurve[pixels[index]] * CAMERA_WHITE_LEVEL + DITHER_OFFSETS[(row % 4) * 4 + (index % 4)]);
+    }
+
+    return pixels;
 };

@@ -2,8 +2,6 @@ import base64Codec from 'base64-js';
 
 const PIXELS_PER_BYTE = 4;
 
-const getShift = (pixelIndex) => (pixelIndex % PIXELS_PER_BYTE) * 2;
-
 export const encodeCameraFrame = (frame) => {
     const bytes = new Uint8Array(frame.length / PIXELS_PER_BYTE);
 
@@ -17,8 +15,13 @@ export const encodeCameraFrame = (frame) => {
 
 export const decodeCameraFrame = (base64) => {
     const bytes = base64Codec.toByteArray(base64);
+    const frame = new Uint8Array(bytes.length * PIXELS_PER_BYTE);
 
-    return new Uint8Array(bytes.length * PIXELS_PER_BYTE).map((_level, index) => (bytes[Math.floor(index / PIXELS_PER_BYTE)] >> getShift(index)) & 0b11);
+    for (let index = 0; index < frame.length; index++) {
+        frame[index] = (bytes[Math.floor(index / PIXELS_PER_BYTE)] >> ((index % PIXELS_PER_BYTE) * 2)) & 0b11;
+    }
+
+    return frame;
 };
 
 /** Answers the session page's requests for the camera's latest frame. */
