@@ -38,7 +38,7 @@ export const createCameraStandIn = () => {
             }
         };
 
-        const pendingClose = SOURCE_OPENERS[source](position, storeImage).catch(handleFailure);
+        const pendingClose = SOURCE_OPENERS[source](position, storeImage, onError).catch(handleFailure);
 
         options.set({activePosition: position});
 
