@@ -32,4 +32,7 @@ const nativeProject = {
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
 };
 
-export default {projects: [logicProject, nativeProject], testTimeout: 120_000};
+/** The native project resolves modules as iOS does. The tests of the whole app run again as Android. */
+const androidProject = {...nativeProject, displayName: 'android', preset: 'jest-expo/android', testMatch: ['<rootDir>/test/native/app/*.test.js']};
+
+export default {projects: [logicProject, nativeProject, androidProject], testTimeout: 120_000};
