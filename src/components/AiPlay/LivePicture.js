@@ -4,17 +4,18 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
-import {getStagePictureSize} from '../../lib/ai/stageLayout.js';
 import {sessionUpdated} from '../../reducers/session.js';
 import {RADIUS, SPACING} from '../../theme/tokens.js';
 
+export const FRAME_WIDTH = SPACING.xs;
+
 const createStyles = (colors) => ({
-    frame: {alignSelf: 'center', borderWidth: SPACING.xs, borderColor: colors.line, borderRadius: RADIUS.small},
+    frame: {alignSelf: 'center', borderWidth: FRAME_WIDTH, borderColor: colors.line, borderRadius: RADIUS.small},
     activeFrame: {borderColor: colors.secondAccent},
 });
 
 /** An empty frame. The Player, which lies under the transparent `screenRef`, moves its picture into it. */
-export const LivePicture = ({system, isActive, screenRef}) => {
+export const LivePicture = ({size, isActive, screenRef}) => {
     const dispatch = useDispatch();
     const {styles} = useAppTheme(createStyles);
     const windowClass = useWindowClass();
@@ -37,7 +38,7 @@ export const LivePicture = ({system, isActive, screenRef}) => {
                 accessible
                 role="img"
                 aria-label={isActive ? 'The AI playing a copy of your game' : 'Your game, paused'}
-                style={getStagePictureSize(system, windowClass, insets)}
+                style={size}
                 onLayout={reportPictureRect}
             />
         </View>

@@ -4,12 +4,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
+import {computeStageLayout} from '../../lib/ai/stageLayout.js';
 import {AGENT_STATUS, loadAgent, selectAiPlay, selectIsAiPlayUnlocked} from '../../reducers/aiPlay.js';
 import {selectGame} from '../../reducers/games.js';
 import {selectIsGameLoaded, selectSession} from '../../reducers/session.js';
 import {SESSION_STATE} from '../../session/sessionState.js';
 import {SPACING} from '../../theme/tokens.js';
-import {LivePicture} from '../AiPlay/LivePicture.js';
+import {FRAME_WIDTH, LivePicture} from '../AiPlay/LivePicture.js';
 import {PressedButtons} from '../AiPlay/PressedButtons.js';
 import {ResetProgressButton} from '../AiPlay/ResetProgressButton.js';
 import {TrainingControls} from '../AiPlay/TrainingControls.js';
@@ -23,7 +24,7 @@ const TITLE = 'AI Play';
 const styles = StyleSheet.create({
     fill: {flex: 1},
     row: {flexDirection: 'row'},
-    stage: {flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingHorizontal: SPACING.edge, paddingBottom: SPACING.md},
+    stage: {justifyContent: 'center', gap: SPACING.md, paddingHorizontal: SPACING.edge, paddingBottom: SPACING.md},
     figures: {flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.edge},
     sidePanel: {marginLeft: -SPACING.edge, paddingTop: SPACING.md},
 });
@@ -48,12 +49,14 @@ const AiPlayHeader = ({gameId, onBack}) => (
 const UnlockedAiPlayScreen = ({game, onBack}) => {
     const dispatch = useDispatch();
     const {session} = useServices();
-    const {isLandscape} = useWindowClass();
+    const windowClass = useWindowClass();
     const insets = useSafeAreaInsets();
     const isGameLoaded = useSelector((state) => selectIsGameLoaded(state, game.id));
     const isPlaying = useSelector(selectIsAiPlaying);
     const status = useSelector((state) => selectAiPlay(state).status);
     const screenRef = useRef(null);
+    const {isLandscape} = windowClass;
+    const {stageWidth, pictureSize} = computeStageLayout(game.system, windowClass, insets, SPACING.edge + FRAME_WIDTH);
     const safeAreaPadding = {paddingTop: insets.top, paddingRight: insets.right, paddingBottom: insets.bottom, paddingLeft: insets.left};
 
     // This runs again if the page is replaced, since the new one reloads the game.
@@ -67,10 +70,10 @@ const UnlockedAiPlayScreen = ({game, onBack}) => {
 
     return (
         <View ref={screenRef} style={[styles.fill, isLandscape && styles.row, safeAreaPadding]}>
-            <View>
+            <View style={{width: stageWidth}}>
                 <AiPlayHeader gameId={game.id} onBack={onBack} />
-                <View style={styles.stage}>
-                    <LivePicture system={game.system} isActive={isPlaying} screenRef={screenRef} />
+                <View style={[styles.stage, isLandscape && styles.fill]}>
+                    <LivePicture size={pictureSize} isActive={isPlaying} screenRef={screenRef} />
                     <PressedButtons system={game.system} />
                 </View>
             </View>

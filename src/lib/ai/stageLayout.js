@@ -1,18 +1,18 @@
 import {SCREEN_SIZES} from '../../interfaces/core.js';
 
-// The largest share of the safe area's width and height that the picture takes. The figures get the rest.
-const PICTURE_SHARES = {
-    phone: {portrait: {width: 0.86, height: 0.33}, landscape: {width: 0.42, height: 0.58}},
-    tablet: {portrait: {width: 0.92, height: 0.5}, landscape: {width: 0.55, height: 0.72}},
+// The stage holds the header, the picture and the pressed buttons. These are shares of the safe area, and the figures get the rest.
+const SHARES = {
+    phone: {portrait: {stageWidth: 1, pictureHeight: 0.33}, landscape: {stageWidth: 0.47, pictureHeight: 0.6}},
+    tablet: {portrait: {stageWidth: 1, pictureHeight: 0.5}, landscape: {stageWidth: 0.6, pictureHeight: 0.75}},
 };
 
-/** The size of the live picture on the AI Play screen, in the game's proportions. */
-export const getStagePictureSize = (system, {width, height, isTablet, isLandscape}, insets) => {
+/** Returns the stage's width and the largest picture that fits it, with `margin` on either side. */
+export const computeStageLayout = (system, {width, height, isTablet, isLandscape}, insets, margin) => {
     const screenSize = SCREEN_SIZES[system];
-    const shares = PICTURE_SHARES[isTablet ? 'tablet' : 'phone'][isLandscape ? 'landscape' : 'portrait'];
-    const maxWidth = (width - insets.left - insets.right) * shares.width;
-    const maxHeight = (height - insets.top - insets.bottom) * shares.height;
-    const scale = Math.min(maxWidth / screenSize.width, maxHeight / screenSize.height);
+    const shares = SHARES[isTablet ? 'tablet' : 'phone'][isLandscape ? 'landscape' : 'portrait'];
+    const stageWidth = Math.round((width - insets.left - insets.right) * shares.stageWidth);
+    const maxPictureHeight = (height - insets.top - insets.bottom) * shares.pictureHeight;
+    const scale = Math.min((stageWidth - 2 * margin) / screenSize.width, maxPictureHeight / screenSize.height);
 
-    return {width: Math.round(screenSize.width * scale), height: Math.round(screenSize.height * scale)};
+    return {stageWidth, pictureSize: {width: Math.round(screenSize.width * scale), height: Math.round(screenSize.height * scale)}};
 };

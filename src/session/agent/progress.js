@@ -17,7 +17,7 @@ export const createProgress = (system, random) => ({
 
 /** Returns the progress file as base64. */
 export const encodeProgress = ({parameters, placeSet, ...statistics}) =>
-    encodeSaveFile({agentVersion: AGENT_VERSION, statistics}, {parameters: new Uint8Array(parameters.buffer), placeSet});
+    encodeSaveFile({kind: 'aiProgress', agentVersion: AGENT_VERSION, statistics}, {parameters: new Uint8Array(parameters.buffer), placeSet});
 
 /** Throws a DAMAGED_SAVE error unless `base64` is a whole progress file for `system`. */
 export const decodeProgress = (system, base64) => {
