@@ -11,6 +11,9 @@ import {Heading} from '../Heading/Heading.js';
 import {Icon} from '../Icon/Icon.js';
 import {Text} from '../Text/Text.js';
 
+// The chart gives each of these four labels, which fit the shortest plot. The last is the most that 100 steps can earn.
+const AXIS_MAXIMUMS = [15, 30, 60, 150];
+
 const styles = StyleSheet.create({
     card: {flexGrow: 1, paddingTop: SPACING.md},
     titles: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.md},
@@ -34,6 +37,7 @@ const hasSamePoints = (first, second) => first.length === second.length && first
 
 const RewardChart = ({points, size}) => {
     const {colors} = useAppTheme();
+    const axisMaximum = AXIS_MAXIMUMS.find((maximum) => points.every(({reward}) => reward <= maximum));
 
     return (
         <View style={StyleSheet.absoluteFill}>
@@ -49,7 +53,7 @@ const RewardChart = ({points, size}) => {
                 showDots={false}
                 showHorizontalGridLines
                 legend={false}
-                yDomain={{min: 0, max: 'dataMax', nice: true}}
+                yDomain={{min: 0, max: axisMaximum}}
                 formatXLabel={formatCompactCount}
                 accessibilityLabel={`Reward graph, from ${Math.round(points[0].reward)} at first to ${Math.round(points.at(-1).reward)} now`}
             />

@@ -6,7 +6,10 @@ import {visitPlace} from './novelty.js';
 import {observePicture} from './observation.js';
 import {recordReward} from './rewardHistory.js';
 
-const MAX_STEPS_WITHOUT_DISCOVERY = 128;
+// An episode lasts while it finds places quickly. A trickle does not prolong it, or the agent would learn to pace over known ground.
+const BASE_EPISODE_STEPS = 192;
+const EXTRA_STEPS_PER_DISCOVERY = 3;
+
 const MIN_STEPS_BETWEEN_CHECKPOINTS = 32;
 const NO_BUTTONS_ACTION_INDEX = 0;
 
@@ -35,13 +38,13 @@ export const createAgent = ({core, system, progress, random}) => {
 
     const startEpisode = ({snapshot, observation, recentPlaces}) => {
         core.loadState(snapshot);
-        episode = {recentPlaces: new Set(recentPlaces), stepCount: 0, lastDiscoveryStep: 0, lastCheckpointStep: 0};
+        episode = {recentPlaces: new Set(recentPlaces), stepCount: 0, stepLimit: BASE_EPISODE_STEPS, lastCheckpointStep: 0};
         decision = decideAction(observation);
     };
 
     const recordDiscovery = (observation) => {
         progress.placeCount++;
-        episode.lastDiscoveryStep = episode.stepCount;
+        episode.stepLimit = Math.min(episode.stepLimit + EXTRA_STEPS_PER_DISCOVERY, episode.stepCount + BASE_EPISODE_STEPS);
 
         if (episode.stepCount - episode.lastCheckpointStep >= MIN_STEPS_BETWEEN_CHECKPOINTS) {
             episode.lastCheckpointStep = episode.stepCount;
@@ -49,7 +52,7 @@ export const createAgent = ({core, system, progress, random}) => {
         }
     };
 
-    const isEpisodeOver = () => episode.stepCount - episode.lastDiscoveryStep >= MAX_STEPS_WITHOUT_DISCOVERY;
+    const isEpisodeOver = () => episode.stepCount >= episode.stepLimit;
 
     const learnFromOutcome = (observation) => {
         const {actionIndex, probability, value} = decision;

@@ -1,6 +1,6 @@
 export const MAX_ARCHIVE_BYTE_LENGTH = 24 * 1024 * 1024;
 
-const ORIGIN_PROBABILITY = 0.1;
+const ORIGIN_PROBABILITY = 0.5;
 
 /** The moments from which an episode can start: `origin`, and those at which places were found. A checkpoint has a `snapshot`. */
 export const createCheckpointArchive = (origin, random) => {
