@@ -15,7 +15,7 @@ export const FRAME_CYCLES = LINE_CYCLES * LINE_COUNT;
 /** The cycle of a line on which the H-blank flag is set. Interrupts and DMA follow their flags by these delays. */
 const HORIZONTAL_BLANK_CYCLE = 1007;
 const INTERRUPT_DELAY = 1;
-const DMA_DELAY = 0;
+const DMA_DELAY = 1;
 const CAPTURE_DMA_DELAY = 3;
 const FIRST_CAPTURE_LINE = 2;
 const CAPTURE_END_LINE = FIRST_CAPTURE_LINE + VISIBLE_LINE_COUNT;

@@ -23,26 +23,34 @@ const IME = 0x208;
 const SYNCHRONIZER_DELAY = 3;
 const WAKE_DELAY = 5;
 
+/** This much of the synchronizer runs on the CPU's clock, which stops while the CPU waits for the bus. */
+const STALLED_DELAY = 1;
+
 /**
- * The CPU sees the IRQ line until LINE_END_TIME, and the last withdrawn request reaches it at RELEASE_TIME.
+ * The CPU sees the IRQ line until LINE_END_TIME, and the last request and its withdrawal reach it at ASSERT_TIME and RELEASE_TIME.
  * WAKE_INTERRUPTS is 0 while the CPU runs. NEW_FLAGS were raised at NEW_FLAGS_TIME, and become readable a cycle later.
  */
-const FIELD = defineFields(['IS_REQUESTED', 'LINE_END_TIME', 'RELEASE_TIME', 'WAKE_INTERRUPTS', 'NEW_FLAGS', 'NEW_FLAGS_TIME']);
-const {IS_REQUESTED, LINE_END_TIME, RELEASE_TIME, WAKE_INTERRUPTS, NEW_FLAGS, NEW_FLAGS_TIME} = FIELD;
+const FIELD = defineFields(['IS_REQUESTED', 'ASSERT_TIME', 'LINE_END_TIME', 'RELEASE_TIME', 'WAKE_INTERRUPTS', 'NEW_FLAGS', 'NEW_FLAGS_TIME']);
+const {IS_REQUESTED, ASSERT_TIME, LINE_END_TIME, RELEASE_TIME, WAKE_INTERRUPTS, NEW_FLAGS, NEW_FLAGS_TIME} = FIELD;
 const {NOW} = CLOCK;
 const {IRQ_ASSERT, WAKE} = EVENT;
-const TIME_FIELDS = [LINE_END_TIME, RELEASE_TIME, NEW_FLAGS_TIME];
+const TIME_FIELDS = [ASSERT_TIME, LINE_END_TIME, RELEASE_TIME, NEW_FLAGS_TIME];
 
 export const INTERRUPT_STATE_PARTS = {interrupts: defineFieldPart(FIELD)};
 
 /** The interrupt controller, and the halt and stop modes that it ends. */
 export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, stability}) => {
+    const assertLineAt = (time) => {
+        fields[ASSERT_TIME] = time;
+        scheduler.schedule(IRQ_ASSERT, time);
+    };
+
     const updateOutputs = (time) => {
         const pendingFlags = io[IE >> 1] & io[IF >> 1];
         const isRequested = pendingFlags === 0 ? 0 : io[IME >> 1];
 
         if (isRequested > fields[IS_REQUESTED]) {
-            scheduler.schedule(IRQ_ASSERT, time + SYNCHRONIZER_DELAY);
+            assertLineAt(time + SYNCHRONIZER_DELAY);
         } else if (isRequested < fields[IS_REQUESTED]) {
             fields[RELEASE_TIME] = time + SYNCHRONIZER_DELAY;
             fields[LINE_END_TIME] = Math.min(fields[LINE_END_TIME], fields[RELEASE_TIME]);
@@ -100,6 +108,13 @@ export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, st
             fields[NEW_FLAGS_TIME] = time;
             io[IF >> 1] |= flags;
             updateOutputs(time);
+        },
+
+        handleCpuStall: (startTime) => {
+            if (fields[IS_REQUESTED] && fields[ASSERT_TIME] > startTime) {
+                fields[LINE_END_TIME] = IMMEDIATELY;
+                assertLineAt(Math.max(fields[ASSERT_TIME], clock[NOW] + Math.min(fields[ASSERT_TIME] - startTime, STALLED_DELAY)));
+            }
         },
 
         halt: () => sleepUntil(ALL_INTERRUPTS),

@@ -17,6 +17,7 @@ import {SERIAL_STATE_PARTS, createSerial} from './serial.js';
 import {SOUND_STATE_PARTS} from './sound/index.js';
 import {SOUND_PORT_STATE_PARTS, createSoundPort} from './soundPort.js';
 import {createStability} from './stability.js';
+import {validateStateRanges} from './stateRanges.js';
 import {createSystemControl} from './systemControl.js';
 import {TIMER_STATE_PARTS, createTimers} from './timers.js';
 import {createInterpreterOnly, createTranslator} from './translator/index.js';
@@ -69,7 +70,7 @@ export const createMachine = ({translate}) => {
         io,
         handleCodeWrite: (offset, byteCount) => translator.handleCodeWrite(offset, byteCount),
     });
-    const bus = createBus(views, {timingTable, memory, scheduler, runDma: () => dma.run()});
+    const bus = createBus(views, {timingTable, memory, scheduler, interrupts, runDma: () => dma.run()});
     const cpu = createCpu(views, {bus, memory, runBiosRoutine: () => bios.runRoutine()});
     const bios = createBios(views, {cpu, bus, memory, interrupts, stability});
     const isInterruptDue = () => interrupts.isLineAsserted() && cpu.acceptsInterrupts();
@@ -98,7 +99,7 @@ export const createMachine = ({translate}) => {
     const timers = createTimers(views, {scheduler, interrupts, stability, setSoundTimer: soundPort.setTimer});
     const serial = createSerial(views, {scheduler, interrupts});
     const keypad = createKeypad(views, {interrupts});
-    const systemControl = createSystemControl(views, {timingTable, memory, interrupts, handleRomTiming: translator.handleRomTiming});
+    const systemControl = createSystemControl(views, {timingTable, memory, interrupts, handleWaitSetting: translator.handleWaitSetting});
 
     [display, soundPort, dma, timers, serial, keypad, interrupts, systemControl].forEach(io.attachDevice);
 
@@ -175,6 +176,8 @@ export const createMachine = ({translate}) => {
         },
 
         restoreSnapshot: (snapshot) => {
+            state.validateSnapshot(snapshot);
+            validateStateRanges(snapshot, views);
             state.restoreSnapshot(snapshot);
             [scheduler, systemControl, display, translator].forEach((block) => block.handleStateLoaded());
         },

@@ -29,15 +29,15 @@ export const createSoundPort = (views, {scheduler, stability, dma}) => {
         return fields[LATEST_TIME];
     };
 
-    const scheduleFifoRequest = () => {
+    const scheduleFifoRequest = (earliestTime = 0) => {
         const servedFifos = fields[SERVED_FIFOS];
 
-        scheduler.schedule(FIFO_REQUEST, servedFifos === 0 ? NEVER : Math.min(NEVER, sound.getNextFifoRequestTime(servedFifos)) | 0);
+        scheduler.schedule(FIFO_REQUEST, servedFifos === 0 ? NEVER : Math.max(earliestTime, sound.getNextFifoRequestTime(servedFifos) | 0));
     };
 
     scheduler.setHandler(FIFO_REQUEST, (time) => {
         dma.refillFifos(sound.takeFifoRequests(advanceTime(time)), time + REQUEST_DELAY);
-        scheduleFifoRequest();
+        scheduleFifoRequest(time + 1);
     });
 
     return {

@@ -44,3 +44,12 @@ describe('timing of Thumb code in ROM', () => {
         expect(readTimerAfter(waitControl, source) - readTimerAfter(waitControl, '')).toBe(expectedCycles);
     });
 });
+
+test('the memory control register takes a wait state off each EWRAM halfword', () => {
+    const readTimerAfterLoad = (control) =>
+        getRegisters(
+            runProgram(`${storeWord('$04010800', control)}\n${storeWord('REG_TM0CNT_L', '$00800000')} | mov r1, #EWRAM | ldr r1, [r1] | ldrh r0, [r6]`),
+        ).r0;
+
+    expect(readTimerAfterLoad('$0D000020') - readTimerAfterLoad('$0E000020')).toBe(2);
+});

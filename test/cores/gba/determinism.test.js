@@ -117,3 +117,13 @@ test.each(Array.from({length: 6}, (_, index) => index + 1))('random bytes behind
         expect(core.runFrame().frameEnded).toBe(true);
     }
 });
+
+test('a state with an impossible time is refused and leaves the machine untouched', () => {
+    const [core, expectedCore] = [0, 1].map(() => runFrames(loadCore(buildProgram('')), 1));
+    const parts = core.splitState(core.saveState());
+
+    parts.fields.clock.NOW = 2 ** 31 - 1;
+
+    expect(() => core.loadState(core.joinState(parts))).toThrow('Snapshot has clock[0]');
+    expect(listStateDifferences(core, expectedCore)).toEqual([]);
+});

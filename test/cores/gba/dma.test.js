@@ -113,3 +113,10 @@ test('a sound FIFO is refilled once for every 16 samples', () => {
 
     expect(countRefills(3) - countRefills(2)).toBe(304 / 16);
 });
+
+test('frames end even if two repeating channels never release the bus', () => {
+    const transfer = {destination: EWRAM, count: 400, control: CONTROL.HORIZONTAL_BLANK | CONTROL.REPEAT | CONTROL.SOURCE_FIXED | CONTROL.DESTINATION_RELOAD};
+    const core = runProgram(`${startChannel(3, {...transfer, count: 0})}\n${startChannel(0, transfer)}`);
+
+    expect(Array.from({length: 20}, () => core.runFrame().frameEnded)).not.toContain(false);
+});

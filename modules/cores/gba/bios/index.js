@@ -23,7 +23,7 @@ const CALL = {
 };
 
 /** Cycle counts that make the public timing tests agree with the hardware. ENTER and LEAVE run with interrupts masked. */
-const CYCLES = {ENTER: 19, LEAVE: 14, FINISH: 4, BEFORE_HALT: 12, BEFORE_WAIT: 40, CHECK: 26};
+const CYCLES = {ENTER: 19, LEAVE: 14, FINISH: 4, BEFORE_HALT: 13, BEFORE_WAIT: 40, CHECK: 26};
 
 /** What the routines of any call take: ENTER, LEAVE, the read of the call's number and the two fetches that refill the pipeline at the vector. */
 const CALL_OVERHEAD_CYCLES = CYCLES.ENTER + CYCLES.LEAVE + 3;

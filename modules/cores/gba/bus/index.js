@@ -18,7 +18,7 @@ const {NOW, DEADLINE, DMA_REQUESTS} = CLOCK;
 const {STATE} = BUS;
 
 /** The CPU's timed accesses. DMA takes the bus between any two of them, so `runDma` can be called in the middle of an instruction. */
-export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler, runDma}) => {
+export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler, interrupts, runDma}) => {
     const {read, write, readOpcode} = memory;
 
     /** What timing has depended on, for the translator: a bit for each region accessed, or for the count of multiplier rounds. */
@@ -45,8 +45,10 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
     };
 
     const runOperation = (operation) => {
-        if (clock[NOW] >= clock[DEADLINE]) {
-            yieldToDma();
+        const startTime = clock[NOW];
+
+        if (startTime >= clock[DEADLINE] && yieldToDma()) {
+            interrupts.handleCpuStall(startTime);
         }
 
         spendCycles(operation);

@@ -8,7 +8,10 @@ export const IO_STATE_PARTS = {io: defineArrayPart(Uint16Array, IO_SIZE / 2)};
 /** What a device's `readRegister` returns for a write-only or unused register, which reads as open bus. */
 export const UNREADABLE = -1;
 
-const OFFSET_MASK = 0xffffff;
+export const MEMORY_CONTROL = 0x800;
+
+/** Only the memory control register is mirrored, every 64 KiB. */
+const getOffset = (address, byteCount) => address & ((address & 0xfffc) === MEMORY_CONTROL ? 0xffff : 0xffffff) & -byteCount;
 
 /**
  * Routes accesses to the devices' 16-bit registers. A device has `registerRanges`, a list of `[firstOffset, lastOffset]`,
@@ -38,7 +41,7 @@ export const createIo = ({io}, {scheduler, stability, readOpenBus}) => {
         },
 
         read: (address, byteCount) => {
-            const offset = address & OFFSET_MASK & -byteCount;
+            const offset = getOffset(address, byteCount);
 
             scheduler.runDueEvents();
 
@@ -52,7 +55,7 @@ export const createIo = ({io}, {scheduler, stability, readOpenBus}) => {
         },
 
         write: (address, value, byteCount) => {
-            const offset = address & OFFSET_MASK & -byteCount;
+            const offset = getOffset(address, byteCount);
             const device = findDevice(offset);
 
             scheduler.runDueEvents();

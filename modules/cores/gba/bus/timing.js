@@ -9,18 +9,18 @@ const SLOW_SEQUENTIAL_WAITS = [2, 4, 8];
 const PREFETCH_ENABLE = 0x4000;
 const SAVE_WAIT_MASK = 0x3;
 
-/** The bits of WAITCNT on which the timing of everything but the save chip depends. */
-export const ROM_TIMING_MASK = 0x47fc;
+/** A wait setting is WAITCNT, and this bit if EWRAM has one wait state instead of two. */
+export const FAST_EWRAM = 0x10000;
+
+/** The bits of a wait setting on which the timing of everything but the save chip depends. */
+export const MEMORY_TIMING_MASK = 0x47fc | FAST_EWRAM;
 
 /** Internal memories come in three speeds. The index is the bus state of code that runs from one. */
-const INTERNAL_SPEEDS = [
-    {halfwordCycles: 1, wordCycles: 1},
-    {halfwordCycles: 1, wordCycles: 2},
-    {halfwordCycles: 3, wordCycles: 6},
-];
-const SPEED_BY_REGION = {[REGION.PALETTE]: 1, [REGION.VRAM]: 1, [REGION.EWRAM]: 2};
-const FIRST_ROM_STATE = INTERNAL_SPEEDS.length;
-const STATE_COUNT = FIRST_ROM_STATE + SLOW_SEQUENTIAL_WAITS.length * PREFETCHER_STATE_COUNT;
+const SPEED = {WIDE_BUS: 0, NARROW_BUS: 1, EWRAM: 2};
+const SPEED_BY_REGION = {[REGION.PALETTE]: SPEED.NARROW_BUS, [REGION.VRAM]: SPEED.NARROW_BUS, [REGION.EWRAM]: SPEED.EWRAM};
+const FIRST_ROM_STATE = Object.keys(SPEED).length;
+
+export const BUS_STATE_COUNT = FIRST_ROM_STATE + SLOW_SEQUENTIAL_WAITS.length * PREFETCHER_STATE_COUNT;
 
 // An operation is the index of a row. Sized operations have a row for bytes and halfwords, then one for words.
 export const ROW_LENGTH = 256;
@@ -46,13 +46,19 @@ export const getTargetOperation = (address, byteCount, continuesPrefetch) =>
 export const getTransitionCycles = (transition) => transition & 0xff;
 export const getTransitionState = (transition) => transition >> 8;
 
-const getInternalCycles = (speed, byteCount) => INTERNAL_SPEEDS[speed][byteCount === 4 ? 'wordCycles' : 'halfwordCycles'];
+const getSpeed = (region) => SPEED_BY_REGION[region] ?? SPEED.WIDE_BUS;
+
+const getInternalCycles = (speed, byteCount, waitSetting) => {
+    const ewramCycles = waitSetting & FAST_EWRAM ? 2 : 3;
+
+    return speed === SPEED.WIDE_BUS ? 1 : (byteCount / 2) * (speed === SPEED.EWRAM ? ewramCycles : 1);
+};
 
 const toBusTransition = (mirror, [cycleCount, prefetcherState]) => [cycleCount, FIRST_ROM_STATE + mirror * PREFETCHER_STATE_COUNT + prefetcherState];
 
-const createInternalTransitions = (state) => {
+const createInternalTransitions = (state, waitSetting) => {
     const wait = (cycleCount) => [cycleCount, state];
-    const fetch = (byteCount) => wait(getInternalCycles(state, byteCount));
+    const fetch = (byteCount) => wait(getInternalCycles(state, byteCount, waitSetting));
 
     return {wait, useCartridge: wait, fetch, resume: fetch, abortCycles: 0};
 };
@@ -71,17 +77,17 @@ const createRomTransitions = (state, prefetchers) => {
     };
 };
 
-const buildTimingTable = (waitControl) => {
+const buildTimingTable = (waitSetting) => {
     const table = new Uint16Array(TIMING_TABLE_LENGTH);
     const romSpeeds = SLOW_SEQUENTIAL_WAITS.map((slowWaits, mirror) => ({
-        firstCycles: 1 + FIRST_ACCESS_WAITS[(waitControl >> (2 + mirror * 3)) & 3],
-        nextCycles: 1 + ((waitControl >> (4 + mirror * 3)) & 1 ? 1 : slowWaits),
+        firstCycles: 1 + FIRST_ACCESS_WAITS[(waitSetting >> (2 + mirror * 3)) & 3],
+        nextCycles: 1 + ((waitSetting >> (4 + mirror * 3)) & 1 ? 1 : slowWaits),
     }));
-    const prefetchers = romSpeeds.map((speed) => createPrefetcher(speed, (waitControl & PREFETCH_ENABLE) !== 0));
+    const prefetchers = romSpeeds.map((speed) => createPrefetcher(speed, (waitSetting & PREFETCH_ENABLE) !== 0));
 
     const getAccessCycles = (region, byteCount, isSequential) => {
         if (!isRomRegion(region)) {
-            return region >= REGION.SAVE ? 1 + FIRST_ACCESS_WAITS[waitControl & SAVE_WAIT_MASK] : getInternalCycles(SPEED_BY_REGION[region] ?? 0, byteCount);
+            return region >= REGION.SAVE ? 1 + FIRST_ACCESS_WAITS[waitSetting & SAVE_WAIT_MASK] : getInternalCycles(getSpeed(region), byteCount, waitSetting);
         }
 
         const {firstCycles, nextCycles} = romSpeeds[getRomMirror(region)];
@@ -97,7 +103,7 @@ const buildTimingTable = (waitControl) => {
 
     const describeJump = (transitions, region, byteCount) => {
         if (!isRomRegion(region)) {
-            return [getAccessCycles(region, byteCount, false), SPEED_BY_REGION[region] ?? 0];
+            return [getAccessCycles(region, byteCount, false), getSpeed(region)];
         }
 
         const [cycleCount, prefetcherState] = prefetchers[getRomMirror(region)].startBurst(byteCount / 2);
@@ -105,8 +111,8 @@ const buildTimingTable = (waitControl) => {
         return toBusTransition(getRomMirror(region), [transitions.abortCycles + cycleCount, prefetcherState]);
     };
 
-    for (let state = 0; state < STATE_COUNT; state++) {
-        const transitions = state < FIRST_ROM_STATE ? createInternalTransitions(state) : createRomTransitions(state, prefetchers);
+    for (let state = 0; state < BUS_STATE_COUNT; state++) {
+        const transitions = state < FIRST_ROM_STATE ? createInternalTransitions(state, waitSetting) : createRomTransitions(state, prefetchers);
         const setTransition = (operation, transition) => {
             table[operation + state] = transition[0] | (transition[1] << 8);
         };
@@ -133,8 +139,8 @@ const buildTimingTable = (waitControl) => {
 const MAX_CACHED_TABLE_COUNT = 32;
 const cachedTables = new Map();
 
-export const getTimingTable = (waitControl) => {
-    const key = waitControl & (ROM_TIMING_MASK | SAVE_WAIT_MASK);
+export const getTimingTable = (waitSetting) => {
+    const key = waitSetting & (MEMORY_TIMING_MASK | SAVE_WAIT_MASK);
 
     if (!cachedTables.has(key)) {
         if (cachedTables.size === MAX_CACHED_TABLE_COUNT) {

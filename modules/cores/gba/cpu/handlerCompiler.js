@@ -6,7 +6,7 @@ import {describeCondition} from './instructions/conditions.js';
 import {THUMB_DECODED_BITS, describeThumbInstruction} from './instructions/thumb.js';
 import {REGISTER} from './registers.js';
 
-const {PC, THUMB} = REGISTER;
+const {PC} = REGISTER;
 
 const SOURCE_TEMPLATES = {
     add: (left, right) => `(${left} + ${right} | 0)`,
@@ -94,10 +94,7 @@ const generateSource = (instructionSize, describe) => {
         idle: (cycleCount) => lines.push(`bus.idle(${cycleCount});`),
         idleForMultiplier: (roundCount, extraCycleCount) => lines.push(`bus.idleForMultiplier(${toSource(roundCount)}, ${extraCycleCount});`),
         branch: (target) => lines.push(`pipeline.branch(${toSource(target)});`),
-        exchange: (target) => {
-            setRegister(THUMB, extractBits(target, 0));
-            setRegister(PC, target);
-        },
+        exchange: (target) => lines.push(`pipeline.exchange(${toSource(target)});`),
         callSystem: (name, ...operands) => declareVariable(`system.${name}(${operands.map(toSource)})`),
         callSystemIf: (condition, name) => condition !== 0 && lines.push(`if (${toSource(condition)}) {system.${name}();}`),
     };

@@ -21,6 +21,8 @@ export const createPipeline = ({registers}, {bus, memory}) => {
         return opcode;
     };
 
+    const isNextFetchAddress = (target) => (target & ~1) === registers[PC] + getInstructionSize();
+
     const refill = (target, continuesPrefetch) => {
         const size = getInstructionSize();
 
@@ -35,7 +37,14 @@ export const createPipeline = ({registers}, {bus, memory}) => {
         getNextAddress,
         advance,
         jump: (target) => refill(target, false),
-        branch: (target) => refill(target, target === registers[PC] + getInstructionSize()),
+        branch: (target) => refill(target, isNextFetchAddress(target)),
+
+        exchange: (target) => {
+            const continuesPrefetch = isNextFetchAddress(target);
+
+            registers[THUMB] = target & 1;
+            refill(target, continuesPrefetch);
+        },
 
         /** Makes `address` the next instruction without spending any cycles. */
         moveTo: (address) => {

@@ -53,9 +53,10 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
         scheduler.updateDeadline();
     };
 
+    /** A triggered channel starts without the delay if another one already has the bus. */
     const start = (channel, time) => {
         if (!(clock[DMA_REQUESTS] & (1 << channel)) && !scheduler.isScheduled(DMA0_START + channel)) {
-            scheduler.schedule(DMA0_START + channel, time + START_DELAY);
+            scheduler.schedule(DMA0_START + channel, time + (clock[DMA_REQUESTS] === 0 ? START_DELAY : 0));
         }
     };
 
@@ -87,7 +88,7 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
             loadCount(channel);
 
             if (getChannelTrigger(channel) === IMMEDIATE) {
-                start(channel, clock[NOW]);
+                scheduler.schedule(DMA0_START + channel, clock[NOW] + START_DELAY);
             }
         }
 

@@ -1,7 +1,7 @@
-import {BIOS_SIZE, isPageStart} from '../bus/memoryMap.js';
+import {BIOS_SIZE, isPageStart, isRomRegion} from '../bus/memoryMap.js';
 import {OPEN_BUS_FIELD} from '../bus/openBus.js';
 import {END_BURST_OPERATION, INTERNAL_OPERATION, getFetchOperation, getTargetOperation, getTransitionCycles, getTransitionState} from '../bus/timing.js';
-import {add, extractBits, isAtLeast, isConstant, isNotEqual, select, subtract} from '../cpu/expressions.js';
+import {add, and, extractBits, isAtLeast, isConstant, isEqual, isNotEqual, select, subtract} from '../cpu/expressions.js';
 import {describeArmInstruction} from '../cpu/instructions/arm.js';
 import {describeCondition} from '../cpu/instructions/conditions.js';
 import {describeThumbInstruction} from '../cpu/instructions/thumb.js';
@@ -166,6 +166,20 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
         }
     };
 
+    const interpretIf = (condition) => leaveIf(condition, () => region.exitToInterpreter(instruction));
+
+    const branch = (target) => {
+        const continuesPrefetch = isRomRegion(instruction.address >>> 24) ? isEqual(and(target, ~1), getProgramCounter() + instruction.size) : 0;
+
+        instruction.target = target;
+        instruction.continuesPrefetch = continuesPrefetch === 1;
+
+        if (!isConstant(continuesPrefetch)) {
+            beginEffects();
+            interpretIf(continuesPrefetch);
+        }
+    };
+
     /** A function that switches modes works on the stored registers, and leaves the cached ones stale, so it ends the block. */
     const callSystem = (name, ...operands) => {
         const isReturn = name === 'restoreStatus';
@@ -194,7 +208,7 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
         getProgramCounter,
         getCycleCount: () => cycleCount,
         getSeenVariants: () => instruction.seenVariants,
-        interpretIf: (condition) => leaveIf(condition, () => region.exitToInterpreter(instruction)),
+        interpretIf,
         endAfterInstruction: () => {
             instruction.endsBlock = true;
         },
@@ -211,12 +225,9 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
         requireCondition: (conditionCode) => {
             instruction.condition = describeCondition(cpu, conditionCode);
         },
-        branch: (target) => {
-            instruction.target = target;
-            instruction.continuesPrefetch = target === getProgramCounter() + instruction.size;
-        },
+        branch,
         exchange: (target) => {
-            instruction.target = target;
+            branch(target);
             instruction.targetSize = isConstant(target) ? 4 >> (target & 1) : null;
             setRegister(THUMB, extractBits(target, 0));
         },

@@ -218,7 +218,7 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
         getRegionCount: cache.getActiveRegionCount,
         retireRegionsAt: cache.retireRegionsAt,
         handleCodeWrite: cache.handleWrite,
-        handleRomTiming: cache.setRomTiming,
+        handleWaitSetting: cache.setWaitSetting,
         handleStateLoaded: cache.handleStateLoaded,
 
         /** Literals are compiled in, so any region can depend on any part of the ROM. */
@@ -237,7 +237,7 @@ export const createInterpreterOnly = (cpu) => {
         endFrame: ignore,
         retireRegionsAt: ignore,
         handleCodeWrite: ignore,
-        handleRomTiming: ignore,
+        handleWaitSetting: ignore,
         handleStateLoaded: ignore,
         handleRomChanged: ignore,
     };

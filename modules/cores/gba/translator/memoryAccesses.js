@@ -1,3 +1,4 @@
+import {MEMORY_CONTROL} from '../bus/io.js';
 import {REGION, ROM_PAGE_SIZE, getRegion, isRomRegion} from '../bus/memoryMap.js';
 import {getAccessOperation} from '../bus/timing.js';
 import {add, and, isAtLeast, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftRight, subtract, xor} from '../cpu/expressions.js';
@@ -161,7 +162,7 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
 
             if (region === IO) {
                 // New wait states invalidate the running code. Other writes may bring the deadline forward, which the next block checks.
-                block.interpretIf(isEqual(and(address, ~3), (IO << 24) + WAITCNT));
+                block.interpretIf(or(isEqual(and(address, ~3), (IO << 24) + WAITCNT), isAtLeast(address, (IO << 24) + MEMORY_CONTROL)));
                 block.endAfterInstruction();
             }
 

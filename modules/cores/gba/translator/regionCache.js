@@ -29,7 +29,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
     // Indexed by function index, in which 0 means none.
     let regions = [null];
     let instructionCount = 0;
-    let romTiming = 0;
+    let waitSetting = 0;
 
     const getFunctionIndex = ({address, size, busState}) => entryTable.getFunctionIndex(entryTable.findSlot(address, size, busState));
     const isUnchanged = ({address, size, opcode}) => memory.readOpcode(address, size) === opcode;
@@ -141,7 +141,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
             const watchedWords = listWatchedWords(instructions);
             const functionIndex = regions.length;
 
-            regions.push({functionIndex, instructions, exits, entries, watchedWords, romTiming, mismatchCount: 0, wasOverwritten: false, isRetired: false});
+            regions.push({functionIndex, instructions, exits, entries, watchedWords, waitSetting, mismatchCount: 0, wasOverwritten: false, isRetired: false});
             instructionCount += instructions.length;
             activate(regions[functionIndex]);
 
@@ -152,7 +152,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
         reactivateAt: (address) => {
             const region = inactiveRegionsByAddress
                 .get(address)
-                ?.find((other) => !other.isRetired && !activeRegions.has(other) && other.romTiming === romTiming && other.instructions.every(isUnchanged));
+                ?.find((other) => !other.isRetired && !activeRegions.has(other) && other.waitSetting === waitSetting && other.instructions.every(isUnchanged));
 
             if (region) {
                 activate(region);
@@ -177,9 +177,9 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
             }
         },
 
-        setRomTiming: (newRomTiming) => {
-            if (newRomTiming !== romTiming) {
-                romTiming = newRomTiming;
+        setWaitSetting: (newWaitSetting) => {
+            if (newWaitSetting !== waitSetting) {
+                waitSetting = newWaitSetting;
                 activeRegions.forEach(deactivate);
             }
         },

@@ -1,16 +1,14 @@
 import {createAffineBackgroundPainter} from './affineBackground.js';
 import {BGCNT, DISPCNT, LAYER, MODE, MOSAIC_FIELD, REGISTER, SCREEN_WIDTH, SPRITE_VRAM_ADDRESS, getMapBaseAddress, getMosaicSize} from './registers.js';
-
-const TEXT_MAP_SIZES = [0x800, 0x1000, 0x1000, 0x2000];
-const TEXT_OR_AFFINE_MAP_SIZES = [0x800, 0x1000, 0x1000, 0x4000];
 import {createTextBackgroundPainter} from './textBackground.js';
 
 const BACKGROUNDS_BY_MODE = [0b1111, 0b0111, 0b1100, 0b0100, 0b0100, 0b0100, 0, 0];
+const TEXT_MAP_SIZES = [0x800, 0x1000, 0x1000, 0x2000];
+const TEXT_OR_AFFINE_MAP_SIZES = [0x800, 0x1000, 0x1000, 0x4000];
 
 /** The bit set of backgrounds that are enabled and exist in the current mode. */
 export const getEnabledBackgrounds = (displayControl) => (displayControl >> 8) & BACKGROUNDS_BY_MODE[displayControl & DISPCNT.MODE_MASK];
 
-/** Chooses each background's painter for the current mode, and applies its mosaic. */
 /** True of bitmaps, and of a tile map that may run past the end of background VRAM. */
 export const canBackgroundsReadSpriteVram = (io) => {
     const mode = io[REGISTER.DISPCNT] & DISPCNT.MODE_MASK;
@@ -26,6 +24,7 @@ export const canBackgroundsReadSpriteVram = (io) => {
     return canRead;
 };
 
+/** Chooses each background's painter for the current mode, and applies its mosaic. */
 export const createBackgrounds = (memory, latches, lineBuffers, paletteCache, tilePainter) => {
     const {io} = memory;
     const {pixels} = lineBuffers;

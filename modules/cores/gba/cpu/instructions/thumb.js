@@ -150,8 +150,10 @@ const describeBranchWithLink = (cpu, getBits) => {
     const programCounter = cpu.getRegister(PC);
 
     if (getBits(11)) {
-        cpu.setRegister(PC, add(cpu.getRegister(LR), shiftLeft(getBits(0, 11), 1)));
+        const target = cpu.evaluate(add(cpu.getRegister(LR), shiftLeft(getBits(0, 11), 1)));
+
         cpu.setRegister(LR, subtract(programCounter, 1));
+        cpu.branch(target);
     } else {
         cpu.setRegister(LR, add(programCounter, shiftLeft(extendSign(getBits(0, 11), 11), 12)));
     }
