@@ -26,9 +26,8 @@ const replaceProgress = (gameId, base64) => (dispatch, _getState, services) =>
 export const resetAgent =
     (gameId) =>
     async (dispatch, _getState, {session}) => {
-        await session.call('stopAgent');
-        await dispatch(replaceProgress(gameId, null));
         await session.call('resetAgent');
+        await dispatch(replaceProgress(gameId, null));
     };
 
 /** Hands the loaded game's stored progress to the page. */

@@ -5,7 +5,7 @@ import {AGENT_STATUS, connectAiPlay, loadAgent, resetAgent, selectAiPlay, setTra
 import {selectGame} from '../../src/reducers/games.js';
 import {pauseAndSave} from '../../src/reducers/session.js';
 import {FRAMES_PER_STEP} from '../../src/session/agent/actions.js';
-import {SAVE_INTERVAL_MS} from '../../src/session/agent/agentFeature.js';
+import {SAVE_DELAY_AFTER_STOP_MS, SAVE_INTERVAL_MS} from '../../src/session/agent/agentFeature.js';
 import {GAME_ID, startPlayer} from '../support/playerHarness.js';
 
 const STEP_COUNT = 10;
@@ -50,6 +50,7 @@ const runAgent = async () => {
 const runAndStopAgent = async () => {
     await runAgent();
     await player.session.call('stopAgent');
+    await player.page.runTicks(1, SAVE_DELAY_AFTER_STOP_MS);
     await openAiPlay();
 };
 
@@ -211,6 +212,8 @@ describe('progress', () => {
     test('a reset during a run clears the counters and deletes the file', async () => {
         await runAgent();
         await dispatch(resetAgent(GAME_ID));
+        await player.page.runTicks(1, SAVE_INTERVAL_MS);
+        await openAiPlay();
 
         expect(getAiPlay()).toMatchObject({stepCount: 0, placeCount: 0});
         expect(getProgressPath()).toBeNull();

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
 import {useSelector} from 'react-redux';
@@ -61,7 +61,8 @@ const RewardChart = ({points, size}) => {
     );
 };
 
-export const RewardGraph = () => {
+// Memoized, so that Stop does not wait for the chart to render.
+export const RewardGraph = memo(() => {
     const points = useSelector((state) => selectAiPlay(state).rewardPoints, hasSamePoints);
     const [plotSize, setPlotSize] = useState(null);
 
@@ -87,4 +88,4 @@ export const RewardGraph = () => {
             </View>
         </Card>
     );
-};
+});

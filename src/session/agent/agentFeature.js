@@ -8,6 +8,9 @@ import {getRewardPoints} from './rewardHistory.js';
 
 export const SAVE_INTERVAL_MS = 20_000;
 
+// Encoding blocks the page, so it waits until the screen has answered Stop.
+export const SAVE_DELAY_AFTER_STOP_MS = 200;
+
 // The rest of each display tick stays free, so that Stop is read promptly.
 const TIME_SLICE_MS = 12;
 const MAX_TRAINING_SPEED = 100;
@@ -32,6 +35,7 @@ export const createAgentFeature = (session) => {
     let progress = null;
     let run = null;
     let isFast = false;
+    let msUntilSave = Infinity;
 
     const reportStep = () =>
         session.notifyApp('agentReport', {stepCount: progress.stepCount, placeCount: progress.placeCount, buttons: run?.agent.getButtons() ?? 0});
@@ -43,11 +47,9 @@ export const createAgentFeature = (session) => {
         reportRewards();
     };
 
-    const saveProgress = () => session.notifyApp('agentProgress', {gameId: session.game.id, base64: encodeProgress(progress)});
-
-    const resetAgent = () => {
-        progress = createProgress(session.game.system, random);
-        reportProgress();
+    const saveProgress = () => {
+        msUntilSave = run ? SAVE_INTERVAL_MS : Infinity;
+        session.notifyApp('agentProgress', {gameId: session.game.id, base64: encodeProgress(progress)});
     };
 
     /** Takes up the stored progress, `base64` or null, unless the page holds its own, which is at least as new. Throws DAMAGED_SAVE. */
@@ -66,11 +68,11 @@ export const createAgentFeature = (session) => {
         run = {
             agent: createAgent({core: copyMachine(session), system: session.game.system, progress, random}),
             playerPixels: session.picture.getCurrent().pixels.slice(),
-            msSinceSave: 0,
             msSinceStepReport: 0,
             msSinceRewardReport: 0,
             framesSinceRewardReport: 0,
         };
+        msUntilSave = Math.min(msUntilSave, SAVE_INTERVAL_MS);
         session.updateStatus({isAiPlaying: true});
     };
 
@@ -82,9 +84,24 @@ export const createAgentFeature = (session) => {
         // First, because pausing can autosave, with a screenshot of the picture on show.
         session.picture.presentPixels(run.playerPixels);
         run = null;
+        msUntilSave = SAVE_DELAY_AFTER_STOP_MS;
         session.updateStatus({isAiPlaying: false, isPaused: true});
         reportProgress();
-        saveProgress();
+    };
+
+    const stopAndSaveNow = () => {
+        stopAgent();
+
+        if (msUntilSave !== Infinity) {
+            saveProgress();
+        }
+    };
+
+    const resetAgent = () => {
+        stopAgent();
+        msUntilSave = Infinity;
+        progress = createProgress(session.game.system, random);
+        reportProgress();
     };
 
     const setAgentFast = (isFastNow) => {
@@ -118,7 +135,6 @@ export const createAgentFeature = (session) => {
         runDueFrames(elapsedMs);
         run.msSinceStepReport += elapsedMs;
         run.msSinceRewardReport += elapsedMs;
-        run.msSinceSave += elapsedMs;
 
         if (progress.stepCount !== previousStepCount && run.msSinceStepReport >= STEP_REPORT_INTERVAL_MS) {
             run.msSinceStepReport = 0;
@@ -129,11 +145,6 @@ export const createAgentFeature = (session) => {
             reportRewards((run.framesSinceRewardReport * FRAME_DURATION_MS) / run.msSinceRewardReport);
             run.msSinceRewardReport = 0;
             run.framesSinceRewardReport = 0;
-        }
-
-        if (run.msSinceSave >= SAVE_INTERVAL_MS) {
-            run.msSinceSave = 0;
-            saveProgress();
         }
     };
 
@@ -151,10 +162,18 @@ export const createAgentFeature = (session) => {
         }
     });
 
-    session.on('hide', stopAgent);
+    session.on('tickEnd', (elapsedMs) => {
+        msUntilSave -= elapsedMs;
+
+        if (msUntilSave <= 0) {
+            saveProgress();
+        }
+    });
+
+    session.on('hide', stopAndSaveNow);
 
     session.on('gameUnload', () => {
-        stopAgent();
+        stopAndSaveNow();
         progress = null;
     });
 
