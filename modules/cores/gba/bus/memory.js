@@ -133,7 +133,9 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
             return readPlain(offset, byteCount);
         }
 
-        return selectByteLanes(address >>> 0 < BIOS_SIZE ? BIOS_WORDS[address >> 2] : readMirroredWord(address), address, byteCount);
+        const word = address >>> 0 < BIOS_SIZE ? BIOS_WORDS[address >> 2] : readMirroredWord(address);
+
+        return byteCount === 4 ? word : selectByteLanes(word, address, byteCount);
     };
 
     const openBus = createOpenBus(views, readOpcode);

@@ -19,9 +19,11 @@ export const ROM_PAGE_SIZE = 0x20000;
 
 export const isPageStart = (address) => (address & (ROM_PAGE_SIZE - 1)) === 0;
 
-const {UNMAPPED, ROM, SAVE} = REGION;
+const {UNMAPPED, EWRAM, IWRAM, ROM, SAVE} = REGION;
 
 export const getRegion = (address) => (address >>> 28 === 0 ? address >>> 24 : UNMAPPED);
+
+export const isWorkRam = (region) => region === EWRAM || region === IWRAM;
 
 export const isRomRegion = (region) => region >= ROM && region < SAVE;
 

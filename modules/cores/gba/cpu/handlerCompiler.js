@@ -83,6 +83,7 @@ const generateSource = (instructionSize, describe) => {
         evaluate: (expression) => (isConstant(expression) ? expression : declareVariable(toSource(expression))),
         getRegister: (register) => declareVariable(`registers[${toSource(register)}]`),
         setRegister,
+        returnValue: (value) => lines.push(`return ${toSource(value)};`),
         requireCondition: (conditionCode) => lines.push(`if (!${toSource(describeCondition(cpu, conditionCode))}) {return;}`),
         load: (address, byteCount) => declareVariable(`bus.load(${toSource(address)}, ${byteCount}, false)`),
         store: (address, value, byteCount, {isLocked} = {}) =>
@@ -128,6 +129,7 @@ export const createHandlerCompiler = (bindings) => {
     };
 
     return {
+        compileGetter: (describeValue) => compileHandler(4, (cpu) => cpu.returnValue(describeValue(cpu))),
         compileArmHandler: (opcode) => compileHandler(4, (cpu) => describeArmInstruction(cpu, createBitReader(opcode, ARM_DECODED_BITS))),
         compileThumbHandler: (opcode) => compileHandler(2, (cpu) => describeThumbInstruction(cpu, createBitReader(opcode, THUMB_DECODED_BITS))),
     };

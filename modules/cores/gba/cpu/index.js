@@ -1,31 +1,24 @@
 import {createHandlerCompiler} from './handlerCompiler.js';
 import {CONDITION_ALWAYS, isConditionMet} from './instructions/conditions.js';
+import {describeCurrentStatus, describeSavedStatus} from './instructions/status.js';
 import {createPipeline} from './pipeline.js';
-import {MODE, REGISTER, STATUS, createStatusRegisters} from './registers.js';
+import {MODE, REGISTER, STATUS, createStatusWriter} from './registers.js';
 
 const {LR, THUMB, CONTROL} = REGISTER;
 const {IRQ_DISABLE} = STATUS;
-const STATUS_FIELD = {CONTROL: 1, FLAGS: 8};
 const CONTROL_FIELD_MASK = 0xff;
-const FLAGS_FIELD_MASK = 0xf0000000 | 0;
 
 export const VECTOR = {RESET: 0x00, UNDEFINED: 0x04, SOFTWARE_INTERRUPT: 0x08, IRQ: 0x18};
-
-const mergeStatusFields = (oldValue, newValue, fields) => {
-    const mask = (fields & STATUS_FIELD.CONTROL ? CONTROL_FIELD_MASK : 0) | (fields & STATUS_FIELD.FLAGS ? FLAGS_FIELD_MASK : 0);
-
-    return (oldValue & ~mask) | (newValue & mask);
-};
 
 /** The ARM7TDMI's interpreter. `runBiosRoutine()` is offered each undefined instruction, and returns whether it was one of the BIOS's. */
 export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
     const {registers} = views;
-    const status = createStatusRegisters(views);
+    const status = createStatusWriter(views);
     const pipeline = createPipeline(views, {bus, memory});
     const {advance, getNextAddress} = pipeline;
 
     const enterException = (vector, mode, returnAddress) => {
-        const oldStatus = status.getCurrent();
+        const oldStatus = getCurrentStatus();
 
         status.setControl((oldStatus & STATUS.FIQ_DISABLE) | IRQ_DISABLE | mode);
         status.setSaved(oldStatus);
@@ -36,16 +29,12 @@ export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
 
     /** What instruction descriptions reach through `callSystem`. */
     const system = {
-        readStatus: status.getCurrent,
-        readSavedStatus: status.getSaved,
-        writeStatus: (value, fields) => {
-            const oldValue = status.getCurrent();
-            const writableFields = (oldValue & STATUS.MODE) === MODE.USER ? fields & STATUS_FIELD.FLAGS : fields;
+        writeStatus: (value, mask) => {
+            const writableMask = mask & ~((registers[CONTROL] & STATUS.MODE) === MODE.USER ? CONTROL_FIELD_MASK : STATUS.THUMB);
 
-            status.setCurrent(mergeStatusFields(oldValue, value & ~STATUS.THUMB, writableFields));
+            status.setCurrent((getCurrentStatus() & ~writableMask) | (value & writableMask));
         },
-        writeSavedStatus: (value, fields) => status.setSaved(mergeStatusFields(status.getSaved(), value, fields)),
-        restoreStatus: () => status.setCurrent(status.getSaved()),
+        restoreStatus: () => status.setCurrent(getSavedStatus()),
         enterUserBank: status.enterUserBank,
         leaveUserBank: status.leaveUserBank,
         raiseSoftwareInterrupt: () => enterException(VECTOR.SOFTWARE_INTERRUPT, MODE.SUPERVISOR, getNextAddress()),
@@ -56,7 +45,9 @@ export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
         },
     };
 
-    const {compileArmHandler, compileThumbHandler} = createHandlerCompiler({registers, bus, pipeline, system});
+    const {compileGetter, compileArmHandler, compileThumbHandler} = createHandlerCompiler({registers, bus, pipeline, system});
+    const getCurrentStatus = compileGetter(describeCurrentStatus);
+    const getSavedStatus = compileGetter(describeSavedStatus);
     const armHandlers = new Array(0x1000).fill(null);
     const thumbHandlers = new Array(0x400).fill(null);
 
@@ -71,7 +62,7 @@ export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
     const executeThumb = (opcode) => (thumbHandlers[(opcode >> 6) & 0x3ff] ??= compileThumbHandler(opcode))(opcode);
 
     return {
-        status,
+        status: {...status, getCurrent: getCurrentStatus, getSaved: getSavedStatus},
         pipeline,
         system,
 

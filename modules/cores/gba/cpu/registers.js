@@ -3,22 +3,23 @@ import {defineArrayPart, defineFieldPart, defineFields} from '../../shared/machi
 /**
  * The visible registers, then the CPSR in the form that is cheapest to update:
  * N is the sign of NEGATIVE, Z is set when NONZERO is 0, C is CARRY (0 or 1) and V is the sign of OVERFLOW.
- * PC is the address of the last opcode fetched.
+ * PC is the address of the last opcode fetched, and SAVED_STATUS the current mode's SPSR.
  */
 export const REGISTER = defineFields([
     ...Array.from({length: 13}, (_, index) => `R${index}`),
-    ...['SP', 'LR', 'PC'],
+    ...['SP', 'LR', 'PC', 'SAVED_STATUS'],
     ...['NEGATIVE', 'NONZERO', 'CARRY', 'OVERFLOW', 'THUMB', 'CONTROL'],
     ...['DECODED_OPCODE', 'FETCHED_OPCODE'],
 ]);
 
 export const MODE = {USER: 0x10, FIQ: 0x11, IRQ: 0x12, SUPERVISOR: 0x13, ABORT: 0x17, UNDEFINED: 0x1b, SYSTEM: 0x1f};
+export const EXCEPTION_MODES = [MODE.FIQ, MODE.IRQ, MODE.SUPERVISOR, MODE.ABORT, MODE.UNDEFINED];
 export const STATUS = {MODE: 0x1f, THUMB: 0x20, FIQ_DISABLE: 0x40, IRQ_DISABLE: 0x80};
+export const FLAG_BIT = {NEGATIVE: 31, ZERO: 30, CARRY: 29, OVERFLOW: 28};
 
-const {R8, SP, LR, NEGATIVE, NONZERO, CARRY, OVERFLOW, THUMB, CONTROL} = REGISTER;
+const {R8, SP, LR, SAVED_STATUS, NEGATIVE, NONZERO, CARRY, OVERFLOW, THUMB, CONTROL} = REGISTER;
 const CONTROL_MASK = STATUS.MODE | STATUS.FIQ_DISABLE | STATUS.IRQ_DISABLE;
-const FLAG_BIT = {NEGATIVE: 31, ZERO: 30, CARRY: 29, OVERFLOW: 28};
-const BANKED_MODES = [MODE.USER, MODE.FIQ, MODE.IRQ, MODE.SUPERVISOR, MODE.ABORT, MODE.UNDEFINED];
+const BANKED_MODES = [MODE.USER, ...EXCEPTION_MODES];
 const USER_BANK = 0;
 const FIQ_BANK = 1;
 const BANK_LENGTH = LR - R8 + 1;
@@ -33,11 +34,14 @@ export const REGISTER_STATE_PARTS = {
 /** Only FIQ mode has its own r8 to r12. */
 const getBankedIndex = (bank, register) => (register >= SP || bank === FIQ_BANK ? bank : USER_BANK) * BANK_LENGTH + register - R8;
 
-/** The status registers and the register banks that they switch. */
-export const createStatusRegisters = ({registers, bankedRegisters, savedStatuses}) => {
+/** Writes to the status registers, which switch the register banks. */
+export const createStatusWriter = ({registers, bankedRegisters, savedStatuses}) => {
     const getBank = () => BANK_BY_MODE[registers[CONTROL] & STATUS.MODE];
 
     const switchBank = (oldBank, newBank) => {
+        savedStatuses[oldBank] = registers[SAVED_STATUS];
+        registers[SAVED_STATUS] = savedStatuses[newBank];
+
         for (let register = oldBank === FIQ_BANK || newBank === FIQ_BANK ? R8 : SP; register <= LR; register++) {
             bankedRegisters[getBankedIndex(oldBank, register)] = registers[register];
             registers[register] = bankedRegisters[getBankedIndex(newBank, register)];
@@ -52,14 +56,6 @@ export const createStatusRegisters = ({registers, bankedRegisters, savedStatuses
         switchBank(oldBank, getBank());
     };
 
-    const getCurrent = () =>
-        ((registers[NEGATIVE] >>> 31) << FLAG_BIT.NEGATIVE) |
-        ((registers[NONZERO] === 0 ? 1 : 0) << FLAG_BIT.ZERO) |
-        (registers[CARRY] << FLAG_BIT.CARRY) |
-        ((registers[OVERFLOW] >>> 31) << FLAG_BIT.OVERFLOW) |
-        (registers[THUMB] * STATUS.THUMB) |
-        registers[CONTROL];
-
     const setCurrent = (value) => {
         registers[NEGATIVE] = value >> FLAG_BIT.NEGATIVE;
         registers[NONZERO] = (~value >> FLAG_BIT.ZERO) & 1;
@@ -71,12 +67,9 @@ export const createStatusRegisters = ({registers, bankedRegisters, savedStatuses
 
     return {
         setControl,
-        getCurrent,
         setCurrent,
-        // User and System mode have no SPSR, and read the CPSR in its place.
-        getSaved: () => (getBank() === USER_BANK ? getCurrent() : savedStatuses[getBank()] | MODE.USER),
         setSaved: (value) => {
-            savedStatuses[getBank()] = value;
+            registers[SAVED_STATUS] = value;
         },
         enterUserBank: () => switchBank(getBank(), USER_BANK),
         leaveUserBank: () => switchBank(USER_BANK, getBank()),

@@ -1,7 +1,7 @@
 import {BIOS_SIZE, isPageStart, isRomRegion} from '../bus/memoryMap.js';
 import {OPEN_BUS_FIELD} from '../bus/openBus.js';
 import {END_BURST_OPERATION, INTERNAL_OPERATION, getFetchOperation, getTargetOperation, getTransitionCycles, getTransitionState} from '../bus/timing.js';
-import {add, and, extractBits, isAtLeast, isConstant, isEqual, isNotEqual, select, subtract} from '../cpu/expressions.js';
+import {add, and, extractBits, isAtLeast, isConstant, isEqual, isNotEqual, or, select, subtract} from '../cpu/expressions.js';
 import {describeArmInstruction} from '../cpu/instructions/arm.js';
 import {describeCondition} from '../cpu/instructions/conditions.js';
 import {describeThumbInstruction} from '../cpu/instructions/thumb.js';
@@ -16,8 +16,10 @@ import {addToField, callImport, loadField, runIf, storeField} from './statements
 
 const {PC, THUMB} = REGISTER;
 const {NOW, DEADLINE} = CLOCK;
-const MAX_BLOCK_INSTRUCTION_COUNT = 16;
 const MAX_MULTIPLIER_ROUND_COUNT = 4;
+
+/** Each event costs one interpreted block, so long blocks lose more than they gain. */
+const MAX_BLOCK_INSTRUCTION_COUNT = 8;
 
 /** The slowest first fetch after a jump. The second fetch must begin before the deadline too. */
 const MAX_TARGET_FETCH_CYCLES = 19;
@@ -235,18 +237,40 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
         callSystemIf: (condition, name) => condition && callSystem(name),
     };
 
-    const jump = ({address, target, targetSize, continuesPrefetch}) => {
+    const jumpToConstant = (address, size, continuesPrefetch) => {
+        spendCycles(getTargetOperation(address, size, continuesPrefetch));
+        spendFetch(address + size, size);
+        continueAt(address, size);
+    };
+
+    /** A jump to the target that was last seen, such as a return to a function's only caller, can stay within the region. */
+    const predictJump = (target, targetSize, lastTarget) => {
+        const size = 4 >> (lastTarget & 1);
+        const missedPath = {statements, cycleCount, busState};
+
+        if (size === (targetSize ?? size) && region.canReach(lastTarget & -size, size)) {
+            cache.flush();
+            statements = [];
+            jumpToConstant(lastTarget & -size, size, false);
+            missedPath.statements.push(runIf(isEqual(targetSize === 2 ? or(target, 1) : target, lastTarget), statements));
+            ({statements, cycleCount, busState} = missedPath);
+        }
+    };
+
+    const jump = ({address, targetSize, continuesPrefetch}) => {
+        const target = cache.evaluate(instruction.target);
+
         if (address < BIOS_SIZE) {
             emit(storeField(views.openBus, OPEN_BUS_FIELD.BIOS_OPCODE, memory.readOpcode(getProgramCounter(), 4)));
         }
 
         if (isConstant(target) && targetSize !== null) {
-            const targetAddress = target & -targetSize;
-
-            spendCycles(getTargetOperation(targetAddress, targetSize, continuesPrefetch));
-            spendFetch(targetAddress + targetSize, targetSize);
-            continueAt(targetAddress, targetSize);
+            jumpToConstant(target & -targetSize, targetSize, continuesPrefetch);
         } else {
+            if (!instruction.endsBlock) {
+                predictJump(target, targetSize, profile.getJumpTarget(address));
+            }
+
             maxCycleCount = Math.max(maxCycleCount, cycleCount + maxVariableCycleCount + MAX_TARGET_FETCH_CYCLES);
             leave(withCycles(cycleCount, region.jumpTo(target, busState)));
         }

@@ -25,8 +25,9 @@ export const getResultExitIndex = (result) => (result & 0xffff) - OUTCOME.FIRST_
 const SLOT = {ADDRESS: 0, MODE: 1, FUNCTION_INDEX: 2, LABEL: 3};
 const SLOT_LENGTH = 4;
 const SLOT_MASK = ENTRY_TABLE_LENGTH - SLOT_LENGTH;
-const HASH_MULTIPLIER = 0x9e3779b1 | 0;
-const HASH_SHIFT = Math.clz32(SLOT_MASK);
+
+/** Neighboring addresses get neighboring slots, which is kind to the processor's caches. Regions and modes are spread apart. */
+const HASH_SPREAD = 0x9e34;
 
 export const ENTRY_SLOT_COUNT = ENTRY_TABLE_LENGTH / SLOT_LENGTH;
 
@@ -35,7 +36,7 @@ export const createEntryTable = ({entryTable}) => {
 
     /** The location's slot, or the free slot where it belongs. `describeLookup` does the same in WebAssembly. */
     const findSlot = (address, mode) => {
-        let slot = (Math.imul(address ^ (mode << 20), HASH_MULTIPLIER) >>> HASH_SHIFT) & SLOT_MASK;
+        let slot = (address + ((address >>> 18) + mode) * HASH_SPREAD) & SLOT_MASK;
 
         while (entryTable[slot + SLOT.MODE] !== 0 && (entryTable[slot + SLOT.ADDRESS] !== address || entryTable[slot + SLOT.MODE] !== mode)) {
             slot = (slot + SLOT_LENGTH) & SLOT_MASK;
@@ -100,7 +101,7 @@ const describeLookup = ({entryTable}, foundLabel) => {
 
     return [
         setLocal(mode, add(add(shiftLeft(busState, 1), thumbBit), 1)),
-        setLocal(slotOffset, and(shiftRight(multiply(xor(address, shiftLeft(mode, 20)), HASH_MULTIPLIER), HASH_SHIFT - 2), SLOT_MASK * 4)),
+        setLocal(slotOffset, shiftLeft(and(add(address, multiply(add(shiftRight(address, 18), mode), HASH_SPREAD)), SLOT_MASK), 2)),
         createLoop(probeLabel, [
             runIf(or(xor(loadSlotField(SLOT.ADDRESS), address), xor(loadSlotField(SLOT.MODE), mode)), [
                 runIf(loadSlotField(SLOT.MODE), [setLocal(slotOffset, and(add(slotOffset, SLOT_LENGTH * 4), SLOT_MASK * 4)), branchTo(probeLabel)]),

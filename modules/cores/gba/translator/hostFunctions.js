@@ -6,16 +6,7 @@ const {LR, PC} = REGISTER;
 const {NOW, DEADLINE} = CLOCK;
 
 /** The import index of each JavaScript function that translated code calls. */
-export const HOST_FUNCTION = defineFields([
-    'readDevice',
-    'writeDevice',
-    'drawPendingLines',
-    'readStatus',
-    'readSavedStatus',
-    'writeSavedStatus',
-    'writeStatus',
-    'restoreStatus',
-]);
+export const HOST_FUNCTION = defineFields(['readDevice', 'writeDevice', 'drawPendingLines', 'writeStatus', 'restoreStatus']);
 
 /** The workspace's `lastRead` lets a polling loop repeat a device read without a call, until the value can change. */
 export const LAST_READ = defineFields(['PROGRAM_COUNTER', 'ADDRESS', 'VALUE', 'END_TIME']);
@@ -71,17 +62,8 @@ export const createHostFunctions = ({registers, clock}, {cpu: {system}, memory, 
             return 0;
         },
 
-        readStatus: system.readStatus,
-        readSavedStatus: system.readSavedStatus,
-
-        writeSavedStatus: (value, fields) => {
-            system.writeSavedStatus(value, fields);
-
-            return 0;
-        },
-
-        writeStatus: (value, fields, cycleCount) => {
-            system.writeStatus(value, fields);
+        writeStatus: (value, mask, cycleCount) => {
+            system.writeStatus(value, mask);
 
             return checkInterrupt(cycleCount);
         },

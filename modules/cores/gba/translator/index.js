@@ -1,5 +1,6 @@
 /* global WebAssembly */
 import {BUS} from '../bus/index.js';
+import {isWorkRam} from '../bus/memoryMap.js';
 import {REGISTER} from '../cpu/registers.js';
 import {CLOCK} from '../scheduler.js';
 import {compileDispatcher, getResultExitIndex, getResultFunctionIndex} from './dispatcher.js';
@@ -9,7 +10,7 @@ import {createRegionBuilder} from './regionBuilder.js';
 import {MAX_REGION_COUNT, createRegionCache} from './regionCache.js';
 import {compileFunctions} from './wasmEncoder.js';
 
-const {PC} = REGISTER;
+const {PC, THUMB} = REGISTER;
 const {NOW, DEADLINE} = CLOCK;
 const {STATE} = BUS;
 const {VARIANTS, IS_JUMP_TARGET, IS_TRANSLATED, HAS_ENTRY, IS_QUEUED, IS_EXCLUDED, IS_IDLE_LOOP} = RECORD;
@@ -142,7 +143,7 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
 
         // An exception return can land anywhere, and is no reason to split a block.
         if (registers[PC] !== sequentialCounter && address >>> 24 !== 0) {
-            profile.setFlags(pipeline.getNextAddress(), IS_JUMP_TARGET);
+            profile.recordJump(index, pipeline.getNextAddress(), registers[THUMB]);
         }
     };
 
@@ -179,7 +180,7 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
             return cache.reactivateAt(address);
         }
 
-        if (clock[NOW] + MIN_RUN_CYCLES >= clock[DEADLINE] || !pipeline.matchesMemory()) {
+        if (clock[NOW] + MIN_RUN_CYCLES >= clock[DEADLINE] || (isWorkRam(address >>> 24) && !pipeline.matchesMemory())) {
             return false;
         }
 

@@ -1,5 +1,5 @@
 import {MEMORY_CONTROL} from '../bus/io.js';
-import {REGION, ROM_PAGE_SIZE, getRegion, isRomRegion} from '../bus/memoryMap.js';
+import {REGION, ROM_PAGE_SIZE, getRegion, isRomRegion, isWorkRam} from '../bus/memoryMap.js';
 import {getAccessOperation} from '../bus/timing.js';
 import {add, and, isAtLeast, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftRight, subtract, xor} from '../cpu/expressions.js';
 import {CLOCK} from '../scheduler.js';
@@ -7,7 +7,7 @@ import {WAITCNT} from '../systemControl.js';
 import {HOST_FUNCTION, LAST_READ} from './hostFunctions.js';
 import {callImport, discard, loadField, loadMemory, runIf, setLocal, storeMemory} from './statements.js';
 
-const {EWRAM, IWRAM, IO, PALETTE, ROM, SAVE} = REGION;
+const {IO, PALETTE, ROM, SAVE} = REGION;
 const REGISTER_LIST_BIT_COUNT = 16;
 
 export const listSetBits = (mask, bitCount) => {
@@ -22,7 +22,6 @@ export const listSetBits = (mask, bitCount) => {
     return bits;
 };
 
-const isWorkRam = (region) => region === EWRAM || region === IWRAM;
 const isPlainForLoad = (region) => isWorkRam(region) || (region >= PALETTE && region < SAVE);
 const isPlainForStore = (region, byteCount) => isWorkRam(region) || (region >= PALETTE && region < ROM && byteCount > 1);
 

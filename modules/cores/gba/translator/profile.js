@@ -38,12 +38,21 @@ export const createProfile = () => {
     mapRegions(REGION.ROM, REGION.SAVE, ROM_WINDOW_SIZE);
 
     const records = new Int32Array(recordCount);
+    const jumpTargets = new Int32Array(recordCount);
     const getIndex = (address) => bases[address >>> 24] + ((address & masks[address >>> 24]) >> 1);
 
     return {
         records,
         getIndex,
         getRecord: (address) => records[getIndex(address)],
+
+        /** Where the instruction last jumped to, with bit 0 set for Thumb code. */
+        getJumpTarget: (address) => jumpTargets[getIndex(address)],
+
+        recordJump: (index, targetAddress, thumbBit) => {
+            jumpTargets[index] = targetAddress | thumbBit;
+            records[getIndex(targetAddress)] |= RECORD.IS_JUMP_TARGET;
+        },
 
         setFlags: (address, flags) => {
             records[getIndex(address)] |= flags;

@@ -1,4 +1,4 @@
-import {BIOS_SIZE, REGION, getRegion, isRomRegion} from '../bus/memoryMap.js';
+import {BIOS_SIZE, REGION, getRegion, isRomRegion, isWorkRam} from '../bus/memoryMap.js';
 import {isLess} from '../cpu/expressions.js';
 import {REGISTER} from '../cpu/registers.js';
 import {createBlockTranslator} from './blockTranslator.js';
@@ -11,7 +11,7 @@ import {REGION_PARAMETER_COUNT} from './wasmEncoder.js';
 const WARM_COUNT = 16;
 
 /** A region takes no new blocks beyond this size. */
-const MAX_INSTRUCTION_COUNT = 150;
+const MAX_INSTRUCTION_COUNT = 250;
 
 const LABEL_PARAMETER = getLocal(0);
 
@@ -53,7 +53,7 @@ const linkBlocks = (blocks) => {
 };
 
 /**
- * A region is one function: the blocks that have run and that a start location reaches by direct branches.
+ * A region is one function: the blocks that have run and that a start location reaches by direct branches and predicted jumps.
  * `hasEntry(location)` says whether another region already has a block for a location.
  */
 export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry}) => {
@@ -71,7 +71,7 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
             return address + 3 * size <= BIOS_SIZE;
         }
 
-        return (region === REGION.EWRAM || region === REGION.IWRAM || isRomRegion(region)) && memory.getPlainLength(address) >= 3 * size;
+        return (isWorkRam(region) || isRomRegion(region)) && memory.getPlainLength(address) >= 3 * size;
     };
 
     const isWarm = (address, size) => profile.getRecord(address) >> COUNT_SHIFT >= WARM_COUNT && isTranslatable(address, size);
@@ -93,16 +93,14 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
             return block;
         };
 
-        const canAddBlock = (location) =>
-            location.variantIndex > 0 ||
-            (instructions.length < MAX_INSTRUCTION_COUNT &&
-                getRegion(location.address) === getRegion(seed.address) &&
-                isWarm(location.address, location.size) &&
-                !hasEntry(location));
+        const canInclude = (address, size) =>
+            instructions.length < MAX_INSTRUCTION_COUNT && getRegion(address) === getRegion(seed.address) && isWarm(address, size);
+        const canAddBlock = (location) => location.variantIndex > 0 || (canInclude(location.address, location.size) && !hasEntry(location));
 
         const region = {
             addInstruction: ({address, size, opcode}) => instructions.push({address, size, opcode}),
             canExtendBlock: (address, size) => isWarm(address, size) && !(profile.getRecord(address) & RECORD.IS_JUMP_TARGET),
+            canReach: (address, size) => canInclude(address, size) && !(profile.getRecord(address) & RECORD.IS_TRANSLATED),
             jumpTo: (target, busState) => leaveRegion(OUTCOME.JUMP, target, busState),
 
             goTo: (location) => {

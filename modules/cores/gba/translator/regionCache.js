@@ -1,4 +1,4 @@
-import {REGION, getRegion} from '../bus/memoryMap.js';
+import {getRegion, isWorkRam} from '../bus/memoryMap.js';
 import {ENTRY_SLOT_COUNT, createEntryTable} from './dispatcher.js';
 import {RECORD} from './profile.js';
 
@@ -10,8 +10,6 @@ const MAX_USED_SLOT_COUNT = ENTRY_SLOT_COUNT * 0.6;
 
 /** How many inactive regions are kept for one entry address, as when overlays take turns in the same RAM. */
 const MAX_INACTIVE_REGIONS_PER_ENTRY = 4;
-
-const isInWorkRam = (address) => getRegion(address) === REGION.EWRAM || getRegion(address) === REGION.IWRAM;
 
 /**
  * The translated regions. A region is active, and has entries, only while memory holds its opcodes and the wait states are those it was made for.
@@ -38,7 +36,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
     const listWatchedWords = (instructions) => {
         const words = new Set();
 
-        for (const {address, size} of isInWorkRam(instructions[0].address) ? instructions : []) {
+        for (const {address, size} of isWorkRam(getRegion(instructions[0].address)) ? instructions : []) {
             for (let index = 0; index < 3; index++) {
                 words.add(memory.locate(address + index * size) >> 2);
             }

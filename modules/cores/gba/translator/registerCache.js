@@ -10,7 +10,7 @@ const {NEGATIVE, CONTROL} = REGISTER;
  * until it is read or flushed, so a flag that is overwritten first costs nothing.
  */
 export const createRegisterCache = (registers, emit) => {
-    let values = new Array(CONTROL).fill(null);
+    let values = new Array(CONTROL + 1).fill(null);
     let dirtyRegisters = 0;
     let loadedRegisters = 0;
     let changedRegisters = 0;

@@ -5,6 +5,7 @@ import {REGISTER} from '../registers.js';
 import {describeAluOperation, hasLeftOperand} from './alu.js';
 import {describeLongMultiply, describeMultiply} from './multiplier.js';
 import {SHIFT, describeShift, describeShiftByImmediate, describeShiftByRegister} from './shifter.js';
+import {describeCurrentStatus, describeFieldMask, describeSavedStatus, describeSavedStatusWrite, describeStatusWrite} from './status.js';
 import {DATA_TYPE, describeBlockTransfer, describeSingleTransfer, describeSwap, getRegisterAfterFetch} from './transfers.js';
 
 const {LR, PC} = REGISTER;
@@ -55,9 +56,9 @@ const describeControlInstruction = (cpu, getBits) => {
     } else if (getBits(21)) {
         const value = isImmediate ? rotateRight(getBits(0, 8), getImmediateRotation(getBits)) : cpu.getRegister(getBits(0, 4));
 
-        cpu.callSystem(usesSavedStatus ? 'writeSavedStatus' : 'writeStatus', value, getBits(16, 4));
+        (usesSavedStatus ? describeSavedStatusWrite : describeStatusWrite)(cpu, value, describeFieldMask(getBits(16, 4)));
     } else {
-        cpu.setRegister(getBits(12, 4), cpu.callSystem(usesSavedStatus ? 'readSavedStatus' : 'readStatus'));
+        cpu.setRegister(getBits(12, 4), (usesSavedStatus ? describeSavedStatus : describeCurrentStatus)(cpu));
     }
 };
 
