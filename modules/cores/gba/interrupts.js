@@ -42,7 +42,13 @@ export const INTERRUPT_STATE_PARTS = {interrupts: defineFieldPart(FIELD)};
 export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, stability}) => {
     const assertLineAt = (time) => {
         fields[ASSERT_TIME] = time;
-        scheduler.schedule(IRQ_ASSERT, time);
+
+        // A halted CPU cannot look before it wakes, which is later.
+        if (fields[WAKE_INTERRUPTS] === ALL_INTERRUPTS && !scheduler.isScheduled(WAKE)) {
+            fields[LINE_END_TIME] = NEVER;
+        } else {
+            scheduler.schedule(IRQ_ASSERT, time);
+        }
     };
 
     const updateOutputs = (time) => {

@@ -8,7 +8,7 @@ import {createCpu} from './cpu/index.js';
 import {REGISTER_STATE_PARTS} from './cpu/registers.js';
 import {BOOT_TIME, DISPLAY_STATE_PARTS, FRAME_CYCLES, createDisplay} from './display.js';
 import {createDma} from './dma/index.js';
-import {DMA_STATE_PARTS} from './dma/registers.js';
+import {DMA_STATE_PARTS, DMA_TRIGGER} from './dma/registers.js';
 import {createIdleLoops} from './idleLoops.js';
 import {INTERRUPT_STATE_PARTS, createInterrupts} from './interrupts.js';
 import {createKeypad} from './keypad.js';
@@ -87,13 +87,16 @@ export const createMachine = ({translate}) => {
         handleLoopFound: translator.retireRegionsAt,
     });
 
-    const handleTriggersChanged = () => {
-        display.scheduleEvents();
-        soundPort.handleDmaChanged();
+    const handleTriggerChanged = (trigger) => {
+        if (trigger === DMA_TRIGGER.SOUND_FIFO) {
+            soundPort.handleDmaChanged();
+        } else if (trigger === DMA_TRIGGER.HORIZONTAL_BLANK || trigger === DMA_TRIGGER.VIDEO_CAPTURE) {
+            display.scheduleEvents();
+        }
     };
 
     const fifoPort = {writeWord: (address, value) => soundPort.writeFifo(address, value), finishRefill: () => soundPort.scheduleFifoRequest()};
-    const dma = createDma(views, {scheduler, interrupts, bus, memory, workspace, fifoPort, handleTriggersChanged});
+    const dma = createDma(views, {scheduler, interrupts, bus, memory, workspace, fifoPort, handleTriggerChanged});
     const display = createDisplay(views, {scheduler, interrupts, stability, dma, video, workspace});
     const soundPort = createSoundPort(views, {scheduler, stability, dma});
     const timers = createTimers(views, {scheduler, interrupts, stability, setSoundTimer: soundPort.setTimer});
@@ -168,7 +171,7 @@ export const createMachine = ({translate}) => {
             state.reset(romCopy);
             translator.handleRomChanged();
             clock[NOW] = BOOT_TIME;
-            [scheduler, systemControl, video, display, soundPort, timers].forEach((block) => block.reset());
+            [scheduler, systemControl, dma, video, display, soundPort, timers].forEach((block) => block.reset());
             keypad.setHeldKeys(0);
             bios.boot();
 
@@ -179,7 +182,7 @@ export const createMachine = ({translate}) => {
             state.validateSnapshot(snapshot);
             validateStateRanges(snapshot, views);
             state.restoreSnapshot(snapshot);
-            [scheduler, systemControl, display, translator].forEach((block) => block.handleStateLoaded());
+            [scheduler, systemControl, dma, display, translator].forEach((block) => block.handleStateLoaded());
         },
 
         /** Runs to the first instruction boundary at or after `stopTime`, or until the link peer has no reply. */

@@ -35,10 +35,12 @@ export const createSoundPort = (views, {scheduler, stability, dma}) => {
         scheduler.schedule(FIFO_REQUEST, servedFifos === 0 ? NEVER : Math.max(earliestTime, sound.getNextFifoRequestTime(servedFifos) | 0));
     };
 
-    scheduler.setHandler(FIFO_REQUEST, (time) => {
-        dma.refillFifos(sound.takeFifoRequests(advanceTime(time)), time + REQUEST_DELAY);
+    const serveFifoRequests = (time) => {
+        dma.refillFifos(sound.takeFifoRequests(advanceTime(time)) & fields[SERVED_FIFOS], time + REQUEST_DELAY);
         scheduleFifoRequest(time + 1);
-    });
+    };
+
+    scheduler.setHandler(FIFO_REQUEST, serveFifoRequests);
 
     return {
         registerRanges: [
@@ -78,7 +80,7 @@ export const createSoundPort = (views, {scheduler, stability, dma}) => {
             const servedFifos = dma.getServedFifos();
 
             if (servedFifos & ~fields[SERVED_FIFOS]) {
-                dma.refillFifos(sound.takeFifoRequests(advanceTime(clock[NOW])) & fields[SERVED_FIFOS], clock[NOW]);
+                serveFifoRequests(clock[NOW]);
             }
 
             fields[SERVED_FIFOS] = servedFifos;

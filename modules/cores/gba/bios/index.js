@@ -141,7 +141,7 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
 
     /** A call runs in System mode with the caller's interrupt mask. In both ARM and Thumb, its number is two bytes before the return address. */
     const enterCall = () => {
-        const number = bus.load((registers[LR] - 2) | 0, 1, false);
+        const number = bus.accessData((registers[LR] - 2) | 0, 1, false, false, 0);
         const callerStatus = status.getSaved();
 
         registers[SP] -= CALL_FRAME_SIZE;

@@ -54,17 +54,18 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
         spendCycles(operation);
     };
 
-    const runDataAccess = (address, byteCount, isSequential) => {
+    /** Returns the value loaded. As two small functions, this would be compiled again into every handler that calls it. */
+    const accessData = (address, byteCount, isSequential, isStore, value) => {
         const region = getRegion(address);
 
         trace.variants |= 1 << region;
         runOperation(getAccessOperation(region, byteCount, isSequential && !isPageStart(address & -byteCount)));
-    };
 
-    const load = (address, byteCount, isSequential) => {
-        runDataAccess(address, byteCount, isSequential);
+        if (isStore) {
+            write(address, value, byteCount);
+        }
 
-        return read(address, byteCount);
+        return isStore ? 0 : read(address, byteCount);
     };
 
     /** Internal cycles do not need the bus, so they complete while a transfer runs. */
@@ -82,18 +83,13 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
         trace,
         spendCycles,
         yieldToDma,
-        load,
+        accessData,
         idle,
         getTransition: (operation) => timingTable[operation + fields[STATE]],
 
-        store: (address, value, byteCount, isSequential) => {
-            runDataAccess(address, byteCount, isSequential);
-            write(address, value, byteCount);
-        },
-
         /** SWP keeps DMA off the bus between its read and its write. */
-        storeLocked: (address, value, byteCount, isSequential) => {
-            spendCycles(getAccessOperation(getRegion(address), byteCount, isSequential));
+        storeLocked: (address, value, byteCount) => {
+            spendCycles(getAccessOperation(getRegion(address), byteCount, false));
             write(address, value, byteCount);
         },
 

@@ -71,6 +71,11 @@ const generateSource = (instructionSize, describe) => {
         mayJump ||= register === PC || !isConstant(register);
     };
 
+    const load = (addressSource, byteCount, isSequential) => declareVariable(`bus.accessData(${addressSource}, ${byteCount}, ${isSequential}, false, 0)`);
+
+    const store = (addressSource, value, byteCount, isSequential) =>
+        lines.push(`bus.accessData(${addressSource}, ${byteCount}, ${isSequential}, true, ${toSource(value)});`);
+
     const forEachRegister = (firstAddress, list, describeTransfer) => {
         lines.push(`for (let list = ${toSource(list)}, index = 0; list !== 0; list &= list - 1, index++) {`);
         lines.push(`const register = 31 - Math.clz32(list & -list), address = ${toSource(firstAddress)} + index * 4 | 0;`);
@@ -85,13 +90,12 @@ const generateSource = (instructionSize, describe) => {
         setRegister,
         returnValue: (value) => lines.push(`return ${toSource(value)};`),
         requireCondition: (conditionCode) => lines.push(`if (!${toSource(describeCondition(cpu, conditionCode))}) {return;}`),
-        load: (address, byteCount) => declareVariable(`bus.load(${toSource(address)}, ${byteCount}, false)`),
-        store: (address, value, byteCount, {isLocked} = {}) =>
-            lines.push(`bus.${isLocked ? 'storeLocked' : 'store'}(${toSource(address)}, ${toSource(value)}, ${byteCount}, false);`),
-        loadRegisters: (firstAddress, list) =>
-            forEachRegister(firstAddress, list, (register) => setRegister(register, declareVariable('bus.load(address, 4, index > 0)'))),
+        load: (address, byteCount) => load(toSource(address), byteCount, false),
+        store: (address, value, byteCount) => store(toSource(address), value, byteCount, false),
+        storeLocked: (address, value, byteCount) => lines.push(`bus.storeLocked(${toSource(address)}, ${toSource(value)}, ${byteCount});`),
+        loadRegisters: (firstAddress, list) => forEachRegister(firstAddress, list, (register) => setRegister(register, load('address', 4, 'index > 0'))),
         storeRegisters: (firstAddress, list, getValue) =>
-            forEachRegister(firstAddress, list, (register, index) => lines.push(`bus.store(address, ${toSource(getValue(register, index))}, 4, index > 0);`)),
+            forEachRegister(firstAddress, list, (register, index) => store('address', getValue(register, index), 4, 'index > 0')),
         idle: (cycleCount) => lines.push(`bus.idle(${cycleCount});`),
         idleForMultiplier: (roundCount, extraCycleCount) => lines.push(`bus.idleForMultiplier(${toSource(roundCount)}, ${extraCycleCount});`),
         branch: (target) => lines.push(`pipeline.branch(${toSource(target)});`),

@@ -30,13 +30,19 @@ const CONTROL_WRITABLE_BITS = 0xffe0;
 /** Repeating channels can hold the bus for ever. From this time, six frames on, the CPU finishes its instruction so that the frame can end. */
 const STARVATION_TIME = 1_685_376;
 
-/** The four channels' registers, triggers and priorities. `handleTriggersChanged()` hears when a channel starts or stops waiting for a trigger. */
-export const createDma = (views, {scheduler, interrupts, bus, memory, workspace, fifoPort, handleTriggersChanged}) => {
+const getLowestChannel = (channels) => 31 - Math.clz32(channels & -channels);
+
+/** The four channels' registers, triggers and priorities. `handleTriggerChanged(trigger)` hears when a channel starts or stops waiting for it. */
+export const createDma = (views, {scheduler, interrupts, bus, memory, workspace, fifoPort, handleTriggerChanged}) => {
     const {dmaSources: sources, dmaDestinations: destinations, dmaCounts: counts, dmaLatches: latches, io, clock} = views;
     const transfer = createTransfer(views, {scheduler, bus, memory, workspace, fifoPort});
 
+    // Both are derived from the control registers. The second has a bit for each channel.
+    const triggersByChannel = new Uint8Array(CHANNEL_COUNT);
+    const channelsByTrigger = new Uint8Array(Object.keys(DMA_TRIGGER).length);
+
     const getControl = (channel) => io[getRegisterIndex(channel, CHANNEL_REGISTER.CONTROL)];
-    const getChannelTrigger = (channel) => getTrigger(channel, getControl(channel));
+    const getChannelTrigger = (channel) => triggersByChannel[channel];
     const getAddress = (channel, register) => io[getRegisterIndex(channel, register)] | (io[getRegisterIndex(channel, register) + 1] << 16);
 
     /** Bit 0 for FIFO A, bit 1 for FIFO B, or 0 if the channel feeds neither. */
@@ -73,11 +79,20 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
 
     const waitsForTrigger = (channel) => getChannelTrigger(channel) !== IMMEDIATE && getChannelTrigger(channel) !== NONE;
 
+    const decodeTrigger = (channel) => {
+        channelsByTrigger[triggersByChannel[channel]] &= ~(1 << channel);
+        triggersByChannel[channel] = getTrigger(channel, getControl(channel));
+        channelsByTrigger[triggersByChannel[channel]] |= 1 << channel;
+    };
+
+    const decodeAllTriggers = () => triggersByChannel.forEach((_, channel) => decodeTrigger(channel));
+
     const writeControl = (channel, value) => {
         const wasEnabled = getControl(channel) & CONTROL.ENABLE;
-        const wasWaitingForTrigger = waitsForTrigger(channel);
+        const oldTrigger = getChannelTrigger(channel);
 
         io[getRegisterIndex(channel, CHANNEL_REGISTER.CONTROL)] = value & CONTROL_WRITABLE_BITS & ~(channel === LAST_CHANNEL ? 0 : CONTROL.CARTRIDGE_REQUEST);
+        decodeTrigger(channel);
 
         if (!(value & CONTROL.ENABLE)) {
             scheduler.schedule(DMA0_START + channel, NEVER);
@@ -92,8 +107,9 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
             }
         }
 
-        if (wasWaitingForTrigger || waitsForTrigger(channel)) {
-            handleTriggersChanged();
+        if (getChannelTrigger(channel) !== oldTrigger) {
+            handleTriggerChanged(oldTrigger);
+            handleTriggerChanged(getChannelTrigger(channel));
         }
     };
 
@@ -123,6 +139,8 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
 
     return {
         registerRanges: [[FIRST_REGISTER, FIRST_REGISTER + CHANNEL_COUNT * CHANNEL_REGISTER_SIZE - 2]],
+        reset: decodeAllTriggers,
+        handleStateLoaded: decodeAllTriggers,
 
         readRegister: (offset) => {
             const register = (offset - FIRST_REGISTER) % CHANNEL_REGISTER_SIZE;
@@ -150,7 +168,7 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
             scheduler.runDueEvents();
 
             while (clock[DMA_REQUESTS] !== 0 && clock[NOW] < STARVATION_TIME) {
-                channel = 31 - Math.clz32(clock[DMA_REQUESTS] & -clock[DMA_REQUESTS]);
+                channel = getLowestChannel(clock[DMA_REQUESTS]);
                 transfer(channel, getControl(channel));
 
                 if (counts[channel] <= 0) {
@@ -162,21 +180,11 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
             memory.openBus.handleDmaEnd(latches[channel]);
         },
 
-        isWaitingFor: (trigger) => {
-            for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-                if (getChannelTrigger(channel) === trigger) {
-                    return true;
-                }
-            }
-
-            return false;
-        },
+        isWaitingFor: (trigger) => channelsByTrigger[trigger] !== 0,
 
         trigger: (trigger, time) => {
-            for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-                if (getChannelTrigger(channel) === trigger) {
-                    start(channel, time);
-                }
+            for (let channels = channelsByTrigger[trigger]; channels !== 0; channels &= channels - 1) {
+                start(getLowestChannel(channels), time);
             }
         },
 

@@ -216,8 +216,11 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
         },
     };
 
+    const memoryAccesses = createMemoryAccesses(block, {clock, memory, workspace});
+
     const cpu = {
-        ...createMemoryAccesses(block, {clock, memory, workspace}),
+        ...memoryAccesses,
+        storeLocked: memoryAccesses.store,
         instructionSize: 0,
         evaluate: cache.evaluate,
         getRegister: (register) => (register === PC ? getProgramCounter() : cache.get(register)),

@@ -47,7 +47,7 @@ export const describeSwap = (cpu, {dataType, destination, source, baseRegister})
     const address = cpu.getRegister(baseRegister);
     const value = cpu.load(address, dataType.byteCount);
 
-    cpu.store(address, getRegisterAfterFetch(cpu, source), dataType.byteCount, {isLocked: true});
+    cpu.storeLocked(address, getRegisterAfterFetch(cpu, source), dataType.byteCount);
     cpu.idle(1);
     cpu.setRegister(destination, dataType.extend(value, address));
 };
