@@ -103,3 +103,37 @@ describe('loading a state', () => {
         expect(getRegisters(runFrames(core, 1)).r5).toBe(1);
     });
 });
+
+describe('the interpreter takes over', () => {
+    const {WebAssembly: engine} = globalThis;
+    const refuseModule = jest.fn(() => {
+        throw new RangeError('The module is too large');
+    });
+
+    afterEach(() => {
+        globalThis.WebAssembly = engine;
+    });
+
+    const countTo = (count, afterLoad) => {
+        const core = loadCore(buildProgram(repeat('again', count, 'add r4, r4, #1')), {translate: true});
+
+        afterLoad?.();
+
+        return {count: getRegisters(runFrames(core, 3)).r4, regionCount: core.inspect().translatedRegionCount};
+    };
+
+    test('where there is no WebAssembly', () => {
+        globalThis.WebAssembly = undefined;
+
+        expect(countTo(10000)).toEqual({count: 10000, regionCount: 0});
+    });
+
+    test('when the engine refuses a module', () => {
+        const breakEngine = () => {
+            globalThis.WebAssembly = {Module: refuseModule, Instance: engine.Instance};
+        };
+
+        expect(countTo(10000, breakEngine)).toEqual({count: 10000, regionCount: 0});
+        expect(refuseModule).toHaveBeenCalledTimes(1);
+    });
+});

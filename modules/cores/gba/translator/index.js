@@ -18,6 +18,10 @@ const {VARIANTS, IS_JUMP_TARGET, IS_TRANSLATED, HAS_ENTRY, IS_QUEUED, IS_EXCLUDE
 /** A module has a fixed cost, so queued locations wait until this many hot instructions have been interpreted. */
 const BATCH_THRESHOLD = 8192;
 
+/** A frame translates one batch of about this size at most, so that it is not late. */
+const BATCH_INSTRUCTION_COUNT = 500;
+const RETRY_DELAY_FRAMES = 1800;
+
 /** Leaving translated code costs about as much as interpreting this many instructions. */
 const MISSING_ENTRY_COST = 8;
 
@@ -39,9 +43,10 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
     const {records} = profile;
     const overwriteCounts = new Map();
     const excludedAddresses = [];
-    let queuedSeeds = [];
+    const queuedSeeds = [];
     let interpretedCost = 0;
     let frameCount = 0;
+    let nextBatchFrame = 0;
 
     const exclude = (address) => {
         profile.setFlags(address, IS_EXCLUDED);
@@ -78,7 +83,44 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
         cache.clear();
     };
 
-    const translateQueuedSeeds = () => {
+    /** Returns null if the seed needs no region any more, or cannot have one. */
+    const translateSeed = ({location, needsEntry}) => {
+        const {address, size} = location;
+
+        profile.clearFlags(address, IS_QUEUED);
+
+        if (cache.hasEntry(location) || (!needsEntry && profile.getRecord(address) & IS_TRANSLATED)) {
+            return null;
+        }
+
+        const region = isTranslatable(address, size) ? buildRegion(location) : null;
+
+        if (region?.entries.length > 0) {
+            return region;
+        }
+
+        exclude(address);
+
+        return null;
+    };
+
+    /** An engine throws a RangeError if it is out of executable memory, or compiles only tiny modules synchronously, as old web views do. */
+    const installFunctions = (functionIndexes, sources) => {
+        try {
+            const functions = compileFunctions(imports, sources);
+
+            functionIndexes.forEach((functionIndex, index) => functionTable.set(functionIndex, functions[index]));
+        } catch (error) {
+            if (!(error instanceof RangeError)) {
+                throw error;
+            }
+
+            clearCache();
+            nextBatchFrame = frameCount + RETRY_DELAY_FRAMES;
+        }
+    };
+
+    const translateBatch = () => {
         const functionIndexes = [];
         const sources = [];
 
@@ -86,31 +128,22 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
             clearCache();
         }
 
-        for (const {location, needsEntry} of queuedSeeds) {
-            const {address, size} = location;
+        for (let instructionCount = 0; instructionCount < BATCH_INSTRUCTION_COUNT && queuedSeeds.length > 0 && !cache.isFull();) {
+            const region = translateSeed(queuedSeeds.shift());
 
-            profile.clearFlags(address, IS_QUEUED);
-
-            if (!cache.isFull() && !cache.hasEntry(location) && (needsEntry || !(profile.getRecord(address) & IS_TRANSLATED))) {
-                const region = isTranslatable(address, size) ? buildRegion(location) : null;
-
-                if (region?.entries.length > 0) {
-                    functionIndexes.push(cache.add(region));
-                    sources.push(region.source);
-                } else {
-                    exclude(address);
-                }
+            if (region !== null) {
+                functionIndexes.push(cache.add(region));
+                sources.push(region.source);
+                instructionCount += region.instructions.length;
             }
         }
 
+        interpretedCost = queuedSeeds.length > 0 ? BATCH_THRESHOLD : 0;
+        nextBatchFrame = frameCount + 1;
+
         if (sources.length > 0) {
-            const functions = compileFunctions(imports, sources);
-
-            functionIndexes.forEach((functionIndex, index) => functionTable.set(functionIndex, functions[index]));
+            installFunctions(functionIndexes, sources);
         }
-
-        queuedSeeds = [];
-        interpretedCost = 0;
     };
 
     /** Queues the next instruction for translation. `needsEntry` asks for an entry there even if it is inside a translated block. */
@@ -122,8 +155,8 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
 
         interpretedCost += needsEntry ? MISSING_ENTRY_COST : 1;
 
-        if (interpretedCost >= BATCH_THRESHOLD) {
-            translateQueuedSeeds();
+        if (interpretedCost >= BATCH_THRESHOLD && frameCount >= nextBatchFrame) {
+            translateBatch();
         }
     };
 
