@@ -3,7 +3,10 @@ import {SERVER_URL} from './dev/serverAddress.js';
 import {getLaunchOptions} from './test/support/chromium.js';
 
 export default defineConfig({
-    testDir: 'test/browser',
+    projects: [
+        {name: 'browser', testDir: 'test/browser'},
+        {name: 'stress', testDir: 'test/stress'},
+    ],
     testMatch: '*.spec.js',
     globalSetup: './test/support/warmUpBundle.js',
     fullyParallel: true,

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {useEffectEvent, useImperativeHandle, useLayoutEffect, useRef} from 'react';
 import {SESSION_PAGE_HTML} from '../../modules/session-page/build/sessionPage.js';
 import {SESSION_VIEW_LABEL} from '../../src/interfaces/sessionView.js';
 
@@ -29,7 +29,8 @@ export const SessionView = ({ref, onMessage, onTerminate}) => {
 
     useImperativeHandle(ref, () => ({postMessage: (text) => frameRef.current.contentWindow.postMessage(text, '*'), requestFocus: () => {}}), []);
 
-    useEffect(() => {
+    // A layout effect, so that the listeners are removed together with the iframe.
+    useLayoutEffect(() => {
         const frameWindow = frameRef.current.contentWindow;
         const controller = new AbortController();
         const listenerOptions = {signal: controller.signal, capture: true};

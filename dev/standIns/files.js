@@ -8,7 +8,6 @@ import {createOptions} from './options.js';
 export const createFilesStandIn = (store = createMemoryStore()) => {
     const options = createOptions({isDiskFull: false});
     const temporaryStore = createMemoryStore();
-    const objectUrls = new Map();
 
     const getStore = (path) => (path.split('/')[0] === TEMPORARY_DIRECTORY ? temporaryStore : store);
     const getDescendantPaths = (directory) => getStore(directory).getKeys(`${directory}/`);
@@ -32,14 +31,7 @@ export const createFilesStandIn = (store = createMemoryStore()) => {
         await getStore(path).put(path, new Blob(blobParts));
     };
 
-    const removeFile = async (path) => {
-        await getStore(path).delete(path);
-
-        if (objectUrls.has(path)) {
-            URL.revokeObjectURL(objectUrls.get(path));
-            objectUrls.delete(path);
-        }
-    };
+    const removeFile = (path) => getStore(path).delete(path);
 
     const readSourceForTarget = async (sourcePath, targetPath) => {
         if (await getStore(targetPath).get(targetPath)) {
@@ -74,15 +66,7 @@ export const createFilesStandIn = (store = createMemoryStore()) => {
         await Promise.all([path, ...(await getDescendantPaths(path))].map(removeFile));
     };
 
-    const getUri = async (path) => {
-        const blob = await readBlob(path);
-
-        if (!objectUrls.has(path)) {
-            objectUrls.set(path, URL.createObjectURL(blob));
-        }
-
-        return objectUrls.get(path);
-    };
+    const readBase64 = async (path) => base64Codec.fromByteArray(await readBytes(path));
 
     return {
         options,
@@ -92,10 +76,10 @@ export const createFilesStandIn = (store = createMemoryStore()) => {
         readBase64Chunks,
         move,
         remove,
-        getUri,
+        readBase64,
+        getUri: async (path) => `data:image/png;base64,${await readBase64(path)}`,
         getAbsolutePath: (path) => `/${path}`,
         getSize: async (path) => (await readBlob(path)).size,
-        readBase64: async (path) => base64Codec.fromByteArray(await readBytes(path)),
         writeBytes: (path, bytes) => writeBlob(path, [bytes]),
         writeBase64: (path, base64) => writeBlob(path, [base64Codec.toByteArray(base64)]),
         appendBytes: async (path, bytes) => writeBlob(path, [(await getStore(path).get(path)) ?? '', bytes]),
