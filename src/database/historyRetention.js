@@ -4,7 +4,7 @@ import {BATTERY_KEY, SAVE_REASON} from './saveEntry.js';
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
-/** Each tier keeps one entry from each of the latest `bucketCount` periods in which the game was played. */
+/** Each tier keeps the first and last entry of each of the latest `bucketCount` periods in which the game was played. */
 const AGE_TIERS = [
     {periodMs: 10 * MINUTE_MS, bucketCount: 2},
     {periodMs: 60 * MINUTE_MS, bucketCount: 2},
@@ -12,10 +12,9 @@ const AGE_TIERS = [
     {periodMs: 7 * DAY_MS, bucketCount: 3},
 ];
 
-const RECENT_ENTRY_COUNT = 4;
-
-// These can happen to every slot at once.
-const PER_SLOT_REASONS = [SAVE_REASON.CONFLICT, SAVE_REASON.OVERWRITTEN, SAVE_REASON.DELETED, SAVE_REASON.BEFORE_SYNC];
+// Enough for one action on every slot in turn. Routine in-game saves need fewer.
+const RECENT_ENTRY_COUNT = SLOT_COUNT + 4;
+const RECENT_ROUTINE_ENTRY_COUNT = 4;
 
 const groupEntries = (entries, getGroupKey) => {
     const groups = new Map();
@@ -26,11 +25,11 @@ const groupEntries = (entries, getGroupKey) => {
 };
 
 const findRetainedEntries = (group) => {
-    const recentCount = PER_SLOT_REASONS.includes(group[0].reason) ? SLOT_COUNT + RECENT_ENTRY_COUNT : RECENT_ENTRY_COUNT;
+    const recentCount = group[0].reason === SAVE_REASON.EARLIER ? RECENT_ROUTINE_ENTRY_COUNT : RECENT_ENTRY_COUNT;
     const tierEntries = AGE_TIERS.flatMap(({periodMs, bucketCount}) =>
         groupEntries(group, (entry) => Math.floor(entry.updatedAt / periodMs))
             .slice(0, bucketCount)
-            .map(([newestEntry]) => newestEntry),
+            .flatMap((bucket) => [bucket[0], bucket.at(-1)]),
     );
 
     return [...group.slice(0, recentCount), ...tierEntries];

@@ -13,6 +13,7 @@ export const SAVE_REASON = {
     OVERWRITTEN: 'overwritten',
     DELETED: 'deleted',
     SUPERSEDED: 'superseded',
+    CLOUD_COPY: 'cloudCopy',
     BEFORE_LOAD: 'beforeLoad',
     BEFORE_REWIND: 'beforeRewind',
     BEFORE_RESTART: 'beforeRestart',

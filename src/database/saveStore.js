@@ -9,13 +9,21 @@ import {DAMAGED_SAVE, createDamagedSaveError} from './saveFile.js';
 // Neither platform flushes a write to disk, so automatic saves keep their predecessor against a power cut.
 const AUTOMATIC_GENERATION_COUNT = 2;
 
-const openGameSaves = (services, gameId) => {
+const openGameSaves = (services, gameId, onDamage) => {
     const current = openSaveDirectory(services, `${getGameDirectory(gameId)}/saves`);
     const history = openSaveDirectory(services, `${getGameDirectory(gameId)}/history`);
 
     const listGenerations = async (key) => (await current.listEntries()).filter((entry) => entry.key === key);
 
     const listSaves = async () => (await current.listEntries()).filter((entry, _index, entries) => entry === entries.find(({key}) => key === entry.key));
+
+    /** The previous battery save is still beside the current one, but to the player it is history. */
+    const listHistory = async () => {
+        const [newestGeneration, ...olderGenerations] = await listGenerations(BATTERY_KEY);
+        const previousSaves = olderGenerations.filter(({contentId}) => contentId !== newestGeneration.contentId);
+
+        return [...previousSaves.map((entry) => ({...entry, reason: SAVE_REASON.EARLIER})), ...(await history.listEntries())];
+    };
 
     const readNewestWholeSave = async (generations) => {
         for (const entry of generations) {
@@ -25,6 +33,8 @@ const openGameSaves = (services, gameId) => {
                 if (error.code !== DAMAGED_SAVE) {
                     throw error;
                 }
+
+                onDamage(entry);
             }
         }
 
@@ -102,9 +112,16 @@ const openGameSaves = (services, gameId) => {
         return {entry, archivedEntry};
     };
 
-    const deleteSave = async (key, reason = SAVE_REASON.DELETED) => moveToHistory(await listGenerations(key), reason);
+    const deleteSave = async (key, reason = SAVE_REASON.DELETED) => {
+        const generations = await listGenerations(key);
 
-    return {listSaves, listHistory: history.listEntries, readSave, writeSave, deleteSave, archiveSave, addHistoryEntry};
+        // Reading reports any damage, so that sync keeps the cloud's whole copy before it passes the deletion on.
+        await readNewestWholeSave(generations);
+
+        return moveToHistory(generations, reason);
+    };
+
+    return {listSaves, listHistory, readSave, writeSave, deleteSave, archiveSave, addHistoryEntry};
 };
 
 /**
@@ -116,15 +133,18 @@ const openGameSaves = (services, gameId) => {
  * - `writeSave(key, save, {archiveReason, isConflict})` resolves to `{entry, archivedEntry}`.
  * - `deleteSave(key, reason)` moves a save to the history, and `archiveSave(key, reason)` copies it there.
  *   `addHistoryEntry(key, save, reason)` adds one directly. Each resolves to the history entry or null.
+ * - `subscribe(listener)` calls `listener(gameId)` after each change, and `listener(gameId, damagedEntry)` when a read finds damage.
  */
 export const createSaveStore = ({files, createId, now = Date.now}) => {
     const mutex = new Mutex();
     const emitter = createNanoEvents();
 
+    const openGame = (gameId) => openGameSaves({files, createId, now}, gameId, (damagedEntry) => emitter.emit('change', gameId, damagedEntry));
+
     const createQuery =
         (methodName) =>
         (gameId, ...parameters) =>
-            mutex.runExclusive(() => openGameSaves({files, createId, now}, gameId)[methodName](...parameters));
+            mutex.runExclusive(() => openGame(gameId)[methodName](...parameters));
 
     const createMutation =
         (methodName) =>

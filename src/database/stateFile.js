@@ -1,22 +1,22 @@
 import base64Codec from 'base64-js';
 import {computeContentId, createDamagedSaveError, decodeSaveFile, encodeSaveFileInSteps} from './saveFile.js';
 
-/** Wraps a snapshot of `core` as a save: `{base64, contentId}`. `batteryContentId` names the stored battery save that it goes with. */
-export function* encodeStateFileInSteps(core, snapshot, batteryContentId) {
+/** Wraps a snapshot of `core` as a save: `{base64, contentId}`. `batteryLineage` names the battery save that it goes with, then that one's predecessors. */
+export function* encodeStateFileInSteps(core, snapshot, batteryLineage) {
     const {arrays, ...machine} = core.splitState(snapshot);
-    const file = yield* encodeSaveFileInSteps({kind: 'state', batteryContentId, ...machine}, arrays);
+    const file = yield* encodeSaveFileInSteps({kind: 'state', batteryLineage, ...machine}, arrays);
 
     yield;
 
     return {base64: base64Codec.fromByteArray(file), contentId: computeContentId(file)};
 }
 
-/** Returns `{snapshot, batteryContentId}`, with a `snapshot` that `core` will accept. Throws DAMAGED_SAVE otherwise. */
+/** Returns `{snapshot, batteryLineage}`, with a `snapshot` that `core` will accept. Throws DAMAGED_SAVE otherwise. */
 export const decodeStateFile = (core, base64) => {
     try {
         const {metadata, parts} = decodeSaveFile(base64);
 
-        return {snapshot: core.joinState({...metadata, arrays: parts}), batteryContentId: metadata.batteryContentId};
+        return {snapshot: core.joinState({...metadata, arrays: parts}), batteryLineage: metadata.batteryLineage};
     } catch (error) {
         throw createDamagedSaveError(error.message);
     }

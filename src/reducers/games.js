@@ -45,7 +45,7 @@ export const updateGame = createAsyncThunk('games/update', async ({id, changes},
 
 /** Files go first: an interrupted deletion leaves a record that can be deleted again, not files that nothing lists. */
 export const deleteGame = createAsyncThunk('games/delete', async (gameId, {dispatch, getState, extra: {files, flushRecords}}) => {
-    // Sync takes a missing ROM to mean that the missing saves were not deleted one by one.
+    // Sync writes nothing for a game whose ROM is gone.
     await files.remove(selectGame(getState(), gameId).filePath);
     await files.remove(getGameDirectory(gameId));
     dispatch(gameRemoved(gameId));

@@ -12,6 +12,8 @@ import {selectSettings} from './settings.js';
 /** `gameId` is set while a Player is open. `pictureRect` is set while a screen above the Player shows the picture in its own layout. */
 const INITIAL_STATE = {gameId: null, state: SESSION_STATE.LOADING, speed: 1, isLinked: false, error: null, pictureRect: null};
 
+const LOAD_FAILURE_NOTICE = {tone: 'error', title: "State can't be loaded"};
+
 const sessionSlice = createSlice({
     name: 'session',
     initialState: INITIAL_STATE,
@@ -42,20 +44,18 @@ export const connectSession =
         );
     };
 
-/** Loads the state of `entry` into the running game, and offers Undo. Rejects with DAMAGED_SAVE, leaving the game as it was. */
-export const loadEntry =
-    (entry) =>
-    async (_dispatch, _getState, {notify, saveStore, session}) => {
-        const {base64} = await saveStore.readEntry({...entry, screenshotPath: null});
-
+const loadSave =
+    ({base64}) =>
+    async (_dispatch, _getState, {notify, session}) => {
         await session.call('loadState', base64);
         notify({tone: 'success', title: 'State loaded', action: {label: 'Undo', onPress: () => session.send('undoLoadState')}});
     };
 
-const loadEntryOrNotify =
+/** Loads the state of `entry` into the open game, and offers Undo. Rejects with DAMAGED_SAVE, leaving the game as it was. */
+export const loadEntry =
     (entry) =>
-    (dispatch, _getState, {notify}) =>
-        dispatch(loadEntry(entry)).catch(() => notify({tone: 'error', title: "State can't be loaded"}));
+    (dispatch, _getState, {saveStore, session}) =>
+        session.loadMutex.runExclusive(async () => dispatch(loadSave(await saveStore.readEntry({...entry, screenshotPath: null}))));
 
 const reportBoot =
     ({isBatteryDamaged, isAutosaveDamaged, supersededEntry}) =>
@@ -68,33 +68,49 @@ const reportBoot =
             notify({
                 title: 'Started from your in-game save',
                 message: `It changed after the last autosave (${formatDateTime(supersededEntry.updatedAt)}).`,
-                action: {label: 'Load autosave', onPress: () => dispatch(loadEntryOrNotify(supersededEntry))},
+                action: {label: 'Load autosave', onPress: () => dispatch(loadEntry(supersededEntry)).catch(() => notify(LOAD_FAILURE_NOTICE))},
             });
         }
     };
 
-/** Loads a game into the connected page. A failure puts the session in the error state. */
-export const openGame =
+const bootGame =
     (gameId, {isColdBoot = false, startsPaused = false, initialEntry} = {}) =>
     async (dispatch, getState, services) => {
         const game = selectGame(getState(), gameId);
         const cheats = selectGameCheats(getState(), gameId);
+        const session = services.session.bindToCurrentPage();
 
-        dispatch(sessionOpened(gameId));
+        // The player can leave while a load waits its turn.
+        if (selectSession(getState()).gameId !== gameId) {
+            return;
+        }
 
         try {
-            await services.session.call('applySettings', selectSettings(getState()));
-            dispatch(reportBoot(await loadGame(services, {game, cheats, isColdBoot, startsPaused})));
+            await session.call('applySettings', selectSettings(getState()));
+
+            // Read first, because booting can move slot 0 to the history.
+            const initialSave = initialEntry && (await services.saveStore.readEntry(initialEntry));
+
+            dispatch(reportBoot(await loadGame({...services, session}, {game, cheats, isColdBoot, startsPaused})));
             dispatch(gameUpdated({id: gameId, changes: {lastPlayedAt: Date.now()}}));
 
-            if (initialEntry) {
-                await dispatch(loadEntryOrNotify(initialEntry));
+            if (initialSave) {
+                await dispatch(loadSave(initialSave)).catch(() => services.notify(LOAD_FAILURE_NOTICE));
             }
         } catch ({code, message}) {
             if (code !== PAGE_DISCONNECTED) {
                 dispatch(sessionUpdated({state: SESSION_STATE.ERROR, error: {code, message}}));
             }
         }
+    };
+
+/** Loads a game into the connected page. A failure puts the session in the error state. */
+export const openGame =
+    (gameId, options) =>
+    (dispatch, _getState, {session}) => {
+        dispatch(sessionOpened(gameId));
+
+        return session.loadMutex.runExclusive(() => dispatch(bootGame(gameId, options)));
     };
 
 /** Resolves once the game is paused and its progress is stored. */
@@ -105,25 +121,26 @@ export const pauseAndSave =
         await session.call('autosave');
     };
 
+const reloadGame =
+    (gameId, operation, bootOptions) =>
+    (dispatch, getState, {session}) =>
+        session.loadMutex.runExclusive(async () => {
+            if (!selectIsGameLoaded(getState(), gameId)) {
+                return operation();
+            }
+
+            await dispatch(pauseAndSave());
+            await session.call('unloadGame');
+
+            return operation().finally(() => dispatch(bootGame(gameId, bootOptions)));
+        });
+
 export const restartGame =
     (gameId) =>
     async (dispatch, _getState, {session}) => {
-        await dispatch(pauseAndSave());
         await session.call('archiveState', SAVE_REASON.BEFORE_RESTART);
-        await session.call('unloadGame');
-        await dispatch(openGame(gameId, {isColdBoot: true}));
+        await dispatch(reloadGame(gameId, async () => {}, {isColdBoot: true}));
     };
 
 /** Runs `operation` with `gameId` unloaded, so that a running game cannot overwrite the saves that it writes. */
-export const runWithGameStopped =
-    (gameId, operation) =>
-    async (dispatch, getState, {session}) => {
-        if (!selectIsGameLoaded(getState(), gameId)) {
-            return operation();
-        }
-
-        await dispatch(pauseAndSave());
-        await session.call('unloadGame');
-
-        return operation().finally(() => dispatch(openGame(gameId, {startsPaused: true})));
-    };
+export const runWithGameStopped = (gameId, operation) => reloadGame(gameId, operation, {startsPaused: true});

@@ -95,7 +95,7 @@ export const startSync = (store, services) => {
     };
 
     store.subscribe(handleStateChange);
-    services.saveStore.subscribe(scheduler.requestPass);
+    services.saveStore.subscribe(() => scheduler.requestPass());
     services.cloud.subscribe(scheduler.requestPassWithoutBackoff);
     handleStateChange();
 

@@ -54,13 +54,15 @@ export const createGameLoaderFeature = (session) => {
             return BOOT_RESULT.AUTOSAVE_DAMAGED;
         }
 
+        const [storedContentId] = batteryWriter.getLineage();
+
         // A state carries the cartridge's memory, so resuming it would hide a battery save that was written since.
-        if (batteryWriter.getStoredContentId() !== null && batteryWriter.getStoredContentId() !== autosave.batteryContentId) {
+        if (storedContentId !== null && !autosave.batteryLineage.includes(storedContentId)) {
             return BOOT_RESULT.AUTOSAVE_OUTDATED;
         }
 
         session.restoreSnapshot(autosave.snapshot);
-        batteryWriter.markRestored(SAVE_REASON.BEFORE_LOAD);
+        batteryWriter.markRestored(SAVE_REASON.BEFORE_LOAD, autosave.batteryLineage[0]);
         rewindBuffer.reset();
 
         return BOOT_RESULT.RESUMED;
@@ -70,7 +72,10 @@ export const createGameLoaderFeature = (session) => {
     const loadGame = ({gameId, system, overrides, cheats, battery, autosaveBase64, startsPaused}) => {
         const gameRom = takeRom();
         const core = getCore(system);
-        const storeSave = (key, save, options) => session.callApp('writeSave', {gameId, key, save, options});
+        const storage = {
+            writeSave: (key, save, options) => session.callApp('writeSave', {gameId, key, save, options}),
+            addHistoryEntry: (key, save, reason) => session.callApp('addHistoryEntry', {gameId, key, save, reason}),
+        };
 
         core.load(gameRom, battery ? decodeBatteryFile(battery.base64) : undefined, overrides ?? undefined);
         core.setCheats(cheats);
@@ -81,10 +86,10 @@ export const createGameLoaderFeature = (session) => {
             overrides,
             cheats,
             core,
-            storeSave,
+            storage,
             revision: 0,
             rewindBuffer: createRewindBuffer(core),
-            batteryWriter: createBatteryWriter({core, storeSave, getTime: session.host.getTime, initialContentId: battery?.contentId ?? null}),
+            batteryWriter: createBatteryWriter({core, storage, getTime: session.host.getTime, initialContentId: battery?.contentId ?? null}),
         });
 
         const bootResult = autosaveBase64 ? resumeFromAutosave(autosaveBase64) : BOOT_RESULT.COLD;

@@ -130,12 +130,75 @@ describe('on a real core', () => {
 
     test('rewinding past an unwritten in-game save does not destroy it', async () => {
         await collectCoin();
-        await player.page.runTicks(1);
+        await player.page.runTicks(15);
         await player.session.call('setRewinding', true);
         await player.page.runSeconds(1);
         await player.store.dispatch(pauseAndSave());
 
         expect(await readStoredTotal()).toBe(1);
+    });
+
+    test('rewinding in the middle of an in-game save does not make the unfinished save current', async () => {
+        await collectCoinAndWait();
+        await collectCoin();
+        await player.session.call('setRewinding', true);
+        await player.page.runSeconds(1);
+
+        expect([await readStoredTotal(), await readArchivedTotal(SAVE_REASON.BEFORE_REWIND)]).toEqual([1, 2]);
+    });
+
+    test('Undo of a load also undoes an in-game save made since', async () => {
+        const entry = await saveSlot(1);
+
+        await collectCoin();
+        await collectCoinAndWait();
+        await player.store.dispatch(loadEntry(entry));
+        await collectCoinAndWait();
+        await player.session.call('undoLoadState');
+        await player.store.dispatch(pauseAndSave());
+
+        expect(await readStoredTotal()).toBe(2);
+    });
+
+    test('slot 0 repairs a battery save whose newest file was torn', async () => {
+        await collectCoinAndWait();
+        await collectCoinAndWait();
+        await player.store.dispatch(pauseAndSave());
+        await player.files.writeBytes((await player.saveStore.readSave(GAME_ID, BATTERY_KEY)).path, new Uint8Array(0));
+        await player.reopenGame();
+        await player.page.runSeconds(1);
+
+        expect(await readStoredTotal()).toBe(2);
+    });
+
+    test('a pause sends both saves even if the app never replies', async () => {
+        const requestedKeys = [];
+
+        player.session.setHandler('writeSave', ({key}) => new Promise(() => requestedKeys.push(key)));
+        await collectCoin();
+        await player.session.call('pause');
+        await player.page.runTicks(1);
+
+        expect(requestedKeys).toEqual([BATTERY_KEY, AUTOSAVE_KEY]);
+    });
+
+    test('a game opened at an outdated autosave loads it', async () => {
+        await player.session.call('autosave');
+
+        const initialEntry = await player.saveStore.readSave(GAME_ID, AUTOSAVE_KEY);
+
+        await collectCoinAndWait();
+        await player.reopenGame({initialEntry});
+
+        expect(player.notices.at(-1).title).toBe('State loaded');
+    });
+
+    test('the later of two overlapping imports is the one that runs', async () => {
+        await Promise.all([10, 77].map((total) => player.store.dispatch(importBatterySave({gameId: GAME_ID, bytes: createDemoSave(total)}))));
+        await player.session.call('resume');
+        await player.page.runTicks(20);
+
+        expect(player.readVariable('savedTotal')).toBe(77);
     });
 
     test('a save imported during play replaces the running game, which boots cold', async () => {

@@ -116,6 +116,14 @@ describe('when the core throws', () => {
     });
 });
 
+test('commands bound to a page never reach its successor', async () => {
+    const boundSession = player.session.bindToCurrentPage();
+
+    await player.reopenGame();
+
+    await expect(boundSession.call('pause')).rejects.toThrow('not connected');
+});
+
 test('a missing game file has its own error code', async () => {
     await player.files.remove(`games/${GAME_ID}/game.rom`);
     await player.reopenGame();

@@ -32,10 +32,10 @@ export const startPlayer = async ({cartridgeId = 'moss-hollow', createCore, sett
     const filePath = `games/${GAME_ID}/game.rom`;
 
     /** Discards the page with no chance to save, and opens the game in a new one. */
-    const reopenGame = async () => {
+    const reopenGame = async (options) => {
         player.page?.terminate();
         player.page = await startSimulatedPage(services.session, {createCore});
-        await store.dispatch(openGame(GAME_ID));
+        await store.dispatch(openGame(GAME_ID, options));
     };
 
     const readVariable = (name, byteLength = 1) => Buffer.from(player.page.session.commands.readMemory(symbols[name], byteLength)).readUIntLE(0, byteLength);

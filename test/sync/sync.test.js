@@ -108,6 +108,30 @@ describe('once both devices agree', () => {
         expect(await tablet.listHistory()).toContainEqual(expect.objectContaining({contentId: getContentId(3), reason: SAVE_REASON.CONFLICT}));
     });
 
+    test('the device whose save lost a conflict is told too', async () => {
+        await phone.writeSave(BATTERY_KEY, 3);
+        await tablet.writeSave(BATTERY_KEY, 4);
+        await syncBothDevices();
+
+        expect(phone.conflicts).toMatchObject([{winner: {deviceName: 'Tablet'}}]);
+    });
+
+    test("deleting a damaged slot keeps the cloud's whole copy in the history", async () => {
+        await tablet.files.writeBytes((await tablet.saveStore.readSave(tablet.games[0].id, 'slot1')).path, new Uint8Array(0));
+        await tablet.deleteSave('slot1');
+        await syncBothDevices();
+
+        expect(await tablet.listHistory()).toContainEqual(expect.objectContaining({contentId: getContentId(2), reason: SAVE_REASON.CLOUD_COPY}));
+    });
+
+    test('saves that vanish with no deletion are downloaded again', async () => {
+        await tablet.files.remove(`${getGameDirectory(tablet.games[0].id)}/saves`);
+        tablet.restart();
+        await syncBothDevices();
+
+        expect(await tablet.getContentIds()).toEqual({battery: getContentId(1), slot1: getContentId(2)});
+    });
+
     test('a deleted slot does not come back', async () => {
         await tablet.deleteSave('slot1');
         await syncBothDevices();

@@ -6,6 +6,7 @@ const REASON_TEXTS = {
     [SAVE_REASON.OVERWRITTEN]: 'Overwritten',
     [SAVE_REASON.DELETED]: 'Deleted',
     [SAVE_REASON.SUPERSEDED]: 'Autosave from before an in-game save',
+    [SAVE_REASON.CLOUD_COPY]: "The cloud's copy of a damaged save",
     [SAVE_REASON.BEFORE_LOAD]: 'Before loading a state',
     [SAVE_REASON.BEFORE_REWIND]: 'Before rewinding',
     [SAVE_REASON.BEFORE_RESTART]: 'Before restarting',

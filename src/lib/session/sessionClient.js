@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import {createNanoEvents} from 'nanoevents';
 import {createChannel} from './channel.js';
 
@@ -39,14 +40,28 @@ export const createSessionClient = () => {
         return {receiveMessage: receiveChunk, disconnect};
     };
 
-    return {
-        connect,
+    const createCommandPort = (getRemote) => ({
         /** Runs a page command and resolves to its result. */
-        call: (commandName, ...parameters) => (connection ? connection.remote.$call(commandName, ...parameters) : Promise.reject(createDisconnectedError())),
+        call: (commandName, ...parameters) => getRemote()?.$call(commandName, ...parameters) ?? Promise.reject(createDisconnectedError()),
         /** Runs a page command with no reply. It is dropped if no page is connected. */
         send: (commandName, ...parameters) => {
-            connection?.remote.$callEvent(commandName, ...parameters);
+            getRemote()?.$callEvent(commandName, ...parameters);
         },
+    });
+
+    /** Returns `{call, send}` for the present page only, so that a long operation cannot continue into its successor. */
+    const bindToCurrentPage = () => {
+        const boundConnection = connection;
+
+        return createCommandPort(() => (connection === boundConnection ? connection?.remote : null));
+    };
+
+    return {
+        ...createCommandPort(() => connection?.remote),
+        connect,
+        bindToCurrentPage,
+        /** Held while a game is being loaded or reloaded. */
+        loadMutex: new Mutex(),
         /** Listens to the page's `notifyApp(eventName, payload)`, and returns an unsubscribe function. */
         on: (eventName, listener) => emitter.on(eventName, listener),
         /** Answers the page's `callApp(requestName, payload)`. */

@@ -9,7 +9,7 @@ import {createVersion, isCoveredByVector, isDescendant, mergeVectors, resolveCon
  * The ledger has one record for each save. `version` describes the local copy, and `seenVector` covers every cloud file that has been handled.
  * The records whose `syncedAt` is null are the upload queue; `isWritten` is set once `cloud.put` has taken the whole file.
  */
-const EMPTY_RECORD = {version: null, seenVector: {}, isWritten: false, syncedAt: null};
+const EMPTY_RECORD = {version: null, seenVector: {}, isWritten: false, syncedAt: null, damagedFileName: null};
 
 /** Reconciles the save `key` of `game` with `cloudFiles`, the versions of it that the cloud lists. */
 export const openSaveReplica = (context, {game, replica, key, cloudFiles}) => {
@@ -28,17 +28,23 @@ export const openSaveReplica = (context, {game, replica, key, cloudFiles}) => {
         return updateRecord({version, seenVector: version.vector, isWritten: false, syncedAt: null});
     };
 
+    /** A deleted slot always goes to the history. A save that is gone with no trace was lost, for instance with its game. */
+    const wasDeletedOnPurpose = async () => key !== BATTERY_KEY && (await saveStore.listHistory(game.id)).some((entry) => entry.key === key);
+
     const recordLocalChange = async () => {
         const entry = await findLocalEntry();
         const {version} = getRecord();
         const parentVersions = version ? [version] : [];
 
+        if (version && context.damagedContentIds.delete(version.contentId)) {
+            await updateRecord({damagedFileName: getCurrentFileName()});
+        }
+
         if (entry && entry.contentId !== version?.contentId) {
             await enqueueVersion({...entry, isConflict: entry.reason === SAVE_REASON.CONFLICT}, parentVersions);
         }
 
-        // Deleting a game removes its ROM first, and that must not read as the deletion of each save.
-        if (!entry && version?.contentId && (await files.exists(game.filePath))) {
+        if (!entry && version?.contentId && (await wasDeletedOnPurpose()) && (await files.exists(game.filePath))) {
             await enqueueVersion({contentId: null, updatedAt: now(), isConflict: false}, parentVersions);
         }
     };
@@ -69,7 +75,7 @@ export const openSaveReplica = (context, {game, replica, key, cloudFiles}) => {
         }
 
         if (winner === localVersion || (await installRemote(remote))) {
-            await enqueueVersion(winner, [localVersion, remote.version]);
+            await enqueueVersion({...winner, loserContentId: loser?.contentId}, [localVersion, remote.version]);
         }
     };
 
@@ -80,6 +86,10 @@ export const openSaveReplica = (context, {game, replica, key, cloudFiles}) => {
         if (!localVersion || isDescendant(remote.version, localVersion)) {
             if (await installRemote(remote)) {
                 await updateRecord({version: remote.version, seenVector: mergedVector, isWritten: true, syncedAt: now()});
+
+                if (localVersion?.contentId && localVersion.contentId === remote.version.loserContentId) {
+                    context.onConflict({game, key, winner: remote.version, loser: localVersion, keptSlot: null});
+                }
             }
         } else if (remote.version.contentId === localVersion.contentId) {
             await updateRecord({seenVector: mergedVector});
@@ -88,11 +98,38 @@ export const openSaveReplica = (context, {game, replica, key, cloudFiles}) => {
         }
     };
 
+    const downloadFile = async ({name}) => decodeCloudFile(name, await cloud.get(name));
+
+    const restoreLostSave = async () => {
+        const currentFile = getRecord().version?.contentId && cloudFiles.find(({name}) => name === getCurrentFileName());
+
+        if (currentFile && !(await findLocalEntry()) && !(await wasDeletedOnPurpose())) {
+            const {save} = await downloadFile(currentFile);
+
+            if ((await files.exists(game.filePath)) && !(await findLocalEntry()) && !context.isGameOpen(game.id)) {
+                await saveStore.writeSave(game.id, key, save);
+            }
+        }
+    };
+
+    /** When the local copy turns out to be damaged, the cloud's copy goes to the history before anything can supersede it. */
+    const rescueDamagedSave = async () => {
+        const file = cloudFiles.find(({name}) => name === getRecord().damagedFileName);
+
+        if (file) {
+            await saveStore.addHistoryEntry(game.id, key, (await downloadFile(file)).save, SAVE_REASON.CLOUD_COPY);
+            await updateRecord({damagedFileName: null});
+        }
+    };
+
     const downloadUnseenFiles = async () => {
+        await rescueDamagedSave();
+        await restoreLostSave();
+
         // Later versions go first, since they often make the earlier ones unnecessary.
         for (const file of [...cloudFiles].sort((first, second) => second.counter - first.counter)) {
             if (isUnseen(file) && !context.isGameOpen(game.id)) {
-                const remote = decodeCloudFile(file.name, await cloud.get(file.name));
+                const remote = await downloadFile(file);
 
                 await recordLocalChange();
 
@@ -118,7 +155,11 @@ export const openSaveReplica = (context, {game, replica, key, cloudFiles}) => {
 
     const removeSupersededFiles = async (currentFile) => {
         for (const file of cloudFiles) {
-            if (file !== currentFile && isCoveredByVector(getRecord().version.vector, file.replicaId, file.counter)) {
+            if (
+                file !== currentFile &&
+                file.name !== getRecord().damagedFileName &&
+                isCoveredByVector(getRecord().version.vector, file.replicaId, file.counter)
+            ) {
                 await cloud.remove(file.name);
             }
         }

@@ -41,7 +41,7 @@ export const createSyncEngine = (dependencies) => {
         return entriesByGameId.get(gameId);
     };
 
-    const context = {...dependencies, listSaves};
+    const context = {...dependencies, listSaves, damagedContentIds: new Set()};
 
     /** Games that may need work, most recently played first. Skipping the rest keeps a pass short however large the library is. */
     const findUnsettledGames = (cloudFilesByHash) =>
@@ -113,7 +113,11 @@ export const createSyncEngine = (dependencies) => {
         };
     };
 
-    saveStore.subscribe((gameId) => {
+    saveStore.subscribe((gameId, damagedEntry) => {
+        if (damagedEntry) {
+            context.damagedContentIds.add(damagedEntry.contentId);
+        }
+
         entriesByGameId.delete(gameId);
         changeCounts.set(gameId, (changeCounts.get(gameId) ?? 0) + 1);
     });

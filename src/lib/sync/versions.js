@@ -1,5 +1,5 @@
 /**
- * A version is one immutable state of a save: `{replicaId, vector, contentId, updatedAt, isConflict, deviceName, ancestorStamps}`.
+ * A version is one immutable state of a save: `{replicaId, vector, contentId, updatedAt, isConflict, loserContentId, deviceName, ancestorStamps}`.
  * `vector` is a version vector, so causality never depends on a clock. A null `contentId` is a deletion.
  * `ancestorStamps` identifies the contents that it replaced most recently.
  */
@@ -15,12 +15,18 @@ export const mergeVectors = (first, second) =>
     Object.fromEntries(Object.keys({...first, ...second}).map((replicaId) => [replicaId, Math.max(first[replicaId] ?? 0, second[replicaId] ?? 0)]));
 
 /** Returns a version of `content` by `replica` that supersedes everything in `seenVector`. */
-export const createVersion = (replica, seenVector, {contentId, updatedAt, isConflict, deviceName = replica.deviceName}, parentVersions) => ({
+export const createVersion = (
+    replica,
+    seenVector,
+    {contentId, updatedAt, isConflict, loserContentId = null, deviceName = replica.deviceName},
+    parentVersions,
+) => ({
     replicaId: replica.id,
     vector: {...seenVector, [replica.id]: (seenVector[replica.id] ?? 0) + 1},
     contentId,
     updatedAt,
     isConflict,
+    loserContentId,
     deviceName,
     ancestorStamps: [...new Set([...parentVersions.map(getStamp), ...parentVersions.flatMap((parent) => parent.ancestorStamps)])].slice(0, MAX_ANCESTOR_COUNT),
 });

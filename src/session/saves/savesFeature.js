@@ -12,7 +12,7 @@ export const createSavesFeature = (session) => {
     let autosavedRevision = 0;
     let latestAutosave = null;
     let latestArchive = null;
-    let snapshotBeforeLoad = null;
+    let undoPoint = null;
 
     const reportFailure = (error) => session.notifyApp('saveFailure', {message: error.message});
 
@@ -20,15 +20,20 @@ export const createSavesFeature = (session) => {
         const {game} = session;
         const {revision} = game;
 
-        autosavedRevision = revision;
-
-        try {
-            const [, save] = await Promise.all([game.batteryWriter.flush(), captureState(session, options)]);
+        const writeState = async () => {
+            const save = await captureState(session, options);
 
             // An incremental capture can finish after a later, immediate one.
             if (autosavedRevision === revision) {
-                await game.storeSave(AUTOSAVE_KEY, save);
+                await game.storage.writeSave(AUTOSAVE_KEY, save);
             }
+        };
+
+        autosavedRevision = revision;
+
+        try {
+            // Neither write waits for the other's reply, which Android withholds while the app is in the background.
+            await Promise.all([game.batteryWriter.flush(), writeState()]);
         } catch (error) {
             autosavedRevision = null;
             throw error;
@@ -56,7 +61,7 @@ export const createSavesFeature = (session) => {
         const {game} = session;
         const [, save] = await Promise.all([game.batteryWriter.flush(), captureState(session)]);
 
-        return game.storeSave(getSlotKey(slot), save);
+        return game.storage.writeSave(getSlotKey(slot), save);
     };
 
     /** Resolves to the history entry that holds the present moment. */
@@ -64,19 +69,19 @@ export const createSavesFeature = (session) => {
         const {game} = session;
         const [, save] = await Promise.all([game.batteryWriter.flush(), captureState(session, options)]);
 
-        return session.callApp('addHistoryEntry', {gameId: game.id, key: AUTOSAVE_KEY, save, reason});
+        return game.storage.addHistoryEntry(AUTOSAVE_KEY, save, reason);
     };
 
     /** The moment before goes to the history in the background, so that the restored picture is not kept waiting. */
-    const replaceState = (snapshot) => {
+    const replaceState = (snapshot, intendedBatteryContentId) => {
         session.assertTimelineUnlocked();
 
         const {core, batteryWriter, rewindBuffer} = session.game;
 
-        snapshotBeforeLoad = core.saveState();
         latestArchive = archiveState(SAVE_REASON.BEFORE_LOAD, {isIncremental: true}).catch(reportFailure);
+        undoPoint = {snapshot: core.saveState(), batteryContentId: batteryWriter.getLineage()[0]};
         session.restoreSnapshot(snapshot);
-        batteryWriter.markRestored(SAVE_REASON.BEFORE_LOAD);
+        batteryWriter.markRestored(SAVE_REASON.BEFORE_LOAD, intendedBatteryContentId);
         rewindBuffer.reset();
     };
 
@@ -107,7 +112,7 @@ export const createSavesFeature = (session) => {
         }
 
         if (state === SESSION_STATE.REWINDING) {
-            session.game.batteryWriter.flush().catch(reportFailure);
+            session.game.batteryWriter.flushBeforeRewind().catch(reportFailure);
         }
 
         if (previousState === SESSION_STATE.REWINDING) {
@@ -120,6 +125,6 @@ export const createSavesFeature = (session) => {
         saveSlot,
         archiveState,
         loadState: (base64) => replaceState(decodeStateFile(session.game.core, base64).snapshot),
-        undoLoadState: () => replaceState(snapshotBeforeLoad),
+        undoLoadState: () => undoPoint && replaceState(undoPoint.snapshot, undoPoint.batteryContentId),
     };
 };

@@ -26,7 +26,7 @@ const runStepsInSlices = async (steps, {getTime, yieldToEventLoop}) => {
  */
 export const captureState = async (session, {isIncremental = false} = {}) => {
     const {core, batteryWriter} = session.game;
-    const stateSteps = encodeStateFileInSteps(core, core.saveState(), batteryWriter.getStoredContentId());
+    const stateSteps = encodeStateFileInSteps(core, core.saveState(), batteryWriter.getLineage());
     const screenshotSteps = session.picture.captureScreenshot();
 
     function* encodeSaveInSteps() {
