@@ -1,20 +1,16 @@
-import {useEffect, useState} from 'react';
 import {View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
-import {useServices} from '../../contexts/ServicesContext.js';
+import {useSelector} from 'react-redux';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
-import {STORE_UNAVAILABLE_NOTICE, useRestorePurchase} from '../../hooks/useRestorePurchase.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
-import {PURCHASE_STATUS} from '../../interfaces/purchases.js';
 import {FREE_SLOT_COUNT, SLOT_COUNT} from '../../lib/pro/limits.js';
-import {buyPro, selectIsPro} from '../../reducers/entitlement.js';
+import {selectIsPro} from '../../reducers/entitlement.js';
 import {SPACING} from '../../theme/tokens.js';
-import {Banner} from '../Banner/Banner.js';
 import {Button} from '../Button/Button.js';
 import {Card} from '../Card/Card.js';
 import {Grid} from '../Grid/Grid.js';
 import {Icon} from '../Icon/Icon.js';
 import {Logo} from '../Logo/Logo.js';
+import {PurchaseFooter} from '../PurchaseFooter/PurchaseFooter.js';
 import {Screen} from '../Screen/Screen.js';
 import {Text} from '../Text/Text.js';
 
@@ -27,50 +23,10 @@ const BENEFITS = [
     {icon: 'palette-outline', title: 'Every look', description: 'All 7 skins, 5 layouts and 3 themes'},
 ];
 
-const PENDING_NOTICE = {icon: 'clock-outline', title: 'Waiting for approval', message: 'Pro unlocks by itself as soon as the purchase is approved.'};
-
 const createStyles = () => ({
     hero: {alignItems: 'center', gap: SPACING.sm},
     benefit: {flexGrow: 1, gap: 2, padding: SPACING.md},
-    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-    buyButton: {flexGrow: 1},
 });
-
-const PurchaseFooter = () => {
-    const {styles} = useAppTheme(createStyles);
-    const dispatch = useDispatch();
-    const {purchases} = useServices();
-    const {isRestoring, startRestore} = useRestorePurchase();
-    const [price, setPrice] = useState(null);
-    const [notice, setNotice] = useState(null);
-    const [isBuying, setIsBuying] = useState(false);
-
-    useEffect(() => {
-        purchases.getPrice().then(setPrice, () => setNotice(STORE_UNAVAILABLE_NOTICE));
-    }, [purchases]);
-
-    const startPurchase = async () => {
-        setIsBuying(true);
-
-        try {
-            setNotice((await dispatch(buyPro()).unwrap()) === PURCHASE_STATUS.PENDING ? PENDING_NOTICE : null);
-        } catch {
-            setNotice(STORE_UNAVAILABLE_NOTICE);
-        }
-
-        setIsBuying(false);
-    };
-
-    return (
-        <>
-            {notice && <Banner {...notice} />}
-            <View style={styles.buttons}>
-                <Button variant="secondary" label="Restore" isBusy={isRestoring} onPress={startRestore} />
-                <Button label={price ? `Buy once · ${price}` : 'Buy once'} isBusy={isBuying} onPress={startPurchase} style={styles.buyButton} />
-            </View>
-        </>
-    );
-};
 
 export const ProScreen = ({navigation}) => {
     const {styles} = useAppTheme(createStyles);

@@ -1,8 +1,9 @@
 import {Columns} from '../Columns/Columns.js';
 import {Screen} from '../Screen/Screen.js';
-import {AboutSection, ProSection} from '../Settings/AboutSections.js';
+import {AboutSection} from '../Settings/AboutSection.js';
 import {PictureSection} from '../Settings/PictureSection.js';
 import {PlaySection} from '../Settings/PlaySection.js';
+import {ProSection} from '../Settings/ProSection.js';
 import {SoundSection} from '../Settings/SoundSection.js';
 import {SyncSection} from '../Settings/SyncSection.js';
 import {ThemeSection} from '../Settings/ThemeSection.js';

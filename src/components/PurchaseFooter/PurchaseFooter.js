@@ -1,0 +1,52 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {useServices} from '../../contexts/ServicesContext.js';
+import {STORE_UNAVAILABLE_NOTICE, useRestorePurchase} from '../../hooks/useRestorePurchase.js';
+import {PURCHASE_STATUS} from '../../interfaces/purchases.js';
+import {buyPro} from '../../reducers/entitlement.js';
+import {SPACING} from '../../theme/tokens.js';
+import {Banner} from '../Banner/Banner.js';
+import {Button} from '../Button/Button.js';
+
+const PENDING_NOTICE = {icon: 'clock-outline', title: 'Waiting for approval', message: 'Pro unlocks by itself as soon as the purchase is approved.'};
+
+const styles = StyleSheet.create({
+    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+    buyButton: {flexGrow: 1},
+});
+
+export const PurchaseFooter = () => {
+    const dispatch = useDispatch();
+    const {purchases} = useServices();
+    const {isRestoring, startRestore} = useRestorePurchase();
+    const [price, setPrice] = useState(null);
+    const [notice, setNotice] = useState(null);
+    const [isBuying, setIsBuying] = useState(false);
+
+    useEffect(() => {
+        purchases.getPrice().then(setPrice, () => setNotice(STORE_UNAVAILABLE_NOTICE));
+    }, [purchases]);
+
+    const startPurchase = async () => {
+        setIsBuying(true);
+
+        try {
+            setNotice((await dispatch(buyPro()).unwrap()) === PURCHASE_STATUS.PENDING ? PENDING_NOTICE : null);
+        } catch {
+            setNotice(STORE_UNAVAILABLE_NOTICE);
+        }
+
+        setIsBuying(false);
+    };
+
+    return (
+        <>
+            {notice && <Banner {...notice} />}
+            <View style={styles.buttons}>
+                <Button variant="secondary" label="Restore" isBusy={isRestoring} onPress={startRestore} />
+                <Button label={price ? `Buy once · ${price}` : 'Buy once'} isBusy={isBuying} onPress={startPurchase} style={styles.buyButton} />
+            </View>
+        </>
+    );
+};
