@@ -3,7 +3,7 @@ import {Platform} from 'react-native';
 import {PURCHASE_STATUS} from '../src/interfaces/purchases.js';
 
 /** A non-consumable product in App Store Connect. */
-export const PRO_PRODUCT_ID = 'app.cartwheel.pro';
+const PRO_PRODUCT_ID = 'app.cartwheel.pro';
 
 const FREE_ENTITLEMENT = {pro: false, purchaseToken: ''};
 

@@ -7,7 +7,7 @@ const DITHER_MATRIX = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5];
 export const getDitherThreshold = (x, y) => (DITHER_MATRIX[(y & 3) * 4 + (x & 3)] + 0.5) / DITHER_MATRIX.length;
 
 /** Returns the signed distance from `centerX` to `x`, the short way round the layer. */
-export const getWrappedOffset = (x, centerX) => ((x - centerX + LAYER_WIDTH * 1.5) % LAYER_WIDTH) - LAYER_WIDTH / 2;
+const getWrappedOffset = (x, centerX) => ((x - centerX + LAYER_WIDTH * 1.5) % LAYER_WIDTH) - LAYER_WIDTH / 2;
 
 /** Sums sine waves, each `[cycles across the layer, amplitude, phase]`. */
 export const sumWaves = (x, waves) =>

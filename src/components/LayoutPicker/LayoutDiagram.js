@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {useControlLayout} from '../../hooks/useControlLayout.js';
@@ -7,7 +7,7 @@ import {createShapePath} from '../../lib/controls/art/shapes.js';
 import {CONTROL_DEFINITIONS} from '../../lib/controls/controlDefinitions.js';
 import {SPACING} from '../../theme/tokens.js';
 
-const createStyles = () => ({
+const styles = StyleSheet.create({
     portrait: {height: 108, padding: SPACING.sm},
     landscape: {height: 72, padding: SPACING.sm},
 });
@@ -16,7 +16,7 @@ const createControlPath = (control) => createShapePath(control.id === 'dpad' ? {
 
 /** A miniature of the layout `layoutId` as it comes out on this device. */
 export const LayoutDiagram = ({layoutId, system}) => {
-    const {colors, styles} = useAppTheme(createStyles);
+    const {colors} = useAppTheme();
     const profileOverrides = useMemo(() => ({layout: layoutId}), [layoutId]);
     const {width, height, orientation, pictureRect, controls} = useControlLayout(system, profileOverrides).layout;
 

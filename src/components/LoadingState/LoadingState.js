@@ -1,12 +1,12 @@
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Text} from '../Text/Text.js';
 
-const createStyles = () => ({container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.edge}});
+const styles = StyleSheet.create({container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.edge}});
 
 export const LoadingState = ({label, style}) => {
-    const {colors, styles} = useAppTheme(createStyles);
+    const {colors} = useAppTheme();
 
     return (
         <View style={[styles.container, style]}>

@@ -1,6 +1,5 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {FREE_SLOT_COUNT, SLOT_COUNT} from '../../lib/pro/limits.js';
 import {selectIsPro} from '../../reducers/entitlement.js';
@@ -23,13 +22,12 @@ const BENEFITS = [
     {icon: 'palette-outline', title: 'Every look', description: 'All 7 skins, 5 layouts and 3 themes'},
 ];
 
-const createStyles = () => ({
+const styles = StyleSheet.create({
     hero: {alignItems: 'center', gap: SPACING.sm},
     benefit: {flexGrow: 1, gap: 2, padding: SPACING.md},
 });
 
 export const ProScreen = ({navigation}) => {
-    const {styles} = useAppTheme(createStyles);
     const {isWide} = useWindowClass();
     const isPro = useSelector(selectIsPro);
 

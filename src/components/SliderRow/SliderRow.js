@@ -1,17 +1,17 @@
 import Slider from '@react-native-community/slider';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens.js';
 import {ListRow} from '../ListRow/ListRow.js';
 import {Text} from '../Text/Text.js';
 
-const createStyles = () => ({
+const styles = StyleSheet.create({
     row: {minHeight: 0, paddingBottom: 0},
     slider: {height: MIN_TOUCH_SIZE, marginHorizontal: SPACING.lg, marginBottom: SPACING.xs},
 });
 
 export const SliderRow = ({icon, title, description, value, valueLabel, min, max, step = 1, onValueChange}) => {
-    const {colors, styles} = useAppTheme(createStyles);
+    const {colors} = useAppTheme();
 
     return (
         <View>

@@ -1,7 +1,7 @@
 import {BUTTON, COMMAND, DIRECTIONS_MASK} from './buttons.js';
 import {createCenteredRect, getCenter} from './geometry.js';
 
-export const MIN_TARGET_SIZE = 44;
+const MIN_TARGET_SIZE = 44;
 
 /** Every on-screen control, in order of priority for space. `width` and `height` are points at 100%; `part` names the piece of a skin that draws it. */
 export const CONTROL_DEFINITIONS = Object.freeze({

@@ -5,7 +5,7 @@ const HEARTBEAT_INTERVAL_MS = 250;
 const MAX_QUEUED_MESSAGE_COUNT = 32;
 
 /** How long a peer may be silent. During the handshake it may be loading a large ROM, and once it has paused it may be in the background. */
-export const SILENCE_TIMEOUT_MS = {HANDSHAKE: 10_000, PLAYING: 2500, PAUSED: 60_000};
+const SILENCE_TIMEOUT_MS = {HANDSHAKE: 10_000, PLAYING: 2500, PAUSED: 60_000};
 
 /**
  * Speaks the protocol over the `link` service's current connection: validation, heartbeat and closing. `onClose(reason)` is called once.
