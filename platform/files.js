@@ -2,6 +2,7 @@ import base64Codec from 'base64-js';
 import {File} from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 import {FILE_CHUNK_BYTE_LENGTH} from '../src/interfaces/files.js';
+import {encodeFileUri} from './fileUri.js';
 
 // The stream has no back-pressure. This pause between chunks lets the JavaScript thread keep up.
 const CHUNK_INTERVAL_MS = 4;
@@ -10,7 +11,7 @@ export const createFiles = () => {
     const {fs} = BlobUtil;
 
     const getAbsolutePath = (path) => `${fs.dirs.DocumentDir}/${path}`;
-    const getFileUri = (path) => `file://${getAbsolutePath(path).split('/').map(encodeURIComponent).join('/')}`;
+    const getFileUri = (path) => encodeFileUri(getAbsolutePath(path));
     const exists = (path) => fs.exists(getAbsolutePath(path));
     const readBase64 = (path) => fs.readFile(getAbsolutePath(path), 'base64');
     const getSize = async (path) => (await fs.stat(getAbsolutePath(path))).size;

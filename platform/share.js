@@ -1,6 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import sanitizeFileName from 'sanitize-filename';
+import {encodeFileUri} from './fileUri.js';
 
 const {fs} = BlobUtil;
 
@@ -18,7 +19,7 @@ export const createShare = ({files}) => ({
         await fs.mkdir(directory);
         await fs.cp(files.getAbsolutePath(path), sharedPath);
 
-        const url = `file://${sharedPath.split('/').map(encodeURIComponent).join('/')}`;
+        const url = encodeFileUri(sharedPath);
         const {success} = await Share.open({url, type: mimeType, failOnCancel: false});
 
         return success;

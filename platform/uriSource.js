@@ -1,15 +1,11 @@
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import {decodeFileUri} from './fileUri.js';
 
 const {fs} = BlobUtil;
 
-const FILE_SCHEME = 'file://';
-
 // iOS hands over copies: the picker's in tmp/<bundle id>-Inbox, and those of "Open with" in Documents/Inbox.
 const IOS_INBOX_PATTERN = /\/(tmp\/[^/]+-|Documents\/)Inbox\/[^/]+$/;
-
-/** blob-util takes plain paths and Android content URIs, but does not percent-decode a file URL. */
-const getLocation = (uri) => (uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri);
 
 /** Deleting a temporary copy is best effort: it may be gone already, and a failure must not fail the import. */
 export const removeTemporaryCopy = (path) => fs.unlink(path).catch(() => {});
@@ -31,7 +27,7 @@ const hasByteAt = async (location, offset) => {
 
 /** A source over a file URL or an Android content URI. `size` is null when the platform gave none. */
 export const createUriSource = (files, {uri, name, size}) => {
-    const location = getLocation(uri);
+    const location = decodeFileUri(uri);
 
     return {
         name,
@@ -56,7 +52,7 @@ export const createUriSource = (files, {uri, name, size}) => {
 /** Resolves to the `{uri, name, size}` of a URI that came with no metadata. */
 export const describeUri = async (uri) => {
     try {
-        const {filename, size} = await fs.stat(getLocation(uri));
+        const {filename, size} = await fs.stat(decodeFileUri(uri));
 
         return {uri, name: filename, size};
     } catch {

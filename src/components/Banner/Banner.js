@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {RADIUS, SPACING} from '../../theme/tokens.js';
 import {Button} from '../Button/Button.js';
+import {CaptionedTitle} from '../CaptionedTitle/CaptionedTitle.js';
 import {Icon} from '../Icon/Icon.js';
-import {Text} from '../Text/Text.js';
 
 export const TONES = {
     info: {icon: 'information-outline', color: 'secondAccent'},
@@ -35,14 +35,7 @@ export const Banner = ({tone = 'info', icon, title, message, action, style}) => 
     return (
         <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.banner, style]}>
             <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
-            <View style={styles.texts}>
-                <Text variant="strong">{title}</Text>
-                {message ? (
-                    <Text variant="caption" color="muted">
-                        {message}
-                    </Text>
-                ) : null}
-            </View>
+            <CaptionedTitle title={title} caption={message} style={styles.texts} />
             {action && <Button variant="plain" isCompact label={action.label} onPress={action.onPress} style={styles.action} />}
         </View>
     );

@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {RADIUS, SPACING} from '../../theme/tokens.js';
 import {Button} from '../Button/Button.js';
+import {ButtonRow} from '../ButtonRow/ButtonRow.js';
 import {Overlay} from '../Overlay/Overlay.js';
 import {Text} from '../Text/Text.js';
 
@@ -18,7 +19,7 @@ const createStyles = (colors) => ({
         backgroundColor: colors.surface,
     },
     content: {gap: SPACING.md, padding: SPACING.xl},
-    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm},
+    buttons: {marginTop: SPACING.sm},
     button: {flexGrow: 1},
 });
 
@@ -36,10 +37,10 @@ export const ConfirmationDialog = ({isVisible, title, message, confirmLabel, can
                     </Text>
                     {message ? <Text color="muted">{message}</Text> : null}
                     {children}
-                    <View style={styles.buttons}>
+                    <ButtonRow style={styles.buttons}>
                         <Button variant="secondary" label={cancelLabel} onPress={onCancel} style={styles.button} />
                         <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} style={styles.button} />
-                    </View>
+                    </ButtonRow>
                 </ScrollView>
             </View>
         </Overlay>

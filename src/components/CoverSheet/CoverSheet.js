@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {AUTOSAVE_SLOT} from '../../database/saveEntry.js';
@@ -6,11 +6,11 @@ import {formatDateTime} from '../../lib/text/formatTime.js';
 import {setGameCover} from '../../reducers/gameDetails.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
+import {CaptionedTitle} from '../CaptionedTitle/CaptionedTitle.js';
 import {Card} from '../Card/Card.js';
 import {GameCover} from '../GameCover/GameCover.js';
 import {Grid} from '../Grid/Grid.js';
 import {Sheet} from '../Sheet/Sheet.js';
-import {Text} from '../Text/Text.js';
 import {runAndReportFailure} from '../Toast/reportFailure.js';
 
 const styles = StyleSheet.create({
@@ -41,12 +41,7 @@ export const CoverSheet = ({game, states, isVisible, onClose}) => {
                 {choices.map(({title, description, screenshotPath}) => (
                     <Card key={title} isSelected={screenshotPath === game.coverPath} onPress={() => chooseCover(screenshotPath)} style={styles.card}>
                         <GameCover game={{...game, coverPath: screenshotPath}} hasBadge={false} />
-                        <View style={styles.texts}>
-                            <Text variant="strong">{title}</Text>
-                            <Text variant="caption" color="muted">
-                                {description}
-                            </Text>
-                        </View>
+                        <CaptionedTitle title={title} caption={description} style={styles.texts} />
                     </Card>
                 ))}
             </Grid>

@@ -1,13 +1,13 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
 import {LINK_ROLE, LINK_STATE} from '../../lib/link/linkSession.js';
 import {startLinkSearch} from '../../reducers/link.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Button} from '../Button/Button.js';
+import {ButtonRow} from '../ButtonRow/ButtonRow.js';
 
 const styles = StyleSheet.create({
-    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
     action: {flexGrow: 1, minWidth: '40%', paddingHorizontal: SPACING.md},
 });
 
@@ -42,10 +42,10 @@ export const LinkActions = ({linkSession: {state, role, isAccepted}, onPlay}) =>
     };
 
     return (
-        <View style={styles.actions}>
+        <ButtonRow>
             {listActions().map((action) => (
                 <Button key={action.label} {...action} style={styles.action} />
             ))}
-        </View>
+        </ButtonRow>
     );
 };

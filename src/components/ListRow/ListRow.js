@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme/tokens.js';
+import {CaptionedTitle} from '../CaptionedTitle/CaptionedTitle.js';
 import {Icon} from '../Icon/Icon.js';
-import {Text} from '../Text/Text.js';
 import {Touchable} from '../Touchable/Touchable.js';
 
 const styles = StyleSheet.create({
@@ -17,16 +17,7 @@ export const ListRow = ({icon, title, description, trailing, isDestructive = fal
     return (
         <Container style={[styles.row, style]} {...containerProps}>
             {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'secondAccent'} />}
-            <View style={styles.texts}>
-                <Text variant="strong" color={isDestructive ? 'danger' : 'text'}>
-                    {title}
-                </Text>
-                {description ? (
-                    <Text variant="caption" color="muted">
-                        {description}
-                    </Text>
-                ) : null}
-            </View>
+            <CaptionedTitle title={title} titleColor={isDestructive ? 'danger' : 'text'} caption={description} style={styles.texts} />
             {trailing === undefined && isPressable ? <Icon name="chevron-right" color="muted" /> : trailing}
         </Container>
     );

@@ -7,6 +7,7 @@ import {savePrintOutToPhotos, sharePrintOut} from '../../reducers/printOuts.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
 import {Button} from '../Button/Button.js';
+import {ButtonRow} from '../ButtonRow/ButtonRow.js';
 import {Icon} from '../Icon/Icon.js';
 import {Text} from '../Text/Text.js';
 import {runAndReportFailure} from '../Toast/reportFailure.js';
@@ -14,7 +15,6 @@ import {runAndReportFailure} from '../Toast/reportFailure.js';
 const KEPT_MESSAGE = 'Your print is still here.';
 
 const styles = StyleSheet.create({
-    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
     button: {flexGrow: 1},
     fullWidthButton: {width: '100%', minHeight: 52},
     savedStatus: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm},
@@ -51,7 +51,7 @@ export const PrintActions = ({printOut, isCompact, onDiscard}) => {
     return (
         <>
             {failure && <Banner {...failure} />}
-            <View style={styles.buttons}>
+            <ButtonRow>
                 {printOut.savedToPhotos ? (
                     <View role="status" style={[styles.savedStatus, saveStyle]}>
                         <Icon name="check" size={18} color="secondAccent" />
@@ -71,7 +71,7 @@ export const PrintActions = ({printOut, isCompact, onDiscard}) => {
                     style={styles.button}
                 />
                 <Button variant="danger" icon="trash-can-outline" label="Discard" isCompact onPress={onDiscard} style={styles.button} />
-            </View>
+            </ButtonRow>
         </>
     );
 };

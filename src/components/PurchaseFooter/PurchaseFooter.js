@@ -1,18 +1,17 @@
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
 import {STORE_UNAVAILABLE_NOTICE, useRestorePurchase} from '../../hooks/useRestorePurchase.js';
 import {PURCHASE_STATUS} from '../../interfaces/purchases.js';
 import {buyPro} from '../../reducers/entitlement.js';
-import {SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
 import {Button} from '../Button/Button.js';
+import {ButtonRow} from '../ButtonRow/ButtonRow.js';
 
 const PENDING_NOTICE = {icon: 'clock-outline', title: 'Waiting for approval', message: 'Pro unlocks by itself as soon as the purchase is approved.'};
 
 const styles = StyleSheet.create({
-    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
     buyButton: {flexGrow: 1},
 });
 
@@ -43,10 +42,10 @@ export const PurchaseFooter = () => {
     return (
         <>
             {notice && <Banner {...notice} />}
-            <View style={styles.buttons}>
+            <ButtonRow>
                 <Button variant="secondary" label="Restore" isBusy={isRestoring} onPress={startRestore} />
                 <Button label={price ? `Buy once · ${price}` : 'Buy once'} isBusy={isBuying} onPress={startPurchase} style={styles.buyButton} />
-            </View>
+            </ButtonRow>
         </>
     );
 };

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SPACING} from '../../theme/tokens.js';
+import {CaptionedTitle} from '../CaptionedTitle/CaptionedTitle.js';
 import {Screenshot} from '../Screenshot/Screenshot.js';
-import {Text} from '../Text/Text.js';
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md},
@@ -13,12 +13,7 @@ const styles = StyleSheet.create({
 export const SaveRow = ({system, screenshotPath, title, description, children}) => (
     <View style={styles.row}>
         <Screenshot system={system} path={screenshotPath} style={styles.screenshot} />
-        <View style={styles.texts}>
-            <Text variant="strong">{title}</Text>
-            <Text variant="caption" color="muted">
-                {description}
-            </Text>
-        </View>
+        <CaptionedTitle title={title} caption={description} style={styles.texts} />
         {children}
     </View>
 );

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
+import {useReturnToGame} from '../../hooks/useReturnToGame.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {decodeCheats} from '../../lib/cheats/decodeCheats.js';
 import {usesCheatButton} from '../../lib/cheats/describeCheat.js';
@@ -22,6 +23,7 @@ export const CheatsScreen = ({navigation, route}) => {
     const {gameId} = route.params;
     const dispatch = useDispatch();
     const {session} = useServices();
+    const returnToGame = useReturnToGame(gameId);
     const {isWide} = useWindowClass();
     const {title, system} = useSelector((state) => selectGame(state, gameId));
     const cheats = useSelector((state) => selectGameCheats(state, gameId));
@@ -38,8 +40,7 @@ export const CheatsScreen = ({navigation, route}) => {
 
     const pressCheatButton = () => {
         session.send('pressCheatButton');
-        session.send('resume');
-        navigation.popTo('Player', {gameId});
+        returnToGame();
     };
 
     const addButton = <Button icon="plus" label="Add cheat" isCompact={isWide && cheats.length > 0} onPress={() => openEditor()} />;

@@ -8,6 +8,7 @@ import {getSkin} from '../../lib/controls/skins.js';
 import {resetCustomPositions, saveCustomPositions} from '../../reducers/controlProfile.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Button} from '../Button/Button.js';
+import {ButtonRow} from '../ButtonRow/ButtonRow.js';
 import {DraggableControl} from '../DraggableControl/DraggableControl.js';
 import {SkinBackground} from '../SkinBackground/SkinBackground.js';
 import {Text} from '../Text/Text.js';
@@ -16,7 +17,7 @@ const createStyles = (colors) => ({
     screen: {flex: 1, overflow: 'hidden'},
     scrim: {backgroundColor: colors.scrim, opacity: 0.45},
     instructions: {alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.md},
-    actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm, marginTop: SPACING.md},
+    actions: {justifyContent: 'center', marginTop: SPACING.md},
 });
 
 /** The Player's controls at full size, to be dragged. Every drop is saved. */
@@ -40,7 +41,7 @@ export const CustomLayoutScreen = ({navigation, route}) => {
                 <Text variant="caption" color="muted" align="center">
                     Turn your device to arrange {orientation === 'portrait' ? 'landscape' : 'portrait'} too.
                 </Text>
-                <View style={styles.actions}>
+                <ButtonRow style={styles.actions}>
                     <Button
                         isCompact
                         variant="secondary"
@@ -50,7 +51,7 @@ export const CustomLayoutScreen = ({navigation, route}) => {
                         onPress={() => dispatch(resetCustomPositions(orientation))}
                     />
                     <Button isCompact icon="check" label="Done" onPress={() => navigation.goBack()} />
-                </View>
+                </ButtonRow>
             </View>
             {layout.controls.map((control) => (
                 <DraggableControl key={control.id} control={control} skin={getSkin(profile.skinId)} onDrop={(offset) => dropControl(control.id, offset)} />

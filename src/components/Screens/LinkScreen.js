@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
+import {useReturnToGame} from '../../hooks/useReturnToGame.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {describeLink, describeReason} from '../../lib/link/describeLink.js';
 import {LINK_ROLE, LINK_STATE, SEARCH_FAILURE} from '../../lib/link/linkSession.js';
@@ -17,19 +18,15 @@ import {StatusScreen} from '../StatusScreen/StatusScreen.js';
 const TITLE = 'Link';
 const DIAGRAM_WIDTH_PER_WINDOW_HEIGHT = {portrait: 0.44, landscape: 0.76};
 
-const UnlockedLinkScreen = ({game, linkSession, navigation}) => {
+const UnlockedLinkScreen = ({game, linkSession}) => {
     const dispatch = useDispatch();
-    const {device, link, session} = useServices();
+    const {device, link} = useServices();
+    const returnToGame = useReturnToGame(game.id);
     const {height, isLandscape} = useWindowClass();
     const {state, role, hosts, mode, reason} = linkSession;
     const status = describeLink(linkSession, link.deviceName);
     const diagramMaxWidth = height * DIAGRAM_WIDTH_PER_WINDOW_HEIGHT[isLandscape ? 'landscape' : 'portrait'];
     const settingsAction = reason === SEARCH_FAILURE.ACCESS_DENIED && {label: 'Settings', onPress: device.openAppSettings};
-
-    const returnToGame = () => {
-        session.send('resume');
-        navigation.popTo('Player', {gameId: game.id});
-    };
 
     // A device that goes to sleep leaves the network.
     useEffect(() => device.keepScreenAwake(), [device]);
@@ -49,14 +46,14 @@ const UnlockedLinkScreen = ({game, linkSession, navigation}) => {
     );
 };
 
-export const LinkScreen = ({navigation, route}) => {
+export const LinkScreen = ({route}) => {
     const game = useSelector((state) => selectGame(state, route.params.gameId));
     const linkSession = useSelector(selectLinkSession);
     const isUnlocked = useSelector(selectIsLinkUnlocked);
 
     // A refund does not cut a link short, which could be in the middle of a trade.
     return isUnlocked || linkSession.state === LINK_STATE.LINKED ? (
-        <UnlockedLinkScreen game={game} linkSession={linkSession} navigation={navigation} />
+        <UnlockedLinkScreen game={game} linkSession={linkSession} />
     ) : (
         <LockedScreen title={TITLE} subtitle={game.title} message="Trade and battle with nearby players over Wi-Fi." />
     );

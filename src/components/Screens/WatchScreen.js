@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
@@ -12,6 +12,7 @@ import {SESSION_STATE} from '../../session/sessionState.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
 import {Button} from '../Button/Button.js';
+import {ButtonRow} from '../ButtonRow/ButtonRow.js';
 import {LockedScreen} from '../LockedScreen/LockedScreen.js';
 import {StatusScreen} from '../StatusScreen/StatusScreen.js';
 import {StreamStatistics} from '../WatchPlay/StreamStatistics.js';
@@ -26,7 +27,6 @@ const PREVIEW_WIDTH = {min: 160, max: 308};
 const PREVIEW_HEIGHT_SHARE = {portrait: 0.26, landscape: 0.44};
 
 const styles = StyleSheet.create({
-    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
     action: {flexGrow: 1, paddingHorizontal: SPACING.md},
 });
 
@@ -34,10 +34,10 @@ const StreamActions = ({watch: {status, isStreaming}, onDim}) => {
     const dispatch = useDispatch();
 
     return isStreaming ? (
-        <View style={styles.actions}>
+        <ButtonRow>
             <Button variant="secondary" icon="stop" label="Stop streaming" onPress={() => dispatch(stopStreaming())} style={styles.action} />
             <Button icon="brightness-4" label="Dim screen" onPress={onDim} style={styles.action} />
-        </View>
+        </ButtonRow>
     ) : (
         <Button icon="play" label="Start streaming" disabled={!canStream(status)} onPress={() => dispatch(startStreaming())} />
     );

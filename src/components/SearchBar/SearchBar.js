@@ -1,9 +1,10 @@
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useAppTheme} from '../../hooks/useAppTheme.js';
-import {FONT, RADIUS, SPACING, TYPOGRAPHY} from '../../theme/tokens.js';
+import {RADIUS, SPACING} from '../../theme/tokens.js';
 import {Icon} from '../Icon/Icon.js';
 import {IconButton} from '../IconButton/IconButton.js';
+import {TextInput} from '../TextInput/TextInput.js';
 
 const createStyles = (colors) => ({
     bar: {
@@ -18,20 +19,11 @@ const createStyles = (colors) => ({
         borderRadius: RADIUS.pill,
         backgroundColor: colors.surface,
     },
-    input: {
-        flex: 1,
-        minWidth: 0,
-        alignSelf: 'stretch',
-        color: colors.text,
-        fontFamily: FONT.regular,
-        fontSize: TYPOGRAPHY.strong.fontSize,
-        outlineStyle: 'solid',
-        outlineWidth: 0,
-    },
+    input: {flex: 1, minWidth: 0, alignSelf: 'stretch'},
 });
 
 export const SearchBar = ({label, query, onChangeQuery, onClose}) => {
-    const {colors, styles} = useAppTheme(createStyles);
+    const {styles} = useAppTheme(createStyles);
 
     return (
         <View style={styles.bar}>
@@ -46,9 +38,6 @@ export const SearchBar = ({label, query, onChangeQuery, onClose}) => {
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
-                keyboardAppearance="dark"
-                placeholderTextColor={colors.muted}
-                selectionColor={colors.accent}
                 style={styles.input}
             />
             <IconButton icon="close" label="Close search" onPress={onClose} />

@@ -1,8 +1,9 @@
 import {useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
-import {FONT, RADIUS, SPACING, TYPOGRAPHY} from '../../theme/tokens.js';
+import {RADIUS, SPACING} from '../../theme/tokens.js';
 import {Text} from '../Text/Text.js';
+import {TextInput} from '../TextInput/TextInput.js';
 
 const createStyles = (colors) => ({
     field: {gap: SPACING.sm},
@@ -14,18 +15,13 @@ const createStyles = (colors) => ({
         borderRadius: RADIUS.card,
         borderColor: colors.line,
         backgroundColor: colors.surface,
-        color: colors.text,
-        fontFamily: FONT.regular,
-        fontSize: TYPOGRAPHY.strong.fontSize,
-        outlineStyle: 'solid',
-        outlineWidth: 0,
     },
     focused: {borderColor: colors.accent},
     invalid: {borderColor: colors.danger},
 });
 
 export const TextField = ({label, error, inputStyle, onFocus, onBlur, ...inputProps}) => {
-    const {colors, styles} = useAppTheme(createStyles);
+    const {styles} = useAppTheme(createStyles);
     const [isFocused, setIsFocused] = useState(false);
 
     const handleFocus = (event) => {
@@ -45,9 +41,6 @@ export const TextField = ({label, error, inputStyle, onFocus, onBlur, ...inputPr
             </Text>
             <TextInput
                 aria-label={label}
-                keyboardAppearance="dark"
-                placeholderTextColor={colors.muted}
-                selectionColor={colors.accent}
                 onFocus={handleFocus}
                 onBlur={handleBlur}
                 style={[styles.input, isFocused && styles.focused, Boolean(error) && styles.invalid, inputStyle]}
