@@ -3,7 +3,7 @@ import {createRequire} from 'node:module';
 import {watchSessionPage} from '../modules/session-page/build.js';
 import {SERVER_PORT, SERVER_URL} from './serverAddress.js';
 
-// Without these, the Expo command line calls home and tries to download DevTools.
+// Without these, the Expo command line makes network requests and tries to download DevTools.
 const OFFLINE_ENVIRONMENT = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none'};
 
 await watchSessionPage();

@@ -22,7 +22,7 @@ export const createAppleWatch = () => {
     const emitter = createNanoEvents();
     const emitMessage = (message) => emitter.emit('text', message.text);
 
-    // Subscribed once and for good: the library replays every event that it has ever held back whenever it gains a first listener.
+    // Never unsubscribed: the library replays every event that it has ever buffered whenever it gains a first listener.
     watchEvents.on('message', emitMessage);
 
     // The library always asks for a reply, so the watch uses it to acknowledge the frame.

@@ -67,7 +67,7 @@ export const createFiles = () => {
         });
     };
 
-    /** Left alone, Android would delete an existing target first, and neither platform would create its directory. */
+    /** Without this, Android would delete an existing target first, and neither platform would create its directory. */
     const prepareTarget = async (targetPath) => {
         const absolutePath = getAbsolutePath(targetPath);
 

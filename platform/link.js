@@ -20,7 +20,7 @@ export const createLink = () => {
     let connection = null;
     let joiningSocket = null;
 
-    const adoptSocket = (socket) => {
+    const attachSocket = (socket) => {
         connection = createFramedSocket(socket, {
             onMessage: (text) => emitter.emit('message', text),
             onDrop: () => {
@@ -35,7 +35,7 @@ export const createLink = () => {
             if (hosting === null || connection !== null) {
                 socket.destroy();
             } else {
-                adoptSocket(socket);
+                attachSocket(socket);
                 onGuest();
             }
         });
@@ -70,7 +70,7 @@ export const createLink = () => {
             throw new Error(`Joining host ${hostId} was cancelled`);
         }
 
-        adoptSocket(socket);
+        attachSocket(socket);
     };
 
     const disconnect = () => {

@@ -21,7 +21,7 @@ export const createWatchStandIn = ({clock = REAL_CLOCK, getRandom = Math.random}
         isWristRaised: true,
     });
 
-    const isInReach = () => options.get().status === WATCH_STATUS.PAIRED;
+    const isReachable = () => options.get().status === WATCH_STATUS.PAIRED;
 
     const createTransport = (outgoingEventName, incomingEventName) => {
         let idleTime = 0;
@@ -29,14 +29,14 @@ export const createWatchStandIn = ({clock = REAL_CLOCK, getRandom = Math.random}
         const send = (text) => {
             const {kilobytesPerSecond, roundTripMs, lossPercent} = options.get();
 
-            if (!isInReach() || text.length > MAX_MESSAGE_LENGTH) {
+            if (!isReachable() || text.length > MAX_MESSAGE_LENGTH) {
                 return;
             }
 
             idleTime = Math.max(idleTime, clock.getTime()) + text.length / kilobytesPerSecond;
 
             if (getRandom() * 100 >= lossPercent) {
-                clock.setTimeout(() => isInReach() && emitter.emit(outgoingEventName, text), idleTime + roundTripMs / 2 - clock.getTime());
+                clock.setTimeout(() => isReachable() && emitter.emit(outgoingEventName, text), idleTime + roundTripMs / 2 - clock.getTime());
             }
         };
 

@@ -1,6 +1,6 @@
 import {COMMAND, IDENTITY_PALETTE, MAGIC_BYTES} from '../../src/lib/printer/protocol.js';
 
-export const BAND_BYTE_LENGTH = 640;
+const BAND_BYTE_LENGTH = 640;
 
 export const buildPacket = (command, data = [], {isCompressed = false, checksumError = 0} = {}) => {
     const body = [command, Number(isCompressed), data.length & 0xff, data.length >> 8, ...data];

@@ -1,7 +1,7 @@
 import {createGbCore} from '../../modules/cores/gb/index.js';
 import {createGbaCore} from '../../modules/cores/gba/index.js';
 
-/** Powers on a built cartridge, and returns helpers that play it and read its variables by name. */
+/** Powers on a built cartridge, and returns functions that play it and read its variables by name. */
 export const runCartridge = (system, {rom, symbols}, battery) => {
     const core = system === 'gba' ? createGbaCore() : createGbCore(system);
 

@@ -45,7 +45,7 @@ describe.each([
         );
     });
 
-    test('the chosen format settles a line that is valid in both', () => {
+    test('the chosen format decides a line that is valid in both', () => {
         expect(decodeLastCheat({format, lines: ['82200200 00000101']}).detectedFormat).toBe(format);
     });
 });
@@ -63,7 +63,7 @@ describe('a CodeBreaker master code', () => {
         expect(decodeLastCheat(MASTER_CODE, RAW_CHEAT).operations).toEqual([BYTE_WRITE]);
     });
 
-    test('is not displaced by a stray line that passes for a key', () => {
+    test('is not displaced by an unrelated line that decodes as a key', () => {
         expect(decodeLastCheat(MASTER_CODE, {format: 'codebreaker', lines: ['9ABCDEF1 2345']}, ENCRYPTED_CHEAT).operations).toEqual([BYTE_WRITE]);
     });
 

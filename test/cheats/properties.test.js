@@ -7,9 +7,9 @@ import {formatHex} from './encryption.js';
 
 const SEED = 6;
 
-const hexDigits = (digitCount) => fc.string({unit: fc.constantFrom(...'0123456789ABCDEF'), minLength: digitCount, maxLength: digitCount});
+const createHexArbitrary = (digitCount) => fc.string({unit: fc.constantFrom(...'0123456789ABCDEF'), minLength: digitCount, maxLength: digitCount});
 
-const concatenate = (...parts) => fc.tuple(...parts.map((part) => (typeof part === 'string' ? fc.constant(part) : part))).map((texts) => texts.join(''));
+const joinArbitraries = (...parts) => fc.tuple(...parts.map((part) => (typeof part === 'string' ? fc.constant(part) : part))).map((texts) => texts.join(''));
 
 // Uniformly random lines almost never decode, so these aim at real memory: `[region digit, five offset digits]`.
 const gbaLocation = fc
@@ -17,48 +17,80 @@ const gbaLocation = fc
     .chain(([region, maxOffset]) => fc.noBias(fc.nat(maxOffset)).map((offset) => [region, formatHex(offset, 5)]));
 const fullAddress = gbaLocation.map((parts) => parts.join('0'));
 const packedAddress = gbaLocation.map((parts) => parts.join(''));
-const word = fc.oneof(hexDigits(8), concatenate('0000', hexDigits(4)), concatenate('000000', hexDigits(2)));
+const word = fc.oneof(createHexArbitrary(8), joinArbitraries('0000', createHexArbitrary(4)), joinArbitraries('000000', createHexArbitrary(2)));
 const evenByte = fc.noBias(fc.nat(0x7f)).map((value) => formatHex(value * 2, 2));
 
 const CODE_GENERATORS = [
     {
         system: 'gb',
         format: FORMAT.GAME_GENIE,
-        code: concatenate(hexDigits(3), '-', hexDigits(2), fc.constantFrom(...'89ABCDEF'), '-', fc.oneof(hexDigits(3), fc.constant('E6A'))),
+        code: joinArbitraries(
+            createHexArbitrary(3),
+            '-',
+            createHexArbitrary(2),
+            fc.constantFrom(...'89ABCDEF'),
+            '-',
+            fc.oneof(createHexArbitrary(3), fc.constant('E6A')),
+        ),
     },
-    {system: 'gb', format: FORMAT.GAME_SHARK, code: concatenate('01', hexDigits(4), fc.oneof(hexDigits(2), fc.constant('FF')))},
-    {system: 'gbc', format: FORMAT.GAME_SHARK, code: concatenate(fc.constantFrom(...'089'), hexDigits(5), fc.oneof(hexDigits(2), fc.constant('FF')))},
+    {system: 'gb', format: FORMAT.GAME_SHARK, code: joinArbitraries('01', createHexArbitrary(4), fc.oneof(createHexArbitrary(2), fc.constant('FF')))},
+    {
+        system: 'gbc',
+        format: FORMAT.GAME_SHARK,
+        code: joinArbitraries(fc.constantFrom(...'089'), createHexArbitrary(5), fc.oneof(createHexArbitrary(2), fc.constant('FF'))),
+    },
     {
         system: 'gba',
         format: FORMAT.GAME_SHARK,
         code: fc.oneof(
-            {arbitrary: concatenate(fc.constantFrom(...'012D'), fullAddress, ' ', word), weight: 4},
-            concatenate(fc.constantFrom('3000000', '3010000', '3060000', 'E002000'), hexDigits(1), ' 0', fullAddress),
-            concatenate('600000', hexDigits(2), ' 0000', hexDigits(4)),
+            {arbitrary: joinArbitraries(fc.constantFrom(...'012D'), fullAddress, ' ', word), weight: 4},
+            joinArbitraries(fc.constantFrom('3000000', '3010000', '3060000', 'E002000'), createHexArbitrary(1), ' 0', fullAddress),
+            joinArbitraries('600000', createHexArbitrary(2), ' 0000', createHexArbitrary(4)),
         ),
     },
     {
         system: 'gba',
         format: FORMAT.ACTION_REPLAY,
         code: fc.oneof(
-            {arbitrary: concatenate(fc.constantFrom('00', '02', '04', '40', '42', '44', '80', '82', '84'), packedAddress, ' ', word), weight: 3},
-            concatenate(evenByte, packedAddress, ' ', word),
-            concatenate('00000000 ', fc.constantFrom('10', '14', '18', '80', '82', '84'), packedAddress, '\n', word, ' ', hexDigits(4), '000', hexDigits(1)),
+            {arbitrary: joinArbitraries(fc.constantFrom('00', '02', '04', '40', '42', '44', '80', '82', '84'), packedAddress, ' ', word), weight: 3},
+            joinArbitraries(evenByte, packedAddress, ' ', word),
+            joinArbitraries(
+                '00000000 ',
+                fc.constantFrom('10', '14', '18', '80', '82', '84'),
+                packedAddress,
+                '\n',
+                word,
+                ' ',
+                createHexArbitrary(4),
+                '000',
+                createHexArbitrary(1),
+            ),
         ),
     },
     {
         system: 'gba',
         format: FORMAT.CODE_BREAKER,
         code: fc.oneof(
-            {arbitrary: concatenate(fc.constantFrom(...'236788ABCEF'), fullAddress, ' ', hexDigits(4)), weight: 4},
-            concatenate('4', fullAddress, ' ', hexDigits(4), '\n', hexDigits(4), '00', hexDigits(2), ' 000', hexDigits(1)),
+            {arbitrary: joinArbitraries(fc.constantFrom(...'236788ABCEF'), fullAddress, ' ', createHexArbitrary(4)), weight: 4},
+            joinArbitraries(
+                '4',
+                fullAddress,
+                ' ',
+                createHexArbitrary(4),
+                '\n',
+                createHexArbitrary(4),
+                '00',
+                createHexArbitrary(2),
+                ' 000',
+                createHexArbitrary(1),
+            ),
         ),
     },
 ];
 
 const anySystem = fc.constantFrom('gb', 'gbc', 'gba');
 const anyFormat = fc.constantFrom(...Object.values(FORMAT));
-const anyCode = fc.oneof(...CODE_GENERATORS.map(({code}) => code), hexDigits(12), hexDigits(16));
+const anyCode = fc.oneof(...CODE_GENERATORS.map(({code}) => code), createHexArbitrary(12), createHexArbitrary(16));
 const anyText = fc.oneof(
     fc.string({unit: 'binary'}),
     fc.string({unit: fc.constantFrom(...'0123456789abcdefOXv?$ +:-\u2013\u00a0\r\n'), size: 'medium'}),

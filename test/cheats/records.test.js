@@ -69,7 +69,7 @@ test('no cheat is added when the save cannot be copied first', async () => {
     expect(getCheats()).toEqual([]);
 });
 
-test('a cheat that cannot be stored is taken out again', async () => {
+test('a cheat that cannot be stored is rolled back', async () => {
     const {dispatch, getCheats, services} = await startWithSavedGame();
 
     jest.spyOn(services.records, 'setMany').mockRejectedValue(new Error('Disk is full'));

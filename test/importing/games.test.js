@@ -135,10 +135,10 @@ describe('a batch', () => {
         ]);
     });
 
-    it('leaves no stray file', async () => {
+    it('leaves no orphaned file', async () => {
         await harness.importFiles(MIXED_BATCH);
 
-        expect(await harness.listStrayFiles()).toEqual([]);
+        expect(await harness.listOrphanedFiles()).toEqual([]);
     });
 
     it('reports progress that never decreases', async () => {
@@ -157,7 +157,7 @@ describe('a batch', () => {
         const results = await harness.importFiles(MIXED_BATCH);
 
         expect(results.map(({status}) => status)).toEqual(['imported', 'cancelled', 'cancelled', 'cancelled']);
-        expect(await harness.listStrayFiles()).toEqual([]);
+        expect(await harness.listOrphanedFiles()).toEqual([]);
     });
 
     it('releases the sources that a cancel skips', async () => {
@@ -177,14 +177,14 @@ describe('a batch', () => {
         const results = await importSources(harness.context, [{...harness.createSource('a.gb', []), copyTo}]);
 
         expect(results).toMatchObject([{code: 'unreadable'}]);
-        expect(await harness.listStrayFiles()).toEqual([]);
+        expect(await harness.listOrphanedFiles()).toEqual([]);
     });
 
     it('removes the game file when its record cannot be written', async () => {
         harness.context.library.addGame = () => Promise.reject(new Error('Disk full'));
 
         expect(await harness.importFiles({'a.gb': buildGbFile()})).toMatchObject([{code: 'storageFailed'}]);
-        expect(await harness.listStrayFiles()).toEqual([]);
+        expect(await harness.listOrphanedFiles()).toEqual([]);
     });
 });
 

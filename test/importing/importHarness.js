@@ -40,6 +40,6 @@ export const createImportHarness = () => {
             ),
 
         /** Temporary files, and game directories that have no record. */
-        listStrayFiles: async () => [...(await files.list('tmp')), ...(await files.list('games')).filter((id) => !games.some((game) => game.id === id))],
+        listOrphanedFiles: async () => [...(await files.list('tmp')), ...(await files.list('games')).filter((id) => !games.some((game) => game.id === id))],
     };
 };

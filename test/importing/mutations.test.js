@@ -46,7 +46,7 @@ const assertHandled = (inputs, importInput) =>
 
             expect(results.length).toBeGreaterThan(0);
             expect(results.filter(({status, code}) => !status || code === 'storageFailed')).toEqual([]);
-            expect(await harness.listStrayFiles()).toEqual([]);
+            expect(await harness.listOrphanedFiles()).toEqual([]);
         }),
         RUN_OPTIONS,
     );
@@ -57,7 +57,7 @@ const createGameImporter = (importForGame, game) => async (harness, bytes) => {
     return importForGame(harness.context, harness.createSource('input', bytes), harness.games[0]);
 };
 
-describe('a mutated file gives a result or a known error, and leaves no stray file', () => {
+describe('a mutated file gives a result or a known error, and leaves no orphaned file', () => {
     const importFile = (harness, bytes) => harness.importFiles({input: bytes});
 
     it('for game headers', () => assertHandled(mutateSamples([GB_GAME, GBA_GAME]), importFile));

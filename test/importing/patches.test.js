@@ -28,7 +28,7 @@ describe('an IPS patch', () => {
         expect(target[0x454f46]).toBe(7);
     });
 
-    it('is refused when it is cut', async () => {
+    it('is refused when it is truncated', async () => {
         await expect(applyToText(concatBytes('PATCH\0\0\x02\0\x02XY'))).rejects.toMatchObject({code: 'patchCorrupt'});
     });
 });
@@ -91,7 +91,7 @@ describe('importPatchForGame', () => {
     });
 
     afterEach(async () => {
-        expect(await harness.listStrayFiles()).toEqual([]);
+        expect(await harness.listOrphanedFiles()).toEqual([]);
     });
 
     const importPatch = (name, bytes) => importPatchForGame(harness.context, harness.createSource(name, bytes), harness.games[0]);

@@ -23,7 +23,7 @@ describe('getTitleFromFileName', () => {
         expect(getTitleFromFileName(`${title}.gba`)).toBe(title);
     });
 
-    it('does not take a version number for an extension', () => {
+    it('does not parse a version number as an extension', () => {
         expect(getTitleFromFileName('Snowline v1.1')).toBe('Snowline v1.1');
     });
 

@@ -17,7 +17,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-    expect(await harness.listStrayFiles()).toEqual([]);
+    expect(await harness.listOrphanedFiles()).toEqual([]);
 });
 
 const importZip = (entries, options) => harness.importFiles({'pack.zip': buildZip(entries, options)});

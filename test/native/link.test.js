@@ -170,7 +170,7 @@ describe.each([
         expect([host.messages, host.dropCount, guest.dropCount]).toEqual([['last'], 1, 0]);
     });
 
-    test('turns a second guest away', async () => {
+    test('refuses a second guest', async () => {
         const {host} = await connectDevices();
         const secondGuest = await findHost(createSubject());
 

@@ -11,8 +11,8 @@ const encodeAtLevel = (picture, level) => decodePng(runAllSteps(encodeAtLevelInS
 const encodeWithin = (picture, limits) => runAllSteps(encodeWithinBudgetInSteps(picture, {byteBudget: Infinity, displayWidth: Infinity, ...limits}));
 
 test.each([1, 2, 4, 16, 100])('a picture of %i colors survives unchanged as a palette PNG', (colorCount) => {
-    const toColor = (index) => ((index % 32) << 3) | ((index >> 5) << 11);
-    const picture = createPicture((x, y) => toColor((x * y + x) % colorCount), {width: 157, height: 144});
+    const getIndexColor = (index) => ((index % 32) << 3) | ((index >> 5) << 11);
+    const picture = createPicture((x, y) => getIndexColor((x * y + x) % colorCount), {width: 157, height: 144});
     const decoded = encodeAtLevel(picture, QUALITY_LEVELS[0]);
 
     expect(decoded).toMatchObject({width: 157, height: 144, colorType: COLOR_TYPE_PALETTE});
@@ -41,7 +41,7 @@ test('a few pixels of bright text keep their color on a dark gradient', () => {
     expect(encodeAtLevel(picture, {scale: 1, colorCount: 4}).rgbaPixels.filter((color) => color === WHITE)).toHaveLength(40);
 });
 
-test('a tight budget costs colors before size', () => {
+test('a small byte budget reduces colors before size', () => {
     const encoded = encodeWithin(createNoisePicture(1, {blockSize: 4}), {byteBudget: 4000});
 
     expect(encoded.png.length).toBeLessThanOrEqual(4000);

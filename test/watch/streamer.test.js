@@ -137,7 +137,7 @@ test('regains quality when the link recovers', async () => {
     expect(countColors(getShownPicture())).toBe(32);
 });
 
-test('sharpens a picture that has come to rest', async () => {
+test('raises the quality of a still picture', async () => {
     const {runFor, scene, getShownPicture} = startStreamer(getBusyPicture);
 
     await runFor(2000);

@@ -43,7 +43,7 @@ test('keeps the picture through a keepalive', () => {
     expect(observed.view.png).toBe('five');
 });
 
-test('does not show a picture older than the one on show', () => {
+test('does not show a picture older than the displayed one', () => {
     const {client, observed} = joinStream();
 
     client.receiveFrame({...FRAME, sequence: 4, png: 'four'});
@@ -107,7 +107,7 @@ test.each([
     expect(observed.view.state).toBe(expectedState);
 });
 
-test('a late frame does not revive a stopped stream', () => {
+test('a late frame does not restart a stopped stream', () => {
     const {client, observed} = joinStream();
 
     client.receiveFrame({streamId: 'first', state: STREAM_STATE.STOPPED});

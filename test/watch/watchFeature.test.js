@@ -18,7 +18,7 @@ const holdOnWatch = (mask) => {
     return simulation.runFor(120);
 };
 
-const cutLink = () => {
+const dropLink = () => {
     simulation.watch.options.set({status: WATCH_STATUS.OUT_OF_REACH});
 
     return simulation.runFor(500);
@@ -60,7 +60,7 @@ test("the watch's buttons merge with touch and gamepad", async () => {
 test("a dropped link releases only the watch's buttons", async () => {
     await simulation.client.call('setButtons', 'touch', BUTTON.B);
     await holdOnWatch(BUTTON.RIGHT);
-    await cutLink();
+    await dropLink();
 
     expect(readVariable('joypad')).toBe(BUTTON.B);
 });
@@ -70,7 +70,7 @@ test('a dropped link ends a rewind', async () => {
 
     expect(simulation.getSession().getState()).toBe(SESSION_STATE.REWINDING);
 
-    await cutLink();
+    await dropLink();
 
     expect(simulation.getSession().getState()).toBe(SESSION_STATE.RUNNING);
 });

@@ -21,7 +21,7 @@ import {WatchScreen} from '../Screens/WatchScreen.js';
 
 const Stack = createNativeStackNavigator();
 
-// An edge swipe would steal the D-pad's Left.
+// An edge swipe would intercept touches on the D-pad's Left.
 const CONTROLS_SURFACE_OPTIONS = {gestureEnabled: false, animation: 'fade', autoHideHomeIndicator: true};
 
 // A covered card leaves the window, which hides the session page and stops its frames. Under a transparent modal it stays.

@@ -14,7 +14,7 @@ const PERMISSION_POLL_INTERVAL_MS = 1000;
 export const useCameraAccess = (game, isCapturing) => {
     const dispatch = useDispatch();
     const {camera, session} = useServices();
-    const [hasAsked, setHasAsked] = useState(false);
+    const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
     const [isPrompting, setIsPrompting] = useState(false);
 
     const subscribeToPermission = useCallback(
@@ -30,7 +30,7 @@ export const useCameraAccess = (game, isCapturing) => {
     const allowGame = useCallback(() => dispatch(gameUpdated({id: game.id, changes: {isCameraAllowed: true}})), [dispatch, game.id]);
 
     useEffect(() => {
-        if (!isCapturing || hasAsked || permission === PERMISSION.GRANTED) {
+        if (!isCapturing || hasRequestedPermission || permission === PERMISSION.GRANTED) {
             return;
         }
 
@@ -40,23 +40,23 @@ export const useCameraAccess = (game, isCapturing) => {
             session.send('resume');
         };
 
-        setHasAsked(true);
+        setHasRequestedPermission(true);
 
         if (permission === PERMISSION.UNDETERMINED) {
             setIsPrompting(true);
             camera.requestPermission().then(finishPrompt, finishPrompt);
         }
-    }, [camera, hasAsked, isCapturing, permission, session]);
+    }, [camera, hasRequestedPermission, isCapturing, permission, session]);
 
     useEffect(() => {
-        if (hasAsked && isGranted) {
+        if (hasRequestedPermission && isGranted) {
             allowGame();
         }
-    }, [allowGame, hasAsked, isGranted]);
+    }, [allowGame, hasRequestedPermission, isGranted]);
 
     if (!isGranted) {
-        return {access: hasAsked && !isPrompting ? 'denied' : 'prompting', allowGame};
+        return {access: hasRequestedPermission && !isPrompting ? 'denied' : 'prompting', allowGame};
     }
 
-    return {access: hasAsked || game.isCameraAllowed ? 'granted' : 'needsConsent', allowGame};
+    return {access: hasRequestedPermission || game.isCameraAllowed ? 'granted' : 'needsConsent', allowGame};
 };

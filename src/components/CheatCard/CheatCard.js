@@ -29,7 +29,7 @@ const createStyles = (colors) => ({
     toggle: {justifyContent: 'center', paddingHorizontal: SPACING.lg},
 });
 
-const getNote = ({isRunnable, operations}) => {
+const getCheatNote = ({isRunnable, operations}) => {
     if (!isRunnable) {
         return {icon: 'alert-outline', color: 'accent', text: 'Won’t run. Tap to see why.'};
     }
@@ -45,7 +45,7 @@ const getNote = ({isRunnable, operations}) => {
 export const CheatCard = ({cheat, decoded, onEdit, onToggle}) => {
     const {styles} = useAppTheme(createStyles);
     const {name, format, lines, enabled} = cheat;
-    const note = getNote(decoded);
+    const note = getCheatNote(decoded);
 
     return (
         <Card style={styles.card}>

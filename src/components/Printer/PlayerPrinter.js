@@ -8,7 +8,7 @@ import {selectGamePrintOuts, selectIsPrintStorageFull} from '../../reducers/prin
 import {StatusChip} from '../StatusChip/StatusChip.js';
 import {PrinterOutput} from './PrinterOutput.js';
 
-const getIds = (printOuts) => printOuts.map(({id}) => id);
+const getPrintOutIds = (printOuts) => printOuts.map(({id}) => id);
 
 /** Shows the printer's status in the Player. When a job has ended with new strips, it calls `onOpen` to show them. */
 export const PlayerPrinter = ({gameId, layout, isPlaying, isOpen, onOpen, onClose}) => {
@@ -17,15 +17,15 @@ export const PlayerPrinter = ({gameId, layout, isPlaying, isOpen, onOpen, onClos
     const printOuts = useSelector((state) => selectGamePrintOuts(state, gameId));
     const isStorageFull = useSelector((state) => selectIsPrintStorageFull(state, gameId));
     const isPrinting = useSessionFlag('printerActivity');
-    const [seenIds, setSeenIds] = useState(getIds(printOuts));
+    const [seenIds, setSeenIds] = useState(getPrintOutIds(printOuts));
     const [jobIds, setJobIds] = useState([]);
     const [index, setIndex] = useState(0);
-    const unseenIds = getIds(printOuts).filter((id) => !seenIds.includes(id));
+    const unseenIds = getPrintOutIds(printOuts).filter((id) => !seenIds.includes(id));
     const isOutputDue = isPlaying && !isPrinting && unseenIds.length > 0;
 
     const showOutput = useEffectEvent(() => {
         setJobIds(unseenIds);
-        setSeenIds(getIds(printOuts));
+        setSeenIds(getPrintOutIds(printOuts));
         setIndex(0);
         onOpen();
     });

@@ -8,7 +8,7 @@ import {Card} from '../Card/Card.js';
 import {Text} from '../Text/Text.js';
 import {PaperStrip} from './PaperStrip.js';
 
-const PAPER_SHARE_OF_CARD = 0.8;
+const PAPER_WIDTH_FRACTION = 0.8;
 
 const createStyles = (colors) => ({
     preview: {aspectRatio: 1, overflow: 'hidden', backgroundColor: colors.raised},
@@ -27,7 +27,7 @@ export const PrintCard = ({printOut, onPress}) => {
         <Card aria-label={`Print, ${dateText}, ${photosText}`} onPress={onPress}>
             <View style={styles.preview} onLayout={({nativeEvent}) => setCardWidth(nativeEvent.layout.width)}>
                 <View style={styles.paper}>
-                    <PaperStrip printOut={printOut} width={Math.round(cardWidth * PAPER_SHARE_OF_CARD)} maxRowCount={STRIP_WIDTH / PAPER_SHARE_OF_CARD} />
+                    <PaperStrip printOut={printOut} width={Math.round(cardWidth * PAPER_WIDTH_FRACTION)} maxRowCount={STRIP_WIDTH / PAPER_WIDTH_FRACTION} />
                 </View>
             </View>
             <View style={styles.caption}>

@@ -12,7 +12,7 @@ import {PaperFeed} from './PaperFeed.js';
 import {PrintActions} from './PrintActions.js';
 
 const PAPER_WIDTH = {compact: 180, max: 330};
-const PAPER_SHARE_OF_WINDOW = 0.75;
+const PAPER_WIDTH_FRACTION = 0.75;
 
 const styles = StyleSheet.create({headerButtons: {flexDirection: 'row'}});
 
@@ -25,7 +25,7 @@ export const PrinterOutput = ({printOuts, index, isVisible, onIndexChange, onClo
     const shownIndex = Math.min(index, lastIndex);
     const printOut = printOuts[shownIndex];
     const isCompact = isLandscape && !isTablet;
-    const paperWidth = isCompact ? PAPER_WIDTH.compact : Math.min(Math.round(width * PAPER_SHARE_OF_WINDOW), PAPER_WIDTH.max);
+    const paperWidth = isCompact ? PAPER_WIDTH.compact : Math.min(Math.round(width * PAPER_WIDTH_FRACTION), PAPER_WIDTH.max);
 
     if (!printOut) {
         return null;

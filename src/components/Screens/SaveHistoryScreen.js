@@ -35,7 +35,7 @@ export const SaveHistoryScreen = ({route}) => {
     const batteryEntries = entries.filter(({key}) => key === BATTERY_KEY);
     const stateEntries = entries.filter(({key}) => key !== BATTERY_KEY);
 
-    const returnsToSlot = (entry) => isManualSlotEntry(entry) && isSlotWritable(getKeySlot(entry.key), isPro);
+    const isRestorableToSlot = (entry) => isManualSlotEntry(entry) && isSlotWritable(getKeySlot(entry.key), isPro);
     const closeDialog = () => setSelection({entry: selectedEntry, isConfirming: false});
 
     const describeRestore = (entry) => {
@@ -43,7 +43,7 @@ export const SaveHistoryScreen = ({route}) => {
             return 'The game starts again from this in-game save. Your current one is kept here.';
         }
 
-        return returnsToSlot(entry)
+        return isRestorableToSlot(entry)
             ? `This state goes back to slot ${getKeySlot(entry.key)}. Anything there now is kept here.`
             : 'You play on from this moment. Where you are now is kept here.';
     };
@@ -51,7 +51,7 @@ export const SaveHistoryScreen = ({route}) => {
     const restoreSelectedEntry = async () => {
         closeDialog();
 
-        if (selectedEntry.key === BATTERY_KEY || returnsToSlot(selectedEntry)) {
+        if (selectedEntry.key === BATTERY_KEY || isRestorableToSlot(selectedEntry)) {
             await dispatch(restoreHistoryEntry({gameId, entry: selectedEntry}));
             showToast({tone: 'success', title: 'Save restored'});
         } else {

@@ -24,7 +24,7 @@ import {useWatchStatusPolling} from '../WatchPlay/useWatchStatusPolling.js';
 const TITLE = 'Watch play';
 const PAUSED_TITLE = 'The game is paused';
 const PREVIEW_WIDTH = {min: 160, max: 308};
-const PREVIEW_HEIGHT_SHARE = {portrait: 0.26, landscape: 0.44};
+const PREVIEW_HEIGHT_FRACTION = {portrait: 0.26, landscape: 0.44};
 
 const styles = StyleSheet.create({
     action: {flexGrow: 1, paddingHorizontal: SPACING.md},
@@ -51,7 +51,7 @@ const UnlockedWatchScreen = ({game}) => {
     const isPaused = useSelector((state) => selectSession(state).state === SESSION_STATE.PAUSED);
     const [isDimmed, setIsDimmed] = useState(false);
     const description = describeWatch(watch);
-    const previewWidth = clamp(Math.round(height * PREVIEW_HEIGHT_SHARE[isLandscape ? 'landscape' : 'portrait']), PREVIEW_WIDTH.min, PREVIEW_WIDTH.max);
+    const previewWidth = clamp(Math.round(height * PREVIEW_HEIGHT_FRACTION[isLandscape ? 'landscape' : 'portrait']), PREVIEW_WIDTH.min, PREVIEW_WIDTH.max);
 
     // The Player polls while streaming.
     useWatchStatusPolling(!watch.isStreaming);

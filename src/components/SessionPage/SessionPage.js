@@ -27,7 +27,7 @@ export const SessionPage = ({client, style}) => {
         return connectionRef.current.disconnect;
     }, [client, generation]);
 
-    // After a long time in the background a web view can be dead without having said so.
+    // After a long time in the background a web view's process can end with no termination event.
     useAppStateChange((isActive) => {
         const cancelTimer = () => clearTimeout(pingTimerRef.current);
 

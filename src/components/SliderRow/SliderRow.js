@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
     slider: {height: MIN_TOUCH_SIZE, marginHorizontal: SPACING.lg, marginBottom: SPACING.xs},
 });
 
-export const SliderRow = ({icon, title, description, value, valueLabel, min, max, step = 1, onValueChange}) => {
+export const SliderRow = ({icon, title, value, valueLabel, min, max, step = 1, onValueChange}) => {
     const {colors} = useAppTheme();
 
     return (
@@ -18,7 +18,6 @@ export const SliderRow = ({icon, title, description, value, valueLabel, min, max
             <ListRow
                 icon={icon}
                 title={title}
-                description={description}
                 style={styles.row}
                 trailing={
                     <Text variant="strong" color="accent">

@@ -34,12 +34,12 @@ export const SlotList = ({game, states, navigation}) => {
 
     const findState = (slot) => states.find((saveState) => saveState.slot === slot);
     const closePrompt = () => setSelection({prompt: null, saveState: selectedState});
-    const loadOrReport = (saveState) => loadState(saveState.statePath).catch(() => setSelection({prompt: 'damaged', saveState}));
+    const loadStateOrShowError = (saveState) => loadState(saveState.statePath).catch(() => setSelection({prompt: 'damaged', saveState}));
     const autosave = findState(AUTOSAVE_SLOT);
     const freeSlot = MANUAL_SLOTS.find((slot) => isSlotWritable(slot, isPro) && !findState(slot));
 
     const runAction = (actionName) => {
-        const actions = {load: () => loadOrReport(selectedState), overwrite: saveToSlot, export: exportSlot, delete: clearSlot};
+        const actions = {load: () => loadStateOrShowError(selectedState), overwrite: saveToSlot, export: exportSlot, delete: clearSlot};
 
         closePrompt();
         actions[actionName](selectedState.slot);
@@ -88,7 +88,7 @@ export const SlotList = ({game, states, navigation}) => {
                                 label="Load"
                                 aria-label="Load autosave"
                                 disabled={isLinked}
-                                onPress={() => loadOrReport(autosave)}
+                                onPress={() => loadStateOrShowError(autosave)}
                             />
                         )}
                     </SaveRow>

@@ -9,11 +9,11 @@ import {createTouchTracker} from '../../lib/controls/touchTracker.js';
 export const useTouchTracker = ({controls, profile, isDisabled, listeners}) => {
     const {haptics} = useServices();
     const heldMask = useSharedValue(0);
-    const latest = useLatestRef({...listeners, hapticStrength: profile.haptics});
+    const latestPropsRef = useLatestRef({...listeners, hapticStrength: profile.haptics});
 
     const tracker = useMemo(() => {
         const handleMaskChange = (mask, previousMask) => {
-            const {onButtonsChange, onRewindChange, onTouchStart, hapticStrength} = latest.current;
+            const {onButtonsChange, onRewindChange, onTouchStart, hapticStrength} = latestPropsRef.current;
             const changedMask = mask ^ previousMask;
 
             if (changedMask & ALL_BUTTONS_MASK) {
@@ -39,10 +39,10 @@ export const useTouchTracker = ({controls, profile, isDisabled, listeners}) => {
             controls,
             isFourWay: profile.fourWayDpad,
             onMaskChange: handleMaskChange,
-            onCommandPress: (command) => (command === COMMAND.MENU ? latest.current.onMenuPress?.() : latest.current.onFastForwardPress?.()),
-            onFastForwardLongPress: () => latest.current.onFastForwardLongPress?.(),
+            onCommandPress: (command) => (command === COMMAND.MENU ? latestPropsRef.current.onMenuPress?.() : latestPropsRef.current.onFastForwardPress?.()),
+            onFastForwardLongPress: () => latestPropsRef.current.onFastForwardLongPress?.(),
         });
-    }, [controls, profile.fourWayDpad, haptics, heldMask, latest]);
+    }, [controls, profile.fourWayDpad, haptics, heldMask, latestPropsRef]);
 
     // Runs as cleanup: when the controls are disabled, moved or unmounted.
     useEffect(() => (isDisabled ? undefined : tracker.releaseAll), [tracker, isDisabled]);

@@ -8,8 +8,8 @@ import {Text} from '../Text/Text.js';
 const HOLD_DURATION_MS = 1000;
 const WAKE_ACTIONS = [{name: 'activate'}];
 
-// A pocket can press Back as easily as it can tap.
-const ignoreBack = () => {};
+// Android's Back is ignored too, because it can be pressed by accident.
+const ignoreBackButton = () => {};
 
 const createStyles = (colors) => ({
     guard: {flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.edge, backgroundColor: colors.scrim},
@@ -33,7 +33,7 @@ export const TouchGuard = ({isVisible, title, onWake}) => {
     const {styles} = useAppTheme(createStyles);
 
     return (
-        <Overlay isVisible={isVisible} onClose={ignoreBack} animationIn="fadeIn" animationOut="fadeOut">
+        <Overlay isVisible={isVisible} onClose={ignoreBackButton} animationIn="fadeIn" animationOut="fadeOut">
             <View role="dialog" aria-modal aria-label="Touch guard" style={styles.guard}>
                 <StatusBar hidden />
                 <View style={styles.content}>

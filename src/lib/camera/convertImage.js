@@ -5,8 +5,8 @@ import {CAMERA_FRAME_SIZE, CAMERA_WHITE_LEVEL} from '../../interfaces/camera.js'
 const {width: FRAME_WIDTH, height: FRAME_HEIGHT} = CAMERA_FRAME_SIZE;
 const MAX_LUMA = 255;
 
-/** The share of pixels that may clip at each end, so that a lamp or a shadow does not set the exposure. */
-const CLIPPED_SHARE = 0.02;
+/** The fraction of pixels that may clip at each end, so that a lamp or a shadow does not set the exposure. */
+const CLIPPED_FRACTION = 0.02;
 
 /** Stretching a narrower range than this would amplify sensor noise into a picture. */
 const MIN_LUMA_SPAN = 48;
@@ -42,10 +42,10 @@ const cropAndScale = ({luma, width, height, bytesPerRow}) => {
     return pixels;
 };
 
-const findPercentile = (histogram, share) => {
+const findPercentile = (histogram, fraction) => {
     'worklet';
 
-    let remainingCount = share * FRAME_WIDTH * FRAME_HEIGHT;
+    let remainingCount = fraction * FRAME_WIDTH * FRAME_HEIGHT;
     let luma = 0;
 
     while (remainingCount > histogram[luma]) {
@@ -59,8 +59,8 @@ const findPercentile = (histogram, share) => {
 const buildToneCurve = (histogram) => {
     'worklet';
 
-    const darkest = findPercentile(histogram, CLIPPED_SHARE);
-    const measuredSpan = findPercentile(histogram, 1 - CLIPPED_SHARE) - darkest;
+    const darkest = findPercentile(histogram, CLIPPED_FRACTION);
+    const measuredSpan = findPercentile(histogram, 1 - CLIPPED_FRACTION) - darkest;
     const span = Math.max(measuredSpan, MIN_LUMA_SPAN);
     // A widened range extends downwards in proportion to its brightness, so a blank wall stays light and a covered lens dark.
     const blackPoint = darkest - ((span - measuredSpan) * darkest) / MAX_LUMA;

@@ -3,7 +3,7 @@ import {CODE_BREAKER_DECODER} from './decoders/codeBreaker.js';
 import {GAME_GENIE_DECODER} from './decoders/gameGenie.js';
 import {GBA_GAME_SHARK_DECODER} from './decoders/gbaGameShark.js';
 import {GB_GAME_SHARK_DECODER} from './decoders/gbGameShark.js';
-import {createLineReader, EVIDENCE, WARNING} from './decoders/lineReader.js';
+import {createLineReader, LINE_SCORE, WARNING} from './decoders/lineReader.js';
 import {getLineShapes} from './formats.js';
 import {parseCheatText} from './parseCheatText.js';
 
@@ -47,7 +47,7 @@ const decodeCheat = (system, {format, lines}, inheritedKeys) => {
         return createUnrunnableResult(format, {cause: WARNING.UNRECOGNIZED, lineIndex: 0});
     }
 
-    const getRank = (candidate) => candidate.score + (candidate.format === format ? EVIDENCE.WEAK : 0);
+    const getRank = (candidate) => candidate.score + (candidate.format === format ? LINE_SCORE.WEAK : 0);
     const best = decodeCandidates(parsed, inheritedKeys).reduce((highest, candidate) => (getRank(candidate) > getRank(highest) ? candidate : highest));
     const blockingWarning = findBlockingWarning(best);
 
@@ -66,7 +66,7 @@ const decodeCheat = (system, {format, lines}, inheritedKeys) => {
  * A cheat runs whole or not at all, because a write without its condition can corrupt a save.
  */
 export const decodeCheats = (system, cheats) => {
-    // Every earlier key stays a candidate, the latest first: a mistyped code can pass for a key, and must not break the entries after it.
+    // Every earlier key stays a candidate, the latest first: a mistyped code can decode as a key, and must not break the entries after it.
     const keysBySignature = new Map();
 
     return cheats.map((cheat) => {

@@ -118,7 +118,7 @@ export const parseCheatText = (text, lineShapes) => {
 
     if (!parsed) {
         // The shape that fitted the most rows is the intended one.
-        return results.reduce((furthest, result) => (result.error.lineNumber > furthest.error.lineNumber ? result : furthest));
+        return results.reduce((bestResult, result) => (result.error.lineNumber > bestResult.error.lineNumber ? result : bestResult));
     }
 
     return parsed.lines.length > MAX_LINE_COUNT ? {error: {cause: PARSE_ERROR.TOO_LONG}} : parsed;

@@ -10,7 +10,7 @@ export const CODE_ERROR = {...PARSE_ERROR, WRONG_SYSTEM: 'wrongSystem', WRONG_FO
 // The first half of a truncated GBA line has the length of a GB GameShark line. Its second digit is a RAM region.
 const GBA_ADDRESS_HALF_PATTERN = /^\w[23]0\w{5}$/;
 
-const USUAL_GB_CODE_TYPE = '01';
+const GB_WRITE_CODE_TYPE = '01';
 
 const PARSE_ERROR_MESSAGES = {
     [PARSE_ERROR.EMPTY]: () => 'Type or paste a code.',
@@ -69,9 +69,9 @@ const detectOtherSystemCode = (system, text, ownCode) => {
         return otherCode;
     }
 
-    const startsUnlikeGbCode = system !== 'gba' && ownCode.decoded.warning.lineIndex === 0 && !ownCode.lines[0].startsWith(USUAL_GB_CODE_TYPE);
+    const isFirstLineInvalidForGb = system !== 'gba' && ownCode.decoded.warning.lineIndex === 0 && !ownCode.lines[0].startsWith(GB_WRITE_CODE_TYPE);
 
-    return startsUnlikeGbCode || !otherCode.decoded.warning ? otherCode : null;
+    return isFirstLineInvalidForGb || !otherCode.decoded.warning ? otherCode : null;
 };
 
 const explainUnsupportedFormat = (system, format, text, earlierCheats) => {

@@ -16,7 +16,7 @@ const DEVICE_SCALE_RANGE = {min: 0.86, max: 1.15};
 const EDGE_MARGIN = {phone: 16, tablet: 28};
 
 /** The most that controls may take from the picture: of the height in portrait, and of the width in landscape. */
-const MAX_CONTROLS_SHARE = {portrait: 0.6, twoPanels: 0.62, onePanel: 0.48};
+const MAX_CONTROLS_FRACTION = {portrait: 0.6, twoPanels: 0.62, onePanel: 0.48};
 
 const insetScreen = ({width, height, insets}, margin) =>
     createRectFromEdges({
@@ -47,7 +47,7 @@ const arrangePortrait = ({width, system, preset, scale: maxScale, isTablet, safe
     const {sides, panels} = isFullWidth ? {sides: ['left'], panels: [preset.single]} : getSidePanels(preset);
     const ratio = PICTURE_RATIOS[system];
     const availableHeight = getBottom(bounds) - safeRect.y;
-    const maxHeight = availableHeight * MAX_CONTROLS_SHARE.portrait;
+    const maxHeight = availableHeight * MAX_CONTROLS_FRACTION.portrait;
     const measureAtScale = (scale) => measurePanels(panels, {system, scale, faceOffset: preset.faceOffset, maxWidth: Math.floor(bounds.width / panels.length)});
     // There is a gap above each row and half a gap under the last.
     const getGapCount = ({rowHeights}) => rowHeights.length + 0.5;
@@ -55,8 +55,8 @@ const arrangePortrait = ({width, system, preset, scale: maxScale, isTablet, safe
 
     const measurement = measureAtScale(findLargestScale(maxScale, (scale) => getHeight(measureAtScale(scale), preset.rowGap.min) <= maxHeight));
     const heightUnderPicture = availableHeight - STATUS_HEIGHT - (safeRect.width * ratio.height) / ratio.width;
-    const spareHeight = Math.min(heightUnderPicture, maxHeight) - measurement.contentHeight;
-    const rowGap = Math.floor(clamp(spareHeight / getGapCount(measurement), preset.rowGap.min, preset.rowGap.max));
+    const remainingHeight = Math.min(heightUnderPicture, maxHeight) - measurement.contentHeight;
+    const rowGap = Math.floor(clamp(remainingHeight / getGapCount(measurement), preset.rowGap.min, preset.rowGap.max));
     const bezelBottom = getBottom(bounds) - Math.floor(getHeight(measurement, rowGap));
     const panelWidth = isFullWidth ? bounds.width : measurement.width;
 
@@ -71,14 +71,14 @@ const arrangePortrait = ({width, system, preset, scale: maxScale, isTablet, safe
 const arrangeLandscape = ({width, height, system, preset, scale: maxScale, margin, safeRect, bounds}) => {
     const {sides, panels} = getSidePanels(preset);
     const padding = margin * 0.75;
-    const share = panels.length === 1 ? MAX_CONTROLS_SHARE.onePanel : MAX_CONTROLS_SHARE.twoPanels / 2;
+    const widthFraction = panels.length === 1 ? MAX_CONTROLS_FRACTION.onePanel : MAX_CONTROLS_FRACTION.twoPanels / 2;
     const measureAtScale = (scale) =>
-        measurePanels(panels, {system, scale, faceOffset: preset.faceOffset, maxWidth: Math.floor(bounds.width * share - padding)});
+        measurePanels(panels, {system, scale, faceOffset: preset.faceOffset, maxWidth: Math.floor(bounds.width * widthFraction - padding)});
     const getMaxRowGap = ({contentHeight, rowHeights}) => Math.floor((bounds.height - contentHeight) / (rowHeights.length - 1));
 
     const measurement = measureAtScale(findLargestScale(maxScale, (scale) => getMaxRowGap(measureAtScale(scale)) >= preset.rowGap.min));
     const rowGap = Math.min(getMaxRowGap(measurement), preset.rowGap.max);
-    const spareHeight = bounds.height - measurement.contentHeight - rowGap * (measurement.rowHeights.length - 1);
+    const remainingHeight = bounds.height - measurement.contentHeight - rowGap * (measurement.rowHeights.length - 1);
     const left = sides.includes('left') ? bounds.x + measurement.width + padding : 0;
     const right = sides.includes('right') ? getRight(bounds) - measurement.width - padding : width;
     const pictureArea = createRectFromEdges({
@@ -94,7 +94,7 @@ const arrangeLandscape = ({width, height, system, preset, scale: maxScale, margi
         controlArea: bounds,
         controls: positionPanels(measurement, {
             leftEdges: getPanelLeftEdges(sides, bounds, measurement.width),
-            top: bounds.y + Math.floor(spareHeight * preset.verticalAnchor),
+            top: bounds.y + Math.floor(remainingHeight * preset.verticalAnchor),
             width: measurement.width,
             rowGap,
         }),

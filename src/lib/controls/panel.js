@@ -78,8 +78,8 @@ const measureRow = (row, {scale: maxScale, faceOffset, maxWidth}) => {
     const scale = findLargestScale(maxScale, (candidate) => sumWithGaps(getMinWidths(candidate)) <= maxWidth);
     const minWidths = getMinWidths(scale);
     // Blocks keep a double gap where there is room for it.
-    const spareWidth = maxWidth - sumWithGaps(minWidths) - CONTROL_GAP * (row.length - 1);
-    const blocks = row.map((block, index) => measureBlock(block, {scale, faceOffset, maxWidth: minWidths[index] + spareWidth}));
+    const remainingWidth = maxWidth - sumWithGaps(minWidths) - CONTROL_GAP * (row.length - 1);
+    const blocks = row.map((block, index) => measureBlock(block, {scale, faceOffset, maxWidth: minWidths[index] + remainingWidth}));
     const preferredWidth = sumWithGaps(blocks.map(({width}) => width)) + CONTROL_GAP * (row.length - 1);
 
     return {blocks, width: Math.min(preferredWidth, maxWidth), height: Math.max(...blocks.map(({height}) => height))};
@@ -103,11 +103,11 @@ export const measurePanels = (panels, {system, ...options}) => {
 };
 
 const positionRow = ({blocks}, rect) => {
-    const spareWidth = rect.width - sumValues(blocks.map(({width}) => width));
+    const remainingWidth = rect.width - sumValues(blocks.map(({width}) => width));
 
     return blocks.flatMap((block, index) => {
-        const spareShare = blocks.length === 1 ? 0.5 : index / (blocks.length - 1);
-        const left = rect.x + spareWidth * spareShare + sumValues(blocks.slice(0, index).map(({width}) => width));
+        const offsetFraction = blocks.length === 1 ? 0.5 : index / (blocks.length - 1);
+        const left = rect.x + remainingWidth * offsetFraction + sumValues(blocks.slice(0, index).map(({width}) => width));
         const top = rect.y + (rect.height - block.height) / 2;
 
         return block.items.map(({id, size, target, x, y}) => ({

@@ -25,7 +25,7 @@ const identifyContent = (leadingBytes, name, size) => {
         return {kind: 'patch'};
     }
 
-    // A plain save has no signature and may hold anything, even bytes that pass for a header: only its name identifies it.
+    // A plain save has no signature and may hold anything, even bytes that parse as a header: only its name identifies it.
     if (isSaveContainer(leadingBytes) || (hasSaveExtension(name) && size <= MAX_SAVE_BYTES)) {
         return {kind: 'save'};
     }

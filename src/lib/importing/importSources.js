@@ -8,10 +8,10 @@ const isSameName = (first, second) => first.toLowerCase() === second.toLowerCase
 
 /** Prefers a game file of the same name in the save's directory, then one anywhere in the batch, then a library game with that title. */
 const findGameForSave = (save, batchGames, libraryGames) => {
-    const namesakes = batchGames.filter((game) => isSameName(getBaseName(game.name), getBaseName(save.name)));
+    const sameNameGames = batchGames.filter((game) => isSameName(getBaseName(game.name), getBaseName(save.name)));
     const candidates = [
-        namesakes.filter((game) => game.directory === save.directory),
-        namesakes,
+        sameNameGames.filter((game) => game.directory === save.directory),
+        sameNameGames,
         libraryGames.filter((game) => isSameName(game.title, getTitleFromFileName(save.name))),
     ].find((games) => games.length > 0);
 

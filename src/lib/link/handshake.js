@@ -2,8 +2,8 @@ import {sendRom} from '../session/loadGame.js';
 import {CLOSE_REASON, LINK_MODE} from './linkSession.js';
 import {MESSAGE, PROTOCOL_VERSION, createLinkError, getLinkFamily} from './protocol.js';
 
-/** `player` is `{name, title, system, fileHash}`. The guest speaks first, and the host's answer accepts it. */
-export const sendHello = (connection, player) => connection.send({type: MESSAGE.HELLO, protocolVersion: PROTOCOL_VERSION, ...player});
+/** `player` is `{name, title, system, fileHash}`. The guest sends its hello first, and the host replies with one to accept. */
+export const sendHello = (connection, player) => connection.sendMessage({type: MESSAGE.HELLO, protocolVersion: PROTOCOL_VERSION, ...player});
 
 export const assertSameFamily = (player, peer) => {
     if (getLinkFamily(peer.system) !== getLinkFamily(player.system)) {
@@ -13,7 +13,7 @@ export const assertSameFamily = (player, peer) => {
 
 /** Resolves to whether the page now holds a copy of the peer's machine. */
 const exchangeMachines = async (services, connection, peerGame) => {
-    const machine = await connection.exchange({type: MESSAGE.MACHINE, ...(await services.session.call('captureLinkMachine'))});
+    const machine = await connection.exchangeMessages({type: MESSAGE.MACHINE, ...(await services.session.call('captureLinkMachine'))});
 
     try {
         await sendRom(services, peerGame.filePath);
@@ -31,10 +31,10 @@ const exchangeMachines = async (services, connection, peerGame) => {
 export const negotiateMode = async (services, connection, peerGame) => {
     const {coreVersion, isMirrorable} = await services.session.call('prepareLink');
     const canMirror = isMirrorable && peerGame !== undefined;
-    const peerOffer = await connection.exchange({type: MESSAGE.OFFER, coreVersion, canMirror});
+    const peerOffer = await connection.exchangeMessages({type: MESSAGE.OFFER, coreVersion, canMirror});
     const isMirrorAgreed = canMirror && peerOffer.canMirror && peerOffer.coreVersion === coreVersion;
     const hasMirror = isMirrorAgreed && (await exchangeMachines(services, connection, peerGame));
-    const peerReady = await connection.exchange({type: MESSAGE.READY, hasMirror});
+    const peerReady = await connection.exchangeMessages({type: MESSAGE.READY, hasMirror});
 
     return hasMirror && peerReady.hasMirror ? LINK_MODE.MIRRORED : LINK_MODE.TRANSFER;
 };

@@ -67,7 +67,7 @@ export const createLinkController = (services) => {
     };
 
     const receiveHello = async (peerConnection) => {
-        const peer = await peerConnection.receive(MESSAGE.HELLO);
+        const peer = await peerConnection.receiveMessage(MESSAGE.HELLO);
 
         peerConnection.assertOpen();
         updateRecord({state: LINK_STATE.CONNECTING, reason: null, ...getPeerFields(peer)});
@@ -177,7 +177,7 @@ export const createLinkController = (services) => {
         }
     };
 
-    session.on('linkMessage', (message) => record.state === LINK_STATE.LINKED && connection.send(message));
+    session.on('linkMessage', (message) => record.state === LINK_STATE.LINKED && connection.sendMessage(message));
     session.on('linkPeerPause', (isPeerPaused) => record.state === LINK_STATE.LINKED && updateRecord({isPeerPaused}));
     session.on('linkFailure', (reason) => connection?.close(reason));
     session.on('linkGameStop', end);

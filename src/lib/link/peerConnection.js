@@ -8,8 +8,8 @@ const MAX_QUEUED_MESSAGE_COUNT = 32;
 const SILENCE_TIMEOUT_MS = {HANDSHAKE: 10_000, PLAYING: 2500, PAUSED: 60_000};
 
 /**
- * Speaks the protocol over the `link` service's current connection: validation, heartbeat and closing. `onClose(reason)` is called once.
- * The handshake pulls messages with `receive`, and `streamMessages` then pushes the rest.
+ * Implements the protocol over the `link` service's current connection: validation, heartbeat and closing. `onClose(reason)` is called once.
+ * The handshake pulls messages with `receiveMessage`, and `streamMessages` then pushes the rest.
  */
 export const openPeerConnection = (link, onClose) => {
     const queuedMessages = [];
@@ -19,7 +19,7 @@ export const openPeerConnection = (link, onClose) => {
     let silenceMs = 0;
     let isOpen = true;
 
-    const send = (message) => {
+    const sendMessage = (message) => {
         if (isOpen) {
             link.send(JSON.stringify(message));
         }
@@ -30,7 +30,7 @@ export const openPeerConnection = (link, onClose) => {
             return;
         }
 
-        send({type: MESSAGE.CLOSE, reason});
+        sendMessage({type: MESSAGE.CLOSE, reason});
         isOpen = false;
         clearInterval(heartbeatTimer);
         subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -54,7 +54,9 @@ export const openPeerConnection = (link, onClose) => {
     };
 
     const queueMessage = (message) => {
-        if (queuedMessages.push(message) > MAX_QUEUED_MESSAGE_COUNT) {
+        queuedMessages.push(message);
+
+        if (queuedMessages.length > MAX_QUEUED_MESSAGE_COUNT) {
             throw new Error(`The peer sent more than ${MAX_QUEUED_MESSAGE_COUNT} messages ahead of the handshake`);
         }
 
@@ -78,19 +80,19 @@ export const openPeerConnection = (link, onClose) => {
         }
     };
 
-    // Silence is counted in timer callbacks, not by the clock, so the time that this app spends suspended is not held against the peer.
+    // Silence is counted in timer callbacks, not by the clock, so the time that this app spends suspended does not count towards the timeout.
     const handleHeartbeatTimer = () => {
         silenceMs += HEARTBEAT_INTERVAL_MS;
 
         if (silenceMs > timeoutMs) {
             close(CLOSE_REASON.CONNECTION_LOST);
         } else {
-            send({type: MESSAGE.HEARTBEAT});
+            sendMessage({type: MESSAGE.HEARTBEAT});
         }
     };
 
     /** Resolves to the next message. Rejects if its type is not `expectedType`, or if the connection closes. */
-    const receive = async (expectedType) => {
+    const receiveMessage = async (expectedType) => {
         if (isOpen && queuedMessages.length === 0) {
             await new Promise((resolve) => {
                 wakeReceiver = resolve;
@@ -107,10 +109,10 @@ export const openPeerConnection = (link, onClose) => {
     };
 
     /** Sends `message`, and resolves to the peer's message of the same type. */
-    const exchange = (message) => {
-        send(message);
+    const exchangeMessages = (message) => {
+        sendMessage(message);
 
-        return receive(message.type);
+        return receiveMessage(message.type);
     };
 
     const streamMessages = (listener) => {
@@ -122,5 +124,5 @@ export const openPeerConnection = (link, onClose) => {
     const heartbeatTimer = setInterval(handleHeartbeatTimer, HEARTBEAT_INTERVAL_MS);
     const subscriptions = [link.onMessage(handleText), link.onDrop(() => close(CLOSE_REASON.CONNECTION_LOST))];
 
-    return {send, receive, exchange, streamMessages, assertOpen, close};
+    return {sendMessage, receiveMessage, exchangeMessages, streamMessages, assertOpen, close};
 };

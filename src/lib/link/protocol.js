@@ -33,58 +33,63 @@ const FAMILIES = {gb: 'gb', gbc: 'gb', gba: 'gba'};
 
 export const getLinkFamily = (system) => FAMILIES[system];
 
-/** Cuts a device name or game title to the length that a peer accepts, leaving no half of a surrogate pair. */
+/** Truncates a device name or game title to the length that a peer accepts, leaving no half of a surrogate pair. */
 export const truncateLabel = (text) => text.slice(0, MAX_LABEL_LENGTH).replace(/[\ud800-\udbff]$/, '');
 
-const allowInteger = (maximum) => (value) => Number.isInteger(value) && value >= 0 && value <= maximum;
-const allowString = (maxLength) => (value) => typeof value === 'string' && value.length <= maxLength;
-const allowValues = (values) => (value) => values.includes(value);
-const allowMissing = (isValid) => (value) => value === undefined || isValid(value);
-const allowArray = (maxLength, isValid) => (value) => Array.isArray(value) && value.length <= maxLength && value.every(isValid);
-const allowObject = (fields) => (value) => typeof value === 'object' && value !== null && Object.keys(fields).every((name) => fields[name](value[name]));
+const createIntegerValidator = (maximum) => (value) => Number.isInteger(value) && value >= 0 && value <= maximum;
+const createStringValidator = (maxLength) => (value) => typeof value === 'string' && value.length <= maxLength;
+const createEnumValidator = (values) => (value) => values.includes(value);
+const createOptionalValidator = (isValid) => (value) => value === undefined || isValid(value);
+const createArrayValidator = (maxLength, isValid) => (value) => Array.isArray(value) && value.length <= maxLength && value.every(isValid);
+const createObjectValidator = (fields) => (value) =>
+    typeof value === 'object' && value !== null && Object.keys(fields).every((name) => fields[name](value[name]));
 
-const isBoolean = allowValues([true, false]);
-const isCount = allowInteger(Number.MAX_SAFE_INTEGER);
-const isWord = allowInteger(0xffffffff);
-const isToken = allowString(MAX_TOKEN_LENGTH);
+const isBoolean = createEnumValidator([true, false]);
+const isCount = createIntegerValidator(Number.MAX_SAFE_INTEGER);
+const isWord = createIntegerValidator(0xffffffff);
+const isToken = createStringValidator(MAX_TOKEN_LENGTH);
 
 const PLAYER_FIELDS = {
-    name: allowString(MAX_LABEL_LENGTH),
-    title: allowString(MAX_LABEL_LENGTH),
-    system: allowValues(Object.keys(FAMILIES)),
+    name: createStringValidator(MAX_LABEL_LENGTH),
+    title: createStringValidator(MAX_LABEL_LENGTH),
+    system: createEnumValidator(Object.keys(FAMILIES)),
     fileHash: (value) => typeof value === 'string' && /^[0-9a-f]{40}$/.test(value),
 };
 
 const PROGRESS_FIELDS = {cycle: isCount, isMultiplayerReady: isBoolean, isSerialOutHigh: isBoolean};
 
-export const isValidAdvertisement = allowObject(PLAYER_FIELDS);
+export const isValidAdvertisement = createObjectValidator(PLAYER_FIELDS);
 
-export const isValidCheatList = allowArray(
+export const isValidCheatList = createArrayValidator(
     MAX_CHEAT_COUNT,
-    allowObject({format: isToken, lines: allowArray(MAX_CHEAT_LINE_COUNT, isToken), enabled: isBoolean}),
+    createObjectValidator({format: isToken, lines: createArrayValidator(MAX_CHEAT_LINE_COUNT, isToken), enabled: isBoolean}),
 );
 
 const MESSAGE_FIELDS = {
     [MESSAGE.HELLO]: PLAYER_FIELDS,
     [MESSAGE.OFFER]: {coreVersion: isCount, canMirror: isBoolean},
     [MESSAGE.MACHINE]: {
-        stateBase64: allowString(MAX_MESSAGE_BYTE_LENGTH),
+        stateBase64: createStringValidator(MAX_MESSAGE_BYTE_LENGTH),
         cheats: isValidCheatList,
-        overrides: allowObject({saveType: allowMissing(isToken), clock: allowMissing(isToken), hasClock: allowMissing(isBoolean)}),
+        overrides: createObjectValidator({
+            saveType: createOptionalValidator(isToken),
+            clock: createOptionalValidator(isToken),
+            hasClock: createOptionalValidator(isBoolean),
+        }),
         wallTime: isCount,
     },
     [MESSAGE.READY]: {hasMirror: isBoolean},
     [MESSAGE.HEARTBEAT]: {},
-    [MESSAGE.CLOSE]: {reason: allowValues(Object.values(CLOSE_REASON))},
+    [MESSAGE.CLOSE]: {reason: createEnumValidator(Object.values(CLOSE_REASON))},
     [MESSAGE.PAUSE]: {isPaused: isBoolean},
-    [MESSAGE.INPUT]: {frameIndex: isCount, mask: allowInteger(MAX_BUTTON_MASK)},
+    [MESSAGE.INPUT]: {frameIndex: isCount, mask: createIntegerValidator(MAX_BUTTON_MASK)},
     [MESSAGE.CHECKSUM]: {value: isWord},
     [MESSAGE.PROGRESS]: PROGRESS_FIELDS,
-    [MESSAGE.TRANSFER]: {...PROGRESS_FIELDS, sequence: isCount, value: isWord, bitCount: allowValues([8, MULTIPLAYER_BIT_COUNT, 32])},
+    [MESSAGE.TRANSFER]: {...PROGRESS_FIELDS, sequence: isCount, value: isWord, bitCount: createEnumValidator([8, MULTIPLAYER_BIT_COUNT, 32])},
     [MESSAGE.REPLY]: {...PROGRESS_FIELDS, sequence: isCount, value: isWord},
 };
 
-const MESSAGE_VALIDATORS = new Map(Object.entries(MESSAGE_FIELDS).map(([type, fields]) => [type, allowObject(fields)]));
+const MESSAGE_VALIDATORS = new Map(Object.entries(MESSAGE_FIELDS).map(([type, fields]) => [type, createObjectValidator(fields)]));
 
 /** An error that closes the link with the CLOSE_REASON `closeReason`. */
 export const createLinkError = (closeReason, message) => Object.assign(new Error(message), {closeReason});

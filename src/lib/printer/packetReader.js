@@ -59,7 +59,9 @@ export const createPacketReader = (handlePacket) => {
     };
 
     const advanceFrame = () => {
-        if (++silentFrameCount > TIMEOUT_FRAME_COUNT) {
+        silentFrameCount++;
+
+        if (silentFrameCount > TIMEOUT_FRAME_COUNT) {
             reset();
         }
     };

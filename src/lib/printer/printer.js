@@ -42,7 +42,7 @@ export const createPrinter = ({onStrip, hasPaper}) => {
         isDataComplete = false;
     };
 
-    const initialize = () => {
+    const initializePrinter = () => {
         clearBuffer();
         isJammed = false;
         isCompletionUnreported = false;
@@ -54,7 +54,7 @@ export const createPrinter = ({onStrip, hasPaper}) => {
         queuedSheets = [];
         remainingPrintFrameCount = 0;
 
-        return initialize();
+        return initializePrinter();
     };
 
     const receiveData = ({data, isCompressed}) => {
@@ -118,7 +118,7 @@ export const createPrinter = ({onStrip, hasPaper}) => {
 
     // Each handler returns the error flags of its packet.
     const commandHandlers = {
-        [COMMAND.INITIALIZE]: initialize,
+        [COMMAND.INITIALIZE]: initializePrinter,
         [COMMAND.PRINT]: startPrinting,
         [COMMAND.DATA]: receiveData,
         [COMMAND.CANCEL]: cancelPrinting,

@@ -2,7 +2,7 @@ import {deflateSync} from 'node:zlib';
 
 import {concatBytes, encodeLittleEndian} from './bytes.js';
 
-const prefixLength = (bytes) => concatBytes(encodeLittleEndian(bytes.length, 4), bytes);
+const addLengthPrefix = (bytes) => concatBytes(encodeLittleEndian(bytes.length, 4), bytes);
 
 export const buildRzipSave = (save, {chunkSize = 0x20000, declaredSize = save.length} = {}) => {
     const chunks = Array.from({length: Math.ceil(save.length / chunkSize)}, (_, index) => save.subarray(index * chunkSize, (index + 1) * chunkSize));
@@ -11,16 +11,16 @@ export const buildRzipSave = (save, {chunkSize = 0x20000, declaredSize = save.le
         '#RZIPv\x01#',
         encodeLittleEndian(chunkSize, 4),
         encodeLittleEndian(declaredSize, 8),
-        ...chunks.map((chunk) => prefixLength(deflateSync(chunk))),
+        ...chunks.map((chunk) => addLengthPrefix(deflateSync(chunk))),
     );
 };
 
 export const buildSharkPortSave = (save) =>
     concatBytes(
-        prefixLength('SharkPortSave'),
+        addLengthPrefix('SharkPortSave'),
         encodeLittleEndian(0x000f0000, 4),
-        ...['Title', '1/2/2003', 'Some notes'].map(prefixLength),
-        prefixLength(concatBytes(new Uint8Array(0x1c), save)),
+        ...['Title', '1/2/2003', 'Some notes'].map(addLengthPrefix),
+        addLengthPrefix(concatBytes(new Uint8Array(0x1c), save)),
         new Uint8Array(4),
     );
 

@@ -48,7 +48,7 @@ const encodeEntry = (entry, headerOffset, isZip64) => {
     };
 };
 
-/** Each entry is `{path, bytes}`; `method`, `flags`, `size`, `crc32`, `data` and `extra` replace what an honest writer would store. */
+/** Each entry is `{path, bytes}`; `method`, `flags`, `size`, `crc32`, `data` and `extra` replace the correct values. */
 export const buildZip = (entries, {comment = '', diskIndex = 0, isZip64 = false} = {}) => {
     let directoryOffset = 0;
     const records = entries.map((entry) => {

@@ -13,7 +13,7 @@ import {
     PREDICATE,
 } from '../operations.js';
 import {checkAddress, createIndexedRomPatch, decodeDirective, decodeMarkerLine, decodeRepeatedWrite, decodeWrite} from './gbaShared.js';
-import {EVIDENCE} from './lineReader.js';
+import {LINE_SCORE} from './lineReader.js';
 
 const WRITE_SUBTYPE = {FILL: 0, POINTER: 1, ADD: 2};
 const CONDITION_SUBTYPE = {NEXT_LINE: 0, NEXT_TWO_LINES: 1, BLOCK: 2};
@@ -112,7 +112,7 @@ const decodeZeroPrefixedCode = (reader, commandWord) => {
     const command = unpackCommand(commandWord);
     const decodeParameterLine = (decodeLine) => reader.readParameterLines(1)?.flatMap(decodeLine) ?? [];
 
-    reader.addScore(EVIDENCE.STRONG);
+    reader.addScore(LINE_SCORE.STRONG);
 
     if (command.opcode === SLOWDOWN_OPCODE) {
         return decodeDirective(reader, DIRECTIVE.SLOWDOWN);

@@ -3,7 +3,7 @@ import {FORMAT, LINE_SHAPE} from '../formats.js';
 import {KEY_MASK} from '../memoryMap.js';
 import {COMPARISON, createCondition, createDirective, createMemoryPredicate, createModify, DIRECTIVE, MODIFIER, PREDICATE} from '../operations.js';
 import {ADDRESS_MASK, checkAddress, decodeDirective, decodeRepeatedWrite, decodeWrite} from './gbaShared.js';
-import {EVIDENCE} from './lineReader.js';
+import {LINE_SCORE} from './lineReader.js';
 
 const CODE_TYPE = {GAME_ID: 0x0, HOOK: 0x1, WRITE_BYTE: 0x3, SLIDE: 0x4, DATA_LIST: 0x5, WRITE_HALFWORD: 0x8, KEY_CHANGE: 0x9, KEY_CONDITION: 0xd};
 const MODIFIERS_BY_TYPE = {0x2: MODIFIER.OR, 0x6: MODIFIER.AND, 0xe: MODIFIER.ADD};
@@ -29,7 +29,7 @@ const decodeDataList = (reader, address, halfwordCount) =>
 
 const decodeKeyChange = (reader, line) => {
     // Any line that starts with 9 is a valid key, so one wrong decryption in 16 yields one. Published keys are plain.
-    reader.addScore(reader.result.isEncrypted ? EVIDENCE.NEGATIVE : EVIDENCE.WEAK);
+    reader.addScore(reader.result.isEncrypted ? LINE_SCORE.NEGATIVE : LINE_SCORE.WEAK);
     reader.changeKey(line);
 
     return [createDirective(DIRECTIVE.KEY_CHANGE)];
@@ -40,7 +40,7 @@ const decodeKeyCondition = (reader, address, keyMask) => {
         return reader.rejectLine();
     }
 
-    reader.addScore(EVIDENCE.STRONG);
+    reader.addScore(LINE_SCORE.STRONG);
 
     return [createCondition({type: PREDICATE.KEYS, keyMask: keyMask & KEY_MASK}, reader.readOperations(1))];
 };

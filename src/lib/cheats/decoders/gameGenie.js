@@ -1,7 +1,7 @@
 import {FORMAT, LINE_SHAPE} from '../formats.js';
 import {GB_MEMORY, isInRange} from '../memoryMap.js';
 import {createRomPatch} from '../operations.js';
-import {EVIDENCE} from './lineReader.js';
+import {LINE_SCORE} from './lineReader.js';
 
 const ADDRESS_XOR_MASK = 0xf000;
 const COMPARE_XOR_MASK = 0xba;
@@ -17,7 +17,7 @@ const decodeCode = (reader) => {
         return reader.rejectLine();
     }
 
-    reader.addScore(EVIDENCE.STRONG);
+    reader.addScore(LINE_SCORE.STRONG);
 
     return [createRomPatch(address, 1, digitsAbc >> 4, compareValue)];
 };

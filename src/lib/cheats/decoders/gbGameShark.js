@@ -1,7 +1,7 @@
 import {FORMAT, LINE_SHAPE} from '../formats.js';
 import {GB_MEMORY, isInRange} from '../memoryMap.js';
 import {createWrite, MAPPED_BANK} from '../operations.js';
-import {EVIDENCE, WARNING} from './lineReader.js';
+import {LINE_SCORE, WARNING} from './lineReader.js';
 
 const MAPPED_BANK_TYPES = [0x00, 0x01];
 const BANK_TYPE = {CARTRIDGE_RAM: 0x8, WORK_RAM: 0x9};
@@ -27,7 +27,7 @@ const decodeCode = (reader) => {
     const address = ((word & 0xff) << 8) | ((word >>> 8) & 0xff);
     const isKnownType = MAPPED_BANK_TYPES.includes(type) || Object.values(BANK_TYPE).includes(type >> 4);
 
-    reader.addScore(EVIDENCE.STRONG);
+    reader.addScore(LINE_SCORE.STRONG);
 
     if (!isKnownType || isInRange(GB_MEMORY.ROM, address)) {
         reader.addWarning(WARNING.UNUSUAL);

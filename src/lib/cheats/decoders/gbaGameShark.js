@@ -2,7 +2,7 @@ import {GAME_SHARK_CIPHER} from '../ciphers/tea.js';
 import {FORMAT, LINE_SHAPE} from '../formats.js';
 import {COMPARISON, createCondition, createMemoryPredicate, createModify, DIRECTIVE, MODIFIER, PREDICATE, truncateValue} from '../operations.js';
 import {ADDRESS_MASK, checkAddress, createIndexedRomPatch, decodeDirective, decodeMarkerLine, decodeWrite} from './gbaShared.js';
-import {EVIDENCE} from './lineReader.js';
+import {LINE_SCORE} from './lineReader.js';
 
 const CODE_TYPE = {
     WRITE_BYTE: 0x0,
@@ -63,7 +63,7 @@ const decodeRomPatch = (reader, left, right) => {
         return reader.rejectLine();
     }
 
-    reader.addScore(EVIDENCE.STRONG);
+    reader.addScore(LINE_SCORE.STRONG);
 
     return [createIndexedRomPatch(left, right)];
 };

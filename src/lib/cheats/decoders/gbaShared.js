@@ -1,6 +1,6 @@
 import {GBA_MEMORY, isInRange} from '../memoryMap.js';
 import {createDirective, createRomPatch, createWrite, DIRECTIVE} from '../operations.js';
-import {EVIDENCE, WARNING} from './lineReader.js';
+import {LINE_SCORE, WARNING} from './lineReader.js';
 
 export const ADDRESS_MASK = 0x0fffffff;
 
@@ -8,15 +8,15 @@ const KEY_CHANGE_MARKER = 0xdeadface;
 const GAME_ID_MARKER = 0x001dc0de;
 
 const RANGE_SCORES = [
-    {range: GBA_MEMORY.EXTERNAL_WORK_RAM, score: EVIDENCE.STRONG},
-    {range: GBA_MEMORY.INTERNAL_WORK_RAM, score: EVIDENCE.STRONG},
-    {range: GBA_MEMORY.IO, score: EVIDENCE.STRONG},
-    {range: GBA_MEMORY.PALETTE, score: EVIDENCE.MODERATE},
-    {range: GBA_MEMORY.VIDEO_RAM, score: EVIDENCE.WEAK},
-    {range: GBA_MEMORY.OBJECT_ATTRIBUTES, score: EVIDENCE.MODERATE},
-    {range: GBA_MEMORY.SAVE_RAM, score: EVIDENCE.WEAK},
+    {range: GBA_MEMORY.EXTERNAL_WORK_RAM, score: LINE_SCORE.STRONG},
+    {range: GBA_MEMORY.INTERNAL_WORK_RAM, score: LINE_SCORE.STRONG},
+    {range: GBA_MEMORY.IO, score: LINE_SCORE.STRONG},
+    {range: GBA_MEMORY.PALETTE, score: LINE_SCORE.MODERATE},
+    {range: GBA_MEMORY.VIDEO_RAM, score: LINE_SCORE.WEAK},
+    {range: GBA_MEMORY.OBJECT_ATTRIBUTES, score: LINE_SCORE.MODERATE},
+    {range: GBA_MEMORY.SAVE_RAM, score: LINE_SCORE.WEAK},
     // One random address in eight lies in ROM.
-    {range: GBA_MEMORY.ROM, score: EVIDENCE.NEGATIVE},
+    {range: GBA_MEMORY.ROM, score: LINE_SCORE.NEGATIVE},
 ];
 
 /** Scores an access to `address`..`lastAddress`, and warns unless it stays within one memory. */
@@ -59,7 +59,7 @@ export const decodeRepeatedWrite = (reader, address, byteCount, value, {count, a
 export const createIndexedRomPatch = (indexWord, value) => createRomPatch(GBA_MEMORY.ROM.start + (indexWord & 0xffffff) * 2, 2, value);
 
 export const decodeDirective = (reader, directive) => {
-    reader.addScore(EVIDENCE.STRONG);
+    reader.addScore(LINE_SCORE.STRONG);
 
     return [createDirective(directive)];
 };

@@ -8,9 +8,9 @@ export const WARNING = {
 };
 
 /** How strongly a decoded line suggests that the format and key are the right ones. */
-export const EVIDENCE = {STRONG: 12, MODERATE: 6, WEAK: 2, NEGATIVE: -3};
+export const LINE_SCORE = {STRONG: 12, MODERATE: 6, WEAK: 2, NEGATIVE: -3};
 
-const WARNING_SCORES = {[WARNING.UNRECOGNIZED]: -24, [WARNING.INCOMPLETE]: -8, [WARNING.UNUSUAL]: EVIDENCE.NEGATIVE};
+const WARNING_SCORES = {[WARNING.UNRECOGNIZED]: -24, [WARNING.INCOMPLETE]: -8, [WARNING.UNUSUAL]: LINE_SCORE.NEGATIVE};
 
 // Real codes are full of zero digits, and a wrong decryption is not.
 const countZeroDigits = (word, digitCount) => word.toString(16).padStart(digitCount, '0').split('0').length - 1;

@@ -36,10 +36,10 @@ export function* applyIpsPatch(source, patch) {
         targetSize = Math.max(targetSize, offset + length);
 
         if (targetSize > target.length) {
-            const grownTarget = new Uint8Array(targetSize * 2);
+            const resizedTarget = new Uint8Array(targetSize * 2);
 
-            grownTarget.set(target);
-            target = grownTarget;
+            resizedTarget.set(target);
+            target = resizedTarget;
         }
 
         if (bytes) {

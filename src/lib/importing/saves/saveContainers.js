@@ -10,7 +10,7 @@ const SHARKPORT_TEXT_FIELD_COUNT = 3; // title, date, notes
 const SHARKPORT_GAME_INFO_BYTE_LENGTH = 0x1c;
 const GAMESHARK_SP_DATA_OFFSET = 0x430;
 
-// Deflate expands at most 1,032 times, so a chunk that lies about its size is caught after about 1 MiB.
+// Deflate expands at most 1,032 times, so a chunk that exceeds its declared size is caught after about 1 MiB.
 const INFLATE_INPUT_BYTE_LENGTH = KIB;
 
 const inflateChunk = (chunk, onData) => {
