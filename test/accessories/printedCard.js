@@ -1,9 +1,6 @@
-import upngModule from '@pdf-lib/upng';
 import {getPixel, paintBitmap} from '../../dev/cartridges/graphics/bitmap.js';
 import {PHOTO_INSET, paintCard} from '../../dev/cartridges/snapBooth/art.js';
-
-// Jest unwraps this CommonJS package's default export, and Node does not.
-const UPNG = upngModule.default ?? upngModule;
+import {decodePng} from '../support/decodePng.js';
 
 const SCALE = 4;
 const GRAYS = [255, 170, 85, 0];
@@ -17,9 +14,8 @@ export const compareWithPrintedCard = (pngBytes, cameraFrame) => {
 
         return GRAYS[isInPhoto ? 3 - cameraFrame[photoY * 128 + photoX] : getPixel(card, x, y)];
     });
-    const image = UPNG.decode(Uint8Array.from(pngBytes).buffer);
-    const {width, height} = image;
-    const wrongPixels = new Uint32Array(UPNG.toRGBA8(image)[0]).filter((color, index) => {
+    const {width, height, rgbaPixels} = decodePng(Buffer.from(pngBytes).toString('base64'));
+    const wrongPixels = rgbaPixels.filter((color, index) => {
         const gray = getPixel(expectedCard, Math.floor((index % width) / SCALE), Math.floor(index / width / SCALE));
 
         return color !== 0xff000000 + gray * 0x010101;

@@ -1,10 +1,8 @@
-import {DEMO_CARTRIDGES} from '../../dev/cartridges/index.js';
+import {buildDemo} from '../support/demoCartridges.js';
 import {runCartridge} from './runCartridge.js';
 
 const STARTUP_FRAME_COUNT = 15;
 const JUMP_FRAME_COUNT = 50;
-
-const buildDemo = (id) => DEMO_CARTRIDGES.find((demo) => demo.id === id).build();
 
 const startGame = (system, cartridge, battery) => {
     const game = runCartridge(system, cartridge, battery);

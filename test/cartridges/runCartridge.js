@@ -1,5 +1,6 @@
 import {createGbCore} from '../../modules/cores/gb/index.js';
 import {createGbaCore} from '../../modules/cores/gba/index.js';
+import {createVariableReader} from '../support/variableReader.js';
 
 /** Powers on a built cartridge, and returns functions that play it and read its variables by name. */
 export const runCartridge = (system, {rom, symbols}, battery) => {
@@ -18,9 +19,5 @@ export const runCartridge = (system, {rom, symbols}, battery) => {
         return core.runFrame();
     };
 
-    const readBytes = (name, byteLength) => Array.from({length: byteLength}, (_, offset) => core.inspect().peek(symbols[name] + offset));
-
-    const readVariable = (name, byteLength = 1) => readBytes(name, byteLength).reduceRight((value, byte) => value * 256 + byte, 0);
-
-    return {core, runFrames, readBytes, readVariable};
+    return {core, runFrames, ...createVariableReader(core, symbols)};
 };

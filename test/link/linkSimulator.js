@@ -7,18 +7,14 @@ import {parseMessage} from '../../src/lib/link/protocol.js';
 import {captureMachine, restoreMachine} from '../../src/session/link/mirrorMachine.js';
 import {createMirroredLink} from '../../src/session/link/mirroredLink.js';
 import {createTransferLink} from '../../src/session/link/transferLink.js';
+import {createVariableReader} from '../support/variableReader.js';
 
 const FRAME_OPTIONS = {video: false, audio: false};
 const HOST = {createCore, getWallTime: () => 0};
 
 const createDevice = ({system, rom, symbols}) => {
     const core = createCore(system);
-
-    const readVariable = (name, byteLength = 1) => {
-        const {peek} = core.inspect();
-
-        return Buffer.from(Array.from({length: byteLength}, (_, offset) => peek(symbols[name] + offset))).readUIntLE(0, byteLength);
-    };
+    const {readVariable} = createVariableReader(core, symbols);
 
     core.load(rom);
 

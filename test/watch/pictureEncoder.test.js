@@ -1,7 +1,8 @@
 import {runAllSteps} from '../../src/database/saveFile.js';
 import {FRAME_HEADER_LENGTH, MAX_MESSAGE_LENGTH} from '../../src/lib/watch/protocol.js';
 import {QUALITY_LEVELS, encodeAtLevelInSteps, encodeWithinBudgetInSteps} from '../../src/session/watch/pictureEncoder.js';
-import {createNoisePicture, createPicture, decodePng} from './pictures.js';
+import {decodePng} from '../support/decodePng.js';
+import {createNoisePicture, createPicture} from './pictures.js';
 
 const COLOR_TYPE_PALETTE = 3;
 const WHITE = 0xffffffff;

@@ -2,7 +2,8 @@ import {FRAME_DURATION_MS} from '../../src/interfaces/core.js';
 import {WATCH_STATUS} from '../../src/interfaces/watch.js';
 import {STREAM_STATE} from '../../src/lib/watch/protocol.js';
 import {MAX_IN_FLIGHT_PICTURE_COUNT, createStreamer} from '../../src/session/watch/streamer.js';
-import {createNoisePicture, createPicture, decodePng} from './pictures.js';
+import {decodePng} from '../support/decodePng.js';
+import {createNoisePicture, createPicture} from './pictures.js';
 import {createSimulatedWatch} from './watchSimulation.js';
 
 const THIRTY_TWO_COLORS = 0x80c0c0;

@@ -3,7 +3,7 @@ import {BUTTON, COMMAND} from '../../src/lib/controls/buttons.js';
 import {FACE_STATE} from '../../src/lib/watch/watchClient.js';
 import {SESSION_STATE} from '../../src/session/sessionState.js';
 import {buildDemo} from '../support/appDriver.js';
-import {decodePng} from './pictures.js';
+import {decodePng} from '../support/decodePng.js';
 import {startWatchSimulation} from './watchSimulation.js';
 
 const {rom, system, symbols} = buildDemo('moss-hollow');

@@ -2,12 +2,11 @@ import {constants, deflateRawSync} from 'node:zlib';
 
 import CRC32 from 'crc-32';
 
+import {MIB} from '../../../src/lib/importing/limits.js';
 import {concatBytes, encodeLittleEndian} from './bytes.js';
 
 export const ZIP_FLAG = {ENCRYPTED: 1, DATA_DESCRIPTOR: 8};
 export const ZIP_METHOD = {STORED: 0, DEFLATED: 8, LZMA: 14};
-
-const MIB = 1024 * 1024;
 
 const encodeFields = (byteCount, ...values) => values.flatMap((value) => encodeLittleEndian(value, byteCount));
 
