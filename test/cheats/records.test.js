@@ -1,3 +1,4 @@
+import {createCloudStandIn} from '../../dev/standIns/cloud.js';
 import {createFilesStandIn} from '../../dev/standIns/files.js';
 import {createRecordsStandIn} from '../../dev/standIns/records.js';
 import {SAVE_REASON} from '../../src/database/saveEntry.js';
@@ -14,6 +15,7 @@ const createPlatformServices = () => {
     let idCount = 0;
 
     return {
+        cloud: createCloudStandIn(),
         files: createFilesStandIn(),
         records: createRecordsStandIn(),
         purchases: {subscribe: jest.fn(), getEntitlement: async () => ({pro: false})},
