@@ -28,7 +28,7 @@ const createPlatformServices = () => {
 const startWithSavedGame = async (platformServices = createPlatformServices()) => {
     const {store, services} = await startRuntime(platformServices);
 
-    store.dispatch(gameAdded({id: GAME_ID, system: 'gba'}));
+    store.dispatch(gameAdded({id: GAME_ID, system: 'gba', filePath: 'games/game/game.rom'}));
     await store.dispatch(importBatterySave({gameId: GAME_ID, bytes: new Uint8Array(512).fill(7)}));
 
     return {
@@ -95,6 +95,6 @@ test('deleting a game deletes its cheats', async () => {
     await dispatch(addCheat(CHEAT_FIELDS));
     expect(await services.records.getAllKeys()).toContain(`cheats/${GAME_ID}`);
 
-    await dispatch(deleteGame(GAME_ID));
+    await dispatch(deleteGame(GAME_ID)).unwrap();
     expect(await services.records.getAllKeys()).not.toContain(`cheats/${GAME_ID}`);
 });
