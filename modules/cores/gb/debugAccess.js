@@ -1,9 +1,12 @@
 import {getVideoRamIndex, getWorkRamIndex, readMemory} from './bus/memoryMap.js';
 import {readPort, writePort} from './bus/ports.js';
 import {getRamIndex, loadRamByte, storeRamByte} from './cartridge/banks.js';
+import * as ADDRESS from './constants/address.js';
+import * as CPU from './fields/cpu.js';
+import * as PAIR from './fields/pair.js';
+import * as REGISTER from './fields/register.js';
+import * as TIME from './fields/time.js';
 import {refreshDerivedState} from './machine.js';
-import {ADDRESS} from './registers.js';
-import {CPU, PAIR, REGISTER, TIME} from './state.js';
 import {invalidateObjectBands} from './video/objectBands.js';
 
 // Access from outside the machine, for cheats and tests. It takes no time and ignores locks.
@@ -16,10 +19,12 @@ const selectBank = (bank) => (bank === MAPPED_BANK ? undefined : bank);
 const peekPort = (machine, port) => {
     machine.peekSnapshot = machine.state.createSnapshot(machine.peekSnapshot);
 
+    const {writeCount} = machine.screen;
     const value = readPort(machine, port, machine.times[TIME.NOW]);
 
     machine.state.restoreSnapshot(machine.peekSnapshot);
     machine.hasFrameEnded = false;
+    machine.screen.writeCount = writeCount;
     refreshDerivedState(machine);
 
     return value;

@@ -1,4 +1,4 @@
-import {TIME} from './state.js';
+import * as TIME from './fields/time.js';
 
 // The divider is a counter of machine cycles. A "tap" is one of its bits, named by the log2 of its period in cycles.
 const DIV_REGISTER_TAP = 6;

@@ -1,8 +1,8 @@
 import {syncOamDma} from './dma/oamDma.js';
 import {handleVramDmaEvent} from './dma/vramDma.js';
+import * as EVENT from './fields/event.js';
 import {scheduleEvent} from './scheduler.js';
 import {handleSerialEvent} from './serial.js';
-import {EVENT} from './state.js';
 import {handleTimerEvent} from './timer.js';
 import {NEVER} from './timing.js';
 import {handleBlankFrame, handleVerticalBlank} from './video/control.js';

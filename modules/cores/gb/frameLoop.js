@@ -1,8 +1,13 @@
 import {SAMPLE_RATE} from '../shared/sound/stepSynthesizer.js';
+import {activateMachine} from './bus/directAccess.js';
 import {runCpu} from './cpu/control.js';
+import * as MAPPER from './fields/mapper.js';
+import * as SERIAL from './fields/serial.js';
+import * as SYSTEM from './fields/system.js';
+import * as TIME from './fields/time.js';
+import * as WALL_TIME from './fields/wallTime.js';
 import {rebaseClock} from './scheduler.js';
 import {requestPeerReply, syncSerial} from './serial.js';
-import {MAPPER, SERIAL, SYSTEM, TIME, WALL_TIME} from './state.js';
 import {syncTimer} from './timer.js';
 import {FRAME_TICKS, TICKS_PER_DOT, convertToDots} from './timing.js';
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from './video/geometry.js';
@@ -78,6 +83,7 @@ export const runMachine = (machine, dotCount, options, result) => {
         requestPeerReply(machine);
     }
 
+    activateMachine(machine);
     runCpu(machine, startTime + Math.ceil(Math.min(dotCount, MAX_RUN_DOTS)) * TICKS_PER_DOT);
     result.cyclesRun = convertToDots(times[TIME.NOW] - startTime);
     result.frameEnded = machine.hasFrameEnded;

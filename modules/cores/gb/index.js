@@ -1,3 +1,4 @@
+import {refreshCachedRom} from './bus/romCache.js';
 import {createBatterySave, loadBatterySave} from './cartridge/batterySave.js';
 import {createCartridge} from './cartridge/cartridge.js';
 import {warmUpInterpreter} from './cpu/warmUp.js';
@@ -69,9 +70,7 @@ export const createGbCore = (system, {now = Date.now, cameraFrame = null} = {}) 
             readByte: (address, bank) => peekByte(getMachine(), address & 0xffff, bank),
             writeByte: (address, value, bank) => pokeByte(getMachine(), address & 0xffff, value & 0xff, bank),
             getRom: () => getMachine().rom,
-
-            // The interpreter reads the ROM in place and caches nothing from it.
-            handleRomChanged: () => {},
+            handleRomChanged: (offset, byteLength) => refreshCachedRom(getMachine().rom, offset, byteLength),
             getKeys: () => heldKeys,
             setVerticalBlankHook: (callback) => {
                 host.verticalBlankHook = callback;

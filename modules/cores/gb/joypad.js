@@ -1,6 +1,7 @@
+import * as INTERRUPT from './constants/interrupt.js';
+import * as IO from './constants/io.js';
+import * as SYSTEM from './fields/system.js';
 import {requestInterrupt} from './interrupts.js';
-import {INTERRUPT, IO} from './registers.js';
-import {SYSTEM} from './state.js';
 
 const JOYP = {LINES: 0x0f, DESELECT_DIRECTIONS: 0x10, DESELECT_BUTTONS: 0x20, UNUSED_BITS: 0xc0};
 

@@ -1,14 +1,15 @@
 import {createMachineState} from '../shared/machineState.js';
-import {UNMAPPED, updateDirectAccess} from './bus/memoryMap.js';
+import {updateDirectAccess} from './bus/directAccess.js';
 import {listPorts} from './bus/ports.js';
 import {updateRomOffsets} from './cartridge/cartridge.js';
 import {isColorGame} from './cartridge/header.js';
 import {createInterpreterCalls} from './cpu/interpreter.js';
 import {findNextEvent} from './scheduler.js';
 import {createSound} from './sound/index.js';
-import {MAX_LINE_OBJECTS, defineStateParts} from './state.js';
+import {defineStateParts} from './state.js';
 import {selectTiming} from './systemClock.js';
 import {MONOCHROME_TIMING} from './timing.js';
+import {MAX_LINE_OBJECTS} from './video/geometry.js';
 import {createObjectBands, invalidateObjectBands} from './video/objectBands.js';
 import {ALL_PALETTES} from './video/palettes.js';
 import {createScreen} from './video/screen.js';
@@ -62,7 +63,6 @@ export const createMachine = (systemName, cartridge, host) => {
         pairs: createAlias(Uint16Array, views.registers),
         registerWords: createAlias(Int32Array, views.registers),
         paletteColors: createAlias(Uint16Array, views.paletteRam),
-        romView: createAlias(DataView, cartridge.rom),
         workRamView: createAlias(DataView, views.workRam),
         ioView: createAlias(DataView, views.io),
 
@@ -71,13 +71,10 @@ export const createMachine = (systemName, cartridge, host) => {
         nextEvent: 0,
         nextEventTime: 0,
         isBusShared: false,
-        directRomEnd: 0,
         objectBands: createObjectBands(),
         romOffsets: new Int32Array(2),
-        workRamOffsets: new Int32Array(16).fill(UNMAPPED),
 
         // Working values and output of the current run.
-        deadline: 0,
         stableTicks: 0,
         lineObjects: new Int32Array(MAX_LINE_OBJECTS),
         peekSnapshot: undefined,

@@ -1,8 +1,11 @@
 import {getLogo} from './cartridge/header.js';
+import * as IO from './constants/io.js';
+import * as KEY1 from './constants/key1.js';
+import * as LCDC from './constants/lcdc.js';
+import * as MAPPER from './fields/mapper.js';
+import * as TIME from './fields/time.js';
 import {refreshDerivedState} from './machine.js';
-import {IO} from './registers.js';
 import {DISTANT_PAST} from './scheduler.js';
-import {MAPPER, TIME} from './state.js';
 import {NEVER, TICKS_PER_DOT} from './timing.js';
 import {startVideo} from './video/control.js';
 import {FIRST_OBJECT_PALETTE, WHITE} from './video/palettes.js';

@@ -1,4 +1,5 @@
-import {TIME} from './state.js';
+import {deadline} from './cpu/sharedMemory.js';
+import * as TIME from './fields/time.js';
 import {NEVER} from './timing.js';
 
 /** Timestamps older than this are all "long ago"; the floor keeps them from wrapping. */
@@ -6,8 +7,8 @@ export const DISTANT_PAST = -0x1000000;
 const DIVIDER_PERIOD_TICKS = 0x20000;
 
 /** Makes the interpreter return after the current instruction. */
-export const interruptExecution = (machine) => {
-    machine.deadline = DISTANT_PAST;
+export const interruptExecution = () => {
+    deadline[0] = DISTANT_PAST;
 };
 
 export const findNextEvent = (machine) => {
@@ -33,7 +34,7 @@ export const scheduleEvent = (machine, event, time) => {
     machine.events[event] = time;
 
     if (time < machine.nextEventTime) {
-        interruptExecution(machine);
+        interruptExecution();
     }
 
     if (time <= machine.nextEventTime || event === machine.nextEvent) {

@@ -1,8 +1,12 @@
+import * as INTERRUPT from './constants/interrupt.js';
+import * as IO from './constants/io.js';
+import {OPEN_BUS} from './constants/memory.js';
 import {countTapEdges, getTapEdgeTime, isTapHigh} from './divider.js';
+import * as EVENT from './fields/event.js';
+import * as SERIAL from './fields/serial.js';
+import * as TIME from './fields/time.js';
 import {requestInterrupt} from './interrupts.js';
-import {INTERRUPT, IO, OPEN_BUS} from './registers.js';
 import {interruptExecution, scheduleEvent} from './scheduler.js';
-import {EVENT, SERIAL, TIME} from './state.js';
 import {NEVER} from './timing.js';
 
 const SC = {INTERNAL_CLOCK: 0x01, FAST_CLOCK: 0x02, UNUSED_BITS: 0x7c, TRANSFER: 0x80};
@@ -62,7 +66,7 @@ export const requestPeerReply = (machine) => {
 
     machine.serial[SERIAL.IS_WAITING] = reply === null ? 1 : 0;
     machine.serial[SERIAL.INCOMING] = (reply ?? OPEN_BUS) & 0xff;
-    interruptExecution(machine);
+    interruptExecution();
 };
 
 export const writeSerialControl = (machine, value, time) => {

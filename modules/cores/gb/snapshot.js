@@ -1,6 +1,6 @@
+import * as TIME from './fields/time.js';
 import {refreshDerivedState} from './machine.js';
 import {DISTANT_PAST} from './scheduler.js';
-import {TIME} from './state.js';
 import {NEVER} from './timing.js';
 
 /** Beyond the end of the longest camera capture. */
@@ -35,5 +35,6 @@ export const loadSnapshot = (machine, snapshot) => {
     machine.state.restoreSnapshot(snapshot);
     machine.isOutputOpen = false;
     machine.hasSaveChanged = false;
+    machine.screen.writeCount = 0;
     refreshDerivedState(machine);
 };

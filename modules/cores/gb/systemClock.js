@@ -1,6 +1,7 @@
-import {IO, KEY1} from './registers.js';
+import * as IO from './constants/io.js';
+import * as KEY1 from './constants/key1.js';
+import * as TIME from './fields/time.js';
 import {clockSerialOnDividerReset, scheduleSerial} from './serial.js';
-import {TIME} from './state.js';
 import {clockTimerOnDividerReset, scheduleTimer} from './timer.js';
 import {COLOR_TIMING, DOUBLE_SPEED_TIMING, MONOCHROME_TIMING, convertToDots} from './timing.js';
 import {delayVideo} from './video/control.js';

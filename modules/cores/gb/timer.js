@@ -1,8 +1,10 @@
+import * as INTERRUPT from './constants/interrupt.js';
+import * as IO from './constants/io.js';
 import {countTapEdges, getTapEdgeTime, isTapHigh} from './divider.js';
+import * as EVENT from './fields/event.js';
+import * as TIME from './fields/time.js';
 import {requestInterrupt} from './interrupts.js';
-import {INTERRUPT, IO} from './registers.js';
 import {scheduleEvent} from './scheduler.js';
-import {EVENT, TIME} from './state.js';
 import {NEVER} from './timing.js';
 
 const TAC_ENABLE = 0x04;

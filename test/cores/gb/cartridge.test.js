@@ -140,6 +140,32 @@ describe('cartridge clock', () => {
 
         expect([readMinutes(core), core.batterySave().length]).toEqual([4, RAM_BYTE_LENGTH + 48]);
     });
+
+    describe('a HuC3 footer of 17 bytes', () => {
+        const CURRENT_TIME_OFFSET = RAM_BYTE_LENGTH + 8;
+
+        const loadShortFooter = ({minute, day, elapsedMinutes}) => {
+            const battery = new Uint8Array(RAM_BYTE_LENGTH + 17);
+            const footer = new DataView(battery.buffer, RAM_BYTE_LENGTH);
+
+            footer.setUint32(0, EPOCH / 1000, true);
+            footer.setUint16(8, minute, true);
+            footer.setUint16(10, day, true);
+
+            return loadClockReader(TYPE.HUC3, {battery, now: () => EPOCH + elapsedMinutes * MINUTE});
+        };
+
+        test('gives the game its minute plus the time since its timestamp', () => {
+            expect(readMinutes(loadShortFooter({minute: 3, day: 0, elapsedMinutes: 2}))).toBe(5);
+        });
+
+        test('is saved again as 136 bytes with the same minute and day', () => {
+            const save = loadShortFooter({minute: 0x321, day: 0x654, elapsedMinutes: 0}).batterySave();
+
+            expect(save).toHaveLength(RAM_BYTE_LENGTH + 136);
+            expect([...save.subarray(CURRENT_TIME_OFFSET, CURRENT_TIME_OFFSET + 3)]).toEqual([0x21, 0x43, 0x65]);
+        });
+    });
 });
 
 describe('camera cartridge', () => {

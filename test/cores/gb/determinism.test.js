@@ -1,6 +1,6 @@
 import {DEMO_CARTRIDGES} from '../../../dev/cartridges/index.js';
 import {HEADER, isColorGame} from '../../../modules/cores/gb/cartridge/header.js';
-import {IO} from '../../../modules/cores/gb/registers.js';
+import * as IO from '../../../modules/cores/gb/constants/io.js';
 import {createRandomSource} from '../gba/randomSource.js';
 import {createBankedRom, fillRandomly, findFirstDifference, loadCore, loadProgram, runFrames} from './harness.js';
 
@@ -125,6 +125,19 @@ describe('random programs', () => {
 
         expectSameState(core, reference);
     });
+
+    test.each(SEEDS)('random device accesses with seed %i give one state in mid-line, drawn or not', (seed) => {
+        const SLICE_COUNT = 20;
+        const SLICE_DOTS = 1001;
+        const rom = createRandomRom(seed, fillWithDeviceAccesses);
+        const [reference, core] = [loadCore(rom, {system: getSystem(seed)}), loadCore(rom, {system: getSystem(seed)})];
+
+        for (let slice = 0; slice < SLICE_COUNT; slice++) {
+            reference.runCycles(SLICE_DOTS);
+            core.runCycles(SLICE_DOTS, SILENT);
+            expectSameState(core, reference);
+        }
+    });
 });
 
 describe('loadState', () => {
@@ -138,7 +151,7 @@ describe('loadState', () => {
     };
 
     test.each([
-        ['cut', () => loadProgram('nop').saveState().subarray(0, 100), /bytes/],
+        ['truncated', () => loadProgram('nop').saveState().subarray(0, 100), /bytes/],
         ['from another game', () => loadProgram('inc a').saveState(), /different ROM/],
         ['from another system', () => loadProgram('nop', {system: 'gbc'}).saveState(), /not from system/],
         ['out of range', createStateWithBadClock, /out of range/],

@@ -1,4 +1,4 @@
-import {INTERRUPT} from '../../../modules/cores/gb/registers.js';
+import * as INTERRUPT from '../../../modules/cores/gb/constants/interrupt.js';
 import {createBusDriver, loadProgram, runProgram} from './harness.js';
 
 describe('timer', () => {

@@ -2,11 +2,12 @@ import {buildGbRom} from '../../../dev/cartridges/gb/rom.js';
 import {readBus, writeBus} from '../../../modules/cores/gb/bus/bus.js';
 import {createCartridge} from '../../../modules/cores/gb/cartridge/cartridge.js';
 import {HEADER} from '../../../modules/cores/gb/cartridge/header.js';
+import * as ADDRESS from '../../../modules/cores/gb/constants/address.js';
+import * as IO from '../../../modules/cores/gb/constants/io.js';
 import {runEventsBefore} from '../../../modules/cores/gb/events.js';
 import {createGbCore} from '../../../modules/cores/gb/index.js';
 import {createMachine} from '../../../modules/cores/gb/machine.js';
 import {powerOn} from '../../../modules/cores/gb/postBoot.js';
-import {ADDRESS, IO} from '../../../modules/cores/gb/registers.js';
 
 export const BANK_BYTE_LENGTH = 0x4000;
 export const FRAME_DOTS = 70224;

@@ -1,5 +1,9 @@
-import {ATTRIBUTE, INTERRUPT, IO, LCDC, STAT} from '../../../modules/cores/gb/registers.js';
-import {VIDEO} from '../../../modules/cores/gb/state.js';
+import * as ATTRIBUTE from '../../../modules/cores/gb/constants/attribute.js';
+import * as INTERRUPT from '../../../modules/cores/gb/constants/interrupt.js';
+import * as IO from '../../../modules/cores/gb/constants/io.js';
+import * as LCDC from '../../../modules/cores/gb/constants/lcdc.js';
+import * as STAT from '../../../modules/cores/gb/constants/stat.js';
+import * as VIDEO from '../../../modules/cores/gb/fields/video.js';
 import {TRANSFER_START} from '../../../modules/cores/gb/video/geometry.js';
 import {startLine} from '../../../modules/cores/gb/video/lineCounter.js';
 import {drawLine} from '../../../modules/cores/gb/video/lineRenderer.js';

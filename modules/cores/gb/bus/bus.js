@@ -1,10 +1,11 @@
 import {writeMapperRegister} from '../cartridge/cartridge.js';
+import * as ADDRESS from '../constants/address.js';
+import {OPEN_BUS} from '../constants/memory.js';
 import {limitStableTicks} from '../cpu/pollingLoop.js';
 import {hasDmaConflict, readDuringDma, syncOamDma, writeDuringDma} from '../dma/oamDma.js';
-import {ADDRESS, OPEN_BUS} from '../registers.js';
 import {isVideoRamReadable, readOam, writeOam, writeVideoRam} from '../video/memoryAccess.js';
 import {corruptOamBySteppedRead} from '../video/oamCorruption.js';
-import {getWorkRamIndex, readMemory, readRom} from './memoryMap.js';
+import {getWorkRamIndex, readMemory} from './memoryMap.js';
 import {readPort, writePort} from './ports.js';
 
 // Here and in every device, `time` is the start of the machine cycle that makes the access.
@@ -21,10 +22,6 @@ const isTakenByDma = (machine, address, time) => {
 };
 
 export const readBus = (machine, address, time) => {
-    if (address < machine.directRomEnd) {
-        return readRom(machine, address);
-    }
-
     if (address >= ADDRESS.IO) {
         return address >= ADDRESS.HIGH_RAM ? machine.io[address & 0xff] : readPort(machine, address & 0xff, time);
     }

@@ -1,10 +1,13 @@
+import * as INTERRUPT from '../constants/interrupt.js';
+import * as IO from '../constants/io.js';
+import * as KEY1 from '../constants/key1.js';
+import {OPEN_BUS} from '../constants/memory.js';
 import {limitStableTicks} from '../cpu/pollingLoop.js';
 import {readDivider} from '../divider.js';
 import {startOamDma, syncOamDma} from '../dma/oamDma.js';
 import {writeVramDmaAddress, writeVramDmaControl} from '../dma/vramDma.js';
 import {runEventsBefore} from '../events.js';
 import {writeJoypad} from '../joypad.js';
-import {INTERRUPT, IO, KEY1, OPEN_BUS} from '../registers.js';
 import {interruptExecution} from '../scheduler.js';
 import {syncSerial, writeSerialControl} from '../serial.js';
 import {resetDivider} from '../systemClock.js';
@@ -14,7 +17,7 @@ import {writeDrawingRegister, writeLcdControl, writeWindowY} from '../video/cont
 import {readPaletteData, writePaletteData} from '../video/memoryAccess.js';
 import {writeLineCompare, writeStatSources} from '../video/statInterrupt.js';
 import {readLine, readStatus} from '../video/status.js';
-import {updateDirectAccess} from './memoryMap.js';
+import {mapWorkRamPages} from './directAccess.js';
 
 // A port is `{read(machine, time, port), write(machine, value, time, port)}`.
 
@@ -63,12 +66,12 @@ const readInterruptFlags = (machine, time) => {
 const writeInterruptFlags = (machine, value, time) => {
     runEventsBefore(machine, time + machine.timing.flagWrite);
     machine.io[IO.IF] = value | ~INTERRUPT.ALL;
-    interruptExecution(machine);
+    interruptExecution();
 };
 
 const writeInterruptEnable = (machine, value) => {
     machine.io[IO.IE] = value;
-    interruptExecution(machine);
+    interruptExecution();
 };
 
 /** The byte that OAM DMA copies in this cycle still comes from the old bank. */
@@ -76,7 +79,7 @@ const defineBankPort = (bankBits) =>
     definePort((machine, value, time, port) => {
         syncOamDma(machine, time + machine.timing.cycle);
         machine.io[port] = value | ~bankBits;
-        updateDirectAccess(machine);
+        mapWorkRamPages(machine);
     });
 
 const defineRange = (start, end, port) => Object.fromEntries(Array.from({length: end - start}, (_, index) => [start + index, port]));
@@ -143,9 +146,7 @@ export const listPorts = (isColor, isColorMode) => {
 };
 
 export const readPort = (machine, port, time) => {
-    if (machine.isBusShared) {
-        syncOamDma(machine, time);
-    }
+    syncOamDma(machine, time);
 
     // Games poll these two, and a direct call is much cheaper than one through the table.
     if (port === IO.STAT) {
@@ -162,9 +163,6 @@ export const readPort = (machine, port, time) => {
 };
 
 export const writePort = (machine, port, value, time) => {
-    if (machine.isBusShared) {
-        syncOamDma(machine, time);
-    }
-
+    syncOamDma(machine, time);
     machine.ports[port].write(machine, value, time, port);
 };

@@ -1,8 +1,7 @@
-import {ADDRESS, OPEN_BUS} from '../registers.js';
-import {MAPPER} from '../state.js';
+import * as ADDRESS from '../constants/address.js';
+import {OPEN_BUS, RAM_BANK_BYTE_LENGTH} from '../constants/memory.js';
+import * as MAPPER from '../fields/mapper.js';
 
-export const ROM_BANK_BYTE_LENGTH = 0x4000;
-export const RAM_BANK_BYTE_LENGTH = 0x2000;
 export const RAM_ENABLE_KEY = 0x0a;
 
 /** Most mappers decode the top address bits into these four registers. */

@@ -1,5 +1,6 @@
 import {limitStableTicks} from '../cpu/pollingLoop.js';
-import {MAPPER, TIME} from '../state.js';
+import * as MAPPER from '../fields/mapper.js';
+import * as TIME from '../fields/time.js';
 import {defineMapper, getRamIndex, loadRamByte, writeBankedRam} from './banks.js';
 import {CAMERA_REGISTER, captureImage, getCaptureCycles} from './cameraSensor.js';
 

@@ -1,6 +1,7 @@
 import {getGbCartridgeType} from '../../../../src/lib/cartridge/gbCartridgeTypes.js';
-import {ADDRESS, OPEN_BUS} from '../registers.js';
-import {RAM_BANK_BYTE_LENGTH, ROM_BANK_BYTE_LENGTH} from './banks.js';
+import {mapRomPages} from '../bus/directAccess.js';
+import * as ADDRESS from '../constants/address.js';
+import {OPEN_BUS, RAM_BANK_BYTE_LENGTH, ROM_BANK_BYTE_LENGTH} from '../constants/memory.js';
 import {CAMERA, CAMERA_RAM_BYTE_LENGTH} from './camera.js';
 import {HEADER, getLogo} from './header.js';
 import {HUC1} from './huc1.js';
@@ -65,6 +66,7 @@ export const updateRomOffsets = (machine) => {
 
     romOffsets[0] = (cartridge.mapper.getLowRomBank(machine) * ROM_BANK_BYTE_LENGTH) & (rom.length - 1);
     romOffsets[1] = ((cartridge.mapper.getHighRomBank(machine) * ROM_BANK_BYTE_LENGTH) & (rom.length - 1)) - ADDRESS.BANKED_ROM;
+    mapRomPages(machine);
 };
 
 export const writeMapperRegister = (machine, address, value, time) => {

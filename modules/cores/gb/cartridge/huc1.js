@@ -1,4 +1,4 @@
-import {MAPPER} from '../state.js';
+import * as MAPPER from '../fields/mapper.js';
 import {defineMapper, getRamIndex, loadRamByte, storeRamByte} from './banks.js';
 
 export const INFRARED_ACCESS = 0x0e;

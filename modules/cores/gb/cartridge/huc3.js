@@ -1,5 +1,5 @@
-import {OPEN_BUS} from '../registers.js';
-import {MAPPER} from '../state.js';
+import {OPEN_BUS} from '../constants/memory.js';
+import * as MAPPER from '../fields/mapper.js';
 import {RAM_ENABLE_KEY, defineMapper, getRamIndex, loadRamByte, writeBankedRam} from './banks.js';
 import {INFRARED_ACCESS, NO_INFRARED_LIGHT} from './huc1.js';
 import {HUC3_CLOCK, executeClockCommand} from './huc3Clock.js';

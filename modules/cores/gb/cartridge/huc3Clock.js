@@ -1,4 +1,6 @@
-import {MAPPER, TIME, WALL_TIME} from '../state.js';
+import * as MAPPER from '../fields/mapper.js';
+import * as TIME from '../fields/time.js';
+import * as WALL_TIME from '../fields/wallTime.js';
 import {unpackNibbles} from './banks.js';
 import {countElapsedPeriods, createFooterView, getWallTime, loadTimestamp, writeTimestamp} from './wallTime.js';
 

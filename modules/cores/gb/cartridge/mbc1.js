@@ -1,4 +1,4 @@
-import {MAPPER} from '../state.js';
+import * as MAPPER from '../fields/mapper.js';
 import {defineMapper} from './banks.js';
 
 const getSecondaryBank = ({mapper}) => mapper[MAPPER.RAM_BANK] & 3;

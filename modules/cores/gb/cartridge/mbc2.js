@@ -1,5 +1,5 @@
-import {ADDRESS} from '../registers.js';
-import {MAPPER} from '../state.js';
+import * as ADDRESS from '../constants/address.js';
+import * as MAPPER from '../fields/mapper.js';
 import {defineMapper, writeBankedRam} from './banks.js';
 
 const ROM_BANK_SELECT = 0x100;

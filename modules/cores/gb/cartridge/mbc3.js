@@ -1,5 +1,5 @@
-import {OPEN_BUS} from '../registers.js';
-import {MAPPER} from '../state.js';
+import {OPEN_BUS} from '../constants/memory.js';
+import * as MAPPER from '../fields/mapper.js';
 import {MAPPER_REGISTERS, defineMapper, isRamEnabled, readBankedRam, storeRegister, writeBankedRam} from './banks.js';
 import {CLOCK_REGISTER_COUNT, MBC3_CLOCK, latchClock, readClockRegister, writeClockRegister} from './mbc3Clock.js';
 

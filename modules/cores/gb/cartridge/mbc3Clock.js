@@ -1,4 +1,5 @@
-import {TIME, WALL_TIME} from '../state.js';
+import * as TIME from '../fields/time.js';
+import * as WALL_TIME from '../fields/wallTime.js';
 import {SECOND_MILLISECONDS, countElapsedPeriods, createFooterView, getWallTime, loadTimestamp, writeTimestamp} from './wallTime.js';
 
 // `machine.mapperMemory` holds the five running registers, then their latched copies.

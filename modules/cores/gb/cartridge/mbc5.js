@@ -1,4 +1,4 @@
-import {MAPPER} from '../state.js';
+import * as MAPPER from '../fields/mapper.js';
 import {MAPPER_REGISTERS, defineMapper} from './banks.js';
 
 const HIGH_BANK_BIT_SELECT = 0x1000;

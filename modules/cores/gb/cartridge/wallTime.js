@@ -1,4 +1,5 @@
-import {TIME, WALL_TIME} from '../state.js';
+import * as TIME from '../fields/time.js';
+import * as WALL_TIME from '../fields/wallTime.js';
 import {TICKS_PER_MILLISECOND} from '../timing.js';
 
 export const SECOND_MILLISECONDS = 1000;

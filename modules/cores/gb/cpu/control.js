@@ -1,18 +1,32 @@
 import {writeBus} from '../bus/bus.js';
+import * as CPU_MODE from '../constants/cpuMode.js';
+import * as IO from '../constants/io.js';
 import {runVramDma} from '../dma/vramDma.js';
 import {runEventsBefore} from '../events.js';
+import * as CPU from '../fields/cpu.js';
+import * as PAIR from '../fields/pair.js';
+import * as SERIAL from '../fields/serial.js';
+import * as TIME from '../fields/time.js';
+import * as VRAM_DMA from '../fields/vramDma.js';
 import {getPendingInterrupts} from '../interrupts.js';
-import {IO} from '../registers.js';
-import {CPU, CPU_MODE, PAIR, SERIAL, TIME, VRAM_DMA} from '../state.js';
 import {interpret} from './interpreter.js';
 import {prefetchOpcode, stepLowPowerMode} from './lowPower.js';
+import {deadline, workRamOffsets} from './sharedMemory.js';
 
 const FIRST_VECTOR = 0x40;
 const VECTOR_BYTE_LENGTH = 8;
 
 const pushByte = (machine, value, time) => {
-    machine.pairs[PAIR.SP]--;
-    writeBus(machine, machine.pairs[PAIR.SP], value, time);
+    const address = (machine.pairs[PAIR.SP] - 1) & 0xffff;
+    const workRamIndex = address + workRamOffsets[address >> 12];
+
+    machine.pairs[PAIR.SP] = address;
+
+    if (workRamIndex >= 0) {
+        machine.workRam[workRamIndex] = value;
+    } else {
+        writeBus(machine, address, value, time);
+    }
 };
 
 /** Takes five cycles. The vector is chosen between the two pushes, so a push onto IE can cancel it and jump to 0. */
@@ -39,7 +53,7 @@ const dispatchInterrupt = (machine) => {
 const runInstructions = (machine, endTime) => {
     const {cpu} = machine;
 
-    machine.deadline = Math.min(endTime, machine.nextEventTime - machine.timing.interruptSample + 1);
+    deadline[0] = Math.min(endTime, machine.nextEventTime - machine.timing.interruptSample + 1);
 
     // EI lets one more instruction run before an interrupt can be taken.
     if (cpu[CPU.IS_ENABLE_PENDING]) {
@@ -47,7 +61,7 @@ const runInstructions = (machine, endTime) => {
         cpu[CPU.IME] = 1;
 
         if (getPendingInterrupts(machine) !== 0) {
-            machine.deadline = machine.times[TIME.NOW];
+            deadline[0] = machine.times[TIME.NOW];
         }
     }
 

@@ -1,4 +1,5 @@
-import {PAIR, REGISTER} from '../state.js';
+import * as PAIR from '../fields/pair.js';
+import * as REGISTER from '../fields/register.js';
 import {
     DISABLE_INTERRUPTS,
     ENABLE_INTERRUPTS,

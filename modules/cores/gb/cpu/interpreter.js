@@ -1,11 +1,15 @@
 import {readBus, readBusWhileStepping, writeBus} from '../bus/bus.js';
 import {readPort, writePort} from '../bus/ports.js';
-import {ADDRESS} from '../registers.js';
-import {CPU, PAIR, TIME} from '../state.js';
+import * as ADDRESS from '../constants/address.js';
+import * as CPU from '../fields/cpu.js';
+import * as PAIR from '../fields/pair.js';
+import * as TIME from '../fields/time.js';
 import {NEVER} from '../timing.js';
 import {corruptOamByWrite} from '../video/oamCorruption.js';
 import {INSTRUCTIONS} from './instructionSet.js';
+import {emitRomIndex, emitWorkRamIndex} from './microOperations.js';
 import {countSkippablePasses, getSkippableTicks} from './pollingLoop.js';
+import * as sharedMemory from './sharedMemory.js';
 
 const BYTE_LENGTHS = Uint8Array.from({length: 0x100}, (_, opcode) => INSTRUCTIONS.find(({opcodes}) => opcodes.includes(opcode)).byteLength);
 
@@ -33,35 +37,44 @@ const emitCase = ({opcodes, byteLength, source}) => `${opcodes.map((opcode) => `
 /** An iteration that changes no memory and ends with the registers it began with will repeat until one of its inputs changes. */
 const SKIP_POLLING_LOOP = `
     pairs[${PAIR.PC}] = pc;
-    if ((changes | (words[0] ^ loop[0]) | (words[1] ^ loop[1]) | (words[2] ^ loop[2])) === 0) {
-        time = (time + calls.getSkippableTicks(machine, time - loop[3], time)) | 0;
+    if ((changes | (words[0] ^ loopStart[0]) | (words[1] ^ loopStart[1]) | (words[2] ^ loopStart[2])) === 0) {
+        time = (time + calls.getSkippableTicks(machine, time - loopStart[3], time)) | 0;
     }
-    ${emitRegisterCopy('loop', 'words')}
-    loop[3] = time;
+    ${emitRegisterCopy('loopStart', 'words')}
+    loopStart[3] = time;
     changes = 0;
     machine.stableTicks = ${NEVER};`;
 
-/** Where fetches have no side effect, one 32-bit load gets the whole instruction. */
-const FETCH_NEXT_INSTRUCTION = `
-    if (pc < machine.directRomEnd && (pc & 0x3fff) < 0x3ffd) {
-        instruction = romView.getInt32(pc + romOffsets[pc >> 14], true);
-    } else if (pc >= ${ADDRESS.HIGH_RAM} && pc < 0xfffd) {
-        instruction = machine.ioView.getInt32(pc & 0xff, true);
+const FETCH_THROUGH_BUS = 'instruction = calls.fetchInstruction(machine, pc, time) & 0xffffff;';
+
+/** Where fetches have no side effect, one 32-bit load gets the whole instruction, unless that load would cross a page. */
+const emitFetch = (fallback) => `
+    index = ${emitRomIndex('pc')};
+    if (index >= 0 && (pc & 0x3fff) < 0x3ffd) {
+        instruction = romCacheView.getInt32(index, true) & 0xffffff;
     } else {
-        index = pc + workRamOffsets[pc >> 12];
-        instruction = index >= 0 && (pc & 0xfff) < 0xffd ? machine.workRamView.getInt32(index, true) : calls.fetchInstruction(machine, pc, time) | 0;
+        index = ${emitWorkRamIndex('pc')};
+        if (index >= 0 && (pc & 0xfff) < 0xffd) {
+            instruction = machine.workRamView.getInt32(index, true) & 0xffffff;
+        } else if (pc >= ${ADDRESS.HIGH_RAM} && pc < 0xfffd) {
+            instruction = machine.ioView.getInt32(pc & 0xff, true) & 0xffffff;
+        } else {
+            ${fallback}
+        }
     }`;
 
 const INTERPRETER_SOURCE = `
     'use strict';
     return function interpret(machine, calls) {
-        const {io, workRam, workRamOffsets, romView, romOffsets} = machine;
+        const {io, workRam} = machine;
         const cycle = machine.timing.cycle & 0xff;
         ${emitRegisterCopy('words', 'machine.registerWords')}
         let pc = pairs[${PAIR.PC}];
         let time = machine.times[${TIME.NOW}];
         let changes = 1;
-        let instruction = calls.fetchInstruction(machine, pc, time) | 0;
+        let instruction = 0;
+
+        if (machine.cpu[${CPU.HAS_PREFETCH}]) {${FETCH_THROUGH_BUS}} else {let index = 0; ${emitFetch(FETCH_THROUGH_BUS)}}
 
         for (;;) {
             let address = 0, index = 0, value = 0, result = 0;
@@ -74,24 +87,17 @@ const INTERPRETER_SOURCE = `
                 }
                 ${SKIP_POLLING_LOOP}
             }
-            if (time >= machine.deadline) {
+            if (time >= deadline[0]) {
                 break;
             }
-            ${FETCH_NEXT_INSTRUCTION}
-            instruction &= 0xffffff;
+            // A call here would make engines keep pc and time on the stack, so a bus fetch is left to the next entry.
+            ${emitFetch('break;')}
         }
 
         pairs[${PAIR.PC}] = pc;
         ${emitRegisterCopy('machine.registerWords', 'words')}
         machine.times[${TIME.NOW}] = time;
     };`;
-
-/** The interpreter works on a copy of the registers in arrays that never change identity, which engines address without checks. */
-const createScratchViews = () => {
-    const buffer = new ArrayBuffer(32);
-
-    return [new Uint8Array(buffer), new Uint16Array(buffer), new Int32Array(buffer), new Int32Array(buffer, 16)];
-};
 
 export const createInterpreterCalls = () => ({
     corruptOamByWrite,
@@ -106,8 +112,8 @@ export const createInterpreterCalls = () => ({
 });
 
 /**
- * `interpret(machine, calls)` runs at least one instruction, and goes on until `machine.deadline`.
+ * `interpret(machine, calls)` runs at least one instruction, and goes on until the deadline.
  * It is generated so that the instruction set is written once per family, yet runs as one switch. No ROM data enters the source.
  */
 // eslint-disable-next-line no-new-func
-export const interpret = new Function('registers', 'pairs', 'words', 'loop', INTERPRETER_SOURCE)(...createScratchViews());
+export const interpret = new Function(...Object.keys(sharedMemory), INTERPRETER_SOURCE)(...Object.values(sharedMemory));

@@ -1,11 +1,16 @@
 import {readBus} from '../bus/bus.js';
+import * as CPU_MODE from '../constants/cpuMode.js';
+import * as IO from '../constants/io.js';
+import * as KEY1 from '../constants/key1.js';
 import {syncOamDma} from '../dma/oamDma.js';
 import {abortRequestedVramDma, pauseVramDma, resumeVramDma} from '../dma/vramDma.js';
 import {runEventsBefore} from '../events.js';
+import * as CPU from '../fields/cpu.js';
+import * as PAIR from '../fields/pair.js';
+import * as TIME from '../fields/time.js';
+import * as VRAM_DMA from '../fields/vramDma.js';
 import {getPendingInterrupts} from '../interrupts.js';
 import {isSelectedKeyHeld} from '../joypad.js';
-import {IO, KEY1} from '../registers.js';
-import {CPU, CPU_MODE, PAIR, TIME, VRAM_DMA} from '../state.js';
 import {isDoubleSpeed, resetDivider, switchSpeed} from '../systemClock.js';
 import {NEVER} from '../timing.js';
 

@@ -1,5 +1,8 @@
-import {ADDRESS, IO} from '../registers.js';
-import {CPU, CPU_MODE, PAIR} from '../state.js';
+import * as ADDRESS from '../constants/address.js';
+import * as CPU_MODE from '../constants/cpuMode.js';
+import * as IO from '../constants/io.js';
+import * as CPU from '../fields/cpu.js';
+import * as PAIR from '../fields/pair.js';
 
 // The machine cycles from which instructions are built, as JavaScript source for the interpreter's loop.
 // `time` is the start of the next cycle. A read leaves its byte in `value`, and any access leaves its address in `address`.
@@ -7,7 +10,7 @@ import {CPU, CPU_MODE, PAIR} from '../state.js';
 
 const SP = `pairs[${PAIR.SP}]`;
 const DELAY_LOOP_CYCLES = 4;
-const EXIT = 'machine.deadline = 0;';
+const EXIT = 'deadline[0] = 0;';
 
 export const JUMP_BACK_IF_NOT_ZERO = 0xfd20;
 export const IMMEDIATE_BYTE = '((instruction >> 8) & 0xff)';
@@ -21,22 +24,25 @@ export const ENABLE_INTERRUPTS_LATER = `machine.cpu[${CPU.IS_ENABLE_PENDING}] = 
 
 export const emitModeChange = (modeName) => `machine.cpu[${CPU.MODE}] = ${CPU_MODE[modeName]}; ${EXIT}`;
 
+export const emitWorkRamIndex = (address) => `(${address} + workRamOffsets[${address} >> 12]) | 0`;
+
+export const emitRomIndex = (address) => `(${address} + romCacheOffsets[${address} >> 14]) | 0`;
+
 export const emitRead = (address, busFunction = 'readBus') => `
     address = ${address};
-    index = address + workRamOffsets[address >> 12];
+    index = ${emitWorkRamIndex('address')};
     if (index >= 0) {
         value = workRam[index];
-    } else if (address < machine.directRomEnd) {
-        value = romView.getUint8(address + romOffsets[address >> 14]);
     } else {
-        value = calls.${busFunction}(machine, address, time) & 0xff;
+        index = ${emitRomIndex('address')};
+        value = index >= 0 ? romCache[index] : calls.${busFunction}(machine, address, time) & 0xff;
     }
     ${IDLE}`;
 
 export const emitWrite = (address, value) => `
     address = ${address};
     value = ${value};
-    index = address + workRamOffsets[address >> 12];
+    index = ${emitWorkRamIndex('address')};
     if (index >= 0) {
         changes |= workRam[index] ^ value;
         workRam[index] = value;

@@ -1,3 +1,5 @@
+import {deadline} from './sharedMemory.js';
+
 /** Records that the value just read may differ when it is read `tickCount` ticks later. Events need no such call. */
 export const limitStableTicks = (machine, tickCount) => {
     if (tickCount < machine.stableTicks) {
@@ -7,9 +9,9 @@ export const limitStableTicks = (machine, tickCount) => {
 
 /** Returns the duration of the whole iterations of a polling loop that are certain to repeat the last one. */
 export const getSkippableTicks = (machine, iterationTicks, time) => {
-    const tickCount = Math.min(machine.stableTicks, machine.deadline - time) - 1;
+    const tickCount = Math.min(machine.stableTicks, deadline[0] - time) - 1;
 
     return tickCount < iterationTicks ? 0 : tickCount - (tickCount % iterationTicks);
 };
 
-export const countSkippablePasses = (machine, maxCount, passTicks, time) => Math.max(0, Math.min(maxCount, ((machine.deadline - time) / passTicks) | 0));
+export const countSkippablePasses = (machine, maxCount, passTicks, time) => Math.max(0, Math.min(maxCount, ((deadline[0] - time) / passTicks) | 0));

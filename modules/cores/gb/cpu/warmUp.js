@@ -1,12 +1,17 @@
+import {activateMachine} from '../bus/directAccess.js';
 import {createCartridge} from '../cartridge/cartridge.js';
 import {HEADER} from '../cartridge/header.js';
+import * as ADDRESS from '../constants/address.js';
+import * as IO from '../constants/io.js';
+import * as CPU from '../fields/cpu.js';
+import * as PAIR from '../fields/pair.js';
+import * as TIME from '../fields/time.js';
 import {createMachine} from '../machine.js';
 import {powerOn} from '../postBoot.js';
-import {ADDRESS, IO} from '../registers.js';
-import {PAIR, TIME} from '../state.js';
 import {INSTRUCTIONS} from './instructionSet.js';
 import {createInterpreterCalls, interpret} from './interpreter.js';
 import {JUMP_BACK_IF_NOT_ZERO} from './microOperations.js';
+import {deadline} from './sharedMemory.js';
 
 /** As addresses these are ROM, OAM and work RAM; as low address bytes, a port and high RAM; as flags, all clear and all set. */
 const FILL_BYTES = [0x0f, 0x70, 0xfe, 0xc1];
@@ -42,15 +47,15 @@ const runEveryPath = (machine) => {
         for (const calls of [firstCalls, secondCalls]) {
             machine.registers.fill(fillByte);
             machine.io[IO.IE] = fillByte;
+            machine.cpu[CPU.HAS_PREFETCH] = fillByte & 1;
             machine.pairs[PAIR.PC] = address;
             machine.times[TIME.NOW] = 0;
-            machine.deadline = tickCount;
+            deadline[0] = tickCount;
             nextInstruction = instruction & 0xffffff;
             interpret(machine, calls);
         }
     };
 
-    machine.romView.setInt32(0, JUMP_TO_SELF, true);
     machine.workRamView.setInt32(0, JUMP_TO_SELF, true);
     machine.ioView.setInt32(ADDRESS.HIGH_RAM & 0xff, JUMP_TO_SELF, true);
 
@@ -74,7 +79,9 @@ export const warmUpInterpreter = () => {
 
     const machine = createMachine('gb', createCartridge(new Uint8Array(HEADER.END)), {});
 
+    new DataView(machine.rom.buffer).setInt32(0, JUMP_TO_SELF, true);
     powerOn(machine);
+    activateMachine(machine);
 
     // Engines record nothing during a function's first calls, so it takes a second round.
     runEveryPath(machine);

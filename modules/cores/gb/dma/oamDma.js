@@ -1,7 +1,15 @@
-import {getWorkRamIndex, readMemory, updateDirectAccess} from '../bus/memoryMap.js';
-import {ADDRESS, IO, OAM_BYTE_LENGTH, OPEN_BUS} from '../registers.js';
+import {updateDirectAccess} from '../bus/directAccess.js';
+import {getWorkRamIndex, readMemory} from '../bus/memoryMap.js';
+import * as ADDRESS from '../constants/address.js';
+import * as CPU_MODE from '../constants/cpuMode.js';
+import * as IO from '../constants/io.js';
+import {OAM_BYTE_LENGTH, OPEN_BUS} from '../constants/memory.js';
+import * as CPU from '../fields/cpu.js';
+import * as EVENT from '../fields/event.js';
+import * as OAM_DMA from '../fields/oamDma.js';
+import * as TIME from '../fields/time.js';
+import * as VIDEO from '../fields/video.js';
 import {scheduleEvent} from '../scheduler.js';
-import {CPU, CPU_MODE, EVENT, OAM_DMA, TIME} from '../state.js';
 import {NEVER} from '../timing.js';
 import {prepareScanChange} from '../video/control.js';
 import {syncVideo} from '../video/lineCounter.js';
@@ -69,11 +77,7 @@ const advanceTransfer = (machine, time) => {
     }
 };
 
-export const syncOamDma = (machine, time) => {
-    if (!machine.isBusShared) {
-        return;
-    }
-
+const runOamDma = (machine, time) => {
     const {oamDma, times, timing} = machine;
     const startTime = times[TIME.OAM_DMA_START];
 
@@ -100,6 +104,12 @@ export const syncOamDma = (machine, time) => {
     const endTime = isRunning ? times[TIME.OAM_DMA_SYNC] + (OAM_BYTE_LENGTH - oamDma[OAM_DMA.INDEX]) * timing.cycle : NEVER;
 
     scheduleEvent(machine, EVENT.OAM_DMA, Math.min(times[TIME.OAM_DMA_START], endTime));
+};
+
+export const syncOamDma = (machine, time) => {
+    if (machine.isBusShared) {
+        runOamDma(machine, time);
+    }
 };
 
 export const startOamDma = (machine, value, time) => {

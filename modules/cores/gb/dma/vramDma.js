@@ -1,7 +1,14 @@
 import {getVideoRamIndex, readMemory} from '../bus/memoryMap.js';
-import {ADDRESS, IO, OPEN_BUS} from '../registers.js';
+import * as ADDRESS from '../constants/address.js';
+import * as CPU_MODE from '../constants/cpuMode.js';
+import * as IO from '../constants/io.js';
+import {OPEN_BUS} from '../constants/memory.js';
+import {workRamOffsets} from '../cpu/sharedMemory.js';
+import * as CPU from '../fields/cpu.js';
+import * as EVENT from '../fields/event.js';
+import * as TIME from '../fields/time.js';
+import * as VRAM_DMA from '../fields/vramDma.js';
 import {interruptExecution} from '../scheduler.js';
-import {CPU, CPU_MODE, EVENT, TIME, VRAM_DMA} from '../state.js';
 import {isInHorizontalBlank, scheduleVramDmaRequest} from '../video/horizontalBlank.js';
 import {isLcdOn} from '../video/lineCounter.js';
 import {isVideoRamWritableFor, writeVideoRam} from '../video/memoryAccess.js';
@@ -12,7 +19,7 @@ const HDMA5 = {BLOCK_COUNT: 0x7f, PER_LINE: 0x80, INACTIVE: 0x80, FINISHED: 0xff
 
 const requestTransfer = (machine) => {
     machine.vramDma[VRAM_DMA.IS_REQUESTED] = 1;
-    interruptExecution(machine);
+    interruptExecution();
 };
 
 export const writeVramDmaAddress = ({vramDma}, value, time, port) => {
@@ -95,7 +102,7 @@ const readSource = (machine, address, time) => {
 const copyBlock = (machine) => {
     const {times, videoRam, vramDma, workRam} = machine;
     const source = vramDma[VRAM_DMA.SOURCE];
-    const workRamIndex = source + machine.workRamOffsets[source >> 12];
+    const workRamIndex = source + workRamOffsets[source >> 12];
     const targetIndex = getVideoRamIndex(machine, vramDma[VRAM_DMA.DESTINATION]);
     const startTime = times[TIME.NOW] + TICKS_PER_BYTE;
     const isUnlocked = isVideoRamWritableFor(machine, startTime, BLOCK_BYTE_LENGTH * TICKS_PER_BYTE);

@@ -1,13 +1,17 @@
+import * as INTERRUPT from '../constants/interrupt.js';
+import * as IO from '../constants/io.js';
+import * as LCDC from '../constants/lcdc.js';
 import {triggerVramDmaOnDisable} from '../dma/vramDma.js';
+import * as EVENT from '../fields/event.js';
+import * as TIME from '../fields/time.js';
+import * as VIDEO from '../fields/video.js';
 import {requestInterrupt} from '../interrupts.js';
-import {INTERRUPT, IO, LCDC} from '../registers.js';
 import {interruptExecution, scheduleEvent} from '../scheduler.js';
-import {EVENT, TIME, VIDEO} from '../state.js';
 import {FRAME_TICKS, LINE_TICKS, NEVER} from '../timing.js';
 import {FIRST_LINE_CLOCK, SCREEN_HEIGHT, TRANSFER_START, getNextClockEdge} from './geometry.js';
 import {scheduleVramDmaRequest} from './horizontalBlank.js';
 import {isLcdOn, startLine, syncLine, syncVideo} from './lineCounter.js';
-import {TIMING_SIGNALS, WINDOW_SIGNALS, logLineWrite} from './lineWrites.js';
+import {TIMING_SIGNALS, WINDOW_SIGNALS, getLoggedSignals, logLineWrite} from './lineWrites.js';
 import {commitScan, skipScan} from './objectScan.js';
 import {invalidateMonochromePalette} from './palettes.js';
 import {clearPicture, presentPicture} from './screen.js';
@@ -23,7 +27,7 @@ const VIDEO_EVENTS = [EVENT.STAT, EVENT.VRAM_DMA, EVENT.VERTICAL_BLANK];
 
 const endFrame = (machine) => {
     machine.hasFrameEnded = true;
-    interruptExecution(machine);
+    interruptExecution();
 };
 
 export const handleVerticalBlank = (machine, time) => {
@@ -131,6 +135,8 @@ export const prepareScanChange = (machine, time, delay) => {
     }
 };
 
+const isMidLine = ({video}, position) => position >= FIRST_LATE_POSITION && !video[VIDEO.IS_TRANSFER_DONE];
+
 /** Writes a register that the transfer reads. A write during the transfer is logged, to be replayed at its dot. */
 export const writeDrawingRegister = (machine, value, time, port) => {
     if (machine.io[port] === value) {
@@ -138,8 +144,7 @@ export const writeDrawingRegister = (machine, value, time, port) => {
     }
 
     const position = syncVideo(machine, time);
-    const isMidLine = position >= FIRST_LATE_POSITION && !machine.video[VIDEO.IS_TRANSFER_DONE];
-    const changedSignals = isMidLine ? logLineWrite(machine, port, value, position) : 0;
+    const changedSignals = getLoggedSignals(machine, port) !== 0 && isMidLine(machine, position) ? logLineWrite(machine, port, value, position) : 0;
 
     machine.io[port] = value;
 
@@ -155,12 +160,7 @@ export const writeDrawingRegister = (machine, value, time, port) => {
 const updateWindowArming = (machine, time) => {
     const position = syncLine(machine, time);
 
-    if (
-        isLcdOn(machine) &&
-        compareWindowY(machine, position + machine.timing.windowArmWrite) &&
-        position >= FIRST_LATE_POSITION &&
-        !machine.video[VIDEO.IS_TRANSFER_DONE]
-    ) {
+    if (isLcdOn(machine) && compareWindowY(machine, position + machine.timing.windowArmWrite) && isMidLine(machine, position)) {
         machine.video[VIDEO.WRITTEN_SIGNALS] |= WINDOW_SIGNALS;
         invalidateTransferEnd(machine, time);
     }

@@ -1,5 +1,8 @@
+import * as EVENT from '../fields/event.js';
+import * as TIME from '../fields/time.js';
+import * as VIDEO from '../fields/video.js';
+import * as VRAM_DMA from '../fields/vramDma.js';
 import {scheduleEvent} from '../scheduler.js';
-import {EVENT, TIME, VIDEO, VRAM_DMA} from '../state.js';
 import {LINE_COUNT, LINE_TICKS, NEVER} from '../timing.js';
 import {LY_CHANGE, SCREEN_HEIGHT} from './geometry.js';
 import {isLcdOn, syncLine} from './lineCounter.js';

@@ -1,5 +1,7 @@
-import {IO, LCDC} from '../registers.js';
-import {TIME, VIDEO} from '../state.js';
+import * as IO from '../constants/io.js';
+import * as LCDC from '../constants/lcdc.js';
+import * as TIME from '../fields/time.js';
+import * as VIDEO from '../fields/video.js';
 import {LINE_COUNT, LINE_TICKS} from '../timing.js';
 import {LAST_LINE, SCREEN_HEIGHT} from './geometry.js';
 import {completeTransfer, hasTransferEnded} from './transfer.js';
@@ -19,6 +21,7 @@ export const startLine = (machine, line) => {
     video[VIDEO.SCAN_INDEX] = 0;
     video[VIDEO.SCAN_COUNT] = 0;
     video[VIDEO.IS_TRANSFER_DONE] = line < SCREEN_HEIGHT ? 0 : 1;
+    machine.screen.writeCount = 0;
     startWindowLine(machine, line);
 };
 
@@ -52,9 +55,13 @@ const advanceLines = (machine, time) => {
 
 /** Completes every line that has ended by `time`, and returns the position of `time` in the current one. */
 export const syncLine = (machine, time) => {
-    if (time - machine.times[TIME.LINE_START] >= LINE_TICKS) {
-        advanceLines(machine, time);
+    const position = time - machine.times[TIME.LINE_START];
+
+    if (position < LINE_TICKS) {
+        return position;
     }
+
+    advanceLines(machine, time);
 
     return time - machine.times[TIME.LINE_START];
 };

@@ -1,5 +1,7 @@
-import {ATTRIBUTE, IO, LCDC} from '../registers.js';
-import {VIDEO} from '../state.js';
+import * as ATTRIBUTE from '../constants/attribute.js';
+import * as IO from '../constants/io.js';
+import * as LCDC from '../constants/lcdc.js';
+import * as VIDEO from '../fields/video.js';
 import {FIRST_VISIBLE_PIXEL, LAST_PIXEL, SCREEN_WIDTH} from './geometry.js';
 import {getObjectIndex, getObjectRow, getObjectX, selectLineObjects} from './objectScan.js';
 import {getObjectPalette, refreshPalettes} from './palettes.js';
@@ -7,8 +9,6 @@ import {SECOND_BANK, getMapRowIndex, getObjectRowIndex, getTileRowIndex, readObj
 import {isWindowOnLine} from './window.js';
 
 // Draws, a tile at a time, a line during which no register changed. X is in pixel counter units throughout.
-
-const {COLOR_PALETTE, FLIP_X, PRIORITY} = ATTRIBUTE;
 
 /** Room for a tile at any 8-bit X, so that no store needs a bounds check. */
 const BUFFER_LENGTH = 0x100 + 8;
@@ -30,7 +30,7 @@ const objectRanks = new Uint8Array(BUFFER_LENGTH);
 const coveredPixels = new Uint16Array(BUFFER_LENGTH);
 
 const readTileRow = (videoRam, rowIndex, attributes) => {
-    const tableOffset = attributes & FLIP_X ? MIRRORED : 0;
+    const tableOffset = attributes & ATTRIBUTE.FLIP_X ? MIRRORED : 0;
 
     return SPREAD_PLANES[tableOffset + videoRam[rowIndex]] | (SPREAD_PLANES[tableOffset + videoRam[rowIndex + 1]] << 1);
 };
@@ -47,13 +47,13 @@ const drawTiles = (machine, mapRowIndex, firstColumn, y, startX, endX, firstSlot
         const mapIndex = mapRowIndex + ((firstColumn + count) & 31);
         const attributes = isColorMode ? videoRam[SECOND_BANK + mapIndex] : 0;
         const row = readTileRow(videoRam, getTileRowIndex(isUnsigned, videoRam[mapIndex], attributes, y), attributes);
-        const pairOffset = (attributes & COLOR_PALETTE) << 4;
+        const pairOffset = (attributes & ATTRIBUTE.COLOR_PALETTE) << 4;
 
         lineView.setInt32(byteOffset, colorPairs[pairOffset | (row >> 12)], true);
         lineView.setInt32(byteOffset + 4, colorPairs[pairOffset | ((row >> 8) & 15)], true);
         lineView.setInt32(byteOffset + 8, colorPairs[pairOffset | ((row >> 4) & 15)], true);
         lineView.setInt32(byteOffset + 12, colorPairs[pairOffset | (row & 15)], true);
-        tileRows[firstSlot + count] = attributes & PRIORITY ? row | HAS_PRIORITY : row;
+        tileRows[firstSlot + count] = attributes & ATTRIBUTE.PRIORITY ? row | HAS_PRIORITY : row;
     }
 };
 
@@ -79,7 +79,7 @@ const drawObjects = (machine, backgroundX, windowX) => {
         const object = lineObjects[index];
         const oamIndex = getObjectIndex(object) * 4;
         const attributes = readObjectAttributes(machine, oamIndex + 3);
-        const isBehind = (attributes & PRIORITY) !== 0;
+        const isBehind = (attributes & ATTRIBUTE.PRIORITY) !== 0;
         const colorOffset = getObjectPalette(machine, attributes) * 4;
         const rank = 0xff - (isColorMode ? oamIndex : index);
         let row = readTileRow(videoRam, getObjectRowIndex(isTall, oam[oamIndex + 2], attributes, getObjectRow(object)), attributes);

@@ -1,13 +1,15 @@
 import {getVideoRamIndex} from '../bus/memoryMap.js';
+import * as ADDRESS from '../constants/address.js';
+import * as IO from '../constants/io.js';
+import {OAM_BYTE_LENGTH, OPEN_BUS} from '../constants/memory.js';
 import {limitStableTicks} from '../cpu/pollingLoop.js';
-import {IO, OAM_BYTE_LENGTH, OPEN_BUS} from '../registers.js';
-import {VIDEO} from '../state.js';
-import {SCREEN_HEIGHT, TRANSFER_START, getTransferStart} from './geometry.js';
+import * as VIDEO from '../fields/video.js';
+import {SCREEN_HEIGHT, TRANSFER_START} from './geometry.js';
 import {isLcdOn, syncLine} from './lineCounter.js';
+import {corruptOamByRead, corruptOamByWrite} from './oamCorruption.js';
 import {invalidateObjectBands} from './objectBands.js';
 import {commitScan} from './objectScan.js';
-import {corruptOamByRead, corruptOamByWrite} from './oamCorruption.js';
-import {completeTransfer, hasTransferEnded} from './transfer.js';
+import {completeTransfer, getTransferStart, hasTransferEnded} from './transfer.js';
 
 // The processor's access to video RAM, OAM and palette RAM, which the video unit locks while it reads them.
 

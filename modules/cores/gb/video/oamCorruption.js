@@ -1,4 +1,5 @@
-import {OAM_DMA, VIDEO} from '../state.js';
+import * as OAM_DMA from '../fields/oamDma.js';
+import * as VIDEO from '../fields/video.js';
 import {SCREEN_HEIGHT} from './geometry.js';
 import {syncLine} from './lineCounter.js';
 import {invalidateObjectBands} from './objectBands.js';

@@ -1,10 +1,11 @@
-import {OAM_BYTE_LENGTH} from '../registers.js';
-import {OAM_DMA, TIME} from '../state.js';
+import * as FETCH_STEP from '../constants/fetchStep.js';
+import {OAM_BYTE_LENGTH} from '../constants/memory.js';
+import * as SIGNAL from '../constants/signal.js';
+import * as OAM_DMA from '../fields/oamDma.js';
+import * as TIME from '../fields/time.js';
 import {TICKS_PER_DOT} from '../timing.js';
 import {TRANSFER_START} from './geometry.js';
-import {SIGNAL} from './lineWrites.js';
 import {getObjectIndex, getObjectRow, getObjectX} from './objectScan.js';
-import {FETCH_STEP} from './tileFetcher.js';
 import {getObjectRowIndex, getPlaneColor, orientPlane, readObjectAttributes} from './tiles.js';
 
 // An entry of `pipeline.objectPixels` packs the OAM index, the attributes and the color. Zero is transparent.

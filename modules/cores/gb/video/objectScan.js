@@ -1,6 +1,8 @@
-import {IO, LCDC} from '../registers.js';
-import {MAX_LINE_OBJECTS, OAM_DMA, VIDEO} from '../state.js';
-import {SCAN_START} from './geometry.js';
+import * as IO from '../constants/io.js';
+import * as LCDC from '../constants/lcdc.js';
+import * as OAM_DMA from '../fields/oamDma.js';
+import * as VIDEO from '../fields/video.js';
+import {MAX_LINE_OBJECTS, SCAN_START} from './geometry.js';
 import {ALL_OBJECTS_BAND, OBJECT_COUNT, refreshObjectBands} from './objectBands.js';
 
 const TICKS_PER_OBJECT = 4;

@@ -1,4 +1,5 @@
-import {ATTRIBUTE, IO} from '../registers.js';
+import * as ATTRIBUTE from '../constants/attribute.js';
+import * as IO from '../constants/io.js';
 
 export const WHITE = 0x7fff;
 

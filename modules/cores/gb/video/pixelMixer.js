@@ -1,29 +1,46 @@
-import {ATTRIBUTE} from '../registers.js';
-import {SIGNAL} from './lineWrites.js';
+import * as ATTRIBUTE from '../constants/attribute.js';
+import * as SIGNAL from '../constants/signal.js';
+import {LEFTMOST_BIT, TILE_WIDTH} from './geometry.js';
 import {getPixelAttributes, getPixelColor} from './objectFetcher.js';
 import {getObjectPalette, resolveColor} from './palettes.js';
 import {getPlaneColor} from './tiles.js';
 
-const {BACKGROUND_ENABLE, BACKGROUND_PALETTE, OBJECT_MIX, OBJECT_PALETTE_0} = SIGNAL;
-
-/** Returns the color at the head of the background and object shift registers. */
-export const mixPixel = (machine, pipeline, pixel) => {
+/** Returns the color of `pixel`, whose background is at `bit` of the shift registers. */
+export const mixPixel = (machine, pipeline, pixel, bit) => {
     const {attributes, signals} = pipeline;
     const objectPixel = pipeline.objectPixels[pixel];
 
     // In a color game this bit does not hide the background: it only takes away its priority.
-    const isBackgroundEnabled = signals[BACKGROUND_ENABLE] !== 0;
-    const color = isBackgroundEnabled || machine.isColorMode ? getPlaneColor(pipeline.lowPlane, pipeline.highPlane, 7) : 0;
+    const isBackgroundEnabled = signals[SIGNAL.BACKGROUND_ENABLE] !== 0;
+    const color = isBackgroundEnabled || machine.isColorMode ? getPlaneColor(pipeline.lowPlane, pipeline.highPlane, bit) : 0;
 
-    if (objectPixel !== 0 && signals[OBJECT_MIX] !== 0) {
+    if (objectPixel !== 0 && signals[SIGNAL.OBJECT_MIX] !== 0) {
         const objectAttributes = getPixelAttributes(objectPixel);
 
         if (color === 0 || !isBackgroundEnabled || !((attributes | objectAttributes) & ATTRIBUTE.PRIORITY)) {
             const palette = getObjectPalette(machine, objectAttributes);
 
-            return resolveColor(machine, palette, getPixelColor(objectPixel), signals[OBJECT_PALETTE_0 + (palette & 1)]);
+            return resolveColor(machine, palette, getPixelColor(objectPixel), signals[SIGNAL.OBJECT_PALETTE_0 + (palette & 1)]);
         }
     }
 
-    return resolveColor(machine, attributes & ATTRIBUTE.COLOR_PALETTE, color, signals[BACKGROUND_PALETTE]);
+    return resolveColor(machine, attributes & ATTRIBUTE.COLOR_PALETTE, color, signals[SIGNAL.BACKGROUND_PALETTE]);
+};
+
+/** Draws the eight pixels in the shift registers, from `firstPixel` on. No input of the mixer may change among them. */
+export const mixTile = (machine, pipeline, firstPixel) => {
+    const {highPlane, lowPlane, objectPixels, pixelOffset, signals} = pipeline;
+    const pixels = machine.screen.backPixels;
+    const palette = pipeline.attributes & ATTRIBUTE.COLOR_PALETTE;
+    const shades = signals[SIGNAL.BACKGROUND_PALETTE];
+    const isBackgroundVisible = machine.isColorMode || signals[SIGNAL.BACKGROUND_ENABLE] !== 0;
+
+    for (let pixel = firstPixel; pixel < firstPixel + TILE_WIDTH; pixel++) {
+        const bit = LEFTMOST_BIT - (pixel - firstPixel);
+
+        pixels[pixelOffset + pixel] =
+            isBackgroundVisible && objectPixels[pixel] === 0
+                ? resolveColor(machine, palette, getPlaneColor(lowPlane, highPlane, bit), shades)
+                : mixPixel(machine, pipeline, pixel, bit);
+    }
 };

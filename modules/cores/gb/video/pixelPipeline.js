@@ -1,23 +1,27 @@
-import {VIDEO} from '../state.js';
+import * as FETCH_STEP from '../constants/fetchStep.js';
+import * as SIGNAL from '../constants/signal.js';
+import * as VIDEO from '../fields/video.js';
 import {convertToDots} from '../timing.js';
-import {FETCH_DOTS, FIRST_VISIBLE_PIXEL, LAST_PIXEL, SCREEN_WIDTH, getTransferStart} from './geometry.js';
-import {SIGNAL, SIGNAL_COUNT, getWriteDot, getWriteSignal, getWriteValue, loadInitialSignals} from './lineWrites.js';
+import {FETCH_DOTS, FIRST_VISIBLE_PIXEL, LAST_PIXEL, LEFTMOST_BIT, MAX_LINE_WRITES, SCREEN_WIDTH, TILE_WIDTH} from './geometry.js';
+import {SIGNAL_COUNT, TILE_FETCH_SIGNALS, getWriteDot, getWriteSignal, getWriteValue, loadInitialSignals, mergeLineWrites} from './lineWrites.js';
 import {stepObjectFetch} from './objectFetcher.js';
 import {getObjectX, selectLineObjects} from './objectScan.js';
-import {mixPixel} from './pixelMixer.js';
-import {FETCH_STEP, loadFetchedTile, stepTileFetch} from './tileFetcher.js';
+import {mixPixel, mixTile} from './pixelMixer.js';
+import {loadFetchedTile, stepTileFetch} from './tileFetcher.js';
+import {getTransferStart} from './transfer.js';
 
 /** A game that keeps dodging the fine scroll match could stall the transfer past the end of its line. */
 const MAX_TRANSFER_DOTS = 364;
 const NOT_FETCHING = -1;
-const LAST_FETCH_STEP = FETCH_STEP.DONE;
-const {FINE_SCROLL, OBJECT_FETCH, TILE_SELECT, WINDOW_ENABLE, WINDOW_X} = SIGNAL;
 
 /** Scratch memory, dead between runs but for the results that the caller reads at once. */
 const pipeline = {
     signals: new Uint8Array(SIGNAL_COUNT),
     objectPixels: new Int32Array(LAST_PIXEL + 8),
+    writes: new Int32Array(2 * MAX_LINE_WRITES),
+    writeCount: 0,
     writeIndex: 0,
+    pixelOffset: 0,
     objectTile: 0,
     objectAttributes: 0,
     objectLowPlane: 0,
@@ -40,19 +44,21 @@ const pipeline = {
 };
 
 const resetPipeline = (machine) => {
-    loadInitialSignals(machine, pipeline.signals);
-    pipeline.isInWindow = machine.video[VIDEO.IS_WINDOW_CARRIED] === 1 && pipeline.signals[WINDOW_ENABLE] !== 0;
+    pipeline.writeCount = mergeLineWrites(machine, pipeline.writes);
+    loadInitialSignals(machine, pipeline);
+    pipeline.isInWindow = machine.video[VIDEO.IS_WINDOW_CARRIED] === 1 && pipeline.signals[SIGNAL.WINDOW_ENABLE] !== 0;
     pipeline.writeIndex = 0;
+    pipeline.pixelOffset = machine.video[VIDEO.LINE] * SCREEN_WIDTH - FIRST_VISIBLE_PIXEL;
     pipeline.windowColumn = 0;
     pipeline.windowRow = machine.video[VIDEO.WINDOW_ROW];
     pipeline.tileSelectDot = -1;
     pipeline.lastPixelDot = MAX_TRANSFER_DOTS;
 };
 
-/** Applies the writes that are logged for `dot`, and returns the dot of the next one. */
-const replayWrites = ({lineWrites, timing, video}, dot) => {
-    for (; pipeline.writeIndex < video[VIDEO.WRITE_COUNT]; pipeline.writeIndex++) {
-        const entry = lineWrites[pipeline.writeIndex];
+/** Applies the writes that are logged up to `dot`, and returns the dot of the next one. */
+const replayWrites = ({timing}, dot) => {
+    for (; pipeline.writeIndex < pipeline.writeCount; pipeline.writeIndex++) {
+        const entry = pipeline.writes[pipeline.writeIndex];
 
         if (getWriteDot(entry) > dot) {
             return getWriteDot(entry);
@@ -60,8 +66,8 @@ const replayWrites = ({lineWrites, timing, video}, dot) => {
 
         pipeline.signals[getWriteSignal(entry)] = getWriteValue(entry);
 
-        if (timing.hasTileSelectGlitch && getWriteSignal(entry) === TILE_SELECT) {
-            pipeline.tileSelectDot = dot;
+        if (timing.hasTileSelectGlitch && getWriteSignal(entry) === SIGNAL.TILE_SELECT) {
+            pipeline.tileSelectDot = getWriteDot(entry);
         }
     }
 
@@ -77,6 +83,46 @@ const leaveWindow = () => {
     }
 };
 
+const hasOnlyTileFetchWrites = (endDot) => {
+    const {writeCount, writes} = pipeline;
+
+    for (let index = pipeline.writeIndex; index < writeCount && getWriteDot(writes[index]) < endDot; index++) {
+        if (!(TILE_FETCH_SIGNALS & (1 << getWriteSignal(writes[index])))) {
+            return false;
+        }
+    }
+
+    return true;
+};
+
+/**
+ * Shifts out whole tiles, a pixel on each dot, while nothing can stall the pipeline or change the mixer. Returns the number of dots run.
+ * A tile must just have been loaded, and no object or window may start before `endPixel`.
+ */
+const runSteadyTiles = (machine, isDrawing, firstDot, firstPixel, endPixel) => {
+    const maxDotCount = Math.min(endPixel - firstPixel, MAX_TRANSFER_DOTS - firstDot);
+    let dotCount = 0;
+
+    for (; dotCount + TILE_WIDTH <= maxDotCount && hasOnlyTileFetchWrites(firstDot + dotCount + TILE_WIDTH); dotCount += TILE_WIDTH) {
+        const dot = firstDot + dotCount;
+        const pixel = firstPixel + dotCount;
+
+        if (isDrawing) {
+            for (let step = FETCH_STEP.MAP; step < FETCH_STEP.DONE; step += 2) {
+                replayWrites(machine, dot + step);
+                stepTileFetch(machine, pipeline, step, machine.isColor ? pixel : pixel + 1, dot + step);
+            }
+
+            mixTile(machine, pipeline, pixel);
+        }
+
+        loadFetchedTile(pipeline);
+        pipeline.lastPixelDot = dot + TILE_WIDTH;
+    }
+
+    return dotCount;
+};
+
 /**
  * Runs the current line's transfer dot by dot, replaying the logged writes. It changes no machine state, so it can run any number of times.
  * Returns `{lastPixelDot, endDot, windowRow, isWindowCarried}`.
@@ -85,7 +131,6 @@ export const runPixelPipeline = (machine, isDrawing) => {
     const {isColor, lineObjects, video} = machine;
     const {signals} = pipeline;
     const pixels = machine.screen.backPixels;
-    const pixelOffset = video[VIDEO.LINE] * SCREEN_WIDTH - FIRST_VISIBLE_PIXEL;
     const objectCount = selectLineObjects(machine);
     const windowArmDot = convertToDots(video[VIDEO.WINDOW_ARM_POSITION] - getTransferStart(machine));
     let nextWriteDot = 0;
@@ -102,11 +147,11 @@ export const runPixelPipeline = (machine, isDrawing) => {
     resetPipeline(machine);
 
     for (; dot < MAX_TRANSFER_DOTS; dot++) {
-        if (dot === nextWriteDot) {
+        if (dot >= nextWriteDot) {
             nextWriteDot = replayWrites(machine, dot);
         }
 
-        if (signals[WINDOW_ENABLE] === 0) {
+        if (signals[SIGNAL.WINDOW_ENABLE] === 0) {
             // Color hardware stops waiting for the window's first tile.
             if (isColor && pipeline.isInWindow && dot > FETCH_DOTS) {
                 isShifterEmpty = false;
@@ -124,17 +169,17 @@ export const runPixelPipeline = (machine, isDrawing) => {
         }
 
         // Color hardware fetches objects even while they are disabled.
-        const isObjectMatched = objectIndex < objectCount && getObjectX(lineObjects[objectIndex]) === pixel && (isColor || signals[OBJECT_FETCH] !== 0);
+        const isObjectMatched = objectIndex < objectCount && getObjectX(lineObjects[objectIndex]) === pixel && (isColor || signals[SIGNAL.OBJECT_FETCH] !== 0);
 
         if (pixel === LAST_PIXEL && !isObjectMatched && !(isColor && isShifterEmpty)) {
             break;
         }
 
-        if (isObjectMatched && objectStep === NOT_FETCHING && tileStep >= LAST_FETCH_STEP && !isShifterEmpty) {
+        if (isObjectMatched && objectStep === NOT_FETCHING && tileStep >= FETCH_STEP.DONE && !isShifterEmpty) {
             objectStep = 0;
         }
 
-        if (isDrawing && tileStep < LAST_FETCH_STEP && tileStep % 2 === 0) {
+        if (isDrawing && tileStep < FETCH_STEP.DONE && tileStep % 2 === 0) {
             // Monochrome hardware forms the map address a dot later, when the pixel counter may have moved on.
             const isAdvancing = isScrollAligned && !isShifterEmpty && !isObjectMatched;
 
@@ -152,17 +197,17 @@ export const runPixelPipeline = (machine, isDrawing) => {
             }
         }
 
-        let shouldLoadTile = isShifterEmpty && tileStep === LAST_FETCH_STEP;
+        let shouldLoadTile = isShifterEmpty && tileStep === FETCH_STEP.DONE;
 
         tileStep++;
 
         if (!isShifterEmpty && !isObjectMatched) {
-            wasWindowMatched = pixel === signals[WINDOW_X] && dot >= windowArmDot;
-            isScrollAligned ||= tilePixel === signals[FINE_SCROLL];
+            wasWindowMatched = pixel === signals[SIGNAL.WINDOW_X] && dot >= windowArmDot;
+            isScrollAligned ||= tilePixel === signals[SIGNAL.FINE_SCROLL];
 
             if (isScrollAligned) {
                 if (isDrawing && pixel >= FIRST_VISIBLE_PIXEL) {
-                    pixels[pixelOffset + pixel] = mixPixel(machine, pipeline, pixel);
+                    pixels[pipeline.pixelOffset + pixel] = mixPixel(machine, pipeline, pixel, LEFTMOST_BIT);
                 }
 
                 pipeline.lowPlane = (pipeline.lowPlane << 1) & 0xff;
@@ -172,7 +217,7 @@ export const runPixelPipeline = (machine, isDrawing) => {
             }
 
             // A WX match holds back the load of the next tile, so an empty pixel is shifted out.
-            shouldLoadTile = tilePixel === 7 && !(wasWindowMatched && (!isColor || signals[WINDOW_ENABLE] !== 0));
+            shouldLoadTile = tilePixel === 7 && !(wasWindowMatched && (!isColor || signals[SIGNAL.WINDOW_ENABLE] !== 0));
             tilePixel = Math.min(tilePixel + 1, 7);
         }
 
@@ -181,11 +226,20 @@ export const runPixelPipeline = (machine, isDrawing) => {
             isShifterEmpty = false;
             tileStep = 0;
             tilePixel = 0;
+
+            if (pixel >= FIRST_VISIBLE_PIXEL && objectStep === NOT_FETCHING && !wasWindowMatched) {
+                const objectX = objectIndex < objectCount ? getObjectX(lineObjects[objectIndex]) : LAST_PIXEL;
+                const windowX = signals[SIGNAL.WINDOW_X] >= pixel ? signals[SIGNAL.WINDOW_X] : LAST_PIXEL;
+                const dotCount = runSteadyTiles(machine, isDrawing, dot + 1, pixel, Math.min(objectX, windowX, LAST_PIXEL));
+
+                dot += dotCount;
+                pixel += dotCount;
+            }
         }
     }
 
     if (isDrawing) {
-        pixels[pixelOffset + LAST_PIXEL] = mixPixel(machine, pipeline, LAST_PIXEL);
+        pixels[pipeline.pixelOffset + LAST_PIXEL] = mixPixel(machine, pipeline, LAST_PIXEL, LEFTMOST_BIT);
     }
 
     if (isDrawing && objectCount > 0) {

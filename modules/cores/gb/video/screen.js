@@ -1,4 +1,4 @@
-import {SCREEN_HEIGHT, SCREEN_WIDTH} from './geometry.js';
+import {MAX_LINE_WRITES, SCREEN_HEIGHT, SCREEN_WIDTH} from './geometry.js';
 import {ALL_PALETTES, WHITE} from './palettes.js';
 
 const createPicture = () => new Uint16Array(SCREEN_WIDTH * SCREEN_HEIGHT).fill(WHITE);
@@ -8,6 +8,8 @@ export const createScreen = () => ({
     frontPixels: createPicture(),
     backPixels: createPicture(),
     isBlank: true,
+    lineWrites: new Int32Array(MAX_LINE_WRITES),
+    writeCount: 0,
     colors: new Uint16Array(16 * 4),
     colorPairs: new Int32Array(16 * 16),
     stalePalettes: ALL_PALETTES,

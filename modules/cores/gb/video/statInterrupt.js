@@ -1,7 +1,11 @@
+import * as INTERRUPT from '../constants/interrupt.js';
+import * as IO from '../constants/io.js';
+import * as STAT from '../constants/stat.js';
+import * as EVENT from '../fields/event.js';
+import * as TIME from '../fields/time.js';
+import * as VIDEO from '../fields/video.js';
 import {requestInterrupt} from '../interrupts.js';
-import {INTERRUPT, IO, STAT} from '../registers.js';
 import {scheduleEvent} from '../scheduler.js';
-import {EVENT, TIME, VIDEO} from '../state.js';
 import {FRAME_TICKS, LINE_TICKS, NEVER} from '../timing.js';
 import {FIRST_LINE_CLOCK, LAST_LINE, LINE_CLOCK_TICKS, LY_CHANGE, SCREEN_HEIGHT, getNextClockEdge} from './geometry.js';
 import {hasReachedLastPixel, predictHorizontalBlank} from './horizontalBlank.js';

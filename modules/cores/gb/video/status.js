@@ -1,11 +1,12 @@
+import * as IO from '../constants/io.js';
+import * as STAT from '../constants/stat.js';
 import {limitStableTicks} from '../cpu/pollingLoop.js';
-import {IO, STAT} from '../registers.js';
-import {VIDEO} from '../state.js';
+import * as VIDEO from '../fields/video.js';
 import {LINE_TICKS} from '../timing.js';
-import {LAST_LINE, SCREEN_HEIGHT, getTransferStart} from './geometry.js';
+import {LAST_LINE, SCREEN_HEIGHT} from './geometry.js';
 import {isLcdOn, syncLine} from './lineCounter.js';
 import {isCoincident} from './statInterrupt.js';
-import {getTransferEnd} from './transfer.js';
+import {getTransferEnd, getTransferStart} from './transfer.js';
 
 const MODE = {HORIZONTAL_BLANK: 0, VERTICAL_BLANK: 1, OAM_SCAN: 2, TRANSFER: 3};
 const STAT_UNUSED_BIT = 0x80;

@@ -1,10 +1,8 @@
-import {LCDC} from '../registers.js';
-import {VIDEO} from '../state.js';
-import {SIGNAL} from './lineWrites.js';
+import * as FETCH_STEP from '../constants/fetchStep.js';
+import * as LCDC from '../constants/lcdc.js';
+import * as SIGNAL from '../constants/signal.js';
+import * as VIDEO from '../fields/video.js';
 import {SECOND_BANK, getMapRowIndex, getTileRowIndex, orientPlane} from './tiles.js';
-
-/** A fetch takes six dots and reads video RAM on three of them. The fetcher then waits on its last step. */
-export const FETCH_STEP = Object.freeze({MAP: 0, LOW_PLANE: 2, HIGH_PLANE: 4, DONE: 5});
 
 const getLayerY = ({video}, pipeline) => (pipeline.isInWindow ? pipeline.windowRow : video[VIDEO.LINE] + pipeline.signals[SIGNAL.SCROLL_Y]);
 

@@ -1,7 +1,9 @@
-import {IO, LCDC} from '../registers.js';
-import {OAM_DMA, VIDEO} from '../state.js';
+import * as IO from '../constants/io.js';
+import * as LCDC from '../constants/lcdc.js';
+import * as OAM_DMA from '../fields/oamDma.js';
+import * as VIDEO from '../fields/video.js';
 import {TICKS_PER_DOT} from '../timing.js';
-import {FETCH_DOTS, LAST_PIXEL, MIN_TRANSFER_DOTS, TRANSFER_START, getTransferStart} from './geometry.js';
+import {FETCH_DOTS, FIRST_LINE_TRANSFER_START, LAST_PIXEL, MIN_TRANSFER_DOTS, TRANSFER_START} from './geometry.js';
 import {drawLine} from './lineRenderer.js';
 import {TIMING_SIGNALS, WINDOW_SIGNALS} from './lineWrites.js';
 import {getObjectX, selectLineObjects} from './objectScan.js';
@@ -14,6 +16,8 @@ export const EARLIEST_TRANSFER_END = TRANSFER_START + MIN_TRANSFER_DOTS * TICKS_
 
 /** Keeps the window's tile numbers apart from the background's. */
 const WINDOW_PIXEL_BASE = 0x100;
+
+export const getTransferStart = ({video}) => (video[VIDEO.IS_FIRST_LINE] ? FIRST_LINE_TRANSFER_START : TRANSFER_START);
 
 const storeLength = (machine, lastPixelDot, endDot) => {
     machine.video[VIDEO.LAST_PIXEL_POSITION] = getTransferStart(machine) + lastPixelDot * TICKS_PER_DOT;
@@ -90,7 +94,9 @@ export const completeTransfer = (machine) => {
     }
 
     if (isDrawing) {
-        if (video[VIDEO.WRITTEN_SIGNALS] !== 0 || machine.oamDma[OAM_DMA.IS_ACTIVE] || hasWindowEdgeCase(machine) || hasBackgroundSlip(machine)) {
+        const hasLoggedWrites = video[VIDEO.WRITTEN_SIGNALS] !== 0 || machine.screen.writeCount > 0;
+
+        if (hasLoggedWrites || machine.oamDma[OAM_DMA.IS_ACTIVE] || hasWindowEdgeCase(machine) || hasBackgroundSlip(machine)) {
             runPixelPipeline(machine, true);
         } else {
             drawLine(machine);

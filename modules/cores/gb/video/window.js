@@ -1,5 +1,6 @@
-import {IO, LCDC} from '../registers.js';
-import {VIDEO} from '../state.js';
+import * as IO from '../constants/io.js';
+import * as LCDC from '../constants/lcdc.js';
+import * as VIDEO from '../fields/video.js';
 import {NEVER} from '../timing.js';
 import {FIRST_LINE_CLOCK, LAST_PIXEL, LY_CHANGE, getNextClockEdge} from './geometry.js';
 
