@@ -1,4 +1,4 @@
-import {SAMPLE_RATE} from '../shared/sound/stepSynthesizer.js';
+import {NO_SAMPLES} from '../shared/frameResult.js';
 import {activateMachine} from './bus/directAccess.js';
 import {runCpu} from './cpu/control.js';
 import * as MAPPER from './fields/mapper.js';
@@ -10,27 +10,12 @@ import {rebaseClock} from './scheduler.js';
 import {requestPeerReply, syncSerial} from './serial.js';
 import {syncTimer} from './timer.js';
 import {FRAME_TICKS, TICKS_PER_DOT, convertToDots} from './timing.js';
-import {SCREEN_HEIGHT, SCREEN_WIDTH} from './video/geometry.js';
 
 /** Longer than any frame, even one in which the display is switched on. */
 export const MAX_RUN_DOTS = convertToDots(4 * FRAME_TICKS);
 
 /** Devices may lag this far behind the processor, and rebasing by a multiple of it keeps every clock phase. */
 const REBASE_TICKS = 16;
-const NO_SAMPLES = new Int16Array(0);
-
-export const createFrameResult = () => ({
-    width: SCREEN_WIDTH,
-    height: SCREEN_HEIGHT,
-    pixels: null,
-    samples: NO_SAMPLES,
-    sampleRate: SAMPLE_RATE,
-    batteryChanged: false,
-    rumble: false,
-    waiting: false,
-    frameEnded: false,
-    cyclesRun: 0,
-});
 
 const openFrame = (machine) => {
     machine.system[SYSTEM.IS_FRAME_OPEN] = 1;

@@ -1,19 +1,21 @@
+import {createFrameResult} from '../shared/frameResult.js';
 import {refreshCachedRom} from './bus/romCache.js';
 import {createBatterySave, loadBatterySave} from './cartridge/batterySave.js';
 import {createCartridge} from './cartridge/cartridge.js';
 import {warmUpInterpreter} from './cpu/warmUp.js';
 import {getRegisters, peekByte, pokeByte} from './debugAccess.js';
-import {MAX_RUN_DOTS, createFrameResult, runMachine} from './frameLoop.js';
+import {MAX_RUN_DOTS, runMachine} from './frameLoop.js';
 import {setKeys} from './joypad.js';
 import {createMachine} from './machine.js';
 import {powerOn} from './postBoot.js';
 import {exchangeWithExternalClock, isAwaitingExternalClock} from './serial.js';
 import {loadSnapshot} from './snapshot.js';
+import {SCREEN_HEIGHT, SCREEN_WIDTH} from './video/geometry.js';
 
 /** Creates the monochrome (`system` 'gb') or color ('gbc') core. */
 export const createGbCore = (system, {now = Date.now, cameraFrame = null} = {}) => {
     const host = {now, cameraFrame, linkPeer: null, verticalBlankHook: null};
-    const result = createFrameResult();
+    const result = createFrameResult(SCREEN_WIDTH, SCREEN_HEIGHT);
     let loadedMachine = null;
     let heldKeys = 0;
 

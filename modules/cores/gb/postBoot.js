@@ -1,19 +1,17 @@
 import {getLogo} from './cartridge/header.js';
 import * as IO from './constants/io.js';
-import * as KEY1 from './constants/key1.js';
-import * as LCDC from './constants/lcdc.js';
 import * as MAPPER from './fields/mapper.js';
 import * as TIME from './fields/time.js';
 import {refreshDerivedState} from './machine.js';
-import {DISTANT_PAST} from './scheduler.js';
+import {MIN_TIMESTAMP} from './scheduler.js';
 import {NEVER, TICKS_PER_DOT} from './timing.js';
 import {startVideo} from './video/control.js';
 import {FIRST_OBJECT_PALETTE, WHITE} from './video/palettes.js';
 
 // The state in which each boot ROM hands over to the cartridge. `pairs` is BC, DE, HL and FA; `divider` is in T-cycles.
-const MONOCHROME_HANDOVER = {pairs: [0x0013, 0x00d8, 0x014d, 0xb001], divider: 0xabcc, line: 153, position: 813};
-const COMPATIBILITY_HANDOVER = {pairs: [0x0000, 0x0008, 0x007c, 0x8011], divider: 0x2678, line: 148, position: 717};
-const COLOR_HANDOVER = {pairs: [0x0000, 0xff56, 0x000d, 0x8011], divider: 0x1ea0, line: 144, position: 349};
+const MONOCHROME_BOOT_STATE = {pairs: [0x0013, 0x00d8, 0x014d, 0xb001], divider: 0xabcc, line: 153, position: 813};
+const COMPATIBILITY_BOOT_STATE = {pairs: [0x0000, 0x0008, 0x007c, 0x8011], divider: 0x2678, line: 148, position: 717};
+const COLOR_BOOT_STATE = {pairs: [0x0000, 0xff56, 0x000d, 0x8011], divider: 0x1ea0, line: 144, position: 349};
 
 const STACK_POINTER = 0xfffe;
 const ENTRY_POINT = 0x0100;
@@ -100,7 +98,7 @@ const selectByModel = ({isColor, isColorMode}, monochrome, compatibility, color)
 
 export const powerOn = (machine) => {
     const {times} = machine;
-    const {pairs, divider, line, position} = selectByModel(machine, MONOCHROME_HANDOVER, COMPATIBILITY_HANDOVER, COLOR_HANDOVER);
+    const {pairs, divider, line, position} = selectByModel(machine, MONOCHROME_BOOT_STATE, COMPATIBILITY_BOOT_STATE, COLOR_BOOT_STATE);
 
     machine.state.reset(machine.rom);
     machine.pairs.set([...pairs, STACK_POINTER, ENTRY_POINT]);
@@ -113,7 +111,7 @@ export const powerOn = (machine) => {
     machine.events.fill(NEVER);
     machine.wallTimes.fill(machine.cartridge.hasClock ? machine.host.now() : 0);
     machine.mapper[MAPPER.ROM_BANK] = 1;
-    times[TIME.OAM_DMA_SYNC] = DISTANT_PAST;
+    times[TIME.OAM_DMA_SYNC] = MIN_TIMESTAMP;
     times[TIME.DIVIDER_RESET] = -divider * TICKS_PER_DOT;
     times[TIME.OAM_DMA_START] = NEVER;
     times[TIME.HALT_END] = NEVER;

@@ -2,13 +2,13 @@ import {deadline} from './cpu/sharedMemory.js';
 import * as TIME from './fields/time.js';
 import {NEVER} from './timing.js';
 
-/** Timestamps older than this are all "long ago"; the floor keeps them from wrapping. */
-export const DISTANT_PAST = -0x1000000;
+/** Rebasing clamps older timestamps to this value, so that they cannot overflow. */
+export const MIN_TIMESTAMP = -0x1000000;
 const DIVIDER_PERIOD_TICKS = 0x20000;
 
 /** Makes the interpreter return after the current instruction. */
 export const interruptExecution = () => {
-    deadline[0] = DISTANT_PAST;
+    deadline[0] = MIN_TIMESTAMP;
 };
 
 export const findNextEvent = (machine) => {
@@ -45,7 +45,7 @@ export const scheduleEvent = (machine, event, time) => {
 const shiftTimes = (times, delta) => {
     for (let index = 0; index < times.length; index++) {
         if (times[index] !== NEVER) {
-            times[index] = Math.max(times[index] - delta, DISTANT_PAST);
+            times[index] = Math.max(times[index] - delta, MIN_TIMESTAMP);
         }
     }
 };

@@ -1,10 +1,10 @@
 import * as TIME from './fields/time.js';
 import {refreshDerivedState} from './machine.js';
-import {DISTANT_PAST} from './scheduler.js';
+import {MIN_TIMESTAMP} from './scheduler.js';
 import {NEVER} from './timing.js';
 
 /** Beyond the end of the longest camera capture. */
-const DISTANT_FUTURE = 0x1000000;
+const MAX_TIMESTAMP = 0x1000000;
 const MAX_COUNTER = 0xffff;
 
 /** A snapshot can come from another device, so its times and counters must not be able to send the machine into an endless loop. */
@@ -20,9 +20,9 @@ const validateScalars = ({events, oamDma, serial, times, video}, snapshot) => {
         }
     };
 
-    assertRange(times.subarray(TIME.NOW, TIME.NOW + 1), 0, DISTANT_FUTURE, false);
-    assertRange(times, DISTANT_PAST, DISTANT_FUTURE, true);
-    assertRange(events, DISTANT_PAST, DISTANT_FUTURE, true);
+    assertRange(times.subarray(TIME.NOW, TIME.NOW + 1), 0, MAX_TIMESTAMP, false);
+    assertRange(times, MIN_TIMESTAMP, MAX_TIMESTAMP, true);
+    assertRange(events, MIN_TIMESTAMP, MAX_TIMESTAMP, true);
     assertRange(video, 0, MAX_COUNTER, true);
     assertRange(oamDma, 0, MAX_COUNTER, false);
     assertRange(serial, 0, MAX_COUNTER, false);

@@ -21,29 +21,29 @@ const createRandomRom = (seed, fillProgram) => {
     return rom;
 };
 
-/** Random bytes hang within a few instructions, so this program is made of pieces that keep every device busy. */
+/** Random bytes hang within a few instructions, so this program is made of fragments that keep every device busy. */
 const fillWithDeviceAccesses = (rom, nextInteger) => {
-    const pick = (list) => list[nextInteger(list.length)];
-    const pieces = [
-        () => [0x3e, nextInteger(256), 0xe0, pick(PORTS.filter((port) => port !== IO.DMA && port !== IO.LCDC))], // write a port
+    const chooseRandom = (list) => list[nextInteger(list.length)];
+    const fragments = [
+        () => [0x3e, nextInteger(256), 0xe0, chooseRandom(PORTS.filter((port) => port !== IO.DMA && port !== IO.LCDC))], // write a port
         () => [0x3e, nextInteger(256) | (nextInteger(100) === 0 ? 0 : 0x80), 0xe0, IO.LCDC],
         () => [0x3e, 0x80 + nextInteger(32), 0xe0, IO.DMA],
-        () => [0xf0, pick(PORTS), 0x81, 0x4f], // add a port to C
-        () => [0x79, 0xea, nextInteger(256), pick([0x80, 0x98, 0xa0, 0xd0, 0xfe])], // store C
+        () => [0xf0, chooseRandom(PORTS), 0x81, 0x4f], // add a port to C
+        () => [0x79, 0xea, nextInteger(256), chooseRandom([0x80, 0x98, 0xa0, 0xd0, 0xfe])], // store C
         () => [0x06, nextInteger(256), 0x05, 0x20, 0xfd], // delay loop
         () => [0xf0, IO.STAT, 0xe6, 0x02, 0x20, 0xfa], // poll for a blank
         () => (nextInteger(40) === 0 ? [0x3e, 0x07, 0xe0, IO.TAC, 0xe0, IO.IE, 0x76, 0x00] : []), // HALT
         () => (nextInteger(40) === 0 && isColorGame(rom) ? [0x3e, 0x01, 0xe0, IO.KEY1, 0x10, 0x00] : []), // switch speed
-        () => [pick([0xf3, 0xfb])], // DI or EI
+        () => [chooseRandom([0xf3, 0xfb])], // DI or EI
     ];
 
     rom.fill(0xd9, 0x40, 0x68); // RETI
-    rom.set([...Array.from({length: 300}, () => pick(pieces)()).flat(), ...JUMP_TO_START], HEADER.END);
+    rom.set([...Array.from({length: 300}, () => chooseRandom(fragments)()).flat(), ...JUMP_TO_START], HEADER.END);
 };
 
 const runFrameInSlices = (core, getSliceDots) => {
     while (!core.runCycles(getSliceDots(), SILENT).frameEnded) {
-        // Each slice goes on from the last.
+        // Each slice continues from the last.
     }
 };
 
@@ -112,7 +112,7 @@ describe('random programs', () => {
         const rom = createRandomRom(seed, fillWithDeviceAccesses);
         const [reference, core] = [loadCore(rom, {system: getSystem(seed)}), loadCore(rom, {system: getSystem(seed)})];
         const nextInteger = createRandomSource(seed);
-        const reloadAndPickSlice = () => {
+        const reloadAndChooseSlice = () => {
             core.loadState(core.saveState());
 
             return 1 + nextInteger(2000);
@@ -120,7 +120,7 @@ describe('random programs', () => {
 
         for (let frame = 0; frame < 4; frame++) {
             expect(reference.runFrame().frameEnded).toBe(true);
-            runFrameInSlices(core, reloadAndPickSlice);
+            runFrameInSlices(core, reloadAndChooseSlice);
         }
 
         expectSameState(core, reference);

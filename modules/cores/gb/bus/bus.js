@@ -10,7 +10,7 @@ import {readPort, writePort} from './ports.js';
 
 // Here and in every device, `time` is the start of the machine cycle that makes the access.
 
-const isTakenByDma = (machine, address, time) => {
+const isBlockedByDma = (machine, address, time) => {
     if (!machine.isBusShared) {
         return false;
     }
@@ -26,7 +26,7 @@ export const readBus = (machine, address, time) => {
         return address >= ADDRESS.HIGH_RAM ? machine.io[address & 0xff] : readPort(machine, address & 0xff, time);
     }
 
-    if (isTakenByDma(machine, address, time)) {
+    if (isBlockedByDma(machine, address, time)) {
         return readDuringDma(machine, address, time);
     }
 
@@ -52,7 +52,7 @@ export const readBusWhileStepping = (machine, address, time) => {
 export const writeBus = (machine, address, value, time) => {
     if (address >= ADDRESS.IO) {
         writePort(machine, address & 0xff, value, time);
-    } else if (isTakenByDma(machine, address, time)) {
+    } else if (isBlockedByDma(machine, address, time)) {
         writeDuringDma(machine, address, value, time);
     } else if (address < ADDRESS.VIDEO_RAM) {
         writeMapperRegister(machine, address, value, time);

@@ -8,7 +8,7 @@ import {NEVER} from '../timing.js';
 import {corruptOamByWrite} from '../video/oamCorruption.js';
 import {INSTRUCTIONS} from './instructionSet.js';
 import {emitRomIndex, emitWorkRamIndex} from './microOperations.js';
-import {countSkippablePasses, getSkippableTicks} from './pollingLoop.js';
+import {countSkippableIterations, getSkippableTicks} from './pollingLoop.js';
 import * as sharedMemory from './sharedMemory.js';
 
 const BYTE_LENGTHS = Uint8Array.from({length: 0x100}, (_, opcode) => INSTRUCTIONS.find(({opcodes}) => opcodes.includes(opcode)).byteLength);
@@ -101,7 +101,7 @@ const INTERPRETER_SOURCE = `
 
 export const createInterpreterCalls = () => ({
     corruptOamByWrite,
-    countSkippablePasses,
+    countSkippableIterations,
     fetchInstruction,
     getSkippableTicks,
     readBus,
@@ -112,7 +112,7 @@ export const createInterpreterCalls = () => ({
 });
 
 /**
- * `interpret(machine, calls)` runs at least one instruction, and goes on until the deadline.
+ * `interpret(machine, calls)` runs at least one instruction, and continues until the deadline.
  * It is generated so that the instruction set is written once per family, yet runs as one switch. No ROM data enters the source.
  */
 // eslint-disable-next-line no-new-func

@@ -6,7 +6,7 @@ import * as PAIR from '../fields/pair.js';
 
 // The machine cycles from which instructions are built, as JavaScript source for the interpreter's loop.
 // `time` is the start of the next cycle. A read leaves its byte in `value`, and any access leaves its address in `address`.
-// Writes accumulate changed bits in `changes`, which tells the polling-loop check that an iteration did something.
+// Writes accumulate changed bits in `changes`, which tells the polling-loop check that an iteration changed memory.
 
 const SP = `pairs[${PAIR.SP}]`;
 const DELAY_LOOP_CYCLES = 4;
@@ -102,10 +102,10 @@ export const emitJump = (target) => `
         break jumpedBack;
     }`;
 
-/** Skips all but the last pass of `dec r; jr nz, -3`, the usual delay loop, or as many passes as fit before the deadline. */
+/** Skips all but the last iteration of `dec r; jr nz, -3`, the usual delay loop, or as many iterations as fit before the deadline. */
 export const emitDelayLoopSkip = (register) => `
     if (${IMMEDIATE_WORD} === ${JUMP_BACK_IF_NOT_ZERO}) {
-        value = calls.countSkippablePasses(machine, (${register} - 1) & 0xff, ${DELAY_LOOP_CYCLES} * cycle, time) & 0xff;
+        value = calls.countSkippableIterations(machine, (${register} - 1) & 0xff, ${DELAY_LOOP_CYCLES} * cycle, time) & 0xff;
         time = (time + value * ${DELAY_LOOP_CYCLES} * cycle) | 0;
         ${register} -= value;
     }`;

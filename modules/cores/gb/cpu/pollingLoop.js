@@ -14,4 +14,5 @@ export const getSkippableTicks = (machine, iterationTicks, time) => {
     return tickCount < iterationTicks ? 0 : tickCount - (tickCount % iterationTicks);
 };
 
-export const countSkippablePasses = (machine, maxCount, passTicks, time) => Math.max(0, Math.min(maxCount, ((deadline[0] - time) / passTicks) | 0));
+export const countSkippableIterations = (machine, maxCount, iterationTicks, time) =>
+    Math.max(0, Math.min(maxCount, ((deadline[0] - time) / iterationTicks) | 0));

@@ -70,7 +70,7 @@ const runEveryPath = (machine) => {
 /**
  * Runs every path of the interpreter once, on a scratch machine.
  * An engine optimizes only the paths that it has seen, and would recompile the whole switch each time a game reached a new one.
- * Showing it two different callees also stops it from inlining the devices, whose own new paths would do the same.
+ * Two different callees make each call site polymorphic, which stops it from inlining the devices, whose own new paths would do the same.
  */
 export const warmUpInterpreter = () => {
     if (isWarm) {

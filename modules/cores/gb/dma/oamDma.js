@@ -8,7 +8,6 @@ import * as CPU from '../fields/cpu.js';
 import * as EVENT from '../fields/event.js';
 import * as OAM_DMA from '../fields/oamDma.js';
 import * as TIME from '../fields/time.js';
-import * as VIDEO from '../fields/video.js';
 import {scheduleEvent} from '../scheduler.js';
 import {NEVER} from '../timing.js';
 import {prepareScanChange} from '../video/control.js';
@@ -81,7 +80,7 @@ const runOamDma = (machine, time) => {
     const {oamDma, times, timing} = machine;
     const startTime = times[TIME.OAM_DMA_START];
 
-    // A transfer that is under way goes on until its replacement starts.
+    // An active transfer continues until its replacement starts.
     if (startTime <= time) {
         advanceTransfer(machine, startTime);
         prepareScanChange(machine, startTime, 0);
@@ -119,7 +118,7 @@ export const startOamDma = (machine, value, time) => {
     syncOamDma(machine, time);
 };
 
-/** Says whether a running transfer disturbs the processor's access to `address`, which is below the ports. */
+/** Returns whether a running transfer disturbs the processor's access to `address`, which is below the ports. */
 export const hasDmaConflict = (machine, address) => {
     if (!machine.oamDma[OAM_DMA.IS_ACTIVE]) {
         return false;

@@ -37,7 +37,7 @@ export const handleVramDmaEvent = (machine, time) => {
     scheduleVramDmaRequest(machine, time + 1);
 };
 
-/** Handles a request that is due before `time`, and says whether the picture is in horizontal blank just before it. */
+/** Handles a request that is due before `time`, and returns whether the picture is in horizontal blank just before it. */
 const sampleHorizontalBlank = (machine, time) => {
     while (machine.events[EVENT.VRAM_DMA] < time) {
         handleVramDmaEvent(machine, machine.events[EVENT.VRAM_DMA]);

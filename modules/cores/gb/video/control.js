@@ -54,7 +54,7 @@ export const handleBlankFrame = (machine, time) => {
     endFrame(machine);
 };
 
-/** Predicts both line events again from `time`. One that is already due keeps its turn. */
+/** Predicts both line events again from `time`. An event that is already due keeps its time. */
 const rescheduleLineEvents = (machine, time) => {
     if (machine.events[EVENT.STAT] > time) {
         scheduleStatEvent(machine, time + 1);

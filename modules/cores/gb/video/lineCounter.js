@@ -25,8 +25,8 @@ export const startLine = (machine, line) => {
     startWindowLine(machine, line);
 };
 
-/** Passes, in one step, the whole lines before `time` that nothing has touched and nobody will see. */
-const skipUnseenLines = (machine, time) => {
+/** Skips, in one step, the whole lines before `time` that had no access and are not drawn. */
+const skipUndrawnLines = (machine, time) => {
     const {times, video} = machine;
     const line = video[VIDEO.LINE];
     const isVisible = line < SCREEN_HEIGHT;
@@ -49,7 +49,7 @@ const advanceLines = (machine, time) => {
 
         times[TIME.LINE_START] += LINE_TICKS;
         startLine(machine, video[VIDEO.LINE] === LAST_LINE ? 0 : video[VIDEO.LINE] + 1);
-        skipUnseenLines(machine, time);
+        skipUndrawnLines(machine, time);
     } while (time - times[TIME.LINE_START] >= LINE_TICKS);
 };
 

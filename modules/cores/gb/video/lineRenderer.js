@@ -21,7 +21,7 @@ const SPREAD_PLANES = Uint16Array.from({length: 2 * MIRRORED}, (_, index) =>
     [0, 1, 2, 3, 4, 5, 6, 7].reduce((spread, bit) => spread | (((index >> bit) & 1) << (2 * (index & MIRRORED ? 7 - bit : bit))), 0),
 );
 
-// Scratch memory, dead between calls.
+// Scratch memory, unused between calls.
 const linePixels = new Uint16Array(BUFFER_LENGTH);
 const lineView = new DataView(linePixels.buffer);
 const visiblePixels = linePixels.subarray(FIRST_VISIBLE_PIXEL, FIRST_VISIBLE_PIXEL + SCREEN_WIDTH);

@@ -1,5 +1,4 @@
 import {getVideoRamIndex} from '../bus/memoryMap.js';
-import * as ADDRESS from '../constants/address.js';
 import * as IO from '../constants/io.js';
 import {OAM_BYTE_LENGTH, OPEN_BUS} from '../constants/memory.js';
 import {limitStableTicks} from '../cpu/pollingLoop.js';
@@ -46,7 +45,7 @@ const isLockedByScan = (machine, time, startPosition, endPosition) => {
 
 export const isVideoRamReadable = (machine, time) => !isLockedByTransfer(machine, time, machine.timing.vramReadLock, machine.timing.transferEndRead);
 
-/** Says whether writes are sure to land for `tickCount` ticks from `time`. The span must be shorter than the scan. */
+/** Returns whether writes are sure to land for `tickCount` ticks from `time`. The span must be shorter than the scan. */
 export const isVideoRamWritableFor = (machine, time, tickCount) => {
     const {transferEndRead, vramWriteLock} = machine.timing;
 

@@ -1,4 +1,4 @@
-// A cache that spares the scan most of OAM: for each band of eight values of Y, the objects that could reach into it.
+// An index of OAM for the scan: for each band of eight values of Y, the objects that could overlap it.
 
 export const OBJECT_COUNT = 40;
 

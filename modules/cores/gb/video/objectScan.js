@@ -15,14 +15,14 @@ export const getObjectRow = (object) => object & 0x0f;
 
 const readCoordinates = (oam, index) => oam[index * 4] | (oam[index * 4 + 1] << 8);
 
-/** Goes on from the committed part of the scan up to `endIndex`, appends to `objects`, and returns the new count. */
+/** Continues from the committed part of the scan up to `endIndex`, appends to `objects`, and returns the new count. */
 const scanObjects = ({io, oam, oamDma, objectBands, video}, objects, endIndex) => {
     const height = io[IO.LCDC] & LCDC.TALL_OBJECTS ? 16 : 8;
     const y = video[VIDEO.LINE] + OBJECT_Y_OFFSET;
-    const isOamTaken = oamDma[OAM_DMA.IS_ACTIVE] === 1;
+    const isDmaActive = oamDma[OAM_DMA.IS_ACTIVE] === 1;
     const latch = video[VIDEO.SCAN_LATCH];
     const startIndex = video[VIDEO.SCAN_INDEX];
-    const band = isOamTaken ? ALL_OBJECTS_BAND : y >> 3;
+    const band = isDmaActive ? ALL_OBJECTS_BAND : y >> 3;
     let count = video[VIDEO.SCAN_COUNT];
 
     refreshObjectBands(objectBands, oam);
@@ -31,7 +31,7 @@ const scanObjects = ({io, oam, oamDma, objectBands, video}, objects, endIndex) =
         const index = objectBands.indexes[band * OBJECT_COUNT + slot];
 
         // While DMA holds OAM, the scan keeps seeing the last pair of bytes that it read.
-        const coordinates = isOamTaken ? latch : readCoordinates(oam, index);
+        const coordinates = isDmaActive ? latch : readCoordinates(oam, index);
         const row = y - (coordinates & 0xff);
 
         if (row >= 0 && row < height && index >= startIndex && index < endIndex) {

@@ -10,11 +10,11 @@ import {mixPixel, mixTile} from './pixelMixer.js';
 import {loadFetchedTile, stepTileFetch} from './tileFetcher.js';
 import {getTransferStart} from './transfer.js';
 
-/** A game that keeps dodging the fine scroll match could stall the transfer past the end of its line. */
+/** Writes to SCX that keep preventing the fine scroll match could stall the transfer past the end of its line. */
 const MAX_TRANSFER_DOTS = 364;
 const NOT_FETCHING = -1;
 
-/** Scratch memory, dead between runs but for the results that the caller reads at once. */
+/** Scratch memory. Only `stalePlane`, and the results that the caller reads at once, outlive a run. */
 const pipeline = {
     signals: new Uint8Array(SIGNAL_COUNT),
     objectPixels: new Int32Array(LAST_PIXEL + 8),

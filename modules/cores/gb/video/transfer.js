@@ -8,9 +8,9 @@ import {drawLine} from './lineRenderer.js';
 import {TIMING_SIGNALS, WINDOW_SIGNALS} from './lineWrites.js';
 import {getObjectX, selectLineObjects} from './objectScan.js';
 import {runPixelPipeline} from './pixelPipeline.js';
-import {finishWindowLine, hasBackgroundSlip, hasWindowEdgeCase, isWindowOnLine} from './window.js';
+import {finishWindowLine, hasBackgroundDelayGlitch, hasWindowEdgeCase, isWindowOnLine} from './window.js';
 
-// The transfer is mode 3, in which a line's pixels go to the display. Its length is worked out only when something asks.
+// The transfer is mode 3, in which a line's pixels go to the display. Its length is computed on demand.
 
 export const EARLIEST_TRANSFER_END = TRANSFER_START + MIN_TRANSFER_DOTS * TICKS_PER_DOT;
 
@@ -96,7 +96,7 @@ export const completeTransfer = (machine) => {
     if (isDrawing) {
         const hasLoggedWrites = video[VIDEO.WRITTEN_SIGNALS] !== 0 || machine.screen.writeCount > 0;
 
-        if (hasLoggedWrites || machine.oamDma[OAM_DMA.IS_ACTIVE] || hasWindowEdgeCase(machine) || hasBackgroundSlip(machine)) {
+        if (hasLoggedWrites || machine.oamDma[OAM_DMA.IS_ACTIVE] || hasWindowEdgeCase(machine) || hasBackgroundDelayGlitch(machine)) {
             runPixelPipeline(machine, true);
         } else {
             drawLine(machine);

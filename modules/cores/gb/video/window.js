@@ -47,10 +47,10 @@ export const compareWindowY = (machine, position) => {
     return video[VIDEO.WINDOW_ARM_POSITION] !== previousPosition;
 };
 
-/** Says whether the window starts on a line whose registers do not change. */
+/** Returns whether the window starts on a line whose registers do not change. */
 export const isWindowOnLine = (machine) => isArmed(machine) && isEnabled(machine) && machine.io[IO.WX] <= LAST_WINDOW_X;
 
-/** Says whether the window starts at an edge of the line, where only the pixel pipeline gets its timing and pixels right. */
+/** Returns whether the window starts at an edge of the line, where only the pixel pipeline gets its timing and pixels right. */
 export const hasWindowEdgeCase = (machine) => {
     const {io, video} = machine;
 
@@ -58,7 +58,7 @@ export const hasWindowEdgeCase = (machine) => {
 };
 
 /** On monochrome hardware, an armed but disabled window that matches on a tile boundary delays the background by a pixel. */
-export const hasBackgroundSlip = (machine) => {
+export const hasBackgroundDelayGlitch = (machine) => {
     const {io} = machine;
 
     return !machine.isColor && isArmed(machine) && !isEnabled(machine) && io[IO.WX] <= LAST_WINDOW_X && ((io[IO.WX] + io[IO.SCX]) & 7) === 7;
