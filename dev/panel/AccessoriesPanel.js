@@ -7,7 +7,7 @@ import {Section} from '../../src/components/Section/Section.js';
 import {SwitchRow} from '../../src/components/SwitchRow/SwitchRow.js';
 import {useServices} from '../../src/contexts/ServicesContext.js';
 import {PERMISSION} from '../../src/interfaces/permission.js';
-import {formatCount} from '../../src/lib/library/formatting.js';
+import {formatCount} from '../../src/lib/text/formatNumber.js';
 import {useOptions} from './useOptions.js';
 
 const PERMISSION_OPTIONS = [

@@ -2,7 +2,8 @@ import {createHash} from 'node:crypto';
 
 import {arrangeGames} from '../../src/lib/library/arrangeGames.js';
 import {createCoverArt} from '../../src/lib/library/coverArt.js';
-import {formatByteCount, formatLastPlayed} from '../../src/lib/library/formatting.js';
+import {formatLastPlayed} from '../../src/lib/library/formatLastPlayed.js';
+import {formatByteCount} from '../../src/lib/text/formatNumber.js';
 
 const getDate = (day, hour = 12, minute = 0) => new Date(2027, 0, day, hour, minute).getTime();
 

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {describeOperations} from '../../lib/cheats/describeCheat.js';
 import {FORMAT_LABELS} from '../../lib/cheats/formats.js';
+import {formatCount} from '../../lib/text/formatNumber.js';
 import {RADIUS, SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
 import {Button} from '../Button/Button.js';
@@ -39,7 +40,7 @@ const StepCard = ({decoded: {operations, detectedFormat, isEncrypted}, lineCount
     return (
         <Card isPadded>
             <ExplanationRow icon="check-circle" iconColor="secondAccent" variant="strong" color="secondAccent">
-                {`${isEncrypted ? 'Encrypted ' : ''}${FORMAT_LABELS[detectedFormat]}, ${lineCount} ${lineCount === 1 ? 'line' : 'lines'}`}
+                {`${isEncrypted ? 'Encrypted ' : ''}${FORMAT_LABELS[detectedFormat]}, ${formatCount(lineCount, 'line')}`}
             </ExplanationRow>
             {steps.length === 0 && <ExplanationRow icon="circle-small">Changes nothing</ExplanationRow>}
             {shownSteps.map(({text, depth}, index) => (

@@ -3,7 +3,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useWindowClass} from '../../hooks/useWindowClass.js';
-import {formatLastPlayed} from '../../lib/library/formatting.js';
+import {formatLastPlayed} from '../../lib/library/formatLastPlayed.js';
 import {CONTENT_MAX_WIDTH, SPACING} from '../../theme/tokens.js';
 import {GameCard} from '../GameCard/GameCard.js';
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
 
 import {useSaveExport} from '../../hooks/useSaveExport.js';
-import {formatCount} from '../../lib/library/formatting.js';
+import {formatCount} from '../../lib/text/formatNumber.js';
 import {formatDateTime} from '../../lib/text/formatTime.js';
 import {pickAndImportSave} from '../../reducers/imports.js';
 import {ListGroup} from '../ListGroup/ListGroup.js';

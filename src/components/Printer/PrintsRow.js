@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {formatCount} from '../../lib/library/formatting.js';
+import {formatCount} from '../../lib/text/formatNumber.js';
 import {selectGamePrintOuts} from '../../reducers/printOuts.js';
 import {ListRow} from '../ListRow/ListRow.js';
 

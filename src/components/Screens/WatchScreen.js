@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
-import {clamp} from '../../lib/controls/geometry.js';
+import {clamp} from '../../lib/math/clamp.js';
 import {canStream, describeWatch} from '../../lib/watch/describeWatch.js';
 import {selectGame} from '../../reducers/games.js';
 import {selectSession} from '../../reducers/session.js';

@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import {AUTOSAVE_SLOT} from '../../database/saveEntry.js';
 import {useLoadState} from '../../hooks/useLoadState.js';
 import {useWindowClass} from '../../hooks/useWindowClass.js';
+import {clamp} from '../../lib/math/clamp.js';
 import {MANUAL_SLOTS, isSlotWritable} from '../../lib/pro/limits.js';
 import {formatDateTime, formatSeconds} from '../../lib/text/formatTime.js';
 import {selectIsPro} from '../../reducers/entitlement.js';
@@ -95,7 +96,7 @@ export const SlotList = ({game, states, navigation}) => {
                 </Card>
             </Section>
             <Section title="Slots">
-                <Grid columnCount={Math.min(Math.max(Math.floor(width / MIN_COLUMN_WIDTH), COLUMN_COUNT_RANGE.min), COLUMN_COUNT_RANGE.max)}>
+                <Grid columnCount={clamp(Math.floor(width / MIN_COLUMN_WIDTH), COLUMN_COUNT_RANGE.min, COLUMN_COUNT_RANGE.max)}>
                     {MANUAL_SLOTS.map(renderSlot)}
                 </Grid>
             </Section>

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {formatCount} from '../../lib/text/formatNumber.js';
 import {describeLinkQuality} from '../../lib/watch/describeWatch.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Card} from '../Card/Card.js';
@@ -32,7 +33,7 @@ export const StreamStatistics = ({report: {frameRate, roundTripMs, picture}}) =>
             <Statistic
                 label="Picture"
                 value={picture ? `${picture.width} × ${picture.height}` : PLACEHOLDER}
-                detail={picture?.colorCount === 1 ? '1 colour' : `${picture?.colorCount ?? PLACEHOLDER} colours`}
+                detail={picture ? formatCount(picture.colorCount, 'colour') : `${PLACEHOLDER} colours`}
             />
         </Card>
     );

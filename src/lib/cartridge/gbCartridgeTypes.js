@@ -1,3 +1,5 @@
+import {formatHex} from '../text/formatNumber.js';
+
 const RAM = {hasRam: true};
 const BATTERY = {...RAM, hasBattery: true};
 const BATTERY_AND_CLOCK = {...BATTERY, hasClock: true};
@@ -39,4 +41,4 @@ const CARTRIDGE_TYPES = {
 };
 
 /** Returns `{name, mapper, hasRam, hasBattery, hasClock, hasRumble}` for the header's cartridge type `code`. */
-export const getGbCartridgeType = (code) => CARTRIDGE_TYPES[code] ?? defineType(`type 0x${code.toString(16).toUpperCase().padStart(2, '0')}`, null);
+export const getGbCartridgeType = (code) => CARTRIDGE_TYPES[code] ?? defineType(`type 0x${formatHex(code, 2)}`, null);

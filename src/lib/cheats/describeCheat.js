@@ -1,3 +1,4 @@
+import {formatHex} from '../text/formatNumber.js';
 import {KEY_MASK, KEYINPUT_ADDRESS} from './memoryMap.js';
 import {COMPARISON, DIRECTIVE, extendSign, flattenOperations, MAPPED_BANK, MODIFIER, OPERATION, PREDICATE, truncateValue} from './operations.js';
 
@@ -18,8 +19,6 @@ const DIRECTIVE_DESCRIPTIONS = {
     [DIRECTIVE.KEY_CHANGE]: 'Master code: unlocks the encrypted codes after it',
     [DIRECTIVE.SLOWDOWN]: 'Slows down a real cheat device, and has no effect here',
 };
-
-const formatHex = (value, digitCount) => value.toString(16).toUpperCase().padStart(digitCount, '0');
 
 const formatAddress = (address) => formatHex(address, address > 0xffff ? 8 : 4);
 

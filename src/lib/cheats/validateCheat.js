@@ -1,3 +1,4 @@
+import {formatCount} from '../text/formatNumber.js';
 import {decodeCheats} from './decodeCheats.js';
 import {WARNING} from './decoders/lineReader.js';
 import {FORMAT, FORMAT_LABELS, getLineShapes, getSystemFormats, MAX_LINE_COUNT} from './formats.js';
@@ -24,7 +25,7 @@ const PARSE_ERROR_MESSAGES = {
     [PARSE_ERROR.SHORT_GAME_GENIE]: ({lineNumber}) =>
         `Line ${lineNumber} is a six-character Game Genie code. Only the nine-character form, ABC-DEF-GHI, works here.`,
     [PARSE_ERROR.WRONG_LENGTH]: ({lineNumber, digitCount, lineShape}) =>
-        `Line ${lineNumber} has ${digitCount} ${digitCount === 1 ? 'character' : 'characters'}. It needs ${lineShape.digitCount}, like ${lineShape.example}.`,
+        `Line ${lineNumber} has ${formatCount(digitCount, 'character')}. It needs ${lineShape.digitCount}, like ${lineShape.example}.`,
 };
 
 const WARNING_MESSAGES = {

@@ -1,5 +1,6 @@
+import {clamp} from '../math/clamp.js';
 import {CONTROL_DEFINITIONS, getTargetRect, getTargetSize} from './controlDefinitions.js';
-import {clamp, containsRect, createCenteredRect, doRectsOverlap, getBottom, getCenter, getDistance, getRight} from './geometry.js';
+import {containsRect, createCenteredRect, doRectsOverlap, getBottom, getCenter, getDistance, getRight} from './geometry.js';
 
 const CONTROL_IDS = Object.keys(CONTROL_DEFINITIONS);
 

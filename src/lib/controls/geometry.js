@@ -1,4 +1,4 @@
-export const clamp = (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum);
+import {clamp} from '../math/clamp.js';
 
 export const getRight = (rect) => rect.x + rect.width;
 

@@ -1,5 +1,6 @@
+import {clamp} from '../math/clamp.js';
 import {applyCustomPositions} from './customLayout.js';
-import {clamp, createRectFromEdges, getBottom, getRight} from './geometry.js';
+import {createRectFromEdges, getBottom, getRight} from './geometry.js';
 import {CUSTOM_LAYOUT_ID, getLayoutPreset} from './layoutPresets.js';
 import {findLargestScale, measurePanels, positionPanels} from './panel.js';
 

@@ -1,5 +1,6 @@
+import {clamp} from '../math/clamp.js';
 import {CONTROL_DEFINITIONS, getTargetSize, hasControl} from './controlDefinitions.js';
-import {clamp, createCenteredRect} from './geometry.js';
+import {createCenteredRect} from './geometry.js';
 
 const CONTROL_GAP = 8;
 const MIN_SCALE = 0.3;

@@ -1,4 +1,4 @@
-import {formatCount} from '../library/formatting.js';
+import {formatCount} from '../text/formatNumber.js';
 
 const RESULT_DESCRIPTIONS = {
     imported: ({title}) => ({tone: 'success', title: `Added ${title}`}),

@@ -1,5 +1,5 @@
-import {formatByteCount} from '../library/formatting.js';
 import {describeStorageError} from '../text/describeStorageError.js';
+import {formatByteCount} from '../text/formatNumber.js';
 import {MAX_FILE_BYTES, MAX_GAME_BYTES, MAX_ZIP_BYTES, MAX_ZIP_ENTRY_COUNT, MAX_ZIP_EXTRACTED_BYTES} from './limits.js';
 
 /** Maps each error code to the `[summary, advice]` that the player reads. */

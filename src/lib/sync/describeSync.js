@@ -1,6 +1,7 @@
 import {DAMAGED_SAVE} from '../../database/saveFile.js';
 import {CLOUD_ERROR} from '../../interfaces/cloud.js';
 import {describeStorageError} from '../text/describeStorageError.js';
+import {formatCount} from '../text/formatNumber.js';
 import {formatDateTime} from '../text/formatTime.js';
 
 export const SIGN_IN_MESSAGE = "Sign in to your device's cloud account";
@@ -11,8 +12,6 @@ const ERROR_MESSAGES = {
     [CLOUD_ERROR.FULL]: 'There is no room in the cloud for everything. In-game saves go first.',
     [DAMAGED_SAVE]: 'A save was incomplete, so it was not used. Cartwheel will try again.',
 };
-
-const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const describeSyncError = (error) => ERROR_MESSAGES[error.code] ?? describeStorageError(error);
 

@@ -1,5 +1,5 @@
 import {ALL_BUTTONS_MASK, COMMAND} from '../../lib/controls/buttons.js';
-import {clamp} from '../../lib/controls/geometry.js';
+import {clamp} from '../../lib/math/clamp.js';
 import {STREAM_STATE} from '../../lib/watch/protocol.js';
 import {isPlayingState} from '../sessionState.js';
 import {createInputReceiver} from './inputReceiver.js';

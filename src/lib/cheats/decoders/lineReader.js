@@ -1,3 +1,5 @@
+import {formatHex} from '../../text/formatNumber.js';
+
 export const WARNING = {
     /** The line is no code of this format. */
     UNRECOGNIZED: 'unrecognized',
@@ -13,7 +15,7 @@ export const LINE_SCORE = {STRONG: 12, MODERATE: 6, WEAK: 2, NEGATIVE: -3};
 const WARNING_SCORES = {[WARNING.UNRECOGNIZED]: -24, [WARNING.INCOMPLETE]: -8, [WARNING.UNUSUAL]: LINE_SCORE.NEGATIVE};
 
 // Real codes are full of zero digits, and a wrong decryption is not.
-const countZeroDigits = (word, digitCount) => word.toString(16).padStart(digitCount, '0').split('0').length - 1;
+const countZeroDigits = (word, digitCount) => formatHex(word, digitCount).split('0').length - 1;
 
 /**
  * Feeds stored lines to `decoder`, decrypting them with `initialKey` (null for raw lines), and scores the result.
