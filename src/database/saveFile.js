@@ -3,6 +3,7 @@ import {bytesToHex, concatBytes} from '@noble/hashes/utils.js';
 import base64Codec from 'base64-js';
 import CRC32 from 'crc-32';
 import {Deflate, inflateSync, strFromU8, strToU8} from 'fflate';
+import {runAllSteps} from '../lib/steps/runSteps.js';
 
 // The container of battery saves, states and AI progress. docs/formats.md describes it.
 export const SAVE_FILE_VERSION = 1;
@@ -50,17 +51,6 @@ export function* encodeSaveFileInSteps(metadata, parts) {
 
     return file;
 }
-
-/** Runs the generator `steps` to its end and returns its result. */
-export const runAllSteps = (steps) => {
-    let step = steps.next();
-
-    while (!step.done) {
-        step = steps.next();
-    }
-
-    return step.value;
-};
 
 /** Returns the file as base64. `metadata` is any JSON value, and `parts` maps a name to a Uint8Array. */
 export const encodeSaveFile = (metadata, parts) => base64Codec.fromByteArray(runAllSteps(encodeSaveFileInSteps(metadata, parts)));

@@ -1,5 +1,5 @@
+import {runWithTemporaryPath} from '../database/temporaryPath.js';
 import {getGameDirectory} from '../interfaces/files.js';
-import {withTemporaryPath} from '../lib/importing/temporaryPath.js';
 import {selectGame, updateGame} from './games.js';
 import {readBatterySave} from './saves.js';
 
@@ -23,7 +23,7 @@ export const setGameCover =
     };
 
 export const exportBatterySave = (gameId) => (dispatch, getState, services) =>
-    withTemporaryPath(services, async (path) => {
+    runWithTemporaryPath(services, async (path) => {
         await services.files.writeBytes(path, await dispatch(readBatterySave(gameId)));
         await services.share.shareFile({path, fileName: `${selectGame(getState(), gameId).title}.sav`, mimeType: 'application/octet-stream'});
     });

@@ -38,7 +38,7 @@ export const startLinkSearch =
         const state = getState();
 
         if (selectIsLinkUnlocked(state)) {
-            await linkController.search(role, selectGame(state, selectSession(state).gameId), selectAllGames(state));
+            await linkController.startSearch(role, selectGame(state, selectSession(state).gameId), selectAllGames(state));
         }
     };
 
@@ -47,6 +47,6 @@ export const cancelLinkSetup =
     () =>
     (_dispatch, getState, {linkController}) => {
         if (selectLinkSession(getState()).state !== LINK_STATE.LINKED) {
-            linkController.end();
+            linkController.endLink();
         }
     };

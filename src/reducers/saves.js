@@ -5,9 +5,9 @@ import {gameRemoved, gameUpdated} from './games.js';
 import {runWithGameStopped} from './session.js';
 import {selectSyncRecords} from './syncLedger.js';
 
-const toBatterySave = (gameId, {path, updatedAt, contentId}) => ({gameId, path, updatedAt, contentId});
+const createBatterySaveRecord = (gameId, {path, updatedAt, contentId}) => ({gameId, path, updatedAt, contentId});
 
-const toSaveState = (gameId, {id, key, path, screenshotPath, updatedAt, contentId, reason}) => ({
+const createSaveStateRecord = (gameId, {id, key, path, screenshotPath, updatedAt, contentId, reason}) => ({
     id,
     gameId,
     slot: getKeySlot(key),
@@ -27,8 +27,8 @@ export const refreshSaves = createAsyncThunk('saves/refresh', async (gameId, {di
     dispatch(gameUpdated({id: gameId, changes: {previewPath: autosaveEntry?.screenshotPath ?? null}}));
 
     return {
-        battery: batteryEntry ? toBatterySave(gameId, batteryEntry) : null,
-        states: entries.filter((entry) => entry !== batteryEntry).map((entry) => toSaveState(gameId, entry)),
+        battery: batteryEntry ? createBatterySaveRecord(gameId, batteryEntry) : null,
+        states: entries.filter((entry) => entry !== batteryEntry).map((entry) => createSaveStateRecord(gameId, entry)),
         history,
     };
 });

@@ -8,17 +8,17 @@ const TOLERANCE_FRAMES = 0.75;
 
 /** Converts elapsed time to whole emulated frames, whatever the display's refresh rate. */
 export const createPacer = () => {
-    let owedFrames = 0;
+    let pendingFrameCount = 0;
 
     const takeDueFrameCount = (elapsedMs, speed) => {
         const elapsedFrames = (Math.min(elapsedMs, MAX_CATCH_UP_MS) / FRAME_DURATION_MS) * speed;
         const steadyFrameCount = Math.round(elapsedFrames);
 
-        owedFrames += elapsedFrames;
+        pendingFrameCount += elapsedFrames;
 
-        const frameCount = Math.abs(owedFrames - steadyFrameCount) < TOLERANCE_FRAMES ? steadyFrameCount : Math.max(0, Math.round(owedFrames));
+        const frameCount = Math.abs(pendingFrameCount - steadyFrameCount) < TOLERANCE_FRAMES ? steadyFrameCount : Math.max(0, Math.round(pendingFrameCount));
 
-        owedFrames -= frameCount;
+        pendingFrameCount -= frameCount;
 
         return frameCount;
     };

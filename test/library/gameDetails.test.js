@@ -9,6 +9,7 @@ import {createIncomingFilesStandIn} from '../../dev/standIns/incomingFiles.js';
 import {encodeBatteryFile} from '../../src/database/batteryFile.js';
 import {AUTOSAVE_KEY, BATTERY_KEY, SAVE_REASON} from '../../src/database/saveEntry.js';
 import {createSaveStore} from '../../src/database/saveStore.js';
+import {createSessionClient} from '../../src/lib/session/sessionClient.js';
 import {exportBatterySave, setGameCover} from '../../src/reducers/gameDetails.js';
 import {deleteGame, selectAllGames} from '../../src/reducers/games.js';
 import {
@@ -53,6 +54,7 @@ beforeEach(async () => {
         archives: createArchivesStandIn({files}),
         incomingFiles: createIncomingFilesStandIn({files}),
         saveStore: createSaveStore({files, createId: randomUUID}),
+        session: createSessionClient(),
         createId: randomUUID,
         flushRecords: async () => {},
         notify: jest.fn(),

@@ -69,7 +69,7 @@ export const startDevices = async (hostOptions, guestOptions = hostOptions) => {
         await host.search(LINK_ROLE.HOST);
         await guest.search(LINK_ROLE.GUEST);
         await runUntil(() => guest.getLink().hosts.length > 0);
-        guest.linkController.join(guest.getLink().hosts[0]);
+        guest.linkController.joinHost(guest.getLink().hosts[0]);
         await runUntil(() => host.getLink().peerName !== null);
     };
 

@@ -89,7 +89,7 @@ describe('a link', () => {
     });
 
     test.each([
-        ['unlinks', ({linkController}) => linkController.end()],
+        ['unlinks', ({linkController}) => linkController.endLink()],
         ['unloads the game', ({session}) => session.call('unloadGame')],
         ['quits', ({page}) => page.terminate()],
     ])('the partner is told when a player %s', async (_name, leave) => {
@@ -118,7 +118,7 @@ describe('a link', () => {
 
         await host.session.call('pause');
         await guest.session.call('pause');
-        guest.linkController.end();
+        guest.linkController.endLink();
         await runTicks(1);
         await playLinked();
         await runTicks(70);

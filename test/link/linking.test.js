@@ -47,7 +47,7 @@ describe('finding a partner', () => {
         await guest.search('guest');
         await runTicks(1);
         host.link.options.set({isWirelessOn: false});
-        guest.linkController.join(guest.getLink().hosts[0]);
+        guest.linkController.joinHost(guest.getLink().hosts[0]);
         await runUntil(() => guest.getLink().state === 'searching');
 
         expect(guest.getLink().reason).toBe('unreachable');

@@ -1,4 +1,4 @@
-import {runAllSteps} from '../../src/database/saveFile.js';
+import {runAllSteps} from '../../src/lib/steps/runSteps.js';
 import {FRAME_HEADER_LENGTH, MAX_MESSAGE_LENGTH} from '../../src/lib/watch/protocol.js';
 import {QUALITY_LEVELS, encodeAtLevelInSteps, encodeWithinBudgetInSteps} from '../../src/session/watch/pictureEncoder.js';
 import {decodePng} from '../support/decodePng.js';

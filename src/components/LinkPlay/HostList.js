@@ -28,7 +28,7 @@ export const HostList = ({hosts, system}) => {
                         title={host.name}
                         description={host.title}
                         aria-label={`Join ${host.name}, playing ${host.title}`}
-                        onPress={() => linkController.join(host)}
+                        onPress={() => linkController.joinHost(host)}
                         trailing={
                             <>
                                 <View>

@@ -19,7 +19,7 @@ export const LinkActions = ({linkSession: {state, role, isAccepted}, onPlay}) =>
     const listActions = () => {
         if (state === LINK_STATE.LINKED) {
             return [
-                {label: 'Unlink', icon: 'link-variant-off', variant: 'secondary', onPress: linkController.end},
+                {label: 'Unlink', icon: 'link-variant-off', variant: 'secondary', onPress: linkController.endLink},
                 {label: 'Play', icon: 'play', onPress: onPlay},
             ];
         }
@@ -32,7 +32,7 @@ export const LinkActions = ({linkSession: {state, role, isAccepted}, onPlay}) =>
         }
 
         if (state === LINK_STATE.SEARCHING || state === LINK_STATE.CONNECTING) {
-            return [{label: 'Cancel', variant: 'secondary', onPress: linkController.end}];
+            return [{label: 'Cancel', variant: 'secondary', onPress: linkController.endLink}];
         }
 
         return [

@@ -60,7 +60,7 @@ export const FilledSlotCard = ({system, saveState, isWritable, onPress}) => {
     );
 };
 
-const EMPTY_SLOT_LOOKS = {
+const EMPTY_SLOT_VARIANTS = {
     locked: {icon: 'lock-outline', color: 'accent', hint: 'Unlock with Pro'},
     available: {icon: 'plus-circle-outline', color: 'secondAccent', hint: 'Tap to save'},
     idle: {icon: 'circle-off-outline', color: 'muted', hint: 'Save here while playing'},
@@ -69,7 +69,7 @@ const EMPTY_SLOT_LOOKS = {
 /** `status` is locked, available, or idle when the game is not running. */
 export const EmptySlotCard = ({slot, status, onPress}) => {
     const {styles} = useAppTheme(createStyles);
-    const {icon, color, hint} = EMPTY_SLOT_LOOKS[status];
+    const {icon, color, hint} = EMPTY_SLOT_VARIANTS[status];
 
     return (
         <Card aria-label={onPress && `Slot ${slot}, ${hint}`} onPress={onPress} style={styles.emptyCard}>

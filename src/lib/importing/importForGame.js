@@ -1,3 +1,4 @@
+import {runWithTemporaryPath} from '../../database/temporaryPath.js';
 import {getTitleFromFileName} from './fileNames.js';
 import {assertGameFileExists, installGame, restoreGameFile} from './gameFiles.js';
 import {parseGameHeader} from './gameHeader.js';
@@ -5,7 +6,6 @@ import {ImportError} from './importError.js';
 import {KIB, MAX_FILE_BYTES} from './limits.js';
 import {applyPatch} from './patches/applyPatch.js';
 import {installSave, readSaveFile} from './saves/installSave.js';
-import {withTemporaryPath} from './temporaryPath.js';
 import {createTimeSlicer} from './timeSlicer.js';
 import {createFailureOutcome, walkSources} from './walkSources.js';
 
@@ -94,7 +94,7 @@ const installPatchedGame = async (context, game, patch, fileName) => {
         throw new ImportError('patchResultInvalid');
     }
 
-    return withTemporaryPath(context, async (path) => {
+    return runWithTemporaryPath(context, async (path) => {
         await writeInChunks(files, path, patched, getStageOptions(PATCH_STAGE.WRITE));
 
         return installGame(context, {path, size: patched.length, header}, {title, overrides: game.overrides});

@@ -1,9 +1,9 @@
+import {runWithTemporaryPath} from '../../database/temporaryPath.js';
 import {isStorageFullError} from '../../interfaces/files.js';
 import {hasGameExtension, isIgnoredEntry, splitEntryPath} from './fileNames.js';
 import {identifyFile} from './identifyFile.js';
 import {ImportError, describeImportError, throwIfAborted} from './importError.js';
 import {MAX_FILE_BYTES, MAX_ZIP_BYTES, MAX_ZIP_EXTRACTED_BYTES} from './limits.js';
-import {withTemporaryPath} from './temporaryPath.js';
 import {locateEntryData, readZipDirectory} from './zipDirectory.js';
 
 /** The part of a source's progress that copying it into app storage accounts for. */
@@ -40,7 +40,7 @@ const copySource = async ({signal, reportProgress}, source, path) => {
 };
 
 const visitZipEntry = (context, archive, entry, onProgress) =>
-    withTemporaryPath(context, async (outputPath) => {
+    runWithTemporaryPath(context, async (outputPath) => {
         const {files, archives, signal, visitor} = context;
         const {name, directory} = splitEntryPath(entry.path);
 
@@ -98,7 +98,7 @@ const walkZip = async (context, archive) => {
 };
 
 const walkSource = (context, source) =>
-    withTemporaryPath(context, async (path) => {
+    runWithTemporaryPath(context, async (path) => {
         throwIfAborted(context.signal);
         context.reportProgress(source.name, 0);
         await assertSourceSize(source);

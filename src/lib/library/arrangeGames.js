@@ -2,14 +2,14 @@ const SYSTEM_ORDER = ['gb', 'gbc', 'gba'];
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const NUMBER_KEY_LENGTH = 10;
 
-const foldText = (text) => text.normalize('NFKD').replace(COMBINING_ACCENT_PATTERN, '').toLowerCase();
+const normalizeSearchText = (text) => text.normalize('NFKD').replace(COMBINING_ACCENT_PATTERN, '').toLowerCase();
 
 // Hermes calls into the platform for each Intl.Collator comparison and each `normalize`, so keys are computed once per record.
 const keysByGame = new WeakMap();
 
 const getGameKeys = (game) => {
     if (!keysByGame.has(game)) {
-        const searchKey = foldText(game.title);
+        const searchKey = normalizeSearchText(game.title);
 
         keysByGame.set(game, {searchKey, sortKey: searchKey.replace(/\d+/g, (digits) => digits.padStart(NUMBER_KEY_LENGTH, '0'))});
     }
@@ -35,7 +35,7 @@ const findLastPlayedGame = (games) =>
  * `sortOrder` is 'recent', 'name' or 'system'. Each word of `query` must be in the title or be the system, ignoring case and accents.
  */
 export const arrangeGames = (games, {sortOrder, query}) => {
-    const words = foldText(query).split(/\s+/).filter(Boolean);
+    const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
     const continueGame = words.length === 0 ? findLastPlayedGame(games) : null;
     const isMatch = (game) => words.every((word) => word === game.system || getGameKeys(game).searchKey.includes(word));
 

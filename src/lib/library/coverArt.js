@@ -5,7 +5,7 @@ export const COVER_WIDTH = 60;
 export const COVER_HEIGHT = 40;
 
 // Each layer is [hue offset, saturation, lightness]. The hue ranges keep skies away from muddy yellows.
-const MOODS = [
+const COLOR_SCHEMES = [
     {hueRange: [150, 230], sky: [0, 80, 76], haze: [-8, 85, 84], light: [-20, 100, 95], far: [-12, 42, 60], middle: [-38, 44, 44], near: [-30, 48, 26]},
     {hueRange: [-15, 42], sky: [0, 100, 73], haze: [12, 100, 79], light: [18, 100, 92], far: [-45, 52, 60], middle: [-85, 38, 40], near: [-120, 44, 21]},
     {
@@ -94,12 +94,12 @@ const traceRidge = (baseline, getHeight) => {
 /** Returns a pixel-art landscape that depends only on `fileHash`, as `{name, color, path}` layers from back to front. */
 export const createCoverArt = (fileHash) => {
     const randomInteger = createRandomInteger(fileHash);
-    const mood = MOODS[randomInteger(0, MOODS.length - 1)];
+    const colorScheme = COLOR_SCHEMES[randomInteger(0, COLOR_SCHEMES.length - 1)];
     const landscape = LANDSCAPES[randomInteger(0, LANDSCAPES.length - 1)];
-    const hue = randomInteger(...mood.hueRange);
+    const hue = randomInteger(...colorScheme.hueRange);
 
     const createLayer = (name, path) => {
-        const [hueOffset, saturation, lightness] = mood[name];
+        const [hueOffset, saturation, lightness] = colorScheme[name];
 
         return {name, path, color: `hsl(${(hue + hueOffset + 360) % 360}, ${saturation}%, ${lightness}%)`};
     };
@@ -109,7 +109,7 @@ export const createCoverArt = (fileHash) => {
         createLayer('haze', traceRectangle(0, 15, COVER_WIDTH, 1) + traceRectangle(0, 17, COVER_WIDTH, 14)),
         createLayer(
             'light',
-            traceDisc(randomInteger(24, 44), randomInteger(9, 14), randomInteger(4, 6)) + (mood.hasStars ? traceStars : traceClouds)(randomInteger),
+            traceDisc(randomInteger(24, 44), randomInteger(9, 14), randomInteger(4, 6)) + (colorScheme.hasStars ? traceStars : traceClouds)(randomInteger),
         ),
         ...Object.entries(RIDGE_BASELINES).map(([name, baseline]) => createLayer(name, traceRidge(baseline, TERRAINS[landscape[name]](randomInteger)))),
     ];

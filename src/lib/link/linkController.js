@@ -42,7 +42,7 @@ export const createLinkController = (services) => {
         }
     };
 
-    const end = () => {
+    const endLink = () => {
         const isActive = record.state !== LINK_STATE.IDLE;
 
         updateRecord(IDLE_LINK_SESSION);
@@ -55,7 +55,7 @@ export const createLinkController = (services) => {
     };
 
     const failSearch = (reason) => {
-        end();
+        endLink();
         updateRecord({reason});
     };
 
@@ -99,7 +99,7 @@ export const createLinkController = (services) => {
     };
 
     /** Hosts or browses, as `role` says, with the running `game`. `games` is the library. */
-    const search = async (role, game, games) => {
+    const startSearch = async (role, game, games) => {
         const id = createId();
 
         // The permission prompt can outlast `requestAccess`, and a late refusal then arrives as an error.
@@ -111,7 +111,7 @@ export const createLinkController = (services) => {
             }
         };
 
-        end();
+        endLink();
         player = createPlayer(link.deviceName, game);
         libraryGames = games;
         updateRecord({id, role, state: LINK_STATE.SEARCHING});
@@ -136,7 +136,7 @@ export const createLinkController = (services) => {
     };
 
     /** `host` is one of the record's `hosts`. */
-    const join = async (host) => {
+    const joinHost = async (host) => {
         const {id, state} = record;
 
         if (state !== LINK_STATE.SEARCHING) {
@@ -180,8 +180,8 @@ export const createLinkController = (services) => {
     session.on('linkMessage', (message) => record.state === LINK_STATE.LINKED && connection.sendMessage(message));
     session.on('linkPeerPause', (isPeerPaused) => record.state === LINK_STATE.LINKED && updateRecord({isPeerPaused}));
     session.on('linkFailure', (reason) => connection?.close(reason));
-    session.on('linkGameStop', end);
-    session.on('disconnect', end);
+    session.on('linkGameStop', endLink);
+    session.on('disconnect', endLink);
 
-    return {search, join, answerGuest, end, subscribe: (listener) => emitter.on('change', listener)};
+    return {startSearch, joinHost, answerGuest, endLink, subscribe: (listener) => emitter.on('change', listener)};
 };

@@ -2,8 +2,8 @@
 export const FREE_SLOT_COUNT = 3;
 export const SLOT_COUNT = 10;
 export const MANUAL_SLOTS = Array.from({length: SLOT_COUNT}, (_, index) => index + 1);
-export const FREE_SKIN_IDS = [1, 2];
-export const FREE_LAYOUT = 'classic';
+const FREE_SKIN_IDS = [1, 2];
+const FREE_LAYOUT = 'classic';
 export const FREE_THEME_ID = 1;
 
 const PRO_FEATURES = ['sync', 'watch', 'link', 'aiPlay'];

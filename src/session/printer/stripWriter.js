@@ -1,6 +1,6 @@
 import base64Codec from 'base64-js';
 import {SHADE_COLORS, STRIP_WIDTH} from '../../lib/printer/paper.js';
-import {encodePalettePngInSteps} from '../watch/palettePng.js';
+import {encodePalettePngInSteps} from '../picture/palettePng.js';
 
 const EXPORT_SCALE = 4;
 

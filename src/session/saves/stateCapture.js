@@ -1,24 +1,5 @@
-import {runAllSteps} from '../../database/saveFile.js';
 import {encodeStateFileInSteps} from '../../database/stateFile.js';
-
-const TIME_SLICE_MS = 3;
-
-const runStepsInSlices = async (steps, {getTime, yieldToEventLoop}) => {
-    let sliceEndTime = getTime();
-
-    for (;;) {
-        if (getTime() >= sliceEndTime) {
-            await yieldToEventLoop();
-            sliceEndTime = getTime() + TIME_SLICE_MS;
-        }
-
-        const {done, value} = steps.next();
-
-        if (done) {
-            return value;
-        }
-    }
-};
+import {runAllSteps, runStepsInSlices} from '../../lib/steps/runSteps.js';
 
 /**
  * Copies the machine and its picture synchronously, and resolves to them as a save.

@@ -1,6 +1,6 @@
 import base64Codec from 'base64-js';
 import {FRAME_HEADER_LENGTH, MAX_MESSAGE_LENGTH} from '../../lib/watch/protocol.js';
-import {encodePalettePngInSteps} from './palettePng.js';
+import {encodePalettePngInSteps} from '../picture/palettePng.js';
 import {quantizePictureInSteps} from './quantizePicture.js';
 import {scalePictureInSteps} from './scalePicture.js';
 
