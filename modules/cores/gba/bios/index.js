@@ -4,7 +4,7 @@ import {getAccessOperation, getTransitionCycles} from '../bus/timing.js';
 import {MODE, REGISTER, STATUS} from '../cpu/registers.js';
 import {INTERRUPT} from '../interrupts.js';
 import {CLOCK} from '../scheduler.js';
-import {createBiosCalls} from './calls/index.js';
+import {BIOS_CALL, createBiosCalls} from './calls/index.js';
 import {EMPTY_FUNCTION_ADDRESS, OPCODE_AFTER_RESET, ROUTINE} from './image.js';
 
 // During a call, two of the registers saved on the supervisor stack hold its progress, so that interrupts can nest calls.
@@ -13,7 +13,6 @@ const {NOW, DEADLINE} = CLOCK;
 
 const CALL = {
     SOFT_RESET: 0x00,
-    REGISTER_RAM_RESET: 0x01,
     HALT: 0x02,
     STOP: 0x03,
     INTERRUPT_WAIT: 0x04,
@@ -92,7 +91,7 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
 
     const resetMachine = () => {
         registers[R0] = RESET_EVERYTHING;
-        clock[NOW] += runCall(CALL.REGISTER_RAM_RESET);
+        clock[NOW] += runCall(BIOS_CALL.REGISTER_RAM_RESET);
         restart(ROM_START);
     };
 

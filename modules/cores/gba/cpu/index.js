@@ -8,7 +8,7 @@ const {LR, THUMB, CONTROL} = REGISTER;
 const {IRQ_DISABLE} = STATUS;
 const CONTROL_FIELD_MASK = 0xff;
 
-export const VECTOR = {RESET: 0x00, UNDEFINED: 0x04, SOFTWARE_INTERRUPT: 0x08, IRQ: 0x18};
+const VECTOR = {UNDEFINED: 0x04, SOFTWARE_INTERRUPT: 0x08, IRQ: 0x18};
 
 /** The ARM7TDMI's interpreter. `runBiosRoutine()` is offered each undefined instruction, and returns whether it was one of the BIOS's. */
 export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
