@@ -1,6 +1,5 @@
 import {Image} from 'expo-image';
 import {StyleSheet} from 'react-native';
-import {ChoiceChips} from '../../src/components/ChoiceChips/ChoiceChips.js';
 import {Grid} from '../../src/components/Grid/Grid.js';
 import {ListGroup} from '../../src/components/ListGroup/ListGroup.js';
 import {Section} from '../../src/components/Section/Section.js';
@@ -8,6 +7,7 @@ import {SwitchRow} from '../../src/components/SwitchRow/SwitchRow.js';
 import {useServices} from '../../src/contexts/ServicesContext.js';
 import {PERMISSION} from '../../src/interfaces/permission.js';
 import {formatCount} from '../../src/lib/text/formatNumber.js';
+import {OptionChips} from './OptionChips.js';
 import {useOptions} from './useOptions.js';
 
 const PERMISSION_OPTIONS = [
@@ -23,8 +23,6 @@ const SOURCE_OPTIONS = [
 ];
 
 const styles = StyleSheet.create({image: {aspectRatio: 1}});
-
-const OptionChips = ({onValueChange, ...chipsProps}) => <ChoiceChips onChange={onValueChange} {...chipsProps} />;
 
 export const AccessoriesPanel = () => {
     const services = useServices();

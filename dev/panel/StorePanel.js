@@ -1,10 +1,10 @@
-import {ChoiceChips} from '../../src/components/ChoiceChips/ChoiceChips.js';
 import {ListGroup} from '../../src/components/ListGroup/ListGroup.js';
 import {ListRow} from '../../src/components/ListRow/ListRow.js';
 import {Section} from '../../src/components/Section/Section.js';
 import {SwitchRow} from '../../src/components/SwitchRow/SwitchRow.js';
 import {useServices} from '../../src/contexts/ServicesContext.js';
 import {PURCHASE_STATUS} from '../../src/interfaces/purchases.js';
+import {OptionChips} from './OptionChips.js';
 import {useOptions} from './useOptions.js';
 
 const OUTCOME_OPTIONS = [
@@ -19,7 +19,7 @@ export const StorePanel = () => {
 
     return (
         <Section title="Store: next purchase">
-            <ChoiceChips label="Next purchase" options={OUTCOME_OPTIONS} value={values.nextOutcome} onChange={bindOption('nextOutcome').onValueChange} />
+            <OptionChips label="Next purchase" options={OUTCOME_OPTIONS} {...bindOption('nextOutcome')} />
             <ListGroup>
                 <SwitchRow title="Store reachable" {...bindOption('isStoreReachable')} />
                 <ListRow title="Approve purchase" disabled={!values.isStoreReachable} onPress={purchases.approvePurchase} />

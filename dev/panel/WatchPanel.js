@@ -1,10 +1,10 @@
-import {ChoiceChips} from '../../src/components/ChoiceChips/ChoiceChips.js';
 import {ListGroup} from '../../src/components/ListGroup/ListGroup.js';
 import {Section} from '../../src/components/Section/Section.js';
 import {SliderRow} from '../../src/components/SliderRow/SliderRow.js';
 import {SwitchRow} from '../../src/components/SwitchRow/SwitchRow.js';
 import {useServices} from '../../src/contexts/ServicesContext.js';
 import {WATCH_STATUS} from '../../src/interfaces/watch.js';
+import {OptionChips} from './OptionChips.js';
 import {useOptions} from './useOptions.js';
 
 const STATUS_OPTIONS = [
@@ -20,7 +20,7 @@ export const WatchPanel = () => {
 
     return (
         <Section title="Watch">
-            <ChoiceChips label="Watch status" options={STATUS_OPTIONS} value={values.status} onChange={bindOption('status').onValueChange} />
+            <OptionChips label="Watch status" options={STATUS_OPTIONS} {...bindOption('status')} />
             <ListGroup>
                 <SwitchRow title="Show the watch" {...bindOption('isFaceShown')} />
                 <SwitchRow title="Round screen" {...bindOption('isRound')} />

@@ -62,7 +62,7 @@ const createBufferedWriter = (files, path) => {
 /** Inflates in JavaScript, which is fast enough where there is a JIT. */
 export const createArchivesStandIn = ({files}) => ({
     extractEntry: async ({archivePath, entry, outputPath, signal, onProgress}) => {
-        const decode = createDecoder(entry.isDeflated);
+        const decodeChunk = createDecoder(entry.isDeflated);
         const writer = createBufferedWriter(files, outputPath);
         const slicer = createTimeSlicer(signal);
         let outputLength = 0;
@@ -75,7 +75,7 @@ export const createArchivesStandIn = ({files}) => ({
             const input = await files.readRange(archivePath, entry.dataOffset + readOffset, Math.min(READ_BYTE_LENGTH, entry.compressedSize - readOffset));
 
             for (let offset = 0; offset < input.length; offset += PUSH_BYTE_LENGTH) {
-                const output = decode(input.subarray(offset, offset + PUSH_BYTE_LENGTH));
+                const output = decodeChunk(input.subarray(offset, offset + PUSH_BYTE_LENGTH));
 
                 outputLength += output.length;
 

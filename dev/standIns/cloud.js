@@ -10,7 +10,7 @@ export const createCloudStandIn = ({store = createMemoryStore(), deviceName = 'P
     const options = createOptions({isOnline: true, isSignedIn: true, isSlow: false, isFull: false, isFailing: false});
     const emitter = createNanoEvents();
 
-    const connect = async () => {
+    const simulateRequest = async () => {
         if (options.get().isSlow) {
             await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
         }
@@ -25,14 +25,14 @@ export const createCloudStandIn = ({store = createMemoryStore(), deviceName = 'P
     };
 
     const list = async () => {
-        await connect();
+        await simulateRequest();
 
         return (await store.getKeys('')).map((name) => ({name, isUploaded: true}));
     };
 
     /** A failing upload is cut off half-way, and leaves that half behind. */
     const put = async (name, text) => {
-        await connect();
+        await simulateRequest();
 
         if (options.get().isFull) {
             throw createCloudError(CLOUD_ERROR.FULL, `No quota is left for ${name}`);
@@ -49,7 +49,7 @@ export const createCloudStandIn = ({store = createMemoryStore(), deviceName = 'P
     };
 
     const get = async (name) => {
-        await connect();
+        await simulateRequest();
 
         const text = await store.get(name);
 
@@ -61,7 +61,7 @@ export const createCloudStandIn = ({store = createMemoryStore(), deviceName = 'P
     };
 
     const remove = async (name) => {
-        await connect();
+        await simulateRequest();
         await store.delete(name);
     };
 

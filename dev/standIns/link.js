@@ -6,27 +6,27 @@ import {createOptions} from './options.js';
 const createPacketQueue = (options, deliverPacket) => {
     const entries = [];
 
-    const flush = () => {
+    const deliverDuePackets = () => {
         while (options.get().isWirelessOn && entries[0]?.isDue) {
             deliverPacket(entries.shift().packet);
         }
     };
 
-    options.subscribe(flush);
+    options.subscribe(deliverDuePackets);
 
     return (packet, delayMs) => {
         const entry = {packet, isDue: false};
-        const release = () => {
+        const markDue = () => {
             entry.isDue = true;
-            flush();
+            deliverDuePackets();
         };
 
         entries.push(entry);
 
         if (delayMs > 0) {
-            setTimeout(release, delayMs);
+            setTimeout(markDue, delayMs);
         } else {
-            release();
+            markDue();
         }
     };
 };

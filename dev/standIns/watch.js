@@ -3,13 +3,13 @@ import {WATCH_STATUS} from '../../src/interfaces/watch.js';
 import {MAX_MESSAGE_LENGTH, createPhoneEndpoint, createWatchEndpoint} from '../../src/lib/watch/protocol.js';
 import {createOptions} from './options.js';
 
-const REAL_CLOCK = {getTime: () => performance.now(), setTimeout: (callback, delayMs) => setTimeout(callback, delayMs)};
+const SYSTEM_CLOCK = {getTime: () => performance.now(), setTimeout: (callback, delayMs) => setTimeout(callback, delayMs)};
 
 /**
  * The `watch` service on a simulated radio. `phone` is the service at the watch's end.
  * Each direction sends one message at a time and queues without limit, so a sender that outruns the bandwidth sees its delay grow.
  */
-export const createWatchStandIn = ({clock = REAL_CLOCK, getRandom = Math.random} = {}) => {
+export const createWatchStandIn = ({clock = SYSTEM_CLOCK, getRandom = Math.random} = {}) => {
     const emitter = createNanoEvents();
     const options = createOptions({
         status: WATCH_STATUS.PAIRED,

@@ -48,9 +48,9 @@ export const computeFaceLayout = (screen, system) => {
     const shape = isRound ? SHAPES.round : SHAPES.square;
     const pictureRect = computePictureRect(screen, Math.floor(height - shape.controlsHeight * width), system);
 
-    const createControl = ([id, [centerX, centerY, widthShare]]) => {
+    const createControl = ([id, [centerX, centerY, widthFraction]]) => {
         const definition = CONTROL_DEFINITIONS[id];
-        const controlWidth = Math.round(widthShare * width);
+        const controlWidth = Math.round(widthFraction * width);
         const size = {width: controlWidth, height: (controlWidth * definition.height) / definition.width};
 
         return {id, ...createCenteredRect({x: centerX * width, y: height - centerY * width}, size)};

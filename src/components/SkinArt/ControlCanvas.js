@@ -7,6 +7,10 @@ import {getFrameStyle} from '../../lib/controls/geometry.js';
 /** Room around a control for its shadow, well or glow. */
 const ART_MARGIN = 12;
 
+const styles = StyleSheet.create({
+    canvas: {pointerEvents: 'none'},
+});
+
 /** A drawing surface over `control`. Children draw in the control's 100% size, and `style` may be animated. */
 export const ControlCanvas = ({control, style, children}) => {
     const {width, height} = CONTROL_DEFINITIONS[control.id];
@@ -21,7 +25,3 @@ export const ControlCanvas = ({control, style, children}) => {
         </Animated.View>
     );
 };
-
-const styles = StyleSheet.create({
-    canvas: {pointerEvents: 'none'},
-});

@@ -13,16 +13,16 @@ const DPAD = CONTROL_DEFINITIONS.dpad;
 /** How far a stick's knob leans, as a fraction of the D-pad's width. */
 const KNOB_TRAVEL = 0.13;
 
-const getLeanTransform = (lean, distance) => {
+const getTiltTransform = (tilt, distance) => {
     'worklet';
 
-    return [{translateX: lean.x * distance}, {translateY: lean.y * distance}];
+    return [{translateX: tilt.x * distance}, {translateY: tilt.y * distance}];
 };
 
-const PressedArm = ({control, skin, direction, heldMask, lean}) => {
+const PressedArm = ({control, skin, direction, heldMask, tilt}) => {
     const {travel, release} = skin.press;
     const progress = usePressProgress(heldMask, direction.mask, release);
-    const style = useAnimatedStyle(() => ({opacity: Math.max(progress.get(), 0), transform: getLeanTransform(lean.get(), travel)}));
+    const style = useAnimatedStyle(() => ({opacity: Math.max(progress.get(), 0), transform: getTiltTransform(tilt.get(), travel)}));
 
     return (
         <ControlCanvas control={control} style={style}>
@@ -42,9 +42,9 @@ export const DpadArt = memo(({control, skin, heldMask}) => {
     const down = usePressProgress(heldMask, BUTTON.DOWN, release);
     const left = usePressProgress(heldMask, BUTTON.LEFT, release);
     const right = usePressProgress(heldMask, BUTTON.RIGHT, release);
-    const lean = useDerivedValue(() => ({x: right.get() - left.get(), y: down.get() - up.get()}));
-    const capStyle = useAnimatedStyle(() => ({transform: getLeanTransform(lean.get(), travel)}));
-    const knobStyle = useAnimatedStyle(() => ({transform: getLeanTransform(lean.get(), knobTravel)}));
+    const tilt = useDerivedValue(() => ({x: right.get() - left.get(), y: down.get() - up.get()}));
+    const capStyle = useAnimatedStyle(() => ({transform: getTiltTransform(tilt.get(), travel)}));
+    const knobStyle = useAnimatedStyle(() => ({transform: getTiltTransform(tilt.get(), knobTravel)}));
 
     return (
         <>
@@ -55,7 +55,7 @@ export const DpadArt = memo(({control, skin, heldMask}) => {
                 <ShapeLayers layers={cap} shape={shape} size={DPAD} />
             </ControlCanvas>
             {DPAD_DIRECTIONS.map((direction) => (
-                <PressedArm key={direction.label} control={control} skin={skin} direction={direction} heldMask={heldMask} lean={lean} />
+                <PressedArm key={direction.label} control={control} skin={skin} direction={direction} heldMask={heldMask} tilt={tilt} />
             ))}
             <ControlCanvas control={control} style={capStyle}>
                 <ControlLabel definition={DPAD} color={labelColor} isPixelated={skin.isPixelated} />

@@ -33,9 +33,9 @@ export const createTouchTracker = ({controls, isFourWay, onMaskChange, onCommand
     };
 
     const findGameControl = ({control}, point) => {
-        const isSteering = control?.id === 'dpad' && getDistanceToControl(point, control) <= DPAD_RETENTION_DISTANCE;
+        const isDpadRetained = control?.id === 'dpad' && getDistanceToControl(point, control) <= DPAD_RETENTION_DISTANCE;
 
-        return isSteering ? (findNearestControl(gameControls, point, 0) ?? control) : findNearestControl(gameControls, point);
+        return isDpadRetained ? (findNearestControl(gameControls, point, 0) ?? control) : findNearestControl(gameControls, point);
     };
 
     const updateGameTouch = (touch, point) => {

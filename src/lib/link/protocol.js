@@ -1,4 +1,5 @@
 import {MAX_MESSAGE_BYTE_LENGTH} from '../../interfaces/link.js';
+import {ALL_BUTTONS_MASK} from '../controls/buttons.js';
 import {CLOSE_REASON} from './linkSession.js';
 
 // docs/link.md describes each message. `hello.protocolVersion` and `close` must keep their form in every version.
@@ -27,7 +28,6 @@ const MAX_LABEL_LENGTH = 60;
 const MAX_CHEAT_COUNT = 200;
 const MAX_CHEAT_LINE_COUNT = 256;
 const MAX_TOKEN_LENGTH = 24;
-const MAX_BUTTON_MASK = 0x3ff;
 
 const FAMILIES = {gb: 'gb', gbc: 'gb', gba: 'gba'};
 
@@ -82,7 +82,7 @@ const MESSAGE_FIELDS = {
     [MESSAGE.HEARTBEAT]: {},
     [MESSAGE.CLOSE]: {reason: createEnumValidator(Object.values(CLOSE_REASON))},
     [MESSAGE.PAUSE]: {isPaused: isBoolean},
-    [MESSAGE.INPUT]: {frameIndex: isCount, mask: createIntegerValidator(MAX_BUTTON_MASK)},
+    [MESSAGE.INPUT]: {frameIndex: isCount, mask: createIntegerValidator(ALL_BUTTONS_MASK)},
     [MESSAGE.CHECKSUM]: {value: isWord},
     [MESSAGE.PROGRESS]: PROGRESS_FIELDS,
     [MESSAGE.TRANSFER]: {...PROGRESS_FIELDS, sequence: isCount, value: isWord, bitCount: createEnumValidator([8, MULTIPLAYER_BIT_COUNT, 32])},

@@ -27,9 +27,9 @@ export const getBindings = (gamepadMap) => Object.fromEntries(GAMEPAD_ACTIONS.ma
 /** Returns `gamepadMap` with `inputId` bound to `actionId`. An action that had that input takes the freed one, so none is left unbound. */
 export const bindInput = (gamepadMap, actionId, inputId) => {
     const bindings = getBindings(gamepadMap);
-    const displacedActionId = Object.keys(bindings).find((id) => bindings[id] === inputId);
+    const conflictingActionId = Object.keys(bindings).find((id) => bindings[id] === inputId);
 
-    return {...gamepadMap, ...(displacedActionId && {[displacedActionId]: bindings[actionId]}), [actionId]: inputId};
+    return {...gamepadMap, ...(conflictingActionId && {[conflictingActionId]: bindings[actionId]}), [actionId]: inputId};
 };
 
 /** Converts held input ids to `{mask, turboMask}`. The left stick doubles as the D-pad, except where the player has bound it to something. */
