@@ -1,4 +1,4 @@
-import {SAMPLE_RATE} from '../shared/sound/stepSynthesizer.js';
+import {NO_SAMPLES, createFrameResult} from '../shared/frameResult.js';
 import {NOT_PLAIN} from './bus/memory.js';
 import {MAX_ROM_SIZE} from './bus/memoryMap.js';
 import {REGISTER} from './cpu/registers.js';
@@ -7,25 +7,13 @@ import {ALL_KEYS} from './keypad.js';
 import {createMachine} from './machine.js';
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from './video/index.js';
 
-const NO_SAMPLES = new Int16Array(0);
 const NO_OPTIONS = {};
 
 /** The Advance core. With `translate` off, or without WebAssembly, every instruction is interpreted: the results are the same, only slower. */
 export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) => {
     const machine = createMachine({translate: translate && typeof WebAssembly !== 'undefined'});
     const {state, cpu, memory, cartridge, soundPort, serial} = machine;
-    const result = {
-        width: SCREEN_WIDTH,
-        height: SCREEN_HEIGHT,
-        pixels: machine.video.getPixels(),
-        samples: NO_SAMPLES,
-        sampleRate: SAMPLE_RATE,
-        batteryChanged: false,
-        rumble: false,
-        waiting: false,
-        frameEnded: false,
-        cyclesRun: 0,
-    };
+    const result = createFrameResult(SCREEN_WIDTH, SCREEN_HEIGHT);
     let rom = null;
     let heldKeys = 0;
     let verticalBlankHook = null;
