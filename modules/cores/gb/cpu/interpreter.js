@@ -1,6 +1,7 @@
 import {readBus, readBusWhileStepping, writeBus} from '../bus/bus.js';
-import {readPort, writePort} from '../bus/ports.js';
+import {readPort} from '../bus/ports.js';
 import * as ADDRESS from '../constants/address.js';
+import {syncOamDma} from '../dma/oamDma.js';
 import * as CPU from '../fields/cpu.js';
 import * as PAIR from '../fields/pair.js';
 import * as TIME from '../fields/time.js';
@@ -107,8 +108,8 @@ export const createInterpreterCalls = () => ({
     readBus,
     readBusWhileStepping,
     readPort,
+    syncOamDma,
     writeBus,
-    writePort,
 });
 
 /**

@@ -57,6 +57,7 @@ export const emitReadHigh = (lowByte) => `
     value = index >= ${IO.HIGH_RAM} ? io[index] : calls.readPort(machine, index, time) | 0;
     ${IDLE}`;
 
+/** Raster effects write ports thousands of times a frame, so this inlines `writePort`. */
 export const emitWriteHigh = (lowByte, value) => `
     index = ${lowByte};
     if (index >= ${IO.HIGH_RAM} && index !== ${IO.IE}) {
@@ -64,7 +65,10 @@ export const emitWriteHigh = (lowByte, value) => `
         io[index] = ${value};
     } else {
         changes = 1;
-        calls.writePort(machine, index, ${value}, time);
+        if (machine.isBusShared) {
+            calls.syncOamDma(machine, time);
+        }
+        machine.ports[index].write(machine, ${value}, time, index);
     }
     ${IDLE}`;
 

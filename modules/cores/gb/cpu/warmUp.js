@@ -48,6 +48,7 @@ const runEveryPath = (machine) => {
             machine.registers.fill(fillByte);
             machine.io[IO.IE] = fillByte;
             machine.cpu[CPU.HAS_PREFETCH] = fillByte & 1;
+            machine.isBusShared = (fillByte & 1) === 1;
             machine.pairs[PAIR.PC] = address;
             machine.times[TIME.NOW] = 0;
             deadline[0] = tickCount;
