@@ -9,7 +9,7 @@ import {startLine} from '../../../modules/cores/gb/video/lineCounter.js';
 import {drawLine} from '../../../modules/cores/gb/video/lineRenderer.js';
 import {runPixelPipeline} from '../../../modules/cores/gb/video/pixelPipeline.js';
 import {getTransferEnd} from '../../../modules/cores/gb/video/transfer.js';
-import {hasBackgroundSlip, hasWindowEdgeCase} from '../../../modules/cores/gb/video/window.js';
+import {hasBackgroundDelayGlitch, hasWindowEdgeCase} from '../../../modules/cores/gb/video/window.js';
 import {createRandomSource} from '../gba/randomSource.js';
 import {FRAME_DOTS, LINE_CYCLES, createBusDriver, fillRandomly, findFirstDifference, loadProgram, runFrames} from './harness.js';
 
@@ -139,7 +139,7 @@ describe('picture', () => {
                     io[IO.WY] = line;
                     startLine(machine, line);
                     video[VIDEO.WINDOW_ROW] = nextInteger(144);
-                } while (hasWindowEdgeCase(machine) || hasBackgroundSlip(machine));
+                } while (hasWindowEdgeCase(machine) || hasBackgroundDelayGlitch(machine));
 
                 drawLine(machine);
 
