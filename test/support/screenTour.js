@@ -32,6 +32,7 @@ const tourSettings = async (app, visit) => {
     await pressFirstMatch(app, 'Controls');
     await visit('Controls');
     await app.page.getByRole('radio', {name: 'Custom'}).click();
+    await app.pressButton('Arrange buttons');
     await visit('Custom layout');
 };
 
