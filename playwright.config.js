@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {SERVER_URL} from './dev/serverAddress.js';
 import {getLaunchOptions} from './test/support/chromium.js';
@@ -10,7 +11,7 @@ export default defineConfig({
     testMatch: '*.spec.js',
     globalSetup: './test/support/warmUpBundle.js',
     fullyParallel: true,
-    workers: 2,
+    workers: Math.max(2, availableParallelism() - 1),
     timeout: 90_000,
     expect: {timeout: 15_000},
     reporter: 'list',

@@ -16,6 +16,9 @@ function* encodeScreenshotInSteps(picture) {
     original.putImageData(createImageData(picture), 0, 0);
     enlarged.imageSmoothingEnabled = false;
     enlarged.drawImage(original.canvas, 0, 0, enlarged.canvas.width, enlarged.canvas.height);
+
+    // Drawing is deferred until a read, which would otherwise add it to the encoding step.
+    enlarged.getImageData(0, 0, 1, 1);
     yield;
 
     return enlarged.canvas.toDataURL('image/png').split(',')[1];

@@ -58,7 +58,7 @@ export const createPlaybackFeature = (session) => {
 
     const setSpeed = (speed) => {
         resetWindow();
-        session.updateStatus({speed: session.getStatus().isLinked ? 1 : clampSpeed(speed)});
+        session.updateStatus({speed: session.getStatus().isLinked ? 1 : clampSpeed(Math.min(speed, session.settings.fastForwardMax))});
     };
 
     return {

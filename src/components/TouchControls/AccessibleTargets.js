@@ -32,7 +32,7 @@ export const AccessibleTargets = ({controls, speed, isDisabled, onActivate, onFa
                 role="button"
                 aria-label={label}
                 aria-disabled={isDisabled}
-                aria-valuetext={isFastForward ? `${speed}×` : undefined}
+                accessibilityHint={isFastForward ? `The speed is ${speed}×` : undefined}
                 accessibilityActions={isFastForward ? FAST_FORWARD_ACTIONS : PRESS_ACTIONS}
                 onAccessibilityAction={isDisabled ? undefined : handleAction}
                 onAccessibilityTap={isDisabled ? undefined : () => onActivate(mask)}
