@@ -1,0 +1,38 @@
+import {buildGbRom} from '../../dev/cartridges/gb/rom.js';
+import {buildGbaRom} from '../../dev/cartridges/gba/rom.js';
+
+// The sample states belong to these exact ROMs, so never edit them. Each counts frames in the byte at `counterAddress`.
+const GB_SOURCE = `
+    ld hl, $C000
+    ld [hl], 0
+    ld a, 1
+    ldh [rIE], a
+    ei
+loop:
+    halt
+    inc [hl]
+    jr loop
+`;
+
+const GBA_SOURCE = `
+    ldr r0, =REG_VCOUNT
+    ldr r1, =IWRAM
+    mov r2, #0
+waitForLastLine:
+    ldrh r3, [r0]
+    cmp r3, #159
+    bne waitForLastLine
+    add r2, r2, #1
+    strb r2, [r1]
+waitForFirstLine:
+    ldrh r3, [r0]
+    cmp r3, #0
+    bne waitForFirstLine
+    b waitForLastLine
+`;
+
+export const SAMPLE_ROMS = {
+    gb: {rom: buildGbRom({source: GB_SOURCE}).rom, counterAddress: 0xc000},
+    gbc: {rom: buildGbRom({source: GB_SOURCE, colorSupport: 'required'}).rom, counterAddress: 0xc000},
+    gba: {rom: buildGbaRom({source: GBA_SOURCE}).rom, counterAddress: 0x03000000},
+};
