@@ -18,7 +18,18 @@ const CONTENT_ID_BYTE_LENGTH = 8;
 export const createDamagedSaveError = (message) => Object.assign(new Error(message), {code: DAMAGED_SAVE});
 
 // Not CRC-32: a save that embeds the CRC-32 of its own data has the same overall CRC-32 whatever that data is.
-export const computeContentId = (bytes) => bytesToHex(sha1(bytes).subarray(0, CONTENT_ID_BYTE_LENGTH));
+export function* computeContentIdInSteps(bytes) {
+    const hash = sha1.create();
+
+    for (let offset = 0; offset < bytes.length; offset += STEP_BYTE_LENGTH) {
+        hash.update(bytes.subarray(offset, offset + STEP_BYTE_LENGTH));
+        yield;
+    }
+
+    return bytesToHex(hash.digest().subarray(0, CONTENT_ID_BYTE_LENGTH));
+}
+
+export const computeContentId = (bytes) => runAllSteps(computeContentIdInSteps(bytes));
 
 /** Returns the file's bytes. It yields after each slice of `parts`, so that the caller can spread the work over several tasks. */
 export function* encodeSaveFileInSteps(metadata, parts) {
@@ -28,6 +39,7 @@ export function* encodeSaveFileInSteps(metadata, parts) {
     let contentLength = manifest.length;
 
     compressor.push(manifest);
+    yield;
 
     for (const bytes of Object.values(parts)) {
         contentLength += bytes.length;
@@ -39,6 +51,7 @@ export function* encodeSaveFileInSteps(metadata, parts) {
     }
 
     compressor.push(new Uint8Array(0), true);
+    yield;
 
     const file = concatBytes(...chunks);
     const header = new DataView(file.buffer);
