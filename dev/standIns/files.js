@@ -1,3 +1,4 @@
+import {sha1} from '@noble/hashes/legacy.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import base64Codec from 'base64-js';
 import {FILE_CHUNK_BYTE_LENGTH, TEMPORARY_DIRECTORY} from '../../src/interfaces/files.js';
@@ -49,12 +50,21 @@ export const createFilesStandIn = (store = createMemoryStore()) => {
 
     const readBytes = (path) => readRange(path, 0, Infinity);
 
-    const readBase64Chunks = async (path, onChunk) => {
-        const {size} = await readBlob(path);
+    const readChunks = async (path, onChunk) => {
+        const blob = await readBlob(path);
 
-        for (let offset = 0; offset < size; offset += FILE_CHUNK_BYTE_LENGTH) {
-            onChunk(base64Codec.fromByteArray(await readRange(path, offset, FILE_CHUNK_BYTE_LENGTH)));
+        for (let offset = 0; offset < blob.size; offset += FILE_CHUNK_BYTE_LENGTH) {
+            onChunk(new Uint8Array(await blob.slice(offset, offset + FILE_CHUNK_BYTE_LENGTH).arrayBuffer()));
         }
+    };
+
+    // In chunks, because crypto.subtle.digest holds the interface's thread for the whole of a large game.
+    const hashSha1 = async (path) => {
+        const hash = sha1.create();
+
+        await readChunks(path, (bytes) => hash.update(bytes));
+
+        return bytesToHex(hash.digest());
     };
 
     const move = async (sourcePath, targetPath) => {
@@ -73,7 +83,7 @@ export const createFilesStandIn = (store = createMemoryStore()) => {
         exists,
         readRange,
         readBytes,
-        readBase64Chunks,
+        readBase64Chunks: (path, onChunk) => readChunks(path, (bytes) => onChunk(base64Codec.fromByteArray(bytes))),
         move,
         remove,
         readBase64,
@@ -85,6 +95,6 @@ export const createFilesStandIn = (store = createMemoryStore()) => {
         appendBytes: async (path, bytes) => writeBlob(path, [(await getStore(path).get(path)) ?? '', bytes]),
         copy: async (sourcePath, targetPath) => writeBlob(targetPath, [await readSourceForTarget(sourcePath, targetPath)]),
         list: async (directory) => [...new Set((await getDescendantPaths(directory)).map((path) => path.slice(directory.length + 1).split('/')[0]))],
-        hashSha1: async (path) => bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-1', await readBytes(path)))),
+        hashSha1,
     };
 };
