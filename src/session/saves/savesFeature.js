@@ -1,3 +1,4 @@
+import {encodeBatteryFile} from '../../database/batteryFile.js';
 import {AUTOSAVE_KEY, SAVE_REASON, getSlotKey} from '../../database/saveEntry.js';
 import {decodeStateFile} from '../../database/stateFile.js';
 import {SESSION_STATE, isPlayingState} from '../sessionState.js';
@@ -5,6 +6,15 @@ import {captureState} from './stateCapture.js';
 
 // Encoding and writing take time, and slot 0 must never be older than the interval.
 const AUTOSAVE_LEAD_MS = 1000;
+
+const WARM_UP_BYTE_LENGTH = 128 * 1024;
+
+/** The encoders are several times slower on their first run. Running them while the game loads keeps that cost out of its first save. */
+const warmUpEncoders = (session) => {
+    encodeBatteryFile(session.game.rom.subarray(0, WARM_UP_BYTE_LENGTH));
+
+    return captureState(session);
+};
 
 /** Autosave, and the commands that save and load states. */
 export const createSavesFeature = (session) => {
@@ -89,6 +99,7 @@ export const createSavesFeature = (session) => {
         playTimeSinceAutosaveMs = 0;
         autosavedRevision = session.game.revision;
         latestAutosave = null;
+        warmUpEncoders(session).catch(reportFailure);
     });
 
     session.on('tickEnd', (elapsedMs) => {
