@@ -12,6 +12,8 @@ const createStyles = (colors) => ({
     modal: {margin: 0},
     backdrop: {flex: 1, backgroundColor: colors.scrim},
     content: {flex: 1, pointerEvents: 'box-none'},
+    // While it animates out, a second tap must not confirm what the first one cancelled.
+    closing: {pointerEvents: 'none'},
 });
 
 /**
@@ -39,10 +41,10 @@ export const Overlay = ({isVisible, onClose, animationIn, animationOut, style, c
                 backdropTransitionInTiming={duration}
                 backdropTransitionOutTiming={duration}
                 backdropOpacity={0.6}
-                customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
+                customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={isVisible ? onClose : undefined} style={styles.backdrop} />}
                 onBackButtonPress={onClose}
                 style={styles.modal}>
-                <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={[styles.content, style]}>
+                <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={[styles.content, !isVisible && styles.closing, style]}>
                     {children}
                 </KeyboardAvoidingView>
             </Modal>
