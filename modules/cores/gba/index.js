@@ -20,11 +20,12 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
     let isFrameOpen = false;
     let isFrameShown = false;
 
-    const beginFrame = (video, audio) => {
+    const beginFrame = (video, audio, optimize) => {
         isFrameOpen = true;
         isFrameShown = video;
         cartridge.startFrame(now());
         soundPort.beginFrame(audio);
+        machine.translator.beginFrame(optimize);
     };
 
     const endFrame = () => {
@@ -36,7 +37,7 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         machine.endFrame();
     };
 
-    const runCycles = (cycleCount, {video = true, audio = true} = NO_OPTIONS) => {
+    const runCycles = (cycleCount, {video = true, audio = true, optimize = true} = NO_OPTIONS) => {
         if (rom === null) {
             throw new Error('No ROM is loaded: call load() first');
         }
@@ -44,7 +45,7 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         const startTime = machine.getTime();
 
         if (!isFrameOpen) {
-            beginFrame(video, audio);
+            beginFrame(video, audio, optimize);
         }
 
         machine.keypad.setHeldKeys(heldKeys);
@@ -95,6 +96,9 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
 
         runCycles,
         runFrame: (options) => runCycles(FRAME_CYCLES, options),
+
+        /** Does one short step of the translation that frames run with `optimize: false` have left pending, and returns whether there is more. */
+        optimize: machine.translator.optimize,
 
         setInput: (mask) => {
             heldKeys = mask & ALL_KEYS;

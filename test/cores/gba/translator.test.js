@@ -104,6 +104,72 @@ describe('loading a state', () => {
     });
 });
 
+describe('translating in steps', () => {
+    const DEFERRED = {...SILENT, optimize: false};
+    const ROUTINE_LOOP = buildProgram(`${installRoutine(1)} | again: mov r4, #0 | ${CALL_IWRAM} | mov r5, r4 | add r3, r3, #1 | b again`);
+    const LITERAL_LOOP = buildProgram(`b again | org $08000100 | value: dd 1 | again: ldr r4, value | ${'add r5, r5, r4 | '.repeat(40)} b again`);
+
+    const startDeferred = (rom, translate = true) => {
+        const core = loadCore(rom, {translate});
+
+        core.runFrame(DEFERRED);
+        core.runFrame(DEFERRED);
+
+        return core;
+    };
+
+    /** Returns the number of steps after which more were pending. */
+    const runSteps = (core, maxCount = Infinity) => {
+        let count = 0;
+
+        while (count < maxCount && core.optimize()) {
+            count++;
+        }
+
+        return count;
+    };
+
+    test('a frame with optimize off translates nothing', () => {
+        expect(startDeferred(ROUTINE_LOOP).inspect().translatedRegionCount).toBe(0);
+    });
+
+    test('optimize translates the hot code and leaves the state alone', () => {
+        const core = startDeferred(ROUTINE_LOOP);
+
+        expect(runSteps(core)).toBeGreaterThan(1);
+        expect(core.inspect().translatedRegionCount).toBeGreaterThan(0);
+        expect(listStateDifferences(core, startDeferred(ROUTINE_LOOP, false))).toEqual([]);
+    });
+
+    const patchRom = ({cheatTarget}) => {
+        cheatTarget.getRom()[0x100] = 2;
+        cheatTarget.handleRomChanged(0x100, 1);
+    };
+
+    test.each([
+        ['a write to the code', ROUTINE_LOOP, (core) => core.cheatTarget.write(0x03000000, ADD_TO_R4 + 2, 4)],
+        ['a change of wait states', LITERAL_LOOP, (core) => core.cheatTarget.write(0x04000204, 0x14, 2)],
+        ['a ROM patch', LITERAL_LOOP, patchRom],
+        ['loading another game', LITERAL_LOOP, (core) => core.load(ROUTINE_LOOP)],
+    ])('%s takes effect after any step', (_, rom, change) => {
+        for (let stepCount = runSteps(startDeferred(rom)); stepCount > 0; stepCount--) {
+            const [translated, interpreted] = [true, false].map((translate) => {
+                const core = startDeferred(rom, translate);
+
+                runSteps(core, stepCount);
+                change(core);
+                core.runCycles(1000, DEFERRED);
+                runSteps(core);
+                core.runCycles(5000, DEFERRED);
+
+                return core;
+            });
+
+            expect(listStateDifferences(translated, interpreted)).toEqual([]);
+        }
+    });
+});
+
 describe('the interpreter takes over', () => {
     const {WebAssembly: engine} = globalThis;
     const refuseModule = jest.fn(() => {

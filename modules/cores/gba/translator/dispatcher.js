@@ -1,12 +1,13 @@
+/* global WebAssembly */
 import {BUS} from '../bus/index.js';
 import {REGION, ROM_PAGE_SIZE} from '../bus/memoryMap.js';
 import {END_BURST_OPERATION, ROW_LENGTH, getFetchOperation, getJumpOperation} from '../bus/timing.js';
 import {add, and, isAtLeast, isEqual, isLess, multiply, or, select, shiftLeft, shiftRight, subtract, xor} from '../cpu/expressions.js';
 import {REGISTER} from '../cpu/registers.js';
-import {CLOCK} from '../scheduler.js';
+import {CLOCK, IMMEDIATELY} from '../scheduler.js';
 import {ENTRY_TABLE_LENGTH} from '../workspace.js';
 import {addToField, branchTo, callRegion, createLoop, getLocal, loadField, loadMemory, returnValue, runIf, setLocal, storeField} from './statements.js';
-import {compileFunctions} from './wasmEncoder.js';
+import {compileFunctions, encodeFunction} from './wasmEncoder.js';
 
 /**
  * How a region ends. After JUMP, PC holds a target whose pipeline refill is still to be paid for. After CONTINUE, it holds the next instruction.
@@ -22,6 +23,7 @@ export const getResultExitIndex = (result) => (result & 0xffff) - OUTCOME.FIRST_
 
 // The entry table is a hash table with linear probing. A slot's MODE is its bus state and Thumb bit plus one, and 0 while the slot is free.
 // A slot is never freed by itself: a FUNCTION_INDEX of 0 marks an entry that was removed.
+// It is negated until the region's function is installed.
 const SLOT = {ADDRESS: 0, MODE: 1, FUNCTION_INDEX: 2, LABEL: 3};
 const SLOT_LENGTH = 4;
 const SLOT_MASK = ENTRY_TABLE_LENGTH - SLOT_LENGTH;
@@ -30,6 +32,7 @@ const SLOT_MASK = ENTRY_TABLE_LENGTH - SLOT_LENGTH;
 const HASH_SPREAD = 0x9e34;
 
 export const ENTRY_SLOT_COUNT = ENTRY_TABLE_LENGTH / SLOT_LENGTH;
+export const FUNCTION_TABLE_LENGTH = 12_000;
 
 export const createEntryTable = ({entryTable}) => {
     let usedSlotCount = 0;
@@ -109,12 +112,12 @@ const describeLookup = ({entryTable}, foundLabel) => {
         ]),
         setLocal(functionIndex, loadSlotField(SLOT.FUNCTION_INDEX)),
         setLocal(label, loadSlotField(SLOT.LABEL)),
-        runIf(functionIndex, [branchTo(foundLabel)]),
+        runIf(isLess(0, functionIndex), [branchTo(foundLabel)]),
     ];
 };
 
 /** Returns `dispatch(functionIndex, label)`, which runs one region of `table` after another without returning to JavaScript. */
-export const compileDispatcher = (views, workspace, table) => {
+const compileDispatcher = (views, workspace, table) => {
     const runLabel = {};
     const statements = [
         createLoop(runLabel, [
@@ -131,5 +134,33 @@ export const compileDispatcher = (views, workspace, table) => {
         returnValue(0),
     ];
 
-    return compileFunctions({memory: workspace.wasmMemory, table}, [{parameterCount: 2, localCount: 7, statements}])[0];
+    return compileFunctions({memory: workspace.wasmMemory, table}, [encodeFunction({parameterCount: 2, localCount: 7, statements})])[0];
+};
+
+/** The table of the regions' functions, and the code that runs them. */
+export const createDispatcher = (views, workspace, hostFunctions) => {
+    const {clock} = views;
+    const table = new WebAssembly.Table({element: 'anyfunc', initial: FUNCTION_TABLE_LENGTH});
+    const dispatch = compileDispatcher(views, workspace, table);
+
+    return {
+        dispatch,
+        regionImports: {...hostFunctions, memory: workspace.wasmMemory},
+
+        /** Engines compile a function at its first call, which is made here, outside any frame. Past the deadline, a region returns with no effect. */
+        install: (index, regionFunction) => {
+            const deadline = clock[CLOCK.DEADLINE];
+
+            table.set(index, regionFunction);
+            clock[CLOCK.DEADLINE] = IMMEDIATELY;
+            dispatch(index, 0);
+            clock[CLOCK.DEADLINE] = deadline;
+        },
+
+        uninstallAll: (functionCount) => {
+            for (let index = 1; index <= functionCount; index++) {
+                table.set(index, null);
+            }
+        },
+    };
 };

@@ -1,26 +1,18 @@
-/* global WebAssembly */
 import {BUS} from '../bus/index.js';
 import {isWorkRam} from '../bus/memoryMap.js';
 import {REGISTER} from '../cpu/registers.js';
 import {CLOCK} from '../scheduler.js';
-import {compileDispatcher, getResultExitIndex, getResultFunctionIndex} from './dispatcher.js';
+import {createDispatcher, getResultExitIndex, getResultFunctionIndex} from './dispatcher.js';
 import {createHostFunctions} from './hostFunctions.js';
 import {COUNT_SHIFT, HOT_COUNT, RECORD} from './profile.js';
 import {createRegionBuilder} from './regionBuilder.js';
-import {MAX_REGION_COUNT, createRegionCache} from './regionCache.js';
-import {compileFunctions} from './wasmEncoder.js';
+import {createRegionCache} from './regionCache.js';
+import {createTranslationQueue} from './translationQueue.js';
 
 const {PC, THUMB} = REGISTER;
 const {NOW, DEADLINE} = CLOCK;
 const {STATE} = BUS;
 const {VARIANTS, IS_JUMP_TARGET, IS_TRANSLATED, HAS_ENTRY, IS_QUEUED, IS_EXCLUDED, IS_IDLE_LOOP} = RECORD;
-
-/** A module has a fixed cost, so queued locations wait until this many hot instructions have been interpreted. */
-const BATCH_THRESHOLD = 8192;
-
-/** A frame translates one batch of about this size at most, so that it is not late. */
-const BATCH_INSTRUCTION_COUNT = 500;
-const RETRY_DELAY_FRAMES = 1800;
 
 /** Leaving translated code costs about as much as interpreting this many instructions. */
 const MISSING_ENTRY_COST = 8;
@@ -43,10 +35,8 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
     const {records} = profile;
     const overwriteCounts = new Map();
     const excludedAddresses = [];
-    const queuedSeeds = [];
-    let interpretedCost = 0;
     let frameCount = 0;
-    let nextBatchFrame = 0;
+    let mayTranslateInFrame = false;
 
     const exclude = (address) => {
         profile.setFlags(address, IS_EXCLUDED);
@@ -69,94 +59,23 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
 
     const cache = createRegionCache({memory, workspace, profile, handleOpcodeChanged});
     const {entryTable} = cache;
-    const {isTranslatable, buildRegion} = createRegionBuilder(views, {memory, workspace, profile, hasEntry: cache.hasEntry});
-    const functionTable = new WebAssembly.Table({element: 'anyfunc', initial: MAX_REGION_COUNT});
-    const dispatch = compileDispatcher(views, workspace, functionTable);
+    const regionBuilder = createRegionBuilder(views, {memory, workspace, profile, hasEntry: cache.hasEntry});
     const host = createHostFunctions(views, {cpu, memory, stability, workspace, isInterruptDue, drawPendingLines});
-    const imports = {...host.functions, memory: workspace.wasmMemory};
+    const dispatcher = createDispatcher(views, workspace, host.functions);
+    const {dispatch} = dispatcher;
+    const queue = createTranslationQueue({profile, cache, regionBuilder, dispatcher, exclude});
 
-    const clearCache = () => {
-        for (let functionIndex = 1; functionIndex <= cache.getRegionCount(); functionIndex++) {
-            functionTable.set(functionIndex, null);
-        }
-
-        cache.clear();
-    };
-
-    /** Returns null if the seed needs no region any more, or cannot have one. */
-    const translateSeed = ({location, needsEntry}) => {
-        const {address, size} = location;
-
-        profile.clearFlags(address, IS_QUEUED);
-
-        if (cache.hasEntry(location) || (!needsEntry && profile.getRecord(address) & IS_TRANSLATED)) {
-            return null;
-        }
-
-        const region = isTranslatable(address, size) ? buildRegion(location) : null;
-
-        if (region?.entries.length > 0) {
-            return region;
-        }
-
-        exclude(address);
-
-        return null;
-    };
-
-    /** An engine throws a RangeError if it is out of executable memory, or compiles only tiny modules synchronously, as old web views do. */
-    const installFunctions = (functionIndexes, sources) => {
-        try {
-            const functions = compileFunctions(imports, sources);
-
-            functionIndexes.forEach((functionIndex, index) => functionTable.set(functionIndex, functions[index]));
-        } catch (error) {
-            if (!(error instanceof RangeError)) {
-                throw error;
-            }
-
-            clearCache();
-            nextBatchFrame = frameCount + RETRY_DELAY_FRAMES;
-        }
-    };
-
-    const translateBatch = () => {
-        const functionIndexes = [];
-        const sources = [];
-
-        if (cache.isFull()) {
-            clearCache();
-        }
-
-        for (let instructionCount = 0; instructionCount < BATCH_INSTRUCTION_COUNT && queuedSeeds.length > 0 && !cache.isFull();) {
-            const region = translateSeed(queuedSeeds.shift());
-
-            if (region !== null) {
-                functionIndexes.push(cache.add(region));
-                sources.push(region.source);
-                instructionCount += region.instructions.length;
-            }
-        }
-
-        interpretedCost = queuedSeeds.length > 0 ? BATCH_THRESHOLD : 0;
-        nextBatchFrame = frameCount + 1;
-
-        if (sources.length > 0) {
-            installFunctions(functionIndexes, sources);
-        }
-    };
-
-    /** Queues the next instruction for translation. `needsEntry` asks for an entry there even if it is inside a translated block. */
+    /** Queues the next instruction for translation. A frame translates one batch at most, so that it is not late. */
     const queueSeed = (address, needsEntry) => {
         if (!(profile.getRecord(address) & IS_QUEUED)) {
-            profile.setFlags(address, IS_QUEUED);
-            queuedSeeds.push({location: {address, size: pipeline.getInstructionSize(), busState: busFields[STATE], variantIndex: 0}, needsEntry});
+            queue.add({address, size: pipeline.getInstructionSize(), busState: busFields[STATE], variantIndex: 0}, needsEntry);
         }
 
-        interpretedCost += needsEntry ? MISSING_ENTRY_COST : 1;
+        queue.addCost(needsEntry ? MISSING_ENTRY_COST : 1);
 
-        if (interpretedCost >= BATCH_THRESHOLD && frameCount >= nextBatchFrame) {
-            translateBatch();
+        if (mayTranslateInFrame && queue.hasWork()) {
+            mayTranslateInFrame = false;
+            queue.finishBatch();
         }
     };
 
@@ -209,7 +128,7 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
     const runTranslatedCode = (address) => {
         const slot = entryTable.findSlot(address, pipeline.getInstructionSize(), busFields[STATE]);
 
-        if (entryTable.getFunctionIndex(slot) === 0) {
+        if (entryTable.getFunctionIndex(slot) <= 0) {
             return cache.reactivateAt(address);
         }
 
@@ -241,7 +160,16 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
             }
         },
 
+        /** Without `mayTranslate`, hot code is only queued for `optimize`. */
+        beginFrame: (mayTranslate) => {
+            mayTranslateInFrame = mayTranslate;
+        },
+
+        optimize: queue.runStep,
+
         endFrame: () => {
+            queue.endFrame();
+
             if (++frameCount % EXCLUSION_PERIOD_FRAMES === 0) {
                 clearExclusions();
             }
@@ -256,7 +184,7 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
         handleStateLoaded: cache.handleStateLoaded,
 
         /** Literals are compiled in, so any region can depend on any part of the ROM. */
-        handleRomChanged: clearCache,
+        handleRomChanged: queue.discardTranslations,
     };
 };
 
@@ -268,6 +196,8 @@ export const createInterpreterOnly = (cpu) => {
         execute: cpu.step,
         iterationsPerProbe: 1,
         getRegionCount: () => 0,
+        optimize: () => false,
+        beginFrame: ignore,
         endFrame: ignore,
         retireRegionsAt: ignore,
         handleCodeWrite: ignore,

@@ -13,6 +13,8 @@ const WARM_COUNT = 16;
 /** A region takes no new blocks beyond this size. */
 const MAX_INSTRUCTION_COUNT = 250;
 
+const STEP_INSTRUCTION_COUNT = 16;
+
 const LABEL_PARAMETER = getLocal(0);
 
 const getLocationKey = ({address, size, busState, variantIndex}) => ((address + (size >> 2)) * 256 + busState) * 16 + variantIndex;
@@ -78,10 +80,12 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
 
     const leaveRegion = (outcome, address, busState) => [storeField(views.registers, REGISTER.PC, address), returnValue(encodeOutcome(outcome, busState))];
 
-    const buildRegion = (seed) => {
+    /** Yields between blocks, and returns null if `canResume()` is false afterwards. */
+    function* buildRegion(seed, canResume) {
         const blocksByKey = new Map();
         const instructions = [];
         const exits = [];
+        let stepEndCount = STEP_INSTRUCTION_COUNT;
         let currentBlock = null;
         let lastExitInstruction = null;
 
@@ -132,6 +136,15 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
 
         // Iterating over a Map also visits the blocks that are added meanwhile.
         for (currentBlock of blocksByKey.values()) {
+            if (instructions.length >= stepEndCount) {
+                stepEndCount = instructions.length + STEP_INSTRUCTION_COUNT;
+                yield;
+
+                if (!canResume()) {
+                    return null;
+                }
+            }
+
             currentBlock.code = translateBlock(currentBlock.start, region);
         }
 
@@ -141,7 +154,7 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
         const entries = blocks.filter(({start, code}) => start.variantIndex === 0 && !code.isEmpty).map(({start, label}) => ({location: start, label}));
 
         return {instructions, exits, entries, source: {parameterCount: REGION_PARAMETER_COUNT, localCount, statements}};
-    };
+    }
 
     return {isTranslatable, buildRegion};
 };

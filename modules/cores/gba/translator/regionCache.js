@@ -1,10 +1,9 @@
 import {getRegion, isWorkRam} from '../bus/memoryMap.js';
-import {ENTRY_SLOT_COUNT, createEntryTable} from './dispatcher.js';
+import {ENTRY_SLOT_COUNT, FUNCTION_TABLE_LENGTH, createEntryTable} from './dispatcher.js';
 import {RECORD} from './profile.js';
 
 /** Reaching any of these limits empties the cache. */
-export const MAX_REGION_COUNT = 12_000;
-
+const MAX_REGION_COUNT = FUNCTION_TABLE_LENGTH;
 const MAX_INSTRUCTION_COUNT = 250_000;
 const MAX_USED_SLOT_COUNT = ENTRY_SLOT_COUNT * 0.6;
 
@@ -29,8 +28,9 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
     let instructionCount = 0;
     let waitSetting = 0;
 
-    const getFunctionIndex = ({address, size, busState}) => entryTable.getFunctionIndex(entryTable.findSlot(address, size, busState));
+    const getFunctionIndex = ({address, size, busState}) => Math.abs(entryTable.getFunctionIndex(entryTable.findSlot(address, size, busState)));
     const isUnchanged = ({address, size, opcode}) => memory.readOpcode(address, size) === opcode;
+    const matchesMemory = ({instructions}) => instructions.every(isUnchanged);
 
     /** A store to an opcode that is already in the pipeline must not take effect, so the two after each instruction are watched too. */
     const listWatchedWords = (instructions) => {
@@ -52,6 +52,13 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
         }
     };
 
+    const addEntries = ({entries, functionIndex, isInstalled}) => {
+        for (const {location, label} of entries) {
+            entryTable.set(location, isInstalled ? functionIndex : -functionIndex, label);
+            profile.setFlags(location.address, RECORD.HAS_ENTRY);
+        }
+    };
+
     const activate = (region) => {
         activeRegions.add(region);
 
@@ -61,11 +68,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
 
         addWatchers(region, 1);
         region.instructions.forEach(({address}) => profile.setFlags(address, RECORD.IS_TRANSLATED));
-
-        for (const {location, label} of region.entries) {
-            entryTable.set(location, region.functionIndex, label);
-            profile.setFlags(location.address, RECORD.HAS_ENTRY);
-        }
+        addEntries(region);
     };
 
     const discard = (region) => {
@@ -108,7 +111,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
         for (const region of activeRamRegions) {
             const {watchedWords, instructions} = region;
 
-            if (watchedWords[0] <= lastWord && watchedWords[watchedWords.length - 1] >= firstWord && !instructions.every(isUnchanged)) {
+            if (watchedWords[0] <= lastWord && watchedWords[watchedWords.length - 1] >= firstWord && !matchesMemory(region)) {
                 deactivate(region);
 
                 if (!region.wasOverwritten) {
@@ -128,29 +131,49 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
     return {
         entryTable,
         retire,
+        matchesMemory,
+        getWaitSetting: () => waitSetting,
         hasEntry: (location) => getFunctionIndex(location) !== 0,
         getRegion: (functionIndex) => regions[functionIndex],
         getRegionCount: () => regions.length - 1,
         getActiveRegionCount: () => activeRegions.size,
         isFull: () => regions.length >= MAX_REGION_COUNT || instructionCount >= MAX_INSTRUCTION_COUNT || entryTable.getUsedSlotCount() >= MAX_USED_SLOT_COUNT,
 
-        /** Returns the function index under which the region's code must be installed before anything runs. */
+        /** Returns the cache's record of the region. It follows changes to memory from now on, but is not entered before `markInstalled`. */
         add: ({instructions, exits, entries}) => {
-            const watchedWords = listWatchedWords(instructions);
-            const functionIndex = regions.length;
+            const region = {
+                functionIndex: regions.length,
+                instructions,
+                exits,
+                entries,
+                watchedWords: listWatchedWords(instructions),
+                waitSetting,
+                mismatchCount: 0,
+                isInstalled: false,
+                wasOverwritten: false,
+                isRetired: false,
+            };
 
-            regions.push({functionIndex, instructions, exits, entries, watchedWords, waitSetting, mismatchCount: 0, wasOverwritten: false, isRetired: false});
+            regions.push(region);
             instructionCount += instructions.length;
-            activate(regions[functionIndex]);
+            activate(region);
 
-            return functionIndex;
+            return region;
+        },
+
+        markInstalled: (region) => {
+            region.isInstalled = true;
+
+            if (activeRegions.has(region)) {
+                addEntries(region);
+            }
         },
 
         /** Activates a region with an entry at `address` that has become valid again, and returns whether there was one. */
         reactivateAt: (address) => {
             const region = inactiveRegionsByAddress
                 .get(address)
-                ?.find((other) => !other.isRetired && !activeRegions.has(other) && other.waitSetting === waitSetting && other.instructions.every(isUnchanged));
+                ?.find((other) => !other.isRetired && !activeRegions.has(other) && other.waitSetting === waitSetting && matchesMemory(other));
 
             if (region) {
                 activate(region);
@@ -169,7 +192,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
 
         handleStateLoaded: () => {
             for (const region of activeRamRegions) {
-                if (!region.instructions.every(isUnchanged)) {
+                if (!matchesMemory(region)) {
                     deactivate(region);
                 }
             }

@@ -82,7 +82,14 @@ const writeByte = (byte) => {
     output[outputLength++] = byte;
 };
 
-const writeBytes = (bytes) => bytes.forEach(writeByte);
+const writeBytes = (bytes) => {
+    while (outputLength + bytes.length > output.length) {
+        growOutput();
+    }
+
+    output.set(bytes, outputLength);
+    outputLength += bytes.length;
+};
 
 const writeUnsigned = (value) => {
     let remainder = value;
@@ -241,7 +248,9 @@ const writeImport = ([name, value]) => {
     }
 };
 
-const writeFunctionBody = ({localCount, statements}) =>
+/** Returns one of the `functions` that `compileFunctions` takes. */
+export const encodeFunction = ({parameterCount, localCount, statements}) => {
+    outputLength = 0;
     writeSized(() => {
         writeInstruction(1, localCount);
         writeByte(TYPE.I32);
@@ -249,9 +258,12 @@ const writeFunctionBody = ({localCount, statements}) =>
         writeBytes([OPCODE.UNREACHABLE, OPCODE.END]);
     });
 
+    return {parameterCount, body: output.slice(0, outputLength)};
+};
+
 /**
  * `imports` has the functions first, in the order of their import indexes, then `memory` and optionally `table`.
- * Each of `functions` is `{parameterCount, localCount, statements}`, and is exported under its index. The next call reuses the result's buffer.
+ * Each of `functions` is exported under its index. The next call reuses the result's buffer.
  */
 const encodeModule = (imports, functions) => {
     const importedFunctionCount = Object.values(imports).filter((value) => typeof value === 'function').length;
@@ -265,7 +277,7 @@ const encodeModule = (imports, functions) => {
         writeName(String(index));
         writeInstruction(EXTERNAL.FUNCTION, importedFunctionCount + index);
     });
-    writeSection(SECTION.CODE, functions, writeFunctionBody);
+    writeSection(SECTION.CODE, functions, ({body}) => writeBytes(body));
 
     return output.subarray(0, outputLength);
 };
