@@ -20,6 +20,11 @@ const syncBothDevices = async () => {
     await phone.syncFully();
 };
 
+const removeSaveFiles = async (device) => {
+    await device.files.remove(`${getGameDirectory(device.games[0].id)}/saves`);
+    device.restart();
+};
+
 beforeEach(async () => {
     let time = 0;
 
@@ -124,12 +129,65 @@ describe('once both devices agree', () => {
         expect(await tablet.listHistory()).toContainEqual(expect.objectContaining({contentId: getContentId(2), reason: SAVE_REASON.CLOUD_COPY}));
     });
 
-    test('saves that vanish with no deletion are downloaded again', async () => {
-        await tablet.files.remove(`${getGameDirectory(tablet.games[0].id)}/saves`);
-        tablet.restart();
+    test('a slot that vanishes is downloaded again, though the history holds what it once overwrote', async () => {
+        await tablet.writeSave('slot1', 3);
+        await syncBothDevices();
+        await removeSaveFiles(tablet);
         await syncBothDevices();
 
-        expect(await tablet.getContentIds()).toEqual({battery: getContentId(1), slot1: getContentId(2)});
+        expect((await tablet.getContentIds()).slot1).toBe(getContentId(3));
+    });
+
+    test("a save that vanishes before it is uploaded gives way to the cloud's earlier one", async () => {
+        tablet.cloud.options.set({isOnline: false});
+        await tablet.writeSave(BATTERY_KEY, 3);
+        await tablet.runPass();
+        await removeSaveFiles(tablet);
+        tablet.cloud.options.set({isOnline: true});
+        await tablet.syncFully();
+
+        expect((await tablet.getContentIds()).battery).toBe(getContentId(1));
+    });
+
+    describe("and one's saves vanish with no deletion", () => {
+        const EXPECTED_CONTENT_IDS = {battery: getContentId(1), slot1: getContentId(2)};
+
+        beforeEach(() => removeSaveFiles(tablet));
+
+        test('they are downloaded again', async () => {
+            await syncBothDevices();
+
+            expect(await tablet.getContentIds()).toEqual(EXPECTED_CONTENT_IDS);
+        });
+
+        test('they are downloaded once the game is closed', async () => {
+            tablet.isGameOpen = true;
+            await tablet.syncFully();
+            tablet.isGameOpen = false;
+            await tablet.runPass();
+
+            expect(await tablet.getContentIds()).toEqual(EXPECTED_CONTENT_IDS);
+        });
+
+        test('they are downloaded once a missing game file is back', async () => {
+            await tablet.files.remove(tablet.games[0].filePath);
+            await tablet.syncFully();
+            await tablet.files.writeBytes(tablet.games[0].filePath, new Uint8Array(1));
+            await tablet.runPass();
+
+            expect(await tablet.getContentIds()).toEqual(EXPECTED_CONTENT_IDS);
+        });
+
+        test("a save made before they are back does not destroy the cloud's copy", async () => {
+            tablet.isGameOpen = true;
+            await tablet.runPass();
+            await tablet.writeSave(BATTERY_KEY, 3);
+            await tablet.syncFully();
+            tablet.isGameOpen = false;
+            await tablet.syncFully();
+
+            expect(await tablet.listHistory()).toContainEqual(expect.objectContaining({key: BATTERY_KEY, contentId: getContentId(1)}));
+        });
     });
 
     test('a deleted slot does not come back', async () => {

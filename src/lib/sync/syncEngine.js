@@ -1,19 +1,20 @@
-import {strToU8} from 'fflate';
 import {BATTERY_KEY} from '../../database/saveEntry.js';
-import {computeContentId} from '../../database/saveFile.js';
 import {CLOUD_ERROR} from '../../interfaces/cloud.js';
 import {groupCloudFiles} from './cloudFile.js';
+import {downloadUnseenFiles} from './download.js';
+import {recordLocalChange} from './recordLocalChange.js';
 import {openSaveReplica} from './saveReplica.js';
+import {uploadCurrentVersion} from './upload.js';
 
 // After one of these, every further transfer in the same direction would fail too.
 const BLOCKING_ERROR_CODES = [CLOUD_ERROR.OFFLINE, CLOUD_ERROR.SIGNED_OUT, CLOUD_ERROR.FULL];
 
-/** Runs `operation` on each replica, and resolves to the errors. One damaged file does not hold up the others. */
-const runOnReplicas = async (replicas, operation) => {
+/** Runs `operation(context, replica)` on each replica, and resolves to the errors. One damaged file does not hold up the others. */
+const runOnReplicas = async (context, replicas, operation) => {
     const errors = [];
 
     for (const replica of replicas) {
-        await operation(replica).catch((error) => errors.push(error));
+        await operation(context, replica).catch((error) => errors.push(error));
 
         if (BLOCKING_ERROR_CODES.includes(errors.at(-1)?.code)) {
             break;
@@ -41,7 +42,9 @@ export const createSyncEngine = (dependencies) => {
         return entriesByGameId.get(gameId);
     };
 
-    const context = {...dependencies, listSaves, damagedContentIds: new Set()};
+    const findLocalEntry = async ({game, key}) => (await listSaves(game.id)).find((entry) => entry.key === key);
+
+    const context = {...dependencies, findLocalEntry, damagedContentIds: new Set()};
 
     /** Games that may need work, most recently played first. Skipping the rest keeps a pass short however large the library is. */
     const findUnsettledGames = (cloudFilesByHash) =>
@@ -61,12 +64,10 @@ export const createSyncEngine = (dependencies) => {
         const replicas = [];
 
         for (const {game, cloudFiles} of unsettledGames) {
-            // A game that is deleted and imported again has a new id, and so starts as a new replica.
-            const replica = {id: computeContentId(strToU8(device.id + game.id)), deviceName: device.name};
             const storedKeys = [...(await listSaves(game.id)), ...cloudFiles].map(({key}) => key);
 
             for (const key of new Set([...storedKeys, ...Object.keys(ledger.getRecords(game.id))])) {
-                replicas.push(openSaveReplica(context, {game, replica, key, cloudFiles: cloudFiles.filter((file) => file.key === key)}));
+                replicas.push(openSaveReplica(ledger, {device, game, key, cloudFiles: cloudFiles.filter((file) => file.key === key)}));
             }
         }
 
@@ -74,7 +75,7 @@ export const createSyncEngine = (dependencies) => {
     };
 
     const markSettledGames = (unsettledGames, replicas) => {
-        const waitingGameIds = new Set(replicas.filter((replica) => replica.isAwaitingUpload() || replica.isAwaitingDownload()).map(({gameId}) => gameId));
+        const waitingGameIds = new Set(replicas.filter((replica) => replica.isAwaitingUpload() || replica.isAwaitingDownload()).map(({game}) => game.id));
 
         unsettledGames.filter(({game}) => !waitingGameIds.has(game.id)).forEach(({game, signature}) => settledSignatures.set(game.id, signature));
     };
@@ -92,11 +93,11 @@ export const createSyncEngine = (dependencies) => {
         const replicas = await openReplicas(unsettledGames);
         const importedHashes = new Set(dependencies.getGames().map(({fileHash}) => fileHash));
 
-        errors.push(...(await runOnReplicas(replicas, (replica) => replica.recordLocalChange())));
+        errors.push(...(await runOnReplicas(context, replicas, recordLocalChange)));
 
         if (listing) {
-            errors.push(...(await runOnReplicas(replicas, (replica) => replica.downloadUnseenFiles())));
-            errors.push(...(await runOnReplicas(replicas, (replica) => replica.uploadCurrentVersion())));
+            errors.push(...(await runOnReplicas(context, replicas, downloadUnseenFiles)));
+            errors.push(...(await runOnReplicas(context, replicas, uploadCurrentVersion)));
         }
 
         unsettledGames.forEach(({game}) => settledSignatures.delete(game.id));
