@@ -4,8 +4,10 @@ import {createCore} from '../../modules/cores/index.js';
 import {SAVE_REASON} from '../../src/database/saveEntry.js';
 import {PROTOCOL_VERSION} from '../../src/lib/link/protocol.js';
 import {entitlementVerified} from '../../src/reducers/entitlement.js';
+import {restartGame} from '../../src/reducers/session.js';
 import {buildDemo} from '../support/demoCartridges.js';
 import {GAME_ID} from '../support/playerHarness.js';
+import {startSimulatedPage} from '../support/sessionHarness.js';
 import {startDevices} from './linkHarness.js';
 
 beforeEach(() => jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']}));
@@ -119,6 +121,50 @@ describe('the handshake', () => {
 
         expect(host.getLink()).toMatchObject({state: 'searching', reason: 'setupFailed'});
         expect([host, guest].map(({page}) => page.session.getStatus().isLinked)).toEqual([false, false]);
+    });
+});
+
+describe("while the partner's game file is on its way to the page", () => {
+    let host;
+    let finishTransfer;
+
+    beforeEach(async () => {
+        const devices = await startDevices();
+        const {readBase64Chunks} = devices.host.files;
+
+        host = devices.host;
+        finishTransfer = null;
+        jest.spyOn(host.files, 'readBase64Chunks').mockImplementationOnce(async (...parameters) => {
+            await new Promise((resolve) => {
+                finishTransfer = resolve;
+            });
+            await readBase64Chunks(...parameters);
+        });
+        await devices.requestLink();
+        host.linkController.answerGuest(true);
+        await devices.runUntil(() => finishTransfer !== null);
+    });
+
+    test('a page that replaces a dead one receives none of it', async () => {
+        host.page.terminate();
+
+        const page = await startSimulatedPage(host.session);
+        const appendRom = jest.spyOn(page.session.commands, 'appendRom');
+
+        finishTransfer();
+        await page.runTicks(30);
+
+        expect(appendRom).not.toHaveBeenCalled();
+    });
+
+    test("a restart does not send the player's own game file at the same time", async () => {
+        const beginRom = jest.spyOn(host.page.session.commands, 'beginRom');
+
+        host.linkController.endLink();
+        host.store.dispatch(restartGame(GAME_ID));
+        await host.page.runTicks(60);
+
+        expect(beginRom).not.toHaveBeenCalled();
     });
 });
 

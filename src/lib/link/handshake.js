@@ -12,13 +12,17 @@ export const assertSameFamily = (player, peer) => {
 };
 
 /** Resolves to whether the page now holds a copy of the peer's machine. */
-const exchangeMachines = async (services, connection, peerGame) => {
-    const machine = await connection.exchangeMessages({type: MESSAGE.MACHINE, ...(await services.session.call('captureLinkMachine'))});
+const exchangeMachines = async ({files, session}, connection, peerGame) => {
+    const page = session.bindToCurrentPage();
+    const machine = await connection.exchangeMessages({type: MESSAGE.MACHINE, ...(await page.call('captureLinkMachine'))});
 
     try {
-        await sendRom(services, peerGame.filePath);
-        connection.assertOpen();
-        await services.session.call('loadLinkMirror', peerGame.system, machine);
+        // The page receives one ROM at a time.
+        await session.loadMutex.runExclusive(async () => {
+            await sendRom({files, session: page}, peerGame.filePath);
+            connection.assertOpen();
+            await page.call('loadLinkMirror', peerGame.system, machine);
+        });
 
         return true;
     } catch {
