@@ -31,8 +31,10 @@ const findRetainedEntries = (group) => {
             .slice(0, bucketCount)
             .flatMap((bucket) => [bucket[0], bucket.at(-1)]),
     );
+    // A game can save the same data many times over, and those copies count as one.
+    const distinctEntries = groupEntries(group, ({key, contentId}) => `${key}/${contentId}`).map(([newestCopy]) => newestCopy);
 
-    return [...group.slice(0, recentCount), ...tierEntries];
+    return [...distinctEntries.slice(0, recentCount), ...tierEntries];
 };
 
 /** Returns the history entries to delete. `entries` is newest first. Each kind and reason is thinned alone, so that none evicts another. */

@@ -1,7 +1,7 @@
 import base64Codec from 'base64-js';
-import {TEMPORARY_DIRECTORY} from '../interfaces/files.js';
 import {createEntry, parseEntries} from './saveEntry.js';
 import {verifySaveFile} from './saveFile.js';
+import {runWithTemporaryPath} from './temporaryPath.js';
 
 /** Resolves to the save of `entry`: its fields plus `base64` and `screenshotBase64`. Rejects with DAMAGED_SAVE if it is not whole. */
 export const readEntry = async (files, entry) => {
@@ -14,10 +14,8 @@ export const readEntry = async (files, entry) => {
 };
 
 /** Writes `base64` under a temporary name, then moves it to `path`, which must not exist. */
-export const writeFileAtomically = async ({files, createId}, path, base64) => {
-    const temporaryPath = `${TEMPORARY_DIRECTORY}/${createId()}`;
-
-    try {
+export const writeFileAtomically = ({files, createId}, path, base64) =>
+    runWithTemporaryPath({files, createId}, async (temporaryPath) => {
         await files.writeBase64(temporaryPath, base64);
 
         const writtenLength = await files.getSize(temporaryPath);
@@ -28,11 +26,7 @@ export const writeFileAtomically = async ({files, createId}, path, base64) => {
         }
 
         await files.move(temporaryPath, path);
-    } catch (error) {
-        await files.remove(temporaryPath);
-        throw error;
-    }
-};
+    });
 
 /** A directory of immutable saves. Callers serialise their calls. */
 export const openSaveDirectory = ({files, createId}, directory) => {

@@ -84,6 +84,16 @@ test('constant saving does not push out the copy from before a load', async () =
     expect(await saveStore.listHistory(GAME_ID)).toContainEqual(entry);
 });
 
+test('saving the same data again and again does not push out the different save before it', async () => {
+    await writeBatterySaves(3, 1000);
+
+    for (let index = 0; index < 8; index++) {
+        await saveStore.writeSave(GAME_ID, BATTERY_KEY, createSave(2, index));
+    }
+
+    expect(await saveStore.listHistory(GAME_ID)).toContainEqual(expect.objectContaining({contentId: createSave(1).contentId}));
+});
+
 describe('after a month of saving', () => {
     beforeEach(() => writeBatterySaves(120, 6 * HOUR_MS));
 
