@@ -1,5 +1,6 @@
 import {zipSync} from 'fflate';
 
+import {describeResult} from '../../src/lib/importing/describeResults.js';
 import {MIB} from '../../src/lib/importing/limits.js';
 import {areBytesEqual, concatBytes, createNoise, encodeLittleEndian} from './builders/bytes.js';
 import {buildGbFile, buildGbaFile} from './builders/games.js';
@@ -71,6 +72,19 @@ describe('a zip', () => {
         ['a Unicode extra field', {path: '___.gb', extra: concatBytes('up', encodeLittleEndian(14, 2), [1, 0, 0, 0, 0], Buffer.from('Лес.gb'))}, 'Лес'],
     ])('decodes an entry name in %s', async (_, entry, title) => {
         expect(await importZip([{...GAME_ENTRY, ...entry}])).toMatchObject([{title}]);
+    });
+
+    it('imports an entry with a Shift JIS name, and says why its title may look wrong', async () => {
+        // The second byte of the first character is that of a backslash.
+        const [result] = await importZip([{...GAME_ENTRY, path: concatBytes('\x83\x5c\x83\x89.gb')}]);
+
+        expect(describeResult(result)).toMatchObject({tone: 'success', message: expect.stringContaining('old text encoding')});
+    });
+
+    it('says nothing about a UTF-8 name', async () => {
+        const [result] = await importZip([{...GAME_ENTRY, path: 'ソラ.gb'}]);
+
+        expect(describeResult(result)).toEqual({tone: 'success', title: 'Added ソラ'});
     });
 
     it('still gives its other games when one entry is damaged', async () => {

@@ -1,10 +1,17 @@
 import {formatCount} from '../text/formatNumber.js';
 
+const LEGACY_NAME_MESSAGE = 'The zip stores its name in an old text encoding. If the title looks wrong, rename it in the game’s details.';
+const IGNORED_CLOCK_MESSAGE = 'Its .rtc file is in a form that Cartwheel can’t read, so check the time in the game.';
+
 const RESULT_DESCRIPTIONS = {
-    imported: ({title}) => ({tone: 'success', title: `Added ${title}`}),
+    imported: ({title, hasLegacyName}) => ({tone: 'success', title: `Added ${title}`, message: hasLegacyName ? LEGACY_NAME_MESSAGE : undefined}),
     duplicate: ({title}) => ({tone: 'info', title: 'Already in library', message: `It’s there as “${title}”.`}),
     repaired: ({title}) => ({tone: 'success', title: `Restored ${title}`, message: 'Its saves are as you left them.'}),
-    saveImported: ({title}) => ({tone: 'success', title: `Save imported for ${title}`, message: 'Any earlier save is in its save history.'}),
+    saveImported: ({title, isClockIgnored}) => ({
+        tone: isClockIgnored ? 'warning' : 'success',
+        title: `Save imported for ${title}`,
+        message: isClockIgnored ? IGNORED_CLOCK_MESSAGE : 'Any earlier save is in its save history.',
+    }),
     cancelled: ({summary}) => ({tone: 'info', title: summary}),
     failed: ({summary, advice}) => ({tone: 'error', title: summary, message: advice}),
 };

@@ -20,11 +20,13 @@ export const hasGameExtension = (fileName) => GAME_EXTENSIONS.includes(getExtens
 export const hasSaveExtension = (fileName) => SAVE_EXTENSIONS.includes(getExtension(fileName));
 
 /** Removes the extension, and a game extension before it: "Game.gba.sav" and "Game.gba" both give "Game". */
-export const getBaseName = (fileName) => {
+const getBaseName = (fileName) => {
     const baseName = fileName.normalize('NFC').replace(EXTENSION_PATTERN, '');
 
     return hasGameExtension(baseName) ? baseName.replace(EXTENSION_PATTERN, '') : baseName;
 };
+
+export const hasSameBaseName = (firstName, secondName) => getBaseName(firstName).toLowerCase() === getBaseName(secondName).toLowerCase();
 
 const isRegionTag = (text) => text.split(/[,+]/).every((part) => REGION_TAG_PATTERN.test(part.trim()));
 

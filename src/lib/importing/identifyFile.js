@@ -30,6 +30,10 @@ const identifyContent = (leadingBytes, name, size) => {
         return {kind: 'save'};
     }
 
+    if (getExtension(name) === 'rtc' && size <= MAX_SAVE_BYTES) {
+        return {kind: 'clock'};
+    }
+
     const header = parseGameHeader(leadingBytes);
 
     if (header) {
@@ -42,7 +46,7 @@ const identifyContent = (leadingBytes, name, size) => {
 
 /**
  * Reads only the start of the file at `path`, whose original name is `name`.
- * Resolves to `{name, path, size, kind}`, where `kind` is 'game' (with `header`), 'archive' (with `format`), 'save', 'patch' or 'unknown'.
+ * Resolves to `{name, path, size, kind}`, where `kind` is 'game' (with `header`), 'archive' (with `format`), 'save', 'clock', 'patch' or 'unknown'.
  */
 export const identifyFile = async (files, path, name) => {
     const size = await files.getSize(path);

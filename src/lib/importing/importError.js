@@ -45,6 +45,7 @@ const USER_MESSAGES = {
     saveWithoutGame: () => ['No game with the same name', 'Open the game’s details and choose Import save.'],
     saveAmbiguous: () => ['Several games have this name', 'Open the right game’s details and choose Import save.'],
     saveRepeated: () => ['A second save for the same game', 'To use this one instead, open the game’s details and choose Import save.'],
+    clockWithoutSave: () => ['This file holds only a game’s clock', 'Choose it together with the save of the same name, from Import in the Library.'],
 
     unsupportedPatch: () => ['Not a supported patch', 'Cartwheel applies IPS, UPS and BPS patches.'],
     patchCorrupt: () => ['This patch is damaged', 'Download or copy it again.'],
@@ -64,12 +65,12 @@ export class ImportError extends Error {
     }
 }
 
-/** Returns `{code, summary, advice}`. Any error other than an ImportError comes from the file system or the database. */
-export const describeImportError = (error) => {
+/** Returns `{status, code, summary, advice}`. Any error other than an ImportError comes from the file system or the database. */
+export const createFailureOutcome = (error) => {
     const {code, details} = error instanceof ImportError ? error : {code: 'storageFailed', details: {error}};
     const [summary, advice] = USER_MESSAGES[code](details);
 
-    return {code, summary, advice};
+    return {status: code === 'cancelled' ? 'cancelled' : 'failed', code, summary, advice};
 };
 
 /** React Native's AbortSignal has no `throwIfAborted`. */

@@ -1,18 +1,17 @@
-import {getBaseName, getTitleFromFileName, hasGameExtension} from './fileNames.js';
+import {getTitleFromFileName, hasGameExtension, hasSameBaseName} from './fileNames.js';
 import {installGame} from './gameFiles.js';
-import {ImportError, throwIfAborted} from './importError.js';
+import {ImportError, createFailureOutcome, throwIfAborted} from './importError.js';
+import {attachClockFiles} from './saves/attachClockFiles.js';
 import {installSave, readSaveFile} from './saves/installSave.js';
-import {createFailureOutcome, walkSources} from './walkSources.js';
-
-const isSameName = (first, second) => first.toLowerCase() === second.toLowerCase();
+import {walkSources} from './walkSources.js';
 
 /** Prefers a game file of the same name in the save's directory, then one anywhere in the batch, then a library game with that title. */
 const findGameForSave = (save, batchGames, libraryGames) => {
-    const sameNameGames = batchGames.filter((game) => isSameName(getBaseName(game.name), getBaseName(save.name)));
+    const sameNameGames = batchGames.filter((game) => hasSameBaseName(game.name, save.name));
     const candidates = [
         sameNameGames.filter((game) => game.directory === save.directory),
         sameNameGames,
-        libraryGames.filter((game) => isSameName(game.title, getTitleFromFileName(save.name))),
+        libraryGames.filter((game) => game.title.toLowerCase() === getTitleFromFileName(save.name).toLowerCase()),
     ].find((games) => games.length > 0);
 
     if (!candidates) {
@@ -26,7 +25,7 @@ const findGameForSave = (save, batchGames, libraryGames) => {
     return libraryGames.find((game) => game.id === candidates[0].id);
 };
 
-/** Replaces the `pendingSave` of each result with the outcome of importing it. */
+/** Replaces the `pendingFile` of each result with the outcome of importing it. */
 const importPendingSaves = async (context, results, batchGames) => {
     const updatedGameIds = new Set();
     const finalResults = [];
@@ -40,15 +39,15 @@ const importPendingSaves = async (context, results, batchGames) => {
             throw new ImportError('saveRepeated');
         }
 
-        const outcome = await installSave(context, game, save.bytes);
+        const outcome = await installSave(context, game, save);
 
         updatedGameIds.add(game.id);
 
         return outcome;
     };
 
-    for (const {pendingSave, ...result} of results) {
-        finalResults.push(pendingSave ? {...result, ...(await importSave(pendingSave).catch(createFailureOutcome))} : result);
+    for (const {pendingFile, ...result} of results) {
+        finalResults.push(pendingFile ? {...result, ...(await importSave(pendingFile).catch(createFailureOutcome))} : result);
     }
 
     return finalResults;
@@ -66,8 +65,8 @@ export const importSources = async (context, sources) => {
         const {kind, name, directory} = file;
 
         // Saves wait until the end of the batch, because their game may come after them.
-        if (kind === 'save') {
-            return {pendingSave: {name, directory, bytes: await readSaveFile(context.files, file)}};
+        if (kind === 'save' || kind === 'clock') {
+            return {pendingFile: {kind, name, directory, bytes: await readSaveFile(context.files, file)}};
         }
 
         if (kind !== 'game') {
@@ -84,5 +83,5 @@ export const importSources = async (context, sources) => {
     const isRelevantEntry = (file) => file.kind !== 'unknown' || hasGameExtension(file.name);
     const results = await walkSources(context, sources, {expectedKind: 'game', isRelevantEntry, visitFile});
 
-    return importPendingSaves(context, results, batchGames);
+    return importPendingSaves(context, attachClockFiles(results), batchGames);
 };

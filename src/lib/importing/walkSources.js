@@ -2,7 +2,7 @@ import {runWithTemporaryPath} from '../../database/temporaryPath.js';
 import {isStorageFullError} from '../../interfaces/files.js';
 import {hasGameExtension, isIgnoredEntry, splitEntryPath} from './fileNames.js';
 import {identifyFile} from './identifyFile.js';
-import {ImportError, describeImportError, throwIfAborted} from './importError.js';
+import {ImportError, createFailureOutcome, throwIfAborted} from './importError.js';
 import {MAX_FILE_BYTES, MAX_ZIP_BYTES, MAX_ZIP_EXTRACTED_BYTES} from './limits.js';
 import {locateEntryData, readZipDirectory} from './zipDirectory.js';
 
@@ -11,12 +11,6 @@ const COPY_FRACTION = 0.3;
 
 /** Errors of one entry that end the whole archive. */
 const FATAL_ENTRY_CODES = ['cancelled', 'zipEntryOverflow'];
-
-export const createFailureOutcome = (error) => {
-    const description = describeImportError(error);
-
-    return {status: description.code === 'cancelled' ? 'cancelled' : 'failed', ...description};
-};
 
 const assertSourceSize = async (source) => {
     if (hasGameExtension(source.name) && (await source.exceedsSize(MAX_FILE_BYTES))) {
@@ -88,7 +82,7 @@ const walkZip = async (context, archive) => {
         });
 
         if (outcome) {
-            results.push({fileName: name, archiveName: archive.name, ...outcome});
+            results.push({fileName: name, archiveName: archive.name, hasLegacyName: entry.hasLegacyName, ...outcome});
         }
     }
 
@@ -118,7 +112,8 @@ const walkSource = (context, source) =>
 /**
  * Puts each source, or each entry of a zipped source, in a temporary file and calls `visitor.visitFile(file)`, which resolves to an outcome
  * and may move the file away. Entries that fail `visitor.isRelevantEntry(file)` are skipped silently; `visitor.expectedKind` names what a zip
- * with no other entry lacks. Never rejects: resolves to one `{fileName, archiveName?, ...outcome}` per file, with every source released.
+ * with no other entry lacks. Never rejects: resolves to one `{fileName, archiveName?, hasLegacyName?, ...outcome}` per file,
+ * with every source released.
  */
 export const walkSources = async (context, sources, visitor) => {
     const results = [];

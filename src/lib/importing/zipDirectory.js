@@ -41,12 +41,15 @@ const readArchiveRange = async (files, archive, offset, length) => {
     return createZipReader(await files.readRange(archive.path, offset, length));
 };
 
-// The UTF-8 flag is not consulted, because macOS writes UTF-8 without setting it.
+/**
+ * The UTF-8 flag is not consulted, because macOS writes UTF-8 without setting it. Any other name is code page 437 by the format's definition,
+ * but Windows writes the system's code page and does not record which, so such a name is marked `hasLegacyName`.
+ */
 const decodeEntryPath = (bytes) => {
     try {
-        return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
+        return {path: new TextDecoder('utf-8', {fatal: true}).decode(bytes), hasLegacyName: false};
     } catch {
-        return Array.from(bytes, (byte) => (byte < 0x80 ? String.fromCharCode(byte) : CP437_UPPER_HALF[byte - 0x80])).join('');
+        return {path: Array.from(bytes, (byte) => (byte < 0x80 ? String.fromCharCode(byte) : CP437_UPPER_HALF[byte - 0x80])).join(''), hasLegacyName: true};
     }
 };
 
@@ -142,7 +145,7 @@ const parseCentralHeader = (reader) => {
     const resolveZip64Value = (value) => (value === ZIP64_PLACEHOLDER ? zip64Reader.readLittleEndian(8) : value);
 
     return {
-        path: decodeEntryPath(unicodePathBytes ?? pathBytes),
+        ...decodeEntryPath(unicodePathBytes ?? pathBytes),
         isEncrypted: (flags & FLAG_ENCRYPTED) !== 0,
         method,
         crc32,

@@ -1,3 +1,5 @@
+import {concatBytes} from '@noble/hashes/utils.js';
+
 import {ImportError} from '../importError.js';
 import {KIB} from '../limits.js';
 import {unwrapSaveContainer} from './saveContainers.js';
@@ -42,7 +44,7 @@ const fitGbMemory = (memory, {cartridgeType, ramBytes}) => {
     return ramBytes === 0 ? memory : memory.subarray(0, ramBytes);
 };
 
-const splitGbSave = (save, header) => {
+const splitGbSave = (save, header, separateFooter) => {
     const {hasBattery, hasClock} = header.cartridgeType;
 
     if (!hasBattery) {
@@ -51,8 +53,9 @@ const splitGbSave = (save, header) => {
 
     // A cartridge with a clock and no RAM saves a footer alone.
     const {memory, footer} = splitClockFooter(save, hasClock ? [...GB_MEMORY_SIZES, 0] : GB_MEMORY_SIZES, GB_CLOCK_FOOTER_SIZES);
+    const clockFooter = footer.length > 0 ? footer : separateFooter;
 
-    return {memory: fitGbMemory(memory, header), footer: hasClock ? footer : new Uint8Array()};
+    return {memory: fitGbMemory(memory, header), footer: hasClock && clockFooter ? clockFooter : new Uint8Array()};
 };
 
 // Padding stays, because the size does not give the save type: the core cuts the save to the type that it detects.
@@ -66,19 +69,17 @@ const splitGbaSave = (save) => {
     return {memory: isBlank(flash) ? save.subarray(COMBINED_EEPROM_OFFSET) : flash, footer: new Uint8Array()};
 };
 
-/** Converts another emulator's save to the plain one that the core loads. `header` comes from `parseGameHeader`. */
-export const convertSave = (bytes, header) => {
+/**
+ * Converts another emulator's save to the plain one that the core loads. `header` comes from `parseGameHeader`.
+ * `separateFooter` is the clock of a GB or GBC save that has none of its own.
+ */
+export const convertSave = (bytes, header, separateFooter = null) => {
     const save = unwrapSaveContainer(bytes);
-    const {memory, footer} = header.system === 'gba' ? splitGbaSave(save) : splitGbSave(save, header);
+    const {memory, footer} = header.system === 'gba' ? splitGbaSave(save) : splitGbSave(save, header, separateFooter);
 
     if (isBlank(memory.length > 0 ? memory : footer)) {
         throw new ImportError('saveBlank');
     }
 
-    const battery = new Uint8Array(memory.length + footer.length);
-
-    battery.set(memory);
-    battery.set(footer, memory.length);
-
-    return battery;
+    return concatBytes(memory, footer);
 };

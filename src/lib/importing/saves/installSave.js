@@ -2,6 +2,7 @@ import {assertGameFileExists, createGameOutcome} from '../gameFiles.js';
 import {identifyFile} from '../identifyFile.js';
 import {ImportError} from '../importError.js';
 import {MAX_SAVE_BYTES} from '../limits.js';
+import {convertClockFile} from './clockFile.js';
 import {convertSave} from './convertSave.js';
 
 export const readSaveFile = async (files, file) => {
@@ -12,8 +13,8 @@ export const readSaveFile = async (files, file) => {
     return files.readBytes(file.path);
 };
 
-/** Makes `bytes`, a save in any supported form, the battery save of `game`. */
-export const installSave = async ({files, library}, game, bytes) => {
+/** Makes `bytes`, a save in any supported form, the battery save of `game`. `clockBytes` is its .rtc file, if it has one. */
+export const installSave = async ({files, library}, game, {bytes, clockBytes}) => {
     await assertGameFileExists(files, game);
 
     const {header} = await identifyFile(files, game.filePath, '');
@@ -22,7 +23,9 @@ export const installSave = async ({files, library}, game, bytes) => {
         throw new ImportError('gameFileMissing', {filePath: game.filePath});
     }
 
-    await library.importBatterySave(game.id, convertSave(bytes, header));
+    const clockFooter = clockBytes ? convertClockFile(clockBytes, header) : null;
 
-    return createGameOutcome('saveImported', game);
+    await library.importBatterySave(game.id, convertSave(bytes, header, clockFooter));
+
+    return {...createGameOutcome('saveImported', game), isClockIgnored: Boolean(clockBytes) && !clockFooter};
 };
