@@ -1,14 +1,15 @@
 import {useEffect} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {refreshSaves, selectGameSaves} from '../reducers/saves.js';
+import {useSelectorWhileVisible} from './useSelectorWhileVisible.js';
 
-/** Returns `{battery, states, history}` for `gameId`, or undefined while they load. */
-export const useGameSaves = (gameId) => {
+/** Returns `{battery, states, history}` for `gameId`, or undefined while they load. Changes wait until `isVisible` is true. */
+export const useGameSaves = (gameId, isVisible = true) => {
     const dispatch = useDispatch();
 
     useEffect(() => {
         dispatch(refreshSaves(gameId));
     }, [dispatch, gameId]);
 
-    return useSelector((state) => selectGameSaves(state, gameId));
+    return useSelectorWhileVisible((state) => selectGameSaves(state, gameId), isVisible);
 };

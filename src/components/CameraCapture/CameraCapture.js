@@ -9,10 +9,10 @@ import {useCameraAccess} from './useCameraAccess.js';
 const POSITION_LABELS = {[CAMERA_POSITION.BACK]: 'Back camera', [CAMERA_POSITION.FRONT]: 'Front camera'};
 
 /** Runs the device's camera, and shows its controls, while the game reads the camera cartridge's sensor. The game draws the viewfinder. */
-export const CameraCapture = ({game, layout}) => {
+export const CameraCapture = ({gameId, layout}) => {
     const {camera, device} = useServices();
     const isCapturing = useSessionFlag('cameraActivity');
-    const {access, allowGame} = useCameraAccess(game, isCapturing);
+    const {access, allowGame} = useCameraAccess(gameId, isCapturing);
     const [position, setPosition] = useState(CAMERA_POSITION.BACK);
     const [hasFailed, setHasFailed] = useState(false);
     const otherPosition = position === CAMERA_POSITION.BACK ? CAMERA_POSITION.FRONT : CAMERA_POSITION.BACK;

@@ -1,8 +1,8 @@
 import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
 import {PERMISSION} from '../../interfaces/permission.js';
-import {gameUpdated} from '../../reducers/games.js';
+import {gameUpdated, selectGame} from '../../reducers/games.js';
 
 // Neither system announces a change of permission, and Settings can be open beside a running game.
 const PERMISSION_POLL_INTERVAL_MS = 1000;
@@ -11,9 +11,10 @@ const PERMISSION_POLL_INTERVAL_MS = 1000;
  * Asks for the camera the first time that `isCapturing` is true, and returns `{access, allowGame}`.
  * `access` is prompting, denied, granted, or needsConsent: the app has the permission, but the player gave it for another game.
  */
-export const useCameraAccess = (game, isCapturing) => {
+export const useCameraAccess = (gameId, isCapturing) => {
     const dispatch = useDispatch();
     const {camera, session} = useServices();
+    const isGameAllowed = useSelector((state) => selectGame(state, gameId).isCameraAllowed);
     const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
     const [isPrompting, setIsPrompting] = useState(false);
 
@@ -27,7 +28,7 @@ export const useCameraAccess = (game, isCapturing) => {
     );
     const permission = useSyncExternalStore(subscribeToPermission, camera.getPermission);
     const isGranted = permission === PERMISSION.GRANTED;
-    const allowGame = useCallback(() => dispatch(gameUpdated({id: game.id, changes: {isCameraAllowed: true}})), [dispatch, game.id]);
+    const allowGame = useCallback(() => dispatch(gameUpdated({id: gameId, changes: {isCameraAllowed: true}})), [dispatch, gameId]);
 
     useEffect(() => {
         if (!isCapturing || hasRequestedPermission || permission === PERMISSION.GRANTED) {
@@ -58,5 +59,5 @@ export const useCameraAccess = (game, isCapturing) => {
         return {access: hasRequestedPermission && !isPrompting ? 'denied' : 'prompting', allowGame};
     }
 
-    return {access: hasRequestedPermission || game.isCameraAllowed ? 'granted' : 'needsConsent', allowGame};
+    return {access: hasRequestedPermission || isGameAllowed ? 'granted' : 'needsConsent', allowGame};
 };

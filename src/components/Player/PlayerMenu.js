@@ -5,6 +5,7 @@ import {useGameSaves} from '../../hooks/useGameSaves.js';
 import {isFeatureUnlocked} from '../../lib/pro/limits.js';
 import {formatTimeAgo} from '../../lib/text/formatTime.js';
 import {selectIsPro} from '../../reducers/entitlement.js';
+import {selectGame} from '../../reducers/games.js';
 import {Button} from '../Button/Button.js';
 import {Grid} from '../Grid/Grid.js';
 import {IconButton} from '../IconButton/IconButton.js';
@@ -21,15 +22,16 @@ const DESTINATIONS = [
     {label: 'AI Play', icon: 'brain', route: 'AiPlay', feature: 'aiPlay', breaksLink: true},
 ];
 
-export const PlayerMenu = ({game, isVisible, isLinked, onResume, onRestart}) => {
+export const PlayerMenu = ({gameId, isVisible, isLinked, onResume, onRestart}) => {
     const navigation = useNavigation();
     const isPro = useSelector(selectIsPro);
-    const autosave = useGameSaves(game.id)?.states.find(({slot}) => slot === AUTOSAVE_SLOT);
+    const title = useSelector((state) => selectGame(state, gameId).title);
+    const autosave = useGameSaves(gameId, isVisible)?.states.find(({slot}) => slot === AUTOSAVE_SLOT);
 
     return (
         <Sheet
             isVisible={isVisible}
-            title={game.title}
+            title={title}
             subtitle={autosave ? `Paused · autosaved ${formatTimeAgo(autosave.createdAt)}` : 'Paused'}
             onClose={onResume}
             headerAction={<IconButton icon="cog-outline" label="Settings" color="muted" onPress={() => navigation.navigate('Settings')} />}
@@ -42,7 +44,7 @@ export const PlayerMenu = ({game, isVisible, isLinked, onResume, onRestart}) => 
                         icon={icon}
                         isLocked={!isFeatureUnlocked(feature, isPro)}
                         disabled={breaksLink && isLinked}
-                        onPress={() => navigation.navigate(isFeatureUnlocked(feature, isPro) ? route : 'Pro', {gameId: game.id})}
+                        onPress={() => navigation.navigate(isFeatureUnlocked(feature, isPro) ? route : 'Pro', {gameId})}
                     />
                 ))}
                 <MenuTile label="Restart" icon="restart" disabled={isLinked} onPress={onRestart} />

@@ -1,7 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
-
+import {useDispatch} from 'react-redux';
 import {useGameSaves} from '../../hooks/useGameSaves.js';
+import {useSelectorWhileVisible} from '../../hooks/useSelectorWhileVisible.js';
 import {selectGame} from '../../reducers/games.js';
 import {pickAndApplyPatch} from '../../reducers/imports.js';
 import {CartridgeOverrides} from '../CartridgeOverrides/CartridgeOverrides.js';
@@ -21,7 +22,7 @@ const NO_SAVES = {battery: null, states: []};
 
 const GameDetail = ({game, navigation}) => {
     const dispatch = useDispatch();
-    const {battery, states} = useGameSaves(game.id) ?? NO_SAVES;
+    const {battery, states} = useGameSaves(game.id, useIsFocused()) ?? NO_SAVES;
     // 'rename', 'cover', 'delete' or null.
     const [openDialog, setOpenDialog] = useState(null);
     const closeDialog = () => setOpenDialog(null);
@@ -72,7 +73,7 @@ const GameDetail = ({game, navigation}) => {
 };
 
 export const GameDetailScreen = ({navigation, route}) => {
-    const game = useSelector((state) => selectGame(state, route.params.gameId));
+    const game = useSelectorWhileVisible((state) => selectGame(state, route.params.gameId), useIsFocused());
 
     useEffect(() => {
         if (!game) {

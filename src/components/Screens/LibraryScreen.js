@@ -1,8 +1,9 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useDeferredValue, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
-
+import {useSelectorWhileVisible} from '../../hooks/useSelectorWhileVisible.js';
 import {selectIsPro} from '../../reducers/entitlement.js';
 import {selectAllGames} from '../../reducers/games.js';
 import {pickAndImportFiles} from '../../reducers/imports.js';
@@ -22,7 +23,7 @@ const styles = StyleSheet.create({
 export const LibraryScreen = ({navigation}) => {
     const dispatch = useDispatch();
     const insets = useSafeAreaInsets();
-    const games = useSelector(selectAllGames);
+    const games = useSelectorWhileVisible(selectAllGames, useIsFocused());
     const isPro = useSelector(selectIsPro);
     // null while the search bar is closed.
     const [query, setQuery] = useState(null);

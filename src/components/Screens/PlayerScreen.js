@@ -38,10 +38,11 @@ export const PlayerScreen = ({route}) => {
     const {styles} = useAppTheme(createStyles);
     const {session, device} = useServices();
     const isFocused = useIsFocused();
-    const game = useSelector((rootState) => selectGame(rootState, gameId));
+    // Not the whole record, which every autosave changes.
+    const system = useSelector((rootState) => selectGame(rootState, gameId).system);
     const isLoaded = useSelector((rootState) => selectIsGameLoaded(rootState, gameId));
     const {state, speed, isLinked, error, pictureRect} = useSelector(selectSession);
-    const {layout, profile} = useControlLayout(game.system);
+    const {layout, profile} = useControlLayout(system);
     // What stands in for the menu while the game is paused: 'speed', 'printer', 'restart', 'quit' or null.
     const [prompt, setPrompt] = useState(null);
     const isActive = isPlayingState(state) || state === SESSION_STATE.AI_PLAYING;
@@ -50,7 +51,7 @@ export const PlayerScreen = ({route}) => {
     const pictureStyle = getFrameStyle(pictureRect ?? layout.pictureRect);
 
     useGameSession(gameId, initialEntry);
-    useWatchStream(game.system);
+    useWatchStream(system);
     useEffect(() => (isActive ? device.keepScreenAwake() : undefined), [device, isActive]);
 
     const pauseForPrompt = (promptName) => {
@@ -91,7 +92,7 @@ export const PlayerScreen = ({route}) => {
                 <LinkIndicator />
                 <WatchIndicator />
             </View>
-            <CameraCapture game={game} layout={layout} />
+            <CameraCapture gameId={gameId} layout={layout} />
             <PlayerPrinter
                 gameId={gameId}
                 layout={layout}
@@ -102,10 +103,16 @@ export const PlayerScreen = ({route}) => {
             />
             {error && (
                 <View style={StyleSheet.absoluteFill}>
-                    <PlayerError game={game} error={error} />
+                    <PlayerError gameId={gameId} error={error} />
                 </View>
             )}
-            <PlayerMenu game={game} isVisible={isMenuOpen} isLinked={isLinked} onResume={() => session.send('resume')} onRestart={() => setPrompt('restart')} />
+            <PlayerMenu
+                gameId={gameId}
+                isVisible={isMenuOpen}
+                isLinked={isLinked}
+                onResume={() => session.send('resume')}
+                onRestart={() => setPrompt('restart')}
+            />
             <SpeedSheet isVisible={prompt === 'speed'} speed={speed} onSelect={resumeAtSpeed} onClose={() => resumeAtSpeed(speed)} />
             <RestartDialog gameId={gameId} isVisible={prompt === 'restart'} onClose={() => setPrompt(null)} />
             <QuitGuard isEnabled={isLoaded} isQuitting={prompt === 'quit'} onQuittingChange={(isQuitting) => setPrompt(isQuitting ? 'quit' : null)} />
