@@ -22,8 +22,10 @@ export function* encodeStateFileInSteps(core, snapshot, batteryLineage) {
 export const decodeStateFile = (core, base64) => {
     try {
         const {metadata, parts} = decodeSaveFile(base64);
+        // The earliest states of version 1 name only the battery save that they go with.
+        const batteryLineage = metadata.batteryLineage ?? [metadata.batteryContentId];
 
-        return {snapshot: core.joinState({...metadata, arrays: parts}), batteryLineage: metadata.batteryLineage};
+        return {snapshot: core.joinState({...metadata, arrays: parts}), batteryLineage};
     } catch (error) {
         throw createDamagedSaveError(error.message);
     }

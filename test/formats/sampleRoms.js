@@ -36,3 +36,19 @@ export const SAMPLE_ROMS = {
     gbc: {rom: buildGbRom({source: GB_SOURCE, colorSupport: 'required'}).rom, counterAddress: 0xc000},
     gba: {rom: buildGbaRom({source: GBA_SOURCE}).rom, counterAddress: 0x03000000},
 };
+
+const MBC3_CLOCK_RAM_BATTERY = 0x10;
+
+/** The same programs with their counter in the battery save, by the game id that they have in version1Storage.json. */
+export const SAVING_ROMS = {
+    gbc: {
+        rom: buildGbRom({
+            source: `ld a, $0A\nld [$0000], a\n${GB_SOURCE.replace('$C000', '$A000')}`,
+            colorSupport: 'required',
+            cartridgeType: MBC3_CLOCK_RAM_BATTERY,
+            ramByteLength: 0x2000,
+        }).rom,
+        counterAddress: 0xa000,
+    },
+    gba: {rom: buildGbaRom({source: GBA_SOURCE.replace('IWRAM', '0x0E000000'), saveMarker: 'SRAM_V113'}).rom, counterAddress: 0x0e000000},
+};

@@ -8,8 +8,9 @@ import {decodeCloudFile} from '../../src/lib/sync/cloudFile.js';
 import {PERSISTED_SLICES, rootReducer} from '../../src/reducers/index.js';
 import {decodeProgress} from '../../src/session/agent/progress.js';
 import {SAMPLE_ROMS} from './sampleRoms.js';
-// What players have stored. Never regenerate it: if a test here fails, add a migration.
+// What players have stored. Never regenerate them: if a test here fails, add a migration.
 import samples from './version1.json';
+import earlySamples from './version1EarlyState.json';
 
 const EXPECTED_BATTERY_SAVE = new Uint8Array(512).fill(7);
 
@@ -45,6 +46,14 @@ test.each(Object.keys(SAMPLE_ROMS))('a %s state saved at frame 20 runs on from t
     }
 
     expect(core.inspect().peek(counterAddress)).toBe(25);
+});
+
+test('a state that names a single battery save opens with that as its lineage', () => {
+    const core = createCore('gb');
+
+    core.load(SAMPLE_ROMS.gb.rom);
+
+    expect(decodeStateFile(core, earlySamples.state).batteryLineage).toEqual(['2791cde00133d1f2']);
 });
 
 test('an exported state opens', () => {
