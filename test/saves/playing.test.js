@@ -229,6 +229,16 @@ describe('on a real core', () => {
         expect(player.readVariable('coins')).toBe(1);
     });
 
+    test('an autosave that the core refuses is kept in the history', async () => {
+        const otherPlayer = await startPlayer({cartridgeId: 'meadow-hop'});
+        const refusedSave = await otherPlayer.saveStore.readEntry((await otherPlayer.session.call('saveSlot', 1)).entry);
+
+        await player.saveStore.writeSave(GAME_ID, AUTOSAVE_KEY, refusedSave);
+        await player.reopenGame();
+
+        expect(await findHistoryEntry(AUTOSAVE_KEY, SAVE_REASON.OVERWRITTEN)).toMatchObject({contentId: refusedSave.contentId});
+    });
+
     test("another game's state is rejected", async () => {
         const {base64} = await player.saveStore.readEntry(await saveSlot(1));
         const otherPlayer = await startPlayer({cartridgeId: 'meadow-hop'});

@@ -44,6 +44,11 @@ export const loadGame = async (services, {game, cheats, isColdBoot, startsPaused
         autosaveBase64: autosave.save?.base64,
     });
 
+    // The file is whole, so another release may load it. Left in slot 0, it would be deleted by the next two autosaves.
+    if (bootResult === BOOT_RESULT.AUTOSAVE_DAMAGED) {
+        await saveStore.deleteSave(game.id, AUTOSAVE_KEY, SAVE_REASON.OVERWRITTEN);
+    }
+
     return {
         isBatteryDamaged: battery.isDamaged,
         isAutosaveDamaged: autosave.isDamaged || bootResult === BOOT_RESULT.AUTOSAVE_DAMAGED,
