@@ -1,6 +1,6 @@
 import {Mutex} from 'async-mutex';
 
-export const RECORD_FORMAT_VERSION = 1;
+const RECORD_FORMAT_VERSION = 1;
 
 const serializeRecord = (data) => JSON.stringify({version: RECORD_FORMAT_VERSION, data});
 

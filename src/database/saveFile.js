@@ -6,7 +6,7 @@ import {Deflate, inflateSync, strFromU8, strToU8} from 'fflate';
 import {runAllSteps} from '../lib/steps/runSteps.js';
 
 // The container of battery saves, states and AI progress. docs/formats.md describes it.
-export const SAVE_FILE_VERSION = 1;
+const SAVE_FILE_VERSION = 1;
 export const DAMAGED_SAVE = 'DAMAGED_SAVE';
 
 const MAGIC = 0x56535743; // "CWSV"

@@ -23,7 +23,7 @@ const archiveSaveOnce =
         dispatch(saveArchived(gameId));
     };
 
-/** Adds a cheat, turned on. Fulfils once it is stored; if it cannot be, it is taken out again. */
+/** Adds a cheat, turned on. Fulfils once it is stored; if it cannot be, the addition is rolled back. */
 export const addCheat = createAsyncThunk('cheats/add', async ({gameId, name, format, lines}, {dispatch, getState, extra: {createId, flushRecords}}) => {
     const cheat = {id: createId(), gameId, name, format, lines, enabled: true};
 

@@ -26,7 +26,7 @@ export const selectGame = (state, gameId) => state.games[gameId];
 
 export const selectAllGames = createSelector([(state) => state.games], (games) => Object.values(games));
 
-/** Fulfils once the record is stored. If it cannot be, the game is taken out again. */
+/** Fulfils once the record is stored. If it cannot be, the addition is rolled back. */
 export const addGame = createAsyncThunk('games/add', async (game, {dispatch, extra: {flushRecords}}) => {
     dispatch(gameAdded(game));
 

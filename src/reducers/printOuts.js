@@ -37,7 +37,9 @@ const printOutsSlice = createSlice({
         }),
 });
 
-export const {printOutAdded, printOutSavedToPhotos, printOutRemoved} = printOutsSlice.actions;
+const {printOutSavedToPhotos, printOutRemoved} = printOutsSlice.actions;
+
+export const {printOutAdded} = printOutsSlice.actions;
 export const printOutsReducer = printOutsSlice.reducer;
 
 /** Newest first. */

@@ -7,7 +7,7 @@ const STOPPED_STATE = {isStreaming: false, report: null};
 
 const applyStop = (state) => ({...state, ...STOPPED_STATE});
 
-/** `status` is a WATCH_STATUS, or null before the first look. `report` is the page's last `watchReport`. */
+/** `status` is a WATCH_STATUS, or null before the first `refreshWatchStatus`. `report` is the page's last `watchReport`. */
 const watchSlice = createSlice({
     name: 'watch',
     initialState: {status: null, ...STOPPED_STATE},

@@ -2,7 +2,7 @@ import {GBA_MEMORY, isInRange} from '../../../src/lib/cheats/memoryMap.js';
 import {COMPARISON, extendSign, MODIFIER, OPERATION, PREDICATE, truncateValue} from '../../../src/lib/cheats/operations.js';
 
 /** Enough to fill the largest RAM byte by byte. Without a limit, a list of fills could take seconds a frame. */
-export const MAX_WRITES_PER_FRAME = 0x40000;
+const MAX_WRITES_PER_FRAME = 0x40000;
 
 const COMPARATORS = {
     [COMPARISON.EQUAL]: (actual, operand) => actual === operand,

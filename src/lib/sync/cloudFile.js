@@ -2,7 +2,7 @@ import CRC32 from 'crc-32';
 import {createDamagedSaveError} from '../../database/saveFile.js';
 import {getCounter} from './versions.js';
 
-export const CLOUD_FORMAT_VERSION = 1;
+const CLOUD_FORMAT_VERSION = 1;
 
 // The format version is in the name, so a release neither reads nor removes the files of a later one.
 const EXTENSION = `cwsync${CLOUD_FORMAT_VERSION}`;

@@ -1,7 +1,7 @@
 import {BATTERY_KEY, SAVE_REASON} from '../../database/saveEntry.js';
 
 /** Deleting a slot moves it to the history, which then holds the recorded version or a later one. A battery save is never deleted. */
-const wasDeletedOnPurpose = async (saveStore, {game, key, getRecord}) => {
+const wasExplicitlyDeleted = async (saveStore, {game, key, getRecord}) => {
     const {contentId, updatedAt} = getRecord().version;
     const isDeletedEntry = (entry) => entry.key === key && (entry.contentId === contentId || entry.updatedAt > updatedAt);
 
@@ -25,7 +25,7 @@ export const recordLocalChange = async ({files, saveStore, damagedContentIds, fi
         return;
     }
 
-    if (!(await wasDeletedOnPurpose(saveStore, replica))) {
+    if (!(await wasExplicitlyDeleted(saveStore, replica))) {
         await replica.resetAfterLoss(now());
     } else if (await files.exists(replica.game.filePath)) {
         await replica.enqueueVersion({contentId: null, updatedAt: now(), isConflict: false}, [version]);

@@ -9,7 +9,7 @@ import {uploadCurrentVersion} from './upload.js';
 // After one of these, every further transfer in the same direction would fail too.
 const BLOCKING_ERROR_CODES = [CLOUD_ERROR.OFFLINE, CLOUD_ERROR.SIGNED_OUT, CLOUD_ERROR.FULL];
 
-/** Runs `operation(context, replica)` on each replica, and resolves to the errors. One damaged file does not hold up the others. */
+/** Runs `operation(context, replica)` on each replica, and resolves to the errors. One damaged file does not block the others. */
 const runOnReplicas = async (context, replicas, operation) => {
     const errors = [];
 

@@ -6,7 +6,7 @@ import {visitPlace} from './novelty.js';
 import {observePicture} from './observation.js';
 import {recordReward} from './rewardHistory.js';
 
-// An episode lasts while it finds places quickly. A trickle does not prolong it, or the agent would learn to pace over known ground.
+// An episode lasts while it finds places quickly. A low discovery rate does not extend it, or the agent would learn to revisit known places.
 const BASE_EPISODE_STEPS = 192;
 const EXTRA_STEPS_PER_DISCOVERY = 3;
 

@@ -2,12 +2,10 @@ import base64Codec from 'base64-js';
 import {Inflate, deflateSync} from 'fflate';
 import {FRAME_DURATION_MS} from '../../interfaces/core.js';
 import {getGbCartridgeType} from '../../lib/cartridge/gbCartridgeTypes.js';
+import {inflateInto} from '../../lib/compression/inflateInto.js';
 import {isValidCheatList} from '../../lib/link/protocol.js';
 
 const CARTRIDGE_TYPE_OFFSET = 0x147;
-
-// Deflate expands at most about a thousandfold, so a step can overshoot the limit by about a megabyte.
-const INFLATE_STEP_BYTE_LENGTH = 1024;
 
 const listCheats = (game) => game.cheats.map(({format, lines, enabled = true}) => ({format, lines, enabled}));
 
@@ -15,24 +13,6 @@ const hasCamera = ({system, rom}) => system !== 'gba' && getGbCartridgeType(rom[
 
 /** A camera's pictures are input that the other device does not have. */
 export const isMirrorable = (game) => !hasCamera(game) && isValidCheatList(listCheats(game));
-
-/** Throws a RangeError as soon as the output exceeds `maxByteLength`. */
-const inflateWithLimit = (bytes, maxByteLength) => {
-    const output = new Uint8Array(maxByteLength);
-    let outputLength = 0;
-    const inflater = new Inflate((chunk) => {
-        output.set(chunk, outputLength);
-        outputLength += chunk.length;
-    });
-
-    for (let offset = 0; offset < bytes.length; offset += INFLATE_STEP_BYTE_LENGTH) {
-        const endOffset = offset + INFLATE_STEP_BYTE_LENGTH;
-
-        inflater.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
-    }
-
-    return output.subarray(0, outputLength);
-};
 
 /** A core with the buttons of its frames from `frameIndex` on. Its clock counts emulated frames from the agreed `wallTime`, so it reads the same on both devices. */
 const createMachine = (core, wallTime) => {
@@ -62,7 +42,11 @@ export const restoreMachine = (host, system, rom, {stateBase64, cheats, override
 
     core.load(rom, undefined, overrides);
     core.setCheats(cheats);
-    core.loadState(inflateWithLimit(base64Codec.toByteArray(stateBase64), core.saveState().length));
+
+    const snapshot = new Uint8Array(core.saveState().length);
+    const snapshotLength = inflateInto(Inflate, base64Codec.toByteArray(stateBase64), snapshot);
+
+    core.loadState(snapshot.subarray(0, snapshotLength));
     machine = createMachine(core, wallTime);
 
     return machine;

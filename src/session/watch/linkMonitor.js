@@ -44,7 +44,7 @@ export const createLinkMonitor = (getTime) => {
         }
     };
 
-    /** Earlier frames have arrived or are lost, so they leave the flight too. There is no timeout, which would feed a stalled link. */
+    /** Earlier frames have arrived or are lost, so they are no longer in flight. There is no timeout, which would send more to a stalled link. */
     const recordAck = ({frameSequence, ackDelayMs}) => {
         const frame = [...pictures, ...keepalives].find(({sequence}) => sequence === frameSequence);
 

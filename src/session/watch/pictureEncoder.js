@@ -16,7 +16,7 @@ export const QUALITY_LEVELS = [
 ];
 
 // A better level must fit with room to spare, or the quality would alternate.
-const UPGRADE_BUDGET_SHARE = 0.85;
+const UPGRADE_BUDGET_FRACTION = 0.85;
 
 /** Returns `{png, width, height, colorCount}`, where `png` is base64. */
 export function* encodeAtLevelInSteps(picture, {scale, colorCount}) {
@@ -40,9 +40,9 @@ export function* encodeWithinBudgetInSteps(picture, {byteBudget, displayWidth, f
     for (let levelIndex = firstLevelIndex; ; levelIndex++) {
         const {scale, colorCount} = QUALITY_LEVELS[levelIndex];
         const encoded = yield* encodeAtLevelInSteps(picture, {scale: Math.min(scale, maxScale), colorCount});
-        const budgetShare = levelIndex < currentLevelIndex ? UPGRADE_BUDGET_SHARE : 1;
+        const budgetFraction = levelIndex < currentLevelIndex ? UPGRADE_BUDGET_FRACTION : 1;
 
-        if (encoded.png.length <= maxLength * budgetShare || levelIndex === QUALITY_LEVELS.length - 1) {
+        if (encoded.png.length <= maxLength * budgetFraction || levelIndex === QUALITY_LEVELS.length - 1) {
             return {...encoded, levelIndex};
         }
 

@@ -10,7 +10,7 @@ const LINK_UTILIZATION = 0.85;
 const SMOOTH_INTERVAL_MS = 1000 / 17;
 const READABLE_BYTE_BUDGET = 3400;
 
-// A still picture is the one that gets read, and holds up no other.
+// A still picture is likely to be text that is being read, and its transfer delays no other picture.
 const STILL_BUDGET_FACTOR = 2;
 
 export const getPictureIntervalMs = (byteLength, bytesPerMs) => Math.max(MIN_PICTURE_INTERVAL_MS, byteLength / (bytesPerMs * LINK_UTILIZATION));

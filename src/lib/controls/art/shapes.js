@@ -8,9 +8,9 @@ const convertPairsToPoints = (pairs) => pairs.map(([x, y]) => ({x, y}));
 
 /** Stops at the midpoint, so that neighboring corners never cross. */
 const moveToward = (from, to, distance) => {
-    const share = Math.min(distance / getDistance(from, to), 0.5);
+    const fraction = Math.min(distance / getDistance(from, to), 0.5);
 
-    return {x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share};
+    return {x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction};
 };
 
 const createPolygonPath = (points, radius = 0) => {

@@ -1,8 +1,9 @@
 import {Unzlib} from 'fflate';
 
+import {inflateInto} from '../../compression/inflateInto.js';
 import {ByteReader, hasSignature} from '../byteReader.js';
 import {ImportError} from '../importError.js';
-import {KIB, MAX_SAVE_BYTES} from '../limits.js';
+import {MAX_SAVE_BYTES} from '../limits.js';
 
 const RZIP_SIZE_OFFSET = 12;
 const SHARKPORT_FIRST_TEXT_OFFSET = 21;
@@ -10,18 +11,9 @@ const SHARKPORT_TEXT_FIELD_COUNT = 3; // title, date, notes
 const SHARKPORT_GAME_INFO_BYTE_LENGTH = 0x1c;
 const GAMESHARK_SP_DATA_OFFSET = 0x430;
 
-// Deflate expands at most 1,032 times, so a chunk that exceeds its declared size is caught after about 1 MiB.
-const INFLATE_INPUT_BYTE_LENGTH = KIB;
-
-const inflateChunk = (chunk, onData) => {
-    const inflater = new Unzlib(onData);
-
+const inflateChunk = (chunk, output) => {
     try {
-        for (let offset = 0; offset < chunk.length; offset += INFLATE_INPUT_BYTE_LENGTH) {
-            const endOffset = offset + INFLATE_INPUT_BYTE_LENGTH;
-
-            inflater.push(chunk.subarray(offset, endOffset), endOffset >= chunk.length);
-        }
+        return inflateInto(Unzlib, chunk, output);
     } catch (error) {
         throw new ImportError('saveCorrupt', {cause: error.message});
     }
@@ -40,14 +32,8 @@ const unwrapRzip = (reader) => {
     const save = new Uint8Array(size);
     let writtenLength = 0;
 
-    // `set` throws a RangeError on data past the declared size.
-    const appendData = (data) => {
-        save.set(data, writtenLength);
-        writtenLength += data.length;
-    };
-
     while (writtenLength < size) {
-        inflateChunk(reader.readBytes(reader.readLittleEndian(4)), appendData);
+        writtenLength += inflateChunk(reader.readBytes(reader.readLittleEndian(4)), save.subarray(writtenLength));
     }
 
     return save;
