@@ -4,6 +4,7 @@ import {REGION} from './bus/memoryMap.js';
 import {DMA_TRIGGER} from './dma/registers.js';
 import {INTERRUPT} from './interrupts.js';
 import {CLOCK, EVENT, NEVER} from './scheduler.js';
+import {ALL_PAGES} from './video/pages.js';
 
 const LINE_CYCLES = 1232;
 const LINE_COUNT = 228;
@@ -70,7 +71,7 @@ const getNextVisibleHorizontalBlank = (time) => {
 const isReferencePoint = (offset) => (offset & ~0x17) === 0x28;
 
 /** The display's timing and registers. The beam's position is computed from the clock, so a line has an event only if something happens on it. */
-export const createDisplay = ({display: fields, io, clock}, {scheduler, interrupts, stability, dma, video, workspace: {writtenRegions, nextDrawTime}}) => {
+export const createDisplay = ({display: fields, io, clock}, {scheduler, interrupts, stability, dma, video, workspace: {writtenPages, nextDrawTime}}) => {
     let isDrawing = false;
 
     const getMatchLine = () => io[DISPSTAT >> 1] >> 8;
@@ -79,9 +80,9 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
     const getEnabledInterrupts = () => (io[DISPSTAT >> 1] >> 3) & 7;
 
     const reportWrites = (region, handleWrite) => {
-        if (writtenRegions[region]) {
-            writtenRegions[region] = 0;
-            handleWrite();
+        if (writtenPages[region] !== 0) {
+            handleWrite(writtenPages[region]);
+            writtenPages[region] = 0;
         }
     };
 
@@ -187,10 +188,10 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
         registerRanges: [[0, LAST_REGISTER]],
         scheduleEvents,
         runPendingLines,
-        handleStateLoaded: () => writtenRegions.fill(1),
+        handleStateLoaded: () => writtenPages.fill(ALL_PAGES),
 
         reset: () => {
-            writtenRegions.fill(1);
+            writtenPages.fill(ALL_PAGES);
             scheduleEvents();
         },
 

@@ -14,7 +14,7 @@ const roundUpToPage = (byteLength) => Math.ceil(byteLength / PAGE_SIZE) * PAGE_S
  * Allocates the buffer that translated code can address. Pages that are never touched take no memory.
  * It begins with the machine state, which is followed by what a snapshot leaves out:
  *   timingTable           the bus timing for the current WAITCNT
- *   writtenRegions        a flag for each region, which tells the renderer of a write
+ *   writtenPages          for each region of video memory, the pages written since the renderer last looked
  *   nextDrawTime          from when a write to video memory must wait for a line to be drawn
  *   codeMap               a nonzero byte for each word of the state that has been translated
  *   lastRead, entryTable  see the translator's hostFunctions.js and dispatcher.js
@@ -26,7 +26,7 @@ export const createWorkspace = (stateParts, usesWebAssembly) => {
     const allocateBuffer = (stateByteLength) => {
         const sections = [
             {name: 'timingTable', ArrayType: Uint16Array, length: TIMING_TABLE_LENGTH},
-            {name: 'writtenRegions', ArrayType: Uint8Array, length: REGION_COUNT},
+            {name: 'writtenPages', ArrayType: Int32Array, length: REGION_COUNT},
             {name: 'nextDrawTime', ArrayType: Int32Array, length: 1},
             {name: 'codeMap', ArrayType: Uint8Array, length: stateByteLength / 4},
             {name: 'lastRead', ArrayType: Int32Array, length: Object.keys(LAST_READ).length},

@@ -2,6 +2,7 @@ import {defineArrayPart} from '../../shared/machineState.js';
 import {BIOS_WORDS} from '../bios/image.js';
 import {REGISTER} from '../cpu/registers.js';
 import {CLOCK} from '../scheduler.js';
+import {getPageShift, getPages} from '../video/pages.js';
 import {BIOS_SIZE, EWRAM_SIZE, IWRAM_SIZE, MAX_ROM_SIZE, OAM_SIZE, PALETTE_SIZE, REGION, VRAM_SIZE, getRegion, isRomRegion} from './memoryMap.js';
 import {OPEN_BUS_FIELD, createOpenBus} from './openBus.js';
 
@@ -37,7 +38,7 @@ export const selectByteLanes = (word, address, byteCount) =>
  */
 export const createMemory = (views, {workspace, cartridge, stability, io, drawPendingLines, handleCodeWrite}) => {
     const {registers, clock} = views;
-    const {bytes, halfwords, words, codeMap, romSpace, writtenRegions, nextDrawTime} = workspace;
+    const {bytes, halfwords, words, codeMap, romSpace, writtenPages, nextDrawTime} = workspace;
 
     // For each value of an address's top byte: the offsets from `starts` to `ends`, after `masks`, lie at `bases` in the workspace.
     const [masks, starts, ends, bases] = Array.from({length: 4}, () => new Int32Array(256));
@@ -165,12 +166,12 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
         return selectByteLanes(region < EWRAM ? openBus.readWord() : readMirroredWord(address), address, byteCount);
     };
 
-    const prepareVideoWrite = (region) => {
+    const prepareVideoWrite = (region, offset, byteCount) => {
         if (clock[NOW] >= nextDrawTime[0]) {
             drawPendingLines();
         }
 
-        writtenRegions[region] = 1;
+        writtenPages[region] |= getPages(offset - bases[region], byteCount, getPageShift(region));
     };
 
     /** Video memory has no byte writes: backgrounds and the palette take the byte twice, and sprite memory ignores it. */
@@ -182,7 +183,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
             return;
         }
 
-        prepareVideoWrite(region);
+        prepareVideoWrite(region, offset, 1);
 
         if (byteCount > 1) {
             writePlain(offset, value, byteCount);
@@ -227,7 +228,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
 
     const getWritableLength = (address) => (address >>> 24 < ROM ? getPlainLength(address) : 0);
 
-    const prepareBlockWrite = (address) => address >>> 24 >= PALETTE && prepareVideoWrite(address >>> 24);
+    const prepareBlockWrite = (address, byteCount) => address >>> 24 >= PALETTE && prepareVideoWrite(address >>> 24, locate(address), byteCount);
 
     const finishBlockWrite = (address, byteCount) => {
         stability.markChanged();
@@ -287,7 +288,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
                 return false;
             }
 
-            prepareBlockWrite(destination);
+            prepareBlockWrite(destination, byteCount);
             bytes.copyWithin(offset, sourceOffset, sourceOffset + byteCount);
 
             return finishBlockWrite(destination, byteCount);
@@ -301,7 +302,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
                 return false;
             }
 
-            prepareBlockWrite(destination);
+            prepareBlockWrite(destination, byteCount);
             words.fill(word, offset >> 2, (offset + byteCount) >> 2);
 
             return finishBlockWrite(destination, byteCount);

@@ -1,11 +1,12 @@
 import {MEMORY_CONTROL} from '../bus/io.js';
 import {REGION, ROM_PAGE_SIZE, getRegion, isRomRegion, isWorkRam} from '../bus/memoryMap.js';
 import {getAccessOperation} from '../bus/timing.js';
-import {add, and, isAtLeast, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftRight, subtract, xor} from '../cpu/expressions.js';
+import {add, and, isAtLeast, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftLeft, shiftRight, subtract, xor} from '../cpu/expressions.js';
 import {CLOCK} from '../scheduler.js';
 import {WAITCNT} from '../systemControl.js';
+import {getPageShift} from '../video/pages.js';
 import {HOST_FUNCTION, LAST_READ} from './hostFunctions.js';
-import {callImport, discard, loadField, loadMemory, runIf, setLocal, storeMemory} from './statements.js';
+import {callImport, discard, loadField, loadMemory, runIf, setLocal, storeField, storeMemory} from './statements.js';
 
 const {IO, PALETTE, ROM, SAVE} = REGION;
 const REGISTER_LIST_BIT_COUNT = 16;
@@ -85,9 +86,12 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
         block.interpretIf(codeFlags);
     };
 
-    const prepareVideoWrite = (region) => {
+    /** Several words can reach into the next page. */
+    const prepareVideoWrite = (region, offset, wordCount) => {
+        const pages = shiftLeft(wordCount === 1 ? 0b01 : 0b11, shiftRight(offset, getPageShift(region)));
+
         emit(runIf(hasReached(loadField(workspace.nextDrawTime, 0)), [discard(callImport(HOST_FUNCTION.drawPendingLines, [block.getCycleCount()]))]));
-        emit(storeMemory(1, workspace.writtenRegions.byteOffset + region, 0, 1));
+        emit(storeField(workspace.writtenPages, region, or(loadField(workspace.writtenPages, region), pages)));
     };
 
     const prepareStores = (region, offset, wordCount) => {
@@ -96,7 +100,7 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
         if (isWorkRam(region)) {
             guardTranslatedCode(region, offset, wordCount);
         } else {
-            prepareVideoWrite(region);
+            prepareVideoWrite(region, offset, wordCount);
         }
     };
 

@@ -8,13 +8,13 @@ import {
     SCREEN_HEIGHT,
     SCREEN_WIDTH,
     getAffineParameter,
+    getFrameAddress,
     getMapBaseAddress,
     getTileBaseAddress,
 } from './registers.js';
 
 const OPAQUE = 0x8000;
 const OPAQUE_PAIR = OPAQUE | (OPAQUE << 16);
-const SECOND_FRAME_ADDRESS = 0xa000;
 const SMALL_BITMAP_WIDTH = 160;
 const SMALL_BITMAP_HEIGHT = 128;
 
@@ -101,7 +101,7 @@ export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords, vra
         const y = latches.getReferenceY(affineIndex) - Math.imul(mosaicRow, getAffineParameter(io, REGISTER.BG2PD, affineIndex));
         const stepX = getAffineParameter(io, REGISTER.BG2PA, affineIndex);
         const stepY = getAffineParameter(io, REGISTER.BG2PC, affineIndex);
-        const frameAddress = io[REGISTER.DISPCNT] & DISPCNT.SECOND_FRAME ? SECOND_FRAME_ADDRESS : 0;
+        const frameAddress = getFrameAddress(io[REGISTER.DISPCNT]);
 
         switch (io[REGISTER.DISPCNT] & DISPCNT.MODE_MASK) {
             case MODE.BITMAP:

@@ -1,5 +1,20 @@
 import {createAffineBackgroundPainter} from './affineBackground.js';
-import {BGCNT, DISPCNT, LAYER, MODE, MOSAIC_FIELD, REGISTER, SCREEN_WIDTH, SPRITE_VRAM_ADDRESS, getMapBaseAddress, getMosaicSize} from './registers.js';
+import {VRAM_PAGE_SHIFT, getPages} from './pages.js';
+import {
+    BGCNT,
+    BITMAP_END_ADDRESS,
+    DISPCNT,
+    LAYER,
+    MODE,
+    MOSAIC_FIELD,
+    REGISTER,
+    SCREEN_WIDTH,
+    SECOND_FRAME_ADDRESS,
+    SPRITE_VRAM_ADDRESS,
+    getFrameAddress,
+    getMapBaseAddress,
+    getMosaicSize,
+} from './registers.js';
 import {createTextBackgroundPainter} from './textBackground.js';
 
 const BACKGROUNDS_BY_MODE = [0b1111, 0b0111, 0b1100, 0b0100, 0b0100, 0b0100, 0, 0];
@@ -9,19 +24,29 @@ const TEXT_OR_AFFINE_MAP_SIZES = [0x800, 0x1000, 0x1000, 0x4000];
 /** The bit set of backgrounds that are enabled and exist in the current mode. */
 export const getEnabledBackgrounds = (displayControl) => (displayControl >> 8) & BACKGROUNDS_BY_MODE[displayControl & DISPCNT.MODE_MASK];
 
-/** True of bitmaps, and of a tile map that may run past the end of background VRAM. */
-export const canBackgroundsReadSpriteVram = (io) => {
-    const mode = io[REGISTER.DISPCNT] & DISPCNT.MODE_MASK;
+/** A tile map may run past the end of background VRAM. */
+const getTiledEndAddress = (io, mode) => {
     const maxMapSizes = mode === MODE.TEXT ? TEXT_MAP_SIZES : TEXT_OR_AFFINE_MAP_SIZES;
-    let canRead = mode >= MODE.BITMAP;
+    let endAddress = SPRITE_VRAM_ADDRESS;
 
     for (let background = 0; background < LAYER.SPRITES; background++) {
         const control = io[REGISTER.BG0CNT + background];
 
-        canRead ||= getMapBaseAddress(control) + maxMapSizes[control >> 14] > SPRITE_VRAM_ADDRESS;
+        endAddress = Math.max(endAddress, getMapBaseAddress(control) + maxMapSizes[control >> 14]);
     }
 
-    return canRead;
+    return endAddress;
+};
+
+/** The pages of VRAM that backgrounds can read with the current registers. */
+export const getBackgroundPages = (io) => {
+    const mode = io[REGISTER.DISPCNT] & DISPCNT.MODE_MASK;
+
+    if (mode > MODE.BITMAP) {
+        return getPages(getFrameAddress(io[REGISTER.DISPCNT]), SECOND_FRAME_ADDRESS, VRAM_PAGE_SHIFT);
+    }
+
+    return getPages(0, mode === MODE.BITMAP ? BITMAP_END_ADDRESS : getTiledEndAddress(io, mode), VRAM_PAGE_SHIFT);
 };
 
 /** Chooses each background's painter for the current mode, and applies its mosaic. */

@@ -1,14 +1,16 @@
-import {canBackgroundsReadSpriteVram, createBackgrounds} from './backgrounds.js';
+import {createBackgrounds, getBackgroundPages} from './backgrounds.js';
 import {createChangeDetector} from './changeDetector.js';
 import {createCompositor} from './compositor.js';
 import {createFrameBuffers} from './frameBuffers.js';
 import {createLatches} from './latches.js';
 import {createLineBuffers} from './lineBuffers.js';
 import {createLineCache} from './lineCache.js';
+import {ALL_PAGES, ALL_SMALL_PAGES, VRAM_PAGE_SHIFT, getPages} from './pages.js';
 import {createPaletteCache} from './paletteCache.js';
-import {AFFINE_ONE, AFFINE_REGISTER_STRIDE, DISPCNT, LAST_LINE, REGISTER, SCREEN_HEIGHT, SCREEN_WIDTH, SPRITE_VRAM_ADDRESS} from './registers.js';
+import {AFFINE_ONE, AFFINE_REGISTER_STRIDE, DISPCNT, LAST_LINE, REGISTER, SCREEN_HEIGHT, SCREEN_WIDTH, getLowestSpriteAddress} from './registers.js';
 import {createSpriteLayer} from './spriteLayer.js';
 import {createSpritePainter} from './spritePainter.js';
+import {createSpriteTable} from './spriteTable.js';
 import {createTilePainter} from './tilePainter.js';
 
 export {VIDEO_STATE_PARTS} from './latches.js';
@@ -17,8 +19,7 @@ export {SCREEN_HEIGHT, SCREEN_WIDTH};
 const WHITE = 0x7fff;
 const GREEN_MASK = 0x03e0;
 const BLANK_LINE = new Uint16Array(SCREEN_WIDTH).fill(WHITE);
-const BACKGROUND_BANKS = 0xffff;
-const FIRST_SPRITE_WORD = SPRITE_VRAM_ADDRESS >> 2;
+const BACKGROUND_PALETTE_PAGES = 0x00ff;
 
 const createView = (ArrayType, {buffer, byteOffset, byteLength}) => new ArrayType(buffer, byteOffset, byteLength / ArrayType.BYTES_PER_ELEMENT);
 
@@ -40,6 +41,7 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
     const memory = {
         io,
         oam: createView(Uint16Array, oam),
+        oamWords: createView(Int32Array, oam),
         vramBytes: createView(Uint8Array, vram),
         vramHalfwords: createView(Uint16Array, vram),
         vramWords: createView(Int32Array, vram),
@@ -50,15 +52,25 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
     const paletteCache = createPaletteCache(createView(Int32Array, palette));
     const tilePainter = createTilePainter(memory, lineBuffers, paletteCache);
     const backgrounds = createBackgrounds(memory, latches, lineBuffers, paletteCache, tilePainter);
-    const spriteLayer = createSpriteLayer(memory, lineBuffers, createSpritePainter(memory, lineBuffers, paletteCache, tilePainter), lineCache);
+    const spriteTable = createSpriteTable(memory, lineCache.invalidateLine);
+    const spriteLayer = createSpriteLayer(memory, lineBuffers, spriteTable, createSpritePainter(memory, lineBuffers, paletteCache, tilePainter));
     const composeLine = createCompositor(io, latches, lineBuffers, paletteCache, backgrounds, spriteLayer);
     const frames = createFrameBuffers();
-    const backgroundChanges = createChangeDetector(memory.vramWords.subarray(0, FIRST_SPRITE_WORD));
-    const spriteChanges = createChangeDetector(memory.vramWords.subarray(FIRST_SPRITE_WORD));
-    let backgroundsUsedSpriteVram = false;
-    let isVramStale = true;
-    let isPaletteStale = true;
-    let isOamStale = true;
+    const vramChanges = createChangeDetector(memory.vramWords);
+
+    // The pages of VRAM from which the lines in the cache may have been drawn.
+    let backgroundPages = 0;
+    let spritePages = 0;
+
+    let writtenVramPages = ALL_PAGES;
+    let writtenPalettePages = ALL_SMALL_PAGES;
+    let writtenOamPages = ALL_SMALL_PAGES;
+
+    const invalidateAllLines = () => {
+        backgroundPages = 0;
+        spritePages = 0;
+        lineCache.invalidateAll();
+    };
 
     const reset = () => {
         for (const register of [REGISTER.BG2PA, REGISTER.BG2PD]) {
@@ -67,29 +79,32 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
         }
 
         frames.fill(WHITE);
-        lineCache.invalidateAll();
-        paletteCache.refresh();
-        spriteLayer.latchOam();
+        invalidateAllLines();
+        paletteCache.refresh(ALL_SMALL_PAGES);
+        spriteTable.latchOam(ALL_SMALL_PAGES);
     };
 
     const applyPaletteWrites = () => {
-        const changedBanks = paletteCache.refresh();
+        const changedPages = paletteCache.refresh(writtenPalettePages);
 
-        if (changedBanks & BACKGROUND_BANKS) {
-            lineCache.invalidateAll();
-        } else if (changedBanks !== 0) {
-            spriteLayer.invalidateSprites();
+        writtenPalettePages = 0;
+
+        if (changedPages & BACKGROUND_PALETTE_PAGES) {
+            invalidateAllLines();
+        } else if (changedPages !== 0) {
+            lineCache.invalidateSpriteLines();
         }
     };
 
     const applyVramWrites = () => {
-        const hasSpriteChanges = spriteChanges.hasChanged();
+        const changedPages = vramChanges.findChangedPages(writtenVramPages, backgroundPages | spritePages);
 
-        if (backgroundChanges.hasChanged() || (hasSpriteChanges && backgroundsUsedSpriteVram)) {
-            backgroundsUsedSpriteVram = false;
-            lineCache.invalidateAll();
-        } else if (hasSpriteChanges) {
-            spriteLayer.invalidateSprites();
+        writtenVramPages = 0;
+
+        if (changedPages & backgroundPages) {
+            invalidateAllLines();
+        } else if (changedPages !== 0) {
+            lineCache.invalidateSpriteLines();
         }
     };
 
@@ -100,7 +115,8 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
             return BLANK_LINE;
         }
 
-        backgroundsUsedSpriteVram ||= canBackgroundsReadSpriteVram(io);
+        backgroundPages |= getBackgroundPages(io);
+        spritePages |= ~getPages(0, getLowestSpriteAddress(displayControl), VRAM_PAGE_SHIFT);
         composeLine(line, displayControl);
 
         if (io[REGISTER.GREENSWAP] & 1) {
@@ -112,21 +128,18 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
 
     const drawLine = (line) => {
         if (line === 0) {
-            backgroundChanges.startFrame();
-            spriteChanges.startFrame();
+            vramChanges.startFrame();
         }
 
-        if (isPaletteStale) {
-            isPaletteStale = false;
+        if (writtenPalettePages !== 0) {
             applyPaletteWrites();
         }
 
-        if (isVramStale) {
-            isVramStale = false;
+        if (writtenVramPages !== 0) {
             applyVramWrites();
         }
 
-        if (lineCache.claimLine(line)) {
+        if (lineCache.claimLine(line, spriteTable.hasSprites(line))) {
             frames.storeLine(line, renderLine(line));
         } else {
             frames.repeatLine(line);
@@ -140,10 +153,10 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
 
         if (line === SCREEN_HEIGHT - 1) {
             frames.swap();
-        } else if (isOamStale && (line < SCREEN_HEIGHT || line === LAST_LINE)) {
+        } else if (writtenOamPages !== 0 && (line < SCREEN_HEIGHT || line === LAST_LINE)) {
             // The hardware prepares sprites one line ahead, so the next line uses OAM as it is now.
-            isOamStale = false;
-            spriteLayer.latchOam();
+            spriteTable.latchOam(writtenOamPages);
+            writtenOamPages = 0;
         }
     };
 
@@ -163,14 +176,14 @@ export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
         runLine,
         getPixels: frames.getPixels,
         handleReferencePointWrite: latches.handleReferencePointWrite,
-        handlePaletteWrite: () => {
-            isPaletteStale = true;
+        handlePaletteWrite: (pages = ALL_PAGES) => {
+            writtenPalettePages |= pages & ALL_SMALL_PAGES;
         },
-        handleVramWrite: () => {
-            isVramStale = true;
+        handleVramWrite: (pages = ALL_PAGES) => {
+            writtenVramPages |= pages & ALL_PAGES;
         },
-        handleOamWrite: () => {
-            isOamStale = true;
+        handleOamWrite: (pages = ALL_PAGES) => {
+            writtenOamPages |= pages & ALL_SMALL_PAGES;
         },
     };
 };

@@ -1,5 +1,8 @@
+import {WORDS_PER_SMALL_PAGE, getLowestBit} from './pages.js';
+
 const BANK_COUNT = 32;
 const WORDS_PER_BANK = 8;
+const BANKS_PER_PAGE = WORDS_PER_SMALL_PAGE / WORDS_PER_BANK;
 const OPAQUE_PAIR = 0x80008000 | 0;
 
 /**
@@ -27,27 +30,37 @@ export const createPaletteCache = (paletteWords) => {
         }
     };
 
-    /** Rebuilds only the banks that differ, since many games copy their whole palette every frame. Returns their bit set. */
-    const refresh = () => {
-        let changedBanks = 0;
+    /** Returns whether the bank has changed. */
+    const refreshBank = (bank) => {
+        let difference = 0;
 
-        for (let bank = 0; bank < BANK_COUNT; bank++) {
-            let difference = 0;
+        for (let index = bank * WORDS_PER_BANK; index < (bank + 1) * WORDS_PER_BANK; index++) {
+            const word = paletteWords[index] | OPAQUE_PAIR;
 
-            for (let index = bank * WORDS_PER_BANK; index < (bank + 1) * WORDS_PER_BANK; index++) {
-                const word = paletteWords[index] | OPAQUE_PAIR;
+            difference |= word ^ colorWords[index];
+            colorWords[index] = word;
+        }
 
-                difference |= word ^ colorWords[index];
-                colorWords[index] = word;
-            }
+        if (difference !== 0) {
+            rebuildPairs(bank);
+        }
 
-            if (difference !== 0) {
-                rebuildPairs(bank);
-                changedBanks |= 1 << bank;
+        return difference !== 0;
+    };
+
+    /** Returns those of `writtenPages` that have changed, since many games copy their whole palette every frame. */
+    const refresh = (writtenPages) => {
+        let changedPages = 0;
+
+        for (let remaining = writtenPages; remaining !== 0; remaining &= remaining - 1) {
+            const page = getLowestBit(remaining);
+
+            for (let bank = page * BANKS_PER_PAGE; bank < (page + 1) * BANKS_PER_PAGE; bank++) {
+                changedPages |= refreshBank(bank) ? 1 << page : 0;
             }
         }
 
-        return changedBanks;
+        return changedPages;
     };
 
     return {colors, colorPairs, refresh};

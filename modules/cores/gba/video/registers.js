@@ -1,7 +1,9 @@
 export const SCREEN_WIDTH = 240;
 export const SCREEN_HEIGHT = 160;
 export const LAST_LINE = 227;
+export const SECOND_FRAME_ADDRESS = 0xa000;
 export const SPRITE_VRAM_ADDRESS = 0x10000;
+export const BITMAP_END_ADDRESS = 0x14000;
 
 /** Halfword indexes into I/O memory. The registers of the other backgrounds follow those listed. */
 export const REGISTER = Object.freeze({
@@ -58,6 +60,12 @@ export const LAYER = Object.freeze({BG2: 2, SPRITES: 4, BACKDROP: 5});
 export const MOSAIC_FIELD = Object.freeze({BACKGROUND_WIDTH: 0, BACKGROUND_HEIGHT: 4, SPRITE_WIDTH: 8, SPRITE_HEIGHT: 12});
 
 export const getMosaicSize = (io, field) => ((io[REGISTER.MOSAIC] >> field) & 15) + 1;
+
+/** Where the displayed frame of mode 4 or 5 starts. */
+export const getFrameAddress = (displayControl) => (displayControl & DISPCNT.SECOND_FRAME ? SECOND_FRAME_ADDRESS : 0);
+
+/** A bitmap takes the first half of the sprite tiles. */
+export const getLowestSpriteAddress = (displayControl) => ((displayControl & DISPCNT.MODE_MASK) >= MODE.BITMAP ? BITMAP_END_ADDRESS : SPRITE_VRAM_ADDRESS);
 
 export const getTileBaseAddress = (backgroundControl) => ((backgroundControl >> 2) & 3) << 14;
 

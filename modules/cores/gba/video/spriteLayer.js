@@ -1,7 +1,8 @@
 import {BUFFER, PIXEL_MASK} from './lineBuffers.js';
+import {getLowestBit} from './pages.js';
 import {DISPCNT, MOSAIC_FIELD, SCREEN_WIDTH, getMosaicSize} from './registers.js';
 import {createSpriteResolver} from './spriteResolver.js';
-import {SPRITE_COUNT, SPRITE_MODE, createSpriteTable} from './spriteTable.js';
+import {SPRITE_COUNT, SPRITE_MODE} from './spriteTable.js';
 
 /** Planes 0-7 hold the visible sprites, at priority * 2 + semi-transparency. This one holds the sprite window. */
 export const WINDOW_PLANE = 8;
@@ -17,25 +18,20 @@ const getCoverage = (left, right) => ((2 << ((right - 1) >> 3)) - 1) & (-1 << (l
  * Selects the sprites of a line and groups them into planes, which the compositor stacks like backgrounds.
  * Where stacking would differ from the hardware's single sprite layer, the line is resolved pixel by pixel first.
  */
-export const createSpriteLayer = ({io, oam}, lineBuffers, paintSprite, lineCache) => {
-    const {sprites, decodeEntries, invalidateSprites} = createSpriteTable(oam, lineCache.invalidateLines);
+export const createSpriteLayer = ({io}, lineBuffers, {sprites, listEntries}, paintSprite) => {
     const resolver = createSpriteResolver(lineBuffers);
+    const entryIndexes = new Uint8Array(SPRITE_COUNT);
     const selectedIndexes = new Uint8Array(SPRITE_COUNT);
     const selectedPlanes = new Uint8Array(SPRITE_COUNT);
     const selectedRightEdges = new Uint8Array(SPRITE_COUNT);
     const planeCoverages = new Int32Array(WINDOW_PLANE + 1);
-    let spriteCount = 0;
     let selectedCount = 0;
     let isResolved = false;
-
-    const latchOam = () => {
-        spriteCount = decodeEntries();
-    };
 
     /** True if a sprite on `plane` overlaps an earlier sprite of lower priority, or one that it would wrongly blend with. */
     const hasPlaneConflict = (plane, coverage, usedPlanes, blendedPlanes) => {
         for (let otherPlanes = usedPlanes & ~(1 << plane) & ~(1 << WINDOW_PLANE); otherPlanes !== 0; otherPlanes &= otherPlanes - 1) {
-            const other = 31 - Math.clz32(otherPlanes & -otherPlanes);
+            const other = getLowestBit(otherPlanes);
 
             if (planeCoverages[other] & coverage && (other > plane || blendedPlanes & (1 << other))) {
                 return true;
@@ -61,6 +57,7 @@ export const createSpriteLayer = ({io, oam}, lineBuffers, paintSprite, lineCache
     /** Returns the bit set of planes that have a sprite on `line`. `blendedPlanes` is the bit set of planes that alpha blend. */
     const selectSprites = (line, displayControl, blendedPlanes) => {
         const mosaicWidth = getMosaicSize(io, MOSAIC_FIELD.SPRITE_WIDTH);
+        const entryCount = listEntries(line, entryIndexes);
         let remainingCycles = displayControl & DISPCNT.HBLANK_FREE ? LINE_CYCLES_HBLANK_FREE : LINE_CYCLES;
         let usedPlanes = 0;
         let hasConflict = false;
@@ -68,12 +65,8 @@ export const createSpriteLayer = ({io, oam}, lineBuffers, paintSprite, lineCache
 
         selectedCount = 0;
 
-        for (let index = 0; index < spriteCount && remainingCycles > 0; index++) {
-            const sprite = sprites[index];
-
-            if (line < sprite.top || line >= sprite.top + sprite.boxHeight) {
-                continue;
-            }
+        for (let index = 0; index < entryCount && remainingCycles > 0; index++) {
+            const sprite = sprites[entryIndexes[index]];
 
             // Columns left of the screen are skipped for free; those right of it still take cycles.
             const left = Math.max(sprite.left, 0);
@@ -98,7 +91,7 @@ export const createSpriteLayer = ({io, oam}, lineBuffers, paintSprite, lineCache
 
             planeCoverages[plane] = usedPlanes & (1 << plane) ? planeCoverages[plane] | coverage : coverage;
             usedPlanes |= 1 << plane;
-            selectedIndexes[selectedCount] = index;
+            selectedIndexes[selectedCount] = entryIndexes[index];
             selectedPlanes[selectedCount] = plane;
             selectedRightEdges[selectedCount] = right;
             selectedCount++;
@@ -114,7 +107,7 @@ export const createSpriteLayer = ({io, oam}, lineBuffers, paintSprite, lineCache
         return usedPlanes;
     };
 
-    const getPlaneLeft = (plane) => (31 - Math.clz32(planeCoverages[plane] & -planeCoverages[plane])) * 8;
+    const getPlaneLeft = (plane) => getLowestBit(planeCoverages[plane]) * 8;
 
     const getPlaneRight = (plane) => (32 - Math.clz32(planeCoverages[plane])) * 8;
 
@@ -132,5 +125,5 @@ export const createSpriteLayer = ({io, oam}, lineBuffers, paintSprite, lineCache
         }
     };
 
-    return {latchOam, invalidateSprites, selectSprites, paintPlane, getPlaneLeft, getPlaneRight};
+    return {selectSprites, paintPlane, getPlaneLeft, getPlaneRight};
 };

@@ -1,7 +1,6 @@
-import {DISPCNT, MODE, MOSAIC_FIELD, REGISTER, SPRITE_VRAM_ADDRESS, getMosaicSize} from './registers.js';
+import {DISPCNT, MOSAIC_FIELD, REGISTER, SPRITE_VRAM_ADDRESS, getLowestSpriteAddress, getMosaicSize} from './registers.js';
 
 const SPRITE_VRAM_MASK = 0x7fff;
-const BITMAP_END_ADDRESS = 0x14000;
 const TILE_GRID_ROW_BYTES = 32 * 32;
 const FIRST_SPRITE_COLOR = 256;
 const FIRST_SPRITE_BANK = 16;
@@ -70,7 +69,7 @@ export const createSpritePainter = ({io, vramBytes}, {pixels}, {colors}, {paintR
         const firstOffset = (sprite.has256Colors && !isLinear ? sprite.tileIndex & ~1 : sprite.tileIndex) << 5;
         const rowStride = isLinear ? sprite.width * (sprite.has256Colors ? 8 : 4) : TILE_GRID_ROW_BYTES;
         const wrapMask = isLinear ? SPRITE_VRAM_MASK : TILE_GRID_ROW_BYTES - 1;
-        const lowestAddress = (displayControl & DISPCNT.MODE_MASK) >= MODE.BITMAP ? BITMAP_END_ADDRESS : SPRITE_VRAM_ADDRESS;
+        const lowestAddress = getLowestSpriteAddress(displayControl);
         const paintRow = sprite.isAffine ? paintAffine : paintRegular;
 
         paintRow(sprite, row, right, firstOffset, rowStride, wrapMask, lowestAddress, target, pixelMask);

@@ -1,3 +1,4 @@
+import {WORDS_PER_SMALL_PAGE, getLowestBit} from './pages.js';
 import {SCREEN_HEIGHT} from './registers.js';
 
 export const SPRITE_COUNT = 128;
@@ -6,12 +7,15 @@ export const SPRITE_MODE = Object.freeze({NORMAL: 0, SEMI_TRANSPARENT: 1, WINDOW
 const ATTRIBUTE_0 = Object.freeze({AFFINE: 0x0100, DOUBLE_SIZE: 0x0200, DISABLED: 0x0200, MOSAIC: 0x1000, COLORS_256: 0x2000});
 const ATTRIBUTE_1 = Object.freeze({FLIP_X: 0x1000, FLIP_Y: 0x2000});
 const PROHIBITED_SHAPE = 3;
+const WORDS_PER_ENTRY_SET = SPRITE_COUNT / 32;
+const ENTRIES_PER_PAGE = WORDS_PER_SMALL_PAGE / 2;
 
 // Indexed by shape * 4 + size.
 const WIDTHS = [8, 16, 32, 64, 16, 32, 32, 64, 8, 8, 16, 32];
 const HEIGHTS = [8, 16, 32, 64, 8, 8, 16, 32, 16, 32, 32, 64];
 
 const createSprite = () => ({
+    isDisplayed: false,
     left: 0,
     top: 0,
     width: 0,
@@ -28,35 +32,21 @@ const createSprite = () => ({
     isAffine: false,
     isFlippedX: false,
     isFlippedY: false,
+    matrixIndex: 0,
     pa: 0,
     pb: 0,
     pc: 0,
     pd: 0,
 });
 
-/** Decodes OAM into reused records. `invalidateLines(top, bottom)` hears of the lines that a changed entry leaves or enters. */
-export const createSpriteTable = (oam, invalidateLines) => {
+/**
+ * Decodes OAM into `sprites`, a record for each entry. `entrySets` has, for each line, the bit set of the entries that touch it.
+ * `invalidateLine(line)` hears of the lines that a changed entry leaves or enters.
+ */
+export const createSpriteTable = ({oam, oamWords}, invalidateLine) => {
     const sprites = Array.from({length: SPRITE_COUNT}, createSprite);
-    const lastOam = new Uint16Array(oam.length);
-    const entryTops = new Int16Array(SPRITE_COUNT);
-    const entryBottoms = new Int16Array(SPRITE_COUNT);
-
-    const getChangedBits = (index) => oam[index] ^ lastOam[index];
-    const invalidateEntry = (entryIndex) => invalidateLines(entryTops[entryIndex], entryBottoms[entryIndex]);
-
-    const hasEntryChanged = (entryIndex) => {
-        const first = entryIndex * 4;
-        const matrix = ((oam[first + 1] >> 9) & 31) * 16 + 3;
-
-        if ((getChangedBits(first) | getChangedBits(first + 1) | getChangedBits(first + 2)) !== 0) {
-            return true;
-        }
-
-        return (
-            (oam[first] & ATTRIBUTE_0.AFFINE) !== 0 &&
-            (getChangedBits(matrix) | getChangedBits(matrix + 4) | getChangedBits(matrix + 8) | getChangedBits(matrix + 12)) !== 0
-        );
-    };
+    const entrySets = new Int32Array(SCREEN_HEIGHT * WORDS_PER_ENTRY_SET);
+    const lastWords = oamWords.slice();
 
     const readMatrixParameter = (matrixIndex, parameterIndex) => (oam[matrixIndex * 16 + parameterIndex * 4 + 3] << 16) >> 16;
 
@@ -98,6 +88,7 @@ export const createSpriteTable = (oam, invalidateLines) => {
         if (isAffine) {
             const matrixIndex = (attribute1 >> 9) & 31;
 
+            sprite.matrixIndex = matrixIndex;
             sprite.pa = readMatrixParameter(matrixIndex, 0);
             sprite.pb = readMatrixParameter(matrixIndex, 1);
             sprite.pc = readMatrixParameter(matrixIndex, 2);
@@ -110,35 +101,78 @@ export const createSpriteTable = (oam, invalidateLines) => {
         return sprite.mode !== SPRITE_MODE.PROHIBITED;
     };
 
-    /** Fills the start of `sprites` with the displayed entries, in OAM order, and returns their count. */
-    const decodeEntries = () => {
-        let count = 0;
+    /** Adds a displayed entry to the sets of its lines, or removes it. */
+    const toggleEntry = (entryIndex) => {
+        const {isDisplayed, top, boxHeight} = sprites[entryIndex];
+        const bottom = isDisplayed ? Math.min(top + boxHeight, SCREEN_HEIGHT) : 0;
 
-        for (let entryIndex = 0; entryIndex < SPRITE_COUNT; entryIndex++) {
-            const sprite = sprites[count];
-            const isDisplayed = decodeEntry(entryIndex, sprite);
-            const bottom = isDisplayed ? sprite.top + sprite.boxHeight : 0;
+        for (let line = Math.max(top, 0); line < bottom; line++) {
+            entrySets[line * WORDS_PER_ENTRY_SET + (entryIndex >> 5)] ^= 1 << (entryIndex & 31);
+            invalidateLine(line);
+        }
+    };
 
-            if (hasEntryChanged(entryIndex)) {
-                invalidateEntry(entryIndex);
-                invalidateLines(sprite.top, bottom);
+    const updateEntry = (entryIndex) => {
+        toggleEntry(entryIndex);
+        sprites[entryIndex].isDisplayed = decodeEntry(entryIndex, sprites[entryIndex]);
+        toggleEntry(entryIndex);
+    };
+
+    /** Returns the bits that changed. */
+    const latchWord = (index) => {
+        const difference = oamWords[index] ^ lastWords[index];
+
+        lastWords[index] = oamWords[index];
+
+        return difference;
+    };
+
+    /** Decodes the entries that have changed. The last halfword of an entry is a quarter of a matrix. */
+    const latchOam = (writtenPages) => {
+        let changedMatrices = 0;
+
+        for (let remaining = writtenPages; remaining !== 0; remaining &= remaining - 1) {
+            const firstEntry = getLowestBit(remaining) * ENTRIES_PER_PAGE;
+
+            for (let entryIndex = firstEntry; entryIndex < firstEntry + ENTRIES_PER_PAGE; entryIndex++) {
+                const firstDifference = latchWord(entryIndex * 2);
+                const secondDifference = latchWord(entryIndex * 2 + 1);
+
+                changedMatrices |= secondDifference >> 16 === 0 ? 0 : 1 << (entryIndex >> 2);
+
+                if ((firstDifference | (secondDifference & 0xffff)) !== 0) {
+                    updateEntry(entryIndex);
+                }
             }
-
-            entryTops[entryIndex] = sprite.top;
-            entryBottoms[entryIndex] = bottom;
-            count += isDisplayed ? 1 : 0;
         }
 
-        lastOam.set(oam);
+        for (let entryIndex = 0; changedMatrices !== 0 && entryIndex < SPRITE_COUNT; entryIndex++) {
+            if (sprites[entryIndex].isAffine && (changedMatrices >> sprites[entryIndex].matrixIndex) & 1) {
+                updateEntry(entryIndex);
+            }
+        }
+    };
+
+    const hasSprites = (line) => {
+        const first = line * WORDS_PER_ENTRY_SET;
+
+        return (entrySets[first] | entrySets[first + 1] | entrySets[first + 2] | entrySets[first + 3]) !== 0;
+    };
+
+    /** Fills the start of `entryIndexes` with the entries that touch `line`, in OAM order, and returns their count. */
+    const listEntries = (line, entryIndexes) => {
+        let count = 0;
+
+        for (let word = 0; word < WORDS_PER_ENTRY_SET; word++) {
+            for (let remaining = entrySets[line * WORDS_PER_ENTRY_SET + word]; remaining !== 0; remaining &= remaining - 1) {
+                entryIndexes[count++] = word * 32 + getLowestBit(remaining);
+            }
+        }
 
         return count;
     };
 
-    const invalidateSprites = () => {
-        for (let entryIndex = 0; entryIndex < SPRITE_COUNT; entryIndex++) {
-            invalidateEntry(entryIndex);
-        }
-    };
+    sprites.forEach((_, entryIndex) => updateEntry(entryIndex));
 
-    return {sprites, decodeEntries, invalidateSprites};
+    return {sprites, latchOam, hasSprites, listEntries};
 };

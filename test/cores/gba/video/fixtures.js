@@ -62,8 +62,8 @@ export const createScene = () => {
     };
 
     /** Runs from one vertical blank to the next, and returns a function that reads the picture's pixel at (x, y). */
-    const runFrame = ({onHorizontalBlank, shouldDraw = true} = {}) => {
-        video.handleVramWrite();
+    const runFrame = ({onHorizontalBlank, shouldDraw = true, writtenVramPages} = {}) => {
+        video.handleVramWrite(writtenVramPages);
 
         for (let count = 0; count < 228; count++) {
             const line = (160 + count) % 228;

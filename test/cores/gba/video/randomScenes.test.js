@@ -1,4 +1,6 @@
 import CRC32 from 'crc-32';
+import {REGION} from '../../../../modules/cores/gba/bus/memoryMap.js';
+import {getPageShift, getPages} from '../../../../modules/cores/gba/video/pages.js';
 import {REGISTER} from '../../../../modules/cores/gba/video/registers.js';
 import {createRandomSource} from '../randomSource.js';
 import {SPRITE_FLAG, createScene} from './fixtures.js';
@@ -132,26 +134,25 @@ test('reusing unchanged lines gives the same pictures as drawing every line', ()
     const recordPictures = (seed, drawsEveryLine) => {
         const getRandom = createRandomSource(seed);
         const {io, palette, vram, oam, video, runFrame} = createRandomScene(getRandom).scene;
-        const fillRandomly = (memory, length) => {
+        const fillRandomly = (memory, length, region) => {
             const start = getRandom(memory.length / length) * length;
 
             memory.fill(getRandom(0x10000), start, start + length);
+
+            return getPages(start * memory.BYTES_PER_ELEMENT, length * memory.BYTES_PER_ELEMENT, getPageShift(region));
         };
         const changes = [
-            () => fillRandomly(io.subarray(REGISTER.BG0CNT), 1),
-            () => fillRandomly(palette, 128),
-            () => fillRandomly(vram, 0x2000),
-            () => fillRandomly(oam.subarray(0, 32), 1),
+            () => fillRandomly(io.subarray(REGISTER.BG0CNT), 1, REGION.IO),
+            () => video.handlePaletteWrite(fillRandomly(palette, 128, REGION.PALETTE)),
+            () => video.handleVramWrite(fillRandomly(vram, 0x2000, REGION.VRAM)),
+            () => video.handleOamWrite(fillRandomly(oam.subarray(0, 32), 1, REGION.OAM)),
         ];
-        const changeSomething = () => {
-            changes[getRandom(changes.length)]();
-            [video.handlePaletteWrite, video.handleVramWrite, video.handleOamWrite].forEach((handleWrite) => handleWrite());
-        };
+        const changeSomething = () => changes[getRandom(changes.length)]();
 
         return Array.from({length: 12}, (_, frameIndex) => {
             // The halfword after MOSAIC is unused, but the cache compares it.
             io[REGISTER.MOSAIC + 1] = drawsEveryLine ? frameIndex : 0;
-            runFrame({onHorizontalBlank: {[getRandom(228)]: changeSomething}, shouldDraw: getRandom(5) !== 0});
+            runFrame({onHorizontalBlank: {[getRandom(228)]: changeSomething}, shouldDraw: getRandom(5) !== 0, writtenVramPages: 0});
 
             return CRC32.buf(new Uint8Array(video.getPixels().buffer));
         });
