@@ -1,28 +1,7 @@
-// Image components smooth what they scale, so screenshots are enlarged beforehand to keep their pixels sharp.
-const SCREENSHOT_SCALE = 3;
-
 const GRID_COLOR = 'rgba(0, 0, 0, 0.22)';
 const MIN_GRID_SCALE = 3;
 
 const createImageData = ({width, height, rgbaPixels}) => new ImageData(new Uint8ClampedArray(rgbaPixels.buffer), width, height);
-
-const createSoftwareContext = (width, height) =>
-    Object.assign(document.createElement('canvas'), {width, height}).getContext('2d', {alpha: false, willReadFrequently: true});
-
-function* encodeScreenshotInSteps(picture) {
-    const original = createSoftwareContext(picture.width, picture.height);
-    const enlarged = createSoftwareContext(picture.width * SCREENSHOT_SCALE, picture.height * SCREENSHOT_SCALE);
-
-    original.putImageData(createImageData(picture), 0, 0);
-    enlarged.imageSmoothingEnabled = false;
-    enlarged.drawImage(original.canvas, 0, 0, enlarged.canvas.width, enlarged.canvas.height);
-
-    // Drawing is deferred until a read, which would otherwise add it to the encoding step.
-    enlarged.getImageData(0, 0, 1, 1);
-    yield;
-
-    return enlarged.canvas.toDataURL('image/png').split(',')[1];
-}
 
 /** `scale` is device pixels per game pixel. Lines land on whole device pixels, which avoids moiré. */
 const drawGrid = (canvas, width, height, scale) => {
@@ -79,5 +58,5 @@ export const createDisplay = () => {
         context.putImageData(imageData, 0, 0);
     };
 
-    return {configure, draw, encodeScreenshotInSteps};
+    return {configure, draw};
 };

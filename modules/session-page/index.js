@@ -1,5 +1,6 @@
 import {createGamepadFeature} from '../../src/session/gamepadFeature.js';
 import {startSession} from '../../src/session/startSession.js';
+import {createWarmUpFeature} from '../../src/session/warmUpFeature.js';
 import {createCore} from '../cores/index.js';
 import {createAudioSink} from './audioSink.js';
 import {createDisplay} from './display.js';
@@ -19,7 +20,7 @@ const {session, runTick, receiveMessage} = startSession(
         yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve)),
         postMessage: (text) => window.ReactNativeWebView.postMessage(text),
     },
-    [createKeyboardFeature, createGamepadFeature],
+    [createKeyboardFeature, createGamepadFeature, createWarmUpFeature],
 );
 
 // The web view dispatches messages on window on iOS, and on document on Android.

@@ -16,7 +16,7 @@ const MAX_OVERDUE_FRAME_COUNT = 6;
 /** Runs the frames that are due on each display tick: forwards at the chosen speed, or backwards while rewinding. */
 export const createFrameLoop = (session) => {
     const pacer = createPacer();
-    const frameOptions = {video: true, audio: true};
+    const frameOptions = {video: true, audio: true, optimize: false};
     let drawableFrameIndex = 0;
     let overdueFrameCount = 0;
 
@@ -28,6 +28,9 @@ export const createFrameLoop = (session) => {
 
         frameOptions.video = isDrawn;
         frameOptions.audio = isAudible;
+
+        // At normal speed the core optimizes in idle time instead.
+        frameOptions.optimize = session.getStatus().speed > 1;
 
         const frame = session.hooks.runFrame(frameOptions);
 

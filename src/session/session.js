@@ -2,6 +2,7 @@ import {createNanoEvents} from 'nanoevents';
 import {GRAY_CAMERA_FRAME} from '../interfaces/camera.js';
 import {DEFAULT_SETTINGS} from '../lib/settings/defaults.js';
 import {createAudioQueue} from './audio/audioQueue.js';
+import {createIdleQueue} from './idleQueue.js';
 import {createInputMixer} from './inputMixer.js';
 import {createPicture} from './picture/picture.js';
 import {SESSION_STATE, deriveSessionState, isPlayingState} from './sessionState.js';
@@ -104,6 +105,7 @@ export const createSession = (host) => {
         settings: DEFAULT_SETTINGS,
         commands: {},
         input: createInputMixer(),
+        idleQueue: createIdleQueue(host.getTime),
         audio: createAudioQueue(host.audioSink),
         picture: createPicture(host.display),
         /** Features replace these to take part in emulation. */
@@ -115,6 +117,7 @@ export const createSession = (host) => {
         getState: () => status.state,
         getStatus: () => status,
         updateStatus,
+        reportError: ({message}) => updateStatus({error: {message}}),
         applySettings,
         applyCheats,
         connectAccessory,

@@ -1,9 +1,11 @@
+import {FRAME_DURATION_MS} from '../interfaces/core.js';
 import {createChannel} from '../lib/session/channel.js';
 import {createCameraFeature} from './camera/cameraFeature.js';
 import {createAgentFeature} from './agent/agentFeature.js';
 import {createDiagnosticsFeature} from './diagnosticsFeature.js';
 import {createFrameLoop} from './frameLoop.js';
 import {createGameLoaderFeature} from './gameLoaderFeature.js';
+import {createIdleTimeFeature} from './idleTimeFeature.js';
 import {createLinkFeature} from './link/linkFeature.js';
 import {createPlaybackFeature} from './playbackFeature.js';
 import {createPrinterFeature} from './printer/printerFeature.js';
@@ -11,7 +13,7 @@ import {createSavesFeature} from './saves/savesFeature.js';
 import {createSession} from './session.js';
 import {createWatchFeature} from './watch/watchFeature.js';
 
-// A feature is `(session) => commands`. Diagnostics come last, so that they time the others.
+// A feature is `(session) => commands`. Idle time follows the features whose tasks it flushes, and diagnostics time all the others.
 const FEATURES = [
     createGameLoaderFeature,
     createPlaybackFeature,
@@ -21,6 +23,7 @@ const FEATURES = [
     createLinkFeature,
     createWatchFeature,
     createAgentFeature,
+    createIdleTimeFeature,
     createDiagnosticsFeature,
 ];
 
@@ -35,14 +38,24 @@ export const startSession = (host, hostFeatures = []) => {
     });
     const channel = createChannel(session.commands, host.postMessage);
     const frameLoop = createFrameLoop(session);
+    let isFirstTickOfGame = false;
 
-    const runTick = (elapsedMs) => {
+    session.on('gameLoad', () => {
+        isFirstTickOfGame = true;
+    });
+
+    const runTick = (intervalMs) => {
+        // No frame was due while the game was loading.
+        const elapsedMs = isFirstTickOfGame ? Math.min(intervalMs, FRAME_DURATION_MS) : intervalMs;
+
+        isFirstTickOfGame = false;
+
         try {
             session.emit('tickStart', elapsedMs);
             frameLoop.runTick(elapsedMs);
             session.emit('tickEnd', elapsedMs);
         } catch (error) {
-            session.updateStatus({error: {message: error.message}});
+            session.reportError(error);
         }
     };
 

@@ -1,5 +1,8 @@
 import {DEFAULT_SETTINGS} from '../../src/lib/settings/defaults.js';
+import {runAllSteps} from '../../src/lib/steps/runSteps.js';
 import {createPicture} from '../../src/session/picture/picture.js';
+import {encodeScreenshotInSteps} from '../../src/session/picture/screenshot.js';
+import {decodePng} from '../support/decodePng.js';
 
 const RED = 0x001f;
 const WHITE = 0x7fff;
@@ -36,4 +39,12 @@ test('frame blending shows the mean of the last two frames', () => {
 
 test('performance mode turns frame blending off', () => {
     expect(presentColors('gbc', {frameBlending: true, performanceMode: true}, [WHITE, 0])).toEqual([0, 0, 0]);
+});
+
+test('a screenshot keeps 256 colours exactly, each pixel as a 3×3 block', () => {
+    const rgbaPixels = Uint32Array.from({length: 256}, (_, index) => 0xff000000 | ((index & 0x0f) << 4) | ((index & 0xf0) << 8));
+    const expectedRow = [...rgbaPixels].flatMap((color) => [color, color, color]);
+    const screenshot = decodePng(runAllSteps(encodeScreenshotInSteps({width: 256, height: 1, rgbaPixels})));
+
+    expect([...screenshot.rgbaPixels]).toEqual([...expectedRow, ...expectedRow, ...expectedRow]);
 });

@@ -12,9 +12,16 @@ import {startSimulatedPage} from './sessionHarness.js';
 
 export const GAME_ID = 'game-1';
 
-/** The app's store and save storage with a demo cartridge running in a simulated page, and no React. */
-export const startPlayer = async ({cartridgeId = 'moss-hollow', createCore, settings, extraServices} = {}) => {
-    const {rom, symbols, system} = buildDemo(cartridgeId);
+/** The app's store and save storage, with no React. By default a demo cartridge runs in a simulated page. */
+export const startPlayer = async ({
+    cartridgeId = 'moss-hollow',
+    cartridge = buildDemo(cartridgeId),
+    startPage = startSimulatedPage,
+    createCore,
+    settings,
+    extraServices,
+} = {}) => {
+    const {rom, symbols, system} = cartridge;
     const files = createFilesStandIn();
     const notices = [];
     const services = {
@@ -34,7 +41,7 @@ export const startPlayer = async ({cartridgeId = 'moss-hollow', createCore, sett
     /** Discards the page with no chance to save, and opens the game in a new one. */
     const reopenGame = async (options) => {
         player.page?.terminate();
-        player.page = await startSimulatedPage(services.session, {createCore});
+        player.page = await startPage(services.session, {createCore});
         await store.dispatch(openGame(GAME_ID, options));
     };
 

@@ -6,12 +6,6 @@ import {startSession} from '../../src/session/startSession.js';
 const SAMPLE_RATE = 48000;
 const WALL_TIME_ORIGIN = Date.UTC(2025, 0, 1);
 
-function* encodeScreenshotInSteps({pixels}) {
-    yield;
-
-    return Buffer.from(pixels.buffer, 0, 12).toString('base64');
-}
-
 /** Runs the page's logic in Node on a simulated clock, connected to the session `client`. */
 export const startSimulatedPage = async (client, {createCore = createRealCore, hostFeatures} = {}) => {
     const audioChunks = [];
@@ -27,7 +21,7 @@ export const startSimulatedPage = async (client, {createCore = createRealCore, h
     const host = {
         createCore,
         audioSink,
-        display: {configure: () => {}, draw: () => {}, encodeScreenshotInSteps},
+        display: {configure: () => {}, draw: () => {}},
         getTime: () => time,
         getWallTime: () => WALL_TIME_ORIGIN + time,
         isHidden: () => false,

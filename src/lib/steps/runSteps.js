@@ -1,5 +1,3 @@
-const TIME_SLICE_MS = 3;
-
 /** Runs the generator `steps` to its end and returns its result. */
 export const runAllSteps = (steps) => {
     let step = steps.next();
@@ -9,22 +7,4 @@ export const runAllSteps = (steps) => {
     }
 
     return step.value;
-};
-
-/** Like `runAllSteps`, but yields to the event loop first, and again every TIME_SLICE_MS. */
-export const runStepsInSlices = async (steps, {getTime, yieldToEventLoop}) => {
-    let sliceEndTime = getTime();
-
-    for (;;) {
-        if (getTime() >= sliceEndTime) {
-            await yieldToEventLoop();
-            sliceEndTime = getTime() + TIME_SLICE_MS;
-        }
-
-        const {done, value} = steps.next();
-
-        if (done) {
-            return value;
-        }
-    }
 };

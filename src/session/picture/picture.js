@@ -1,5 +1,6 @@
 import {SCREEN_SIZES} from '../../interfaces/core.js';
 import {blendPixels, convertPixels, createColorTable} from './colorTable.js';
+import {encodeScreenshotInSteps} from './screenshot.js';
 
 /** Colours the core's pixels by the player's settings and hands them to `display`. */
 export const createPicture = (display) => {
@@ -44,6 +45,6 @@ export const createPicture = (display) => {
         /** The picture on show: `{width, height, pixels, rgbaPixels, revision}`. Its buffers are reused. */
         getCurrent: () => current,
         /** Copies the picture now, and returns a generator whose result is its PNG as base64. */
-        captureScreenshot: () => display.encodeScreenshotInSteps({...current, rgbaPixels: current.rgbaPixels.slice()}),
+        captureScreenshot: () => encodeScreenshotInSteps({...current, rgbaPixels: current.rgbaPixels.slice()}),
     };
 };

@@ -2,8 +2,6 @@ import {createPrinter} from '../../lib/printer/printer.js';
 import {isPlayingState} from '../sessionState.js';
 import {createStripWriter} from './stripWriter.js';
 
-const ENCODING_SLICE_MS = 3;
-
 /** Bounds the memory of a game that prints faster than its strips can be stored. */
 const MAX_PENDING_STRIP_COUNT = 16;
 
@@ -18,24 +16,18 @@ export const createPrinterFeature = (session) => {
     session.hooks.getAccessoryPeer = () => (session.game.system === 'gba' ? null : printer);
     session.on('frame', printer.advanceFrame);
     session.on('snapshotRestore', printer.reset);
-
-    session.on('gameUnload', () => {
-        printer.reset();
-        writer.flush();
-    });
+    session.on('gameUnload', printer.reset);
 
     // A page that stops playing may be destroyed before its next tick.
     session.on('stateChange', (state) => {
         if (!isPlayingState(state)) {
             printer.flushStrip();
-            writer.flush();
         }
     });
 
     session.on('tickEnd', () => {
         const wasActive = isActive;
 
-        writer.runSteps(ENCODING_SLICE_MS);
         isActive = printer.isJobActive() || writer.getPendingCount() > 0;
 
         if (isActive !== wasActive) {

@@ -1,20 +1,11 @@
-import {encodeBatteryFile} from '../../database/batteryFile.js';
 import {AUTOSAVE_KEY, SAVE_REASON, getSlotKey} from '../../database/saveEntry.js';
 import {decodeStateFile} from '../../database/stateFile.js';
+import {runAllSteps} from '../../lib/steps/runSteps.js';
 import {SESSION_STATE, isPlayingState} from '../sessionState.js';
 import {captureState} from './stateCapture.js';
 
 // Encoding and writing take time, and slot 0 must never be older than the interval.
 const AUTOSAVE_LEAD_MS = 1000;
-
-const WARM_UP_BYTE_LENGTH = 128 * 1024;
-
-/** The encoders are several times slower on their first run. Running them while the game loads keeps that cost out of its first save. */
-const warmUpEncoders = (session) => {
-    encodeBatteryFile(session.game.rom.subarray(0, WARM_UP_BYTE_LENGTH));
-
-    return captureState(session);
-};
 
 /** Autosave, and the commands that save and load states. */
 export const createSavesFeature = (session) => {
@@ -26,14 +17,14 @@ export const createSavesFeature = (session) => {
 
     const reportFailure = (error) => session.notifyApp('saveFailure', {message: error.message});
 
-    const writeAutosave = async (options) => {
+    const writeAutosave = async (runSteps) => {
         const {game} = session;
         const {revision} = game;
 
         const writeState = async () => {
-            const save = await captureState(session, options);
+            const save = await runSteps(captureState(session));
 
-            // An incremental capture can finish after a later, immediate one.
+            // A capture that is encoded in idle time can finish after a later, immediate one.
             if (autosavedRevision === revision) {
                 await game.storage.writeSave(AUTOSAVE_KEY, save);
             }
@@ -51,7 +42,7 @@ export const createSavesFeature = (session) => {
     };
 
     /** Resolves once the battery save and slot 0 hold the present moment. A session in error keeps its earlier saves. */
-    const autosave = async (options) => {
+    const autosave = async (runSteps) => {
         const state = session.getState();
 
         playTimeSinceAutosaveMs = 0;
@@ -61,35 +52,41 @@ export const createSavesFeature = (session) => {
         }
 
         if (session.game.revision !== autosavedRevision) {
-            latestAutosave = writeAutosave(options);
+            latestAutosave = writeAutosave(runSteps);
         }
 
         await Promise.all([latestAutosave, latestArchive]);
     };
 
-    const saveSlot = async (slot) => {
-        const {game} = session;
-        const [, save] = await Promise.all([game.batteryWriter.flush(), captureState(session)]);
+    /** Resolves to the present moment as a save, once the battery save that it goes with is stored. */
+    const encodeState = async (runSteps, snapshot) => {
+        const [, save] = await Promise.all([session.game.batteryWriter.flush(), runSteps(captureState(session, snapshot))]);
 
-        return game.storage.writeSave(getSlotKey(slot), save);
+        return save;
+    };
+
+    const saveSlot = async (slot) => {
+        const {storage} = session.game;
+
+        return storage.writeSave(getSlotKey(slot), await encodeState(runAllSteps));
     };
 
     /** Resolves to the history entry that holds the present moment. */
-    const archiveState = async (reason, options) => {
-        const {game} = session;
-        const [, save] = await Promise.all([game.batteryWriter.flush(), captureState(session, options)]);
+    const archiveState = async (reason, runSteps = runAllSteps, snapshot) => {
+        const {storage} = session.game;
 
-        return game.storage.addHistoryEntry(AUTOSAVE_KEY, save, reason);
+        return storage.addHistoryEntry(AUTOSAVE_KEY, await encodeState(runSteps, snapshot), reason);
     };
 
-    /** The moment before goes to the history in the background, so that the restored picture is not kept waiting. */
+    /** The moment before goes to the history in idle time, so that the restored picture is not kept waiting. */
     const replaceState = (snapshot, intendedBatteryContentId) => {
         session.assertTimelineUnlocked();
 
         const {core, batteryWriter, rewindBuffer} = session.game;
+        const previousSnapshot = core.saveState();
 
-        latestArchive = archiveState(SAVE_REASON.BEFORE_LOAD, {isIncremental: true}).catch(reportFailure);
-        undoPoint = {snapshot: core.saveState(), batteryContentId: batteryWriter.getLineage()[0]};
+        latestArchive = archiveState(SAVE_REASON.BEFORE_LOAD, session.idleQueue.addTask, previousSnapshot).catch(reportFailure);
+        undoPoint = {snapshot: previousSnapshot, batteryContentId: batteryWriter.getLineage()[0]};
         session.restoreSnapshot(snapshot);
         batteryWriter.markRestored(SAVE_REASON.BEFORE_LOAD, intendedBatteryContentId);
         rewindBuffer.reset();
@@ -99,7 +96,6 @@ export const createSavesFeature = (session) => {
         playTimeSinceAutosaveMs = 0;
         autosavedRevision = session.game.revision;
         latestAutosave = null;
-        warmUpEncoders(session).catch(reportFailure);
     });
 
     session.on('tickEnd', (elapsedMs) => {
@@ -112,14 +108,14 @@ export const createSavesFeature = (session) => {
         playTimeSinceAutosaveMs += isPlayingState(state) ? elapsedMs : 0;
 
         if (playTimeSinceAutosaveMs >= session.settings.autosaveSeconds * 1000 - AUTOSAVE_LEAD_MS) {
-            autosave({isIncremental: true}).catch(reportFailure);
+            autosave(session.idleQueue.addTask).catch(reportFailure);
         }
     });
 
     session.on('stateChange', (state, previousState) => {
         if (state === SESSION_STATE.PAUSED) {
-            // Not incremental: a page that pauses because it is hidden may run no further task.
-            autosave().catch(reportFailure);
+            // Not in idle time: a page that pauses because it is hidden may run no further task.
+            autosave(runAllSteps).catch(reportFailure);
         }
 
         if (state === SESSION_STATE.REWINDING) {
@@ -131,8 +127,14 @@ export const createSavesFeature = (session) => {
         }
     });
 
+    const autosaveNow = () => {
+        session.idleQueue.flush();
+
+        return autosave(runAllSteps);
+    };
+
     return {
-        autosave,
+        autosave: autosaveNow,
         saveSlot,
         archiveState,
         loadState: (base64) => replaceState(decodeStateFile(session.game.core, base64).snapshot),

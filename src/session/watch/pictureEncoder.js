@@ -1,7 +1,7 @@
 import base64Codec from 'base64-js';
 import {FRAME_HEADER_LENGTH, MAX_MESSAGE_LENGTH} from '../../lib/watch/protocol.js';
 import {encodePalettePngInSteps} from '../picture/palettePng.js';
-import {quantizePictureInSteps} from './quantizePicture.js';
+import {quantizePictureInSteps} from '../picture/quantizePicture.js';
 import {scalePictureInSteps} from './scalePicture.js';
 
 /** Best first. Colors go before pixels, because text needs few colors and is illegible below two thirds of its size. The last level always fits a message. */
