@@ -9,9 +9,22 @@ import {SCREEN_HEIGHT, SCREEN_WIDTH} from './video/index.js';
 
 const NO_OPTIONS = {};
 
-/** The Advance core. With `translate` off, or without WebAssembly, every instruction is interpreted: the results are the same, only slower. */
+/** Returns null without WebAssembly, and on the RangeError of an engine that lacks the memory or compiles only tiny modules synchronously. */
+const createTranslatingMachine = () => {
+    try {
+        return typeof WebAssembly === 'undefined' ? null : createMachine({translate: true});
+    } catch (error) {
+        if (!(error instanceof RangeError)) {
+            throw error;
+        }
+
+        return null;
+    }
+};
+
+/** The Advance core. With `translate` off, or without WebAssembly, every instruction is interpreted by JavaScript: the results are the same, only slower. */
 export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) => {
-    const machine = createMachine({translate: translate && typeof WebAssembly !== 'undefined'});
+    const machine = (translate && createTranslatingMachine()) || createMachine({translate: false});
     const {state, cpu, memory, cartridge, soundPort, serial} = machine;
     const result = createFrameResult(SCREEN_WIDTH, SCREEN_HEIGHT);
     let rom = null;
@@ -20,12 +33,11 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
     let isFrameOpen = false;
     let isFrameShown = false;
 
-    const beginFrame = (video, audio, optimize) => {
+    const beginFrame = (video, audio) => {
         isFrameOpen = true;
         isFrameShown = video;
         cartridge.startFrame(now());
         soundPort.beginFrame(audio);
-        machine.translator.beginFrame(optimize);
     };
 
     const endFrame = () => {
@@ -45,7 +57,7 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         const startTime = machine.getTime();
 
         if (!isFrameOpen) {
-            beginFrame(video, audio, optimize);
+            beginFrame(video, audio);
         }
 
         machine.keypad.setHeldKeys(heldKeys);
@@ -60,6 +72,11 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
 
         if (result.frameEnded) {
             endFrame();
+
+            // One batch at most, so that the frame is not very late.
+            if (optimize) {
+                machine.translator.finishBatch();
+            }
         }
 
         return result;
@@ -98,7 +115,7 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         runFrame: (options) => runCycles(FRAME_CYCLES, options),
 
         /** Does one short step of the translation that frames run with `optimize: false` have left pending, and returns whether there is more. */
-        optimize: machine.translator.optimize,
+        optimize: machine.translator.runStep,
 
         setInput: (mask) => {
             heldKeys = mask & ALL_KEYS;

@@ -1,4 +1,6 @@
 import {defineFieldPart, defineFields} from '../shared/machineState.js';
+import {isLess} from './codegen/expressions.js';
+import {loadField} from './codegen/statements.js';
 import {CLOCK, EVENT, IMMEDIATELY, NEVER} from './scheduler.js';
 
 export const INTERRUPT = {
@@ -37,6 +39,12 @@ const {IRQ_ASSERT, WAKE} = EVENT;
 const TIME_FIELDS = [ASSERT_TIME, LINE_END_TIME, RELEASE_TIME, NEW_FLAGS_TIME];
 
 export const INTERRUPT_STATE_PARTS = {interrupts: defineFieldPart(FIELD)};
+
+/** The controller's outputs, as generated code reads them. */
+export const describeInterruptOutputs = ({interrupts: fields}) => ({
+    isHalted: loadField(fields, WAKE_INTERRUPTS),
+    isLineAssertedAt: (time) => isLess(time, loadField(fields, LINE_END_TIME)),
+});
 
 /** The interrupt controller, and the halt and stop modes that it ends. */
 export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, stability}) => {

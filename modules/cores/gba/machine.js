@@ -56,7 +56,7 @@ export const createMachine = ({translate}) => {
     const {timingTable} = workspace;
 
     const scheduler = createScheduler(views);
-    const stability = createStability();
+    const stability = createStability(workspace);
     const interrupts = createInterrupts(views, {scheduler, stability});
     const cartridge = createCartridge({views});
     const video = createVideo({views, io: views.io, palette: views.palette, vram: views.vram, oam: views.oam});
@@ -71,12 +71,12 @@ export const createMachine = ({translate}) => {
         handleCodeWrite: (offset, byteCount) => translator.handleCodeWrite(offset, byteCount),
     });
     const bus = createBus(views, {timingTable, memory, scheduler, interrupts, runDma: () => dma.run()});
-    const cpu = createCpu(views, {bus, memory, runBiosRoutine: () => bios.runRoutine()});
+    const cpu = createCpu(views, {bus, workspace, runBiosRoutine: () => bios.runRoutine()});
     const bios = createBios(views, {cpu, bus, memory, interrupts, stability});
     const isInterruptDue = () => interrupts.isLineAsserted() && cpu.acceptsInterrupts();
-    const profile = createProfile();
+    const profile = createProfile(workspace);
     const translator = translate
-        ? createTranslator(views, {cpu, bus, memory, scheduler, stability, workspace, profile, isInterruptDue, drawPendingLines})
+        ? createTranslator(views, {cpu, memory, scheduler, stability, workspace, profile, drawPendingLines})
         : createInterpreterOnly(cpu);
     const idleLoops = createIdleLoops(views, {
         cpu,
@@ -112,7 +112,7 @@ export const createMachine = ({translate}) => {
         if (idleLoops.isKnownLoop(address)) {
             idleLoops.runKnownLoop(address);
         } else {
-            translator.execute(address);
+            translator.execute();
         }
     };
 

@@ -1,54 +1,80 @@
 /* global WebAssembly */
-import {createMachineState} from '../shared/machineState.js';
-import {MAX_ROM_SIZE, REGION_COUNT} from './bus/memoryMap.js';
+import {createMachineState, defineArrayPart, defineFieldPart} from '../shared/machineState.js';
+import {BIOS_SIZE, MAX_ROM_SIZE, REGION_COUNT} from './bus/memoryMap.js';
 import {TIMING_TABLE_LENGTH} from './bus/timing.js';
+import {ENTRY_TABLE_LENGTH} from './translator/entryTable.js';
 import {LAST_READ} from './translator/hostFunctions.js';
+import {PROFILER, RECORD_COUNT} from './translator/profile.js';
 
 const PAGE_SIZE = 0x10000;
+const SECTION_ALIGNMENT = 16;
+const ONE_WORD = defineArrayPart(Int32Array, 1);
+const WORD_PER_TOP_BYTE = defineArrayPart(Int32Array, 256);
 
-export const ENTRY_TABLE_LENGTH = 0x40000;
+const roundUp = (byteLength, alignment) => Math.ceil(byteLength / alignment) * alignment;
 
-const roundUpToPage = (byteLength) => Math.ceil(byteLength / PAGE_SIZE) * PAGE_SIZE;
+const defineSections = (stateByteLength) => ({
+    // See stability.js and bus/cpuPort.js.
+    stableUntil: ONE_WORD,
+    seenVariants: ONE_WORD,
+
+    // For each region of video memory, the pages written since the renderer last looked, and from when a write must wait for a line to be drawn.
+    writtenPages: defineArrayPart(Int32Array, REGION_COUNT),
+    nextDrawTime: ONE_WORD,
+
+    // The address decoder's map of plain memory, and the bus timing for the current WAITCNT.
+    regionMasks: WORD_PER_TOP_BYTE,
+    regionStarts: WORD_PER_TOP_BYTE,
+    regionEnds: WORD_PER_TOP_BYTE,
+    regionBases: WORD_PER_TOP_BYTE,
+    timingTable: defineArrayPart(Uint16Array, TIMING_TABLE_LENGTH),
+
+    // The translator's. `codeMap` has a nonzero byte for each word of the state that has been translated.
+    lastRead: defineFieldPart(LAST_READ),
+    codeMap: defineArrayPart(Uint8Array, stateByteLength / 4),
+    entryTable: defineArrayPart(Int32Array, ENTRY_TABLE_LENGTH),
+
+    // See translator/profile.js.
+    profiler: defineFieldPart(PROFILER),
+    recordMasks: WORD_PER_TOP_BYTE,
+    recordBases: WORD_PER_TOP_BYTE,
+    records: defineArrayPart(Int32Array, RECORD_COUNT),
+    jumpTargets: defineArrayPart(Int32Array, RECORD_COUNT),
+    seedCosts: defineArrayPart(Int32Array, RECORD_COUNT),
+
+    biosWords: defineArrayPart(Int32Array, BIOS_SIZE / 4),
+    romSpace: defineArrayPart(Uint8Array, MAX_ROM_SIZE),
+});
 
 /**
- * Allocates the buffer that translated code can address. Pages that are never touched take no memory.
- * It begins with the machine state, which is followed by what a snapshot leaves out:
- *   timingTable           the bus timing for the current WAITCNT
- *   writtenPages          for each region of video memory, the pages written since the renderer last looked
- *   nextDrawTime          from when a write to video memory must wait for a line to be drawn
- *   codeMap               a nonzero byte for each word of the state that has been translated
- *   lastRead, entryTable  see the translator's hostFunctions.js and dispatcher.js
- *   romSpace              the ROM
+ * Allocates the buffer that generated code can address. It begins with the machine state, which is followed by the sections
+ * that a snapshot leaves out. Pages that are never touched take no memory.
  */
 export const createWorkspace = (stateParts, usesWebAssembly) => {
-    const workspace = {};
+    let workspace = null;
 
     const allocateBuffer = (stateByteLength) => {
-        const sections = [
-            {name: 'timingTable', ArrayType: Uint16Array, length: TIMING_TABLE_LENGTH},
-            {name: 'writtenPages', ArrayType: Int32Array, length: REGION_COUNT},
-            {name: 'nextDrawTime', ArrayType: Int32Array, length: 1},
-            {name: 'codeMap', ArrayType: Uint8Array, length: stateByteLength / 4},
-            {name: 'lastRead', ArrayType: Int32Array, length: Object.keys(LAST_READ).length},
-            {name: 'entryTable', ArrayType: Int32Array, length: ENTRY_TABLE_LENGTH},
-            {name: 'romSpace', ArrayType: Uint8Array, length: MAX_ROM_SIZE},
-        ];
-        let byteLength = roundUpToPage(stateByteLength);
+        let byteLength = stateByteLength;
 
-        for (const section of sections) {
-            section.byteOffset = byteLength;
-            byteLength += roundUpToPage(section.length * section.ArrayType.BYTES_PER_ELEMENT);
-        }
+        const sections = Object.entries(defineSections(stateByteLength)).map(([name, {ArrayType, length}]) => {
+            const byteOffset = roundUp(byteLength, SECTION_ALIGNMENT);
 
-        const pageCount = byteLength / PAGE_SIZE;
+            byteLength = byteOffset + length * ArrayType.BYTES_PER_ELEMENT;
+
+            return {name, ArrayType, byteOffset, length};
+        });
+        const pageCount = Math.ceil(byteLength / PAGE_SIZE);
         const wasmMemory = usesWebAssembly ? new WebAssembly.Memory({initial: pageCount, maximum: pageCount}) : null;
         const buffer = wasmMemory?.buffer ?? new ArrayBuffer(byteLength);
+        const sectionViews = sections.map(({name, ArrayType, byteOffset, length}) => [name, new ArrayType(buffer, byteOffset, length)]);
 
-        Object.assign(workspace, {wasmMemory, bytes: new Uint8Array(buffer), halfwords: new Uint16Array(buffer), words: new Int32Array(buffer)});
-
-        for (const {name, ArrayType, byteOffset, length} of sections) {
-            workspace[name] = new ArrayType(buffer, byteOffset, length);
-        }
+        workspace = {
+            wasmMemory,
+            bytes: new Uint8Array(buffer),
+            halfwords: new Uint16Array(buffer),
+            words: new Int32Array(buffer),
+            ...Object.fromEntries(sectionViews),
+        };
 
         return buffer;
     };

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {INTEGER_FUNCTIONS} from '../../../modules/cores/gba/cpu/expressions.js';
+import {INTEGER_FUNCTIONS} from '../../../modules/cores/gba/codegen/expressions.js';
 import {ENTER_THUMB, getRegisters, runProgram, storeWord} from './coreHarness.js';
 
 const DATA = `${storeWord('IWRAM + 4', '$55667788')}\n${storeWord('IWRAM', '$1122F384')}`;

@@ -109,9 +109,11 @@ describe('translating in steps', () => {
     const ROUTINE_LOOP = buildProgram(`${installRoutine(1)} | again: mov r4, #0 | ${CALL_IWRAM} | mov r5, r4 | add r3, r3, #1 | b again`);
     const LITERAL_LOOP = buildProgram(`b again | org $08000100 | value: dd 1 | again: ldr r4, value | ${'add r5, r5, r4 | '.repeat(40)} b again`);
 
-    const startDeferred = (rom, translate = true) => {
-        const core = loadCore(rom, {translate});
+    const translatingCore = loadCore(ROUTINE_LOOP, {translate: true});
+    const interpretingCore = loadCore(ROUTINE_LOOP);
 
+    const startDeferred = (rom, core = translatingCore) => {
+        core.load(rom);
         core.runFrame(DEFERRED);
         core.runFrame(DEFERRED);
 
@@ -138,7 +140,7 @@ describe('translating in steps', () => {
 
         expect(runSteps(core)).toBeGreaterThan(1);
         expect(core.inspect().translatedRegionCount).toBeGreaterThan(0);
-        expect(listStateDifferences(core, startDeferred(ROUTINE_LOOP, false))).toEqual([]);
+        expect(listStateDifferences(core, startDeferred(ROUTINE_LOOP, interpretingCore))).toEqual([]);
     });
 
     const patchRom = ({cheatTarget}) => {
@@ -153,9 +155,8 @@ describe('translating in steps', () => {
         ['loading another game', LITERAL_LOOP, (core) => core.load(ROUTINE_LOOP)],
     ])('%s takes effect after any step', (_, rom, change) => {
         for (let stepCount = runSteps(startDeferred(rom)); stepCount > 0; stepCount--) {
-            const [translated, interpreted] = [true, false].map((translate) => {
-                const core = startDeferred(rom, translate);
-
+            const [translated, interpreted] = [translatingCore, interpretingCore].map((core) => {
+                startDeferred(rom, core);
                 runSteps(core, stepCount);
                 change(core);
                 core.runCycles(1000, DEFERRED);
@@ -178,10 +179,11 @@ describe('the interpreter takes over', () => {
 
     afterEach(() => {
         globalThis.WebAssembly = engine;
+        refuseModule.mockClear();
     });
 
     const countTo = (count, afterLoad) => {
-        const core = loadCore(buildProgram(repeat('again', count, 'add r4, r4, #1')), {translate: true});
+        const core = loadCore(buildProgram(`b count | org $08000100 | count: ${repeat('again', count, 'add r4, r4, #1')}`), {translate: true});
 
         afterLoad?.();
 
@@ -190,6 +192,12 @@ describe('the interpreter takes over', () => {
 
     test('where there is no WebAssembly', () => {
         globalThis.WebAssembly = undefined;
+
+        expect(countTo(10000)).toEqual({count: 10000, regionCount: 0});
+    });
+
+    test('when the engine refuses the interpreter', () => {
+        globalThis.WebAssembly = {Memory: engine.Memory, Table: engine.Table, Module: engine.Module, Instance: refuseModule};
 
         expect(countTo(10000)).toEqual({count: 10000, regionCount: 0});
     });

@@ -8,7 +8,7 @@ import {BIOS_CALL, createBiosCalls} from './calls/index.js';
 import {EMPTY_FUNCTION_ADDRESS, OPCODE_AFTER_RESET, ROUTINE} from './image.js';
 
 // During a call, two of the registers saved on the supervisor stack hold its progress, so that interrupts can nest calls.
-const {R0, R1, R2, R11: NEXT_ROUTINE, R12: DELAY_CYCLES, SP, LR, PC, THUMB} = REGISTER;
+const {R0, R1, R2, R11: NEXT_ROUTINE, R12: DELAY_CYCLES, SP, LR, PC, SAVED_STATUS, THUMB} = REGISTER;
 const {NOW, DEADLINE} = CLOCK;
 
 const CALL = {
@@ -73,7 +73,7 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
     const startProgram = (entryAddress) => {
         for (const {mode, top} of STACKS) {
             status.setCurrent(mode);
-            status.setSaved(0);
+            registers[SAVED_STATUS] = 0;
             registers[SP] = top;
             registers[LR] = 0;
         }
@@ -140,7 +140,7 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
 
     /** A call runs in System mode with the caller's interrupt mask. In both ARM and Thumb, its number is two bytes before the return address. */
     const enterCall = () => {
-        const number = bus.accessData((registers[LR] - 2) | 0, 1, false, false, 0);
+        const number = cpu.loadByte((registers[LR] - 2) | 0);
         const callerStatus = status.getSaved();
 
         registers[SP] -= CALL_FRAME_SIZE;

@@ -41,7 +41,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
     const {bytes, halfwords, words, codeMap, romSpace, writtenPages, nextDrawTime} = workspace;
 
     // For each value of an address's top byte: the offsets from `starts` to `ends`, after `masks`, lie at `bases` in the workspace.
-    const [masks, starts, ends, bases] = Array.from({length: 4}, () => new Int32Array(256));
+    const {regionMasks: masks, regionStarts: starts, regionEnds: ends, regionBases: bases} = workspace;
     let romLength = 0;
 
     const mapRegion = (region, view, mirrorSize, start, end) => {
@@ -237,6 +237,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
         return true;
     };
 
+    workspace.biosWords.set(BIOS_WORDS);
     mapRegion(EWRAM, views.ewram, EWRAM_SIZE, 0, EWRAM_SIZE);
     mapRegion(IWRAM, views.iwram, IWRAM_SIZE, 0, IWRAM_SIZE);
     mapRegion(PALETTE, views.palette, PALETTE_SIZE, 0, PALETTE_SIZE);
@@ -266,13 +267,6 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
             }
 
             return romSpace.subarray(0, rom.length);
-        },
-
-        /** Called before each jump. Code outside the BIOS can read only the last opcode that was fetched from it. */
-        latchBiosOpcode: () => {
-            if (isExecutingBios()) {
-                views.openBus[BIOS_OPCODE] = BIOS_WORDS[registers[PC] >> 2];
-            }
         },
 
         /** Copies upwards at once, or returns false if either range is not plain memory or the copy would read its own output. */

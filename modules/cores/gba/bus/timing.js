@@ -35,7 +35,7 @@ const ACCESS_ROW = JUMP_ROW + REGION_COUNT * 2;
 export const TIMING_TABLE_LENGTH = (ACCESS_ROW + REGION_COUNT * 4) * ROW_LENGTH;
 
 export const getFetchOperation = (byteCount) => (FETCH_ROW + (byteCount >> 2)) << 8;
-const getResumeOperation = (byteCount) => (RESUME_ROW + (byteCount >> 2)) << 8;
+export const getResumeOperation = (byteCount) => (RESUME_ROW + (byteCount >> 2)) << 8;
 export const getJumpOperation = (region, byteCount) => (JUMP_ROW + region * 2 + (byteCount >> 2)) << 8;
 export const getAccessOperation = (region, byteCount, isSequential) => (ACCESS_ROW + region * 4 + (isSequential ? 2 : 0) + (byteCount >> 2)) << 8;
 

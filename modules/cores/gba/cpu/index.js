@@ -1,90 +1,60 @@
-import {createHandlerCompiler} from './handlerCompiler.js';
-import {CONDITION_ALWAYS, isConditionMet} from './instructions/conditions.js';
-import {describeCurrentStatus, describeSavedStatus} from './instructions/status.js';
-import {createPipeline} from './pipeline.js';
-import {MODE, REGISTER, STATUS, createStatusWriter} from './registers.js';
+import {describeCpuPort} from '../bus/cpuPort.js';
+import {isEqual, shiftRight} from '../codegen/expressions.js';
+import {callFromTable, createLocal, discard, loadField, runAll, runIf, setLocal} from '../codegen/statements.js';
+import {compileInterpreter} from './compiler.js';
+import {describeHandlerSlot} from './handlers.js';
+import {CONDITION_ALWAYS, describeVariableCondition} from './instructions/conditions.js';
+import {describeModeFunctions} from './modes.js';
+import {describePipeline} from './pipeline.js';
+import {REGISTER, STATUS} from './registers.js';
 
-const {LR, THUMB, CONTROL} = REGISTER;
-const {IRQ_DISABLE} = STATUS;
-const CONTROL_FIELD_MASK = 0xff;
+const {PC, THUMB, CONTROL, DECODED_OPCODE} = REGISTER;
 
-const VECTOR = {UNDEFINED: 0x04, SOFTWARE_INTERRUPT: 0x08, IRQ: 0x18};
-
-/** The ARM7TDMI's interpreter. `runBiosRoutine()` is offered each undefined instruction, and returns whether it was one of the BIOS's. */
-export const createCpu = (views, {bus, memory, runBiosRoutine}) => {
+/**
+ * The ARM7TDMI's interpreter. It is generated code, since WebAssembly is fast from its first call, where JavaScript needs many frames to warm up.
+ * `runBiosRoutine()` is offered each undefined instruction, and returns whether it was one of the BIOS's.
+ */
+export const createCpu = (views, {bus, workspace, runBiosRoutine}) => {
     const {registers} = views;
-    const status = createStatusWriter(views);
-    const pipeline = createPipeline(views, {bus, memory});
-    const {advance, getNextAddress} = pipeline;
+    const port = describeCpuPort(views, workspace);
+    const pipeline = describePipeline(views, workspace, port);
 
-    const enterException = (vector, mode, returnAddress) => {
-        const oldStatus = getCurrentStatus();
+    const runIfConditionMet = (conditionCode, statement) => {
+        const isMet = describeVariableCondition({getRegister: (register) => loadField(registers, register)}, conditionCode);
 
-        status.setControl((oldStatus & STATUS.FIQ_DISABLE) | IRQ_DISABLE | mode);
-        status.setSaved(oldStatus);
-        registers[LR] = returnAddress;
-        registers[THUMB] = 0;
-        pipeline.jump(vector);
+        return runIf(isEqual(conditionCode, CONDITION_ALWAYS), [statement], [runIf(isMet, [statement])]);
     };
 
-    /** What instruction descriptions reach through `callSystem`. */
-    const system = {
-        writeStatus: (value, mask) => {
-            const writableMask = mask & ~((registers[CONTROL] & STATUS.MODE) === MODE.USER ? CONTROL_FIELD_MASK : STATUS.THUMB);
+    /** Executes one instruction. Its first cycle is the fetch of the opcode two instructions ahead. */
+    const describeStep = (size) => {
+        const opcode = createLocal();
+        const runHandler = discard(callFromTable('handlers', describeHandlerSlot(opcode, size), opcode));
 
-            status.setCurrent((getCurrentStatus() & ~writableMask) | (value & writableMask));
-        },
-        restoreStatus: () => status.setCurrent(getSavedStatus()),
-        enterUserBank: status.enterUserBank,
-        leaveUserBank: status.leaveUserBank,
-        raiseSoftwareInterrupt: () => enterException(VECTOR.SOFTWARE_INTERRUPT, MODE.SUPERVISOR, getNextAddress()),
-        raiseUndefined: () => {
-            if (!runBiosRoutine()) {
-                enterException(VECTOR.UNDEFINED, MODE.UNDEFINED, getNextAddress());
-            }
-        },
+        return runAll([
+            setLocal(opcode, loadField(registers, DECODED_OPCODE)),
+            pipeline.advance(size),
+            size === 2 ? runHandler : runIfConditionMet(shiftRight(opcode, 28), runHandler),
+        ]);
     };
 
-    const {compileGetter, compileArmHandler, compileThumbHandler} = createHandlerCompiler({registers, bus, pipeline, system});
-    const getCurrentStatus = compileGetter(describeCurrentStatus);
-    const getSavedStatus = compileGetter(describeSavedStatus);
-    const armHandlers = new Array(0x1000).fill(null);
-    const thumbHandlers = new Array(0x400).fill(null);
-
-    const executeArm = (opcode) => {
-        const conditionCode = opcode >>> 28;
-
-        if (conditionCode === CONDITION_ALWAYS || isConditionMet(registers, conditionCode)) {
-            (armHandlers[((opcode >> 16) & 0xff0) | ((opcode >> 4) & 0xf)] ??= compileArmHandler(opcode))(opcode);
-        }
-    };
-
-    const executeThumb = (opcode) => (thumbHandlers[(opcode >> 6) & 0x3ff] ??= compileThumbHandler(opcode))(opcode);
+    const hostFunctions = {...bus.hostFunctions, runBiosRoutine: () => (runBiosRoutine() ? 1 : 0)};
+    const program = compileInterpreter(registers, workspace, hostFunctions, {
+        ...port.functions,
+        ...pipeline.functions,
+        ...describeModeFunctions(views, pipeline),
+        step: () => [pipeline.runForCurrentSize((size) => [describeStep(size)])],
+    });
 
     return {
-        status: {...status, getCurrent: getCurrentStatus, getSaved: getSavedStatus},
-        pipeline,
-        system,
+        step: program.step,
+        enterInterrupt: program.enterInterrupt,
+        acceptsInterrupts: () => (registers[CONTROL] & STATUS.IRQ_DISABLE) === 0,
+        loadByte: (address) => program.loadByte(address, 0),
+        status: {getCurrent: program.getCurrentStatus, getSaved: program.getSavedStatus, setCurrent: program.setCurrentStatus, setControl: program.setControl},
+        pipeline: {jump: program.jump, moveTo: program.moveTo, getNextAddress: () => (registers[PC] - (4 >> registers[THUMB])) | 0},
 
-        /** Executes one instruction. Its first cycle is the fetch of the opcode two instructions ahead. */
-        step: () => {
-            const opcode = advance();
-
-            if (registers[THUMB]) {
-                executeThumb(opcode);
-            } else {
-                executeArm(opcode);
-            }
-        },
-
-        acceptsInterrupts: () => (registers[CONTROL] & IRQ_DISABLE) === 0,
-
-        /** The interrupt takes the place of the next instruction, whose fetch cycle still happens. */
-        enterInterrupt: () => {
-            const returnAddress = getNextAddress() + 4;
-
-            advance();
-            enterException(VECTOR.IRQ, MODE.IRQ, returnAddress);
-        },
+        // The translator builds its own loop from these descriptions, and links it to the program.
+        program,
+        descriptions: {port, pipeline, describeStep},
     };
 };

@@ -1,67 +1,103 @@
+import {BIOS_SIZE} from '../bus/memoryMap.js';
+import {OPEN_BUS_FIELD} from '../bus/openBus.js';
+import {add, and, isEqual, isLessUnsigned, shiftRight, subtract} from '../codegen/expressions.js';
+import {createLocal, createLocals, loadField, returnValue, runAll, runFunction, runIf, setLocal, storeField} from '../codegen/statements.js';
 import {REGISTER} from './registers.js';
 
 const {PC, THUMB, DECODED_OPCODE, FETCHED_OPCODE} = REGISTER;
 
-/** The fetch and decode stages. They hold the next two opcodes, which a store to memory no longer changes. */
-export const createPipeline = ({registers}, {bus, memory}) => {
-    const getInstructionSize = () => 4 >> registers[THUMB];
+/** Describes the fetch and decode stages. They hold the next two opcodes, which a store to memory no longer changes. */
+export const describePipeline = ({registers, openBus}, {biosWords}, port) => {
+    const programCounter = loadField(registers, PC);
+    const instructionSize = shiftRight(4, loadField(registers, THUMB));
+    const isNextFetchAddress = (target) => isEqual(and(target, ~1), add(programCounter, instructionSize));
 
-    /** The address of the instruction that executes next. Valid between instructions. */
-    const getNextAddress = () => (registers[PC] - getInstructionSize()) | 0;
+    /** Runs the statements that `describe(size)` gives for the current instruction set. */
+    const runForCurrentSize = (describe) => runIf(loadField(registers, THUMB), describe(2), describe(4));
 
-    /** Fetches one opcode, and returns the one that reaches the execute stage. */
-    const advance = () => {
-        const opcode = registers[DECODED_OPCODE];
-        const size = getInstructionSize();
+    /** Fetches one opcode. The one in the decode stage is lost, and must have been read before. */
+    const advance = (size) => {
+        const [address, opcode] = createLocals(2);
 
-        registers[PC] += size;
-        registers[DECODED_OPCODE] = registers[FETCHED_OPCODE];
-        registers[FETCHED_OPCODE] = bus.fetch(registers[PC], size);
-
-        return opcode;
+        return runAll([
+            setLocal(address, add(programCounter, size)),
+            storeField(registers, PC, address),
+            storeField(registers, DECODED_OPCODE, loadField(registers, FETCHED_OPCODE)),
+            port.fetch(opcode, address, size),
+            storeField(registers, FETCHED_OPCODE, opcode),
+        ]);
     };
 
-    const isNextFetchAddress = (target) => (target & ~1) === registers[PC] + getInstructionSize();
+    // Code outside the BIOS can read only the last opcode that was fetched from it.
+    const latchBiosOpcode = runIf(isLessUnsigned(programCounter, BIOS_SIZE), [
+        storeField(openBus, OPEN_BUS_FIELD.BIOS_OPCODE, loadField(biosWords, shiftRight(programCounter, 2))),
+    ]);
 
-    const refill = (target, continuesPrefetch) => {
-        const size = getInstructionSize();
+    /** Runs the statements that `describe` gives for the two opcodes that memory holds at the pipeline's addresses. */
+    const readOpcodes = (size, describe) => {
+        const [decodedOpcode, fetchedOpcode] = createLocals(2);
 
-        memory.latchBiosOpcode();
-        registers[PC] = target & -size;
-        registers[FETCHED_OPCODE] = bus.fetchTarget(registers[PC], size, continuesPrefetch);
-        advance();
+        return [
+            port.readOpcode(decodedOpcode, subtract(programCounter, size), size),
+            port.readOpcode(fetchedOpcode, programCounter, size),
+            ...describe(decodedOpcode, fetchedOpcode),
+        ];
     };
 
-    return {
-        getInstructionSize,
-        getNextAddress,
-        advance,
-        jump: (target) => refill(target, false),
-        branch: (target) => refill(target, isNextFetchAddress(target)),
+    const functions = {
+        refill: (target, continuesPrefetch) => {
+            const opcode = createLocal();
+
+            return [
+                latchBiosOpcode,
+                runForCurrentSize((size) => [
+                    setLocal(target, and(target, -size)),
+                    storeField(registers, PC, target),
+                    port.fetchTarget(opcode, target, size, continuesPrefetch),
+                    storeField(registers, FETCHED_OPCODE, opcode),
+                    advance(size),
+                ]),
+            ];
+        },
+
+        jump: (target) => [runFunction('refill', target, 0)],
+        branch: (target) => [runFunction('refill', target, isNextFetchAddress(target))],
 
         exchange: (target) => {
-            const continuesPrefetch = isNextFetchAddress(target);
+            const continuesPrefetch = createLocal();
 
-            registers[THUMB] = target & 1;
-            refill(target, continuesPrefetch);
+            return [
+                setLocal(continuesPrefetch, isNextFetchAddress(target)),
+                storeField(registers, THUMB, and(target, 1)),
+                runFunction('refill', target, continuesPrefetch),
+            ];
         },
 
         /** Makes `address` the next instruction without spending any cycles. */
-        moveTo: (address) => {
-            const size = getInstructionSize();
+        moveTo: (address) => [
+            runForCurrentSize((size) => [
+                storeField(registers, PC, add(address, size)),
+                ...readOpcodes(size, (decoded, fetched) => [storeField(registers, DECODED_OPCODE, decoded), storeField(registers, FETCHED_OPCODE, fetched)]),
+            ]),
+        ],
 
-            registers[PC] = address + size;
-            registers[DECODED_OPCODE] = memory.readOpcode(address, size);
-            registers[FETCHED_OPCODE] = memory.readOpcode(registers[PC], size);
-        },
+        /** Returns 0 if one of the two opcodes was overwritten after it had been fetched. */
+        matchesMemory: () => [
+            runForCurrentSize((size) =>
+                readOpcodes(size, (decoded, fetched) => [
+                    returnValue(and(isEqual(decoded, loadField(registers, DECODED_OPCODE)), isEqual(fetched, loadField(registers, FETCHED_OPCODE)))),
+                ]),
+            ),
+        ],
+    };
 
-        /** False when one of the two opcodes was overwritten after it had been fetched. */
-        matchesMemory: () => {
-            const size = getInstructionSize();
+    return {
+        functions,
+        instructionSize,
+        advance,
+        runForCurrentSize,
 
-            return (
-                registers[DECODED_OPCODE] === memory.readOpcode(getNextAddress(), size) && registers[FETCHED_OPCODE] === memory.readOpcode(registers[PC], size)
-            );
-        },
+        /** The address of the instruction that executes next. Valid between instructions. */
+        nextAddress: subtract(programCounter, instructionSize),
     };
 };

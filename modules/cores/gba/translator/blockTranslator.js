@@ -1,18 +1,17 @@
 import {BIOS_SIZE, isPageStart, isRomRegion} from '../bus/memoryMap.js';
 import {OPEN_BUS_FIELD} from '../bus/openBus.js';
 import {END_BURST_OPERATION, INTERNAL_OPERATION, getFetchOperation, getTargetOperation, getTransitionCycles, getTransitionState} from '../bus/timing.js';
-import {add, and, extractBits, isAtLeast, isConstant, isEqual, isNotEqual, or, select, subtract} from '../cpu/expressions.js';
+import {add, and, extractBits, isAtLeast, isConstant, isEqual, isNotEqual, or, select, subtract} from '../codegen/expressions.js';
 import {describeArmInstruction} from '../cpu/instructions/arm.js';
 import {describeCondition} from '../cpu/instructions/conditions.js';
 import {describeThumbInstruction} from '../cpu/instructions/thumb.js';
 import {REGISTER} from '../cpu/registers.js';
 import {CLOCK} from '../scheduler.js';
-import {HOST_FUNCTION} from './hostFunctions.js';
 import {createMemoryAccesses, listSetBits} from './memoryAccesses.js';
 import {describePollingSkip} from './pollingLoops.js';
 import {RECORD} from './profile.js';
 import {createRegisterCache} from './registerCache.js';
-import {addToField, callImport, loadField, runIf, storeField} from './statements.js';
+import {addToField, loadField, runFunction, runIf, storeField} from '../codegen/statements.js';
 
 const {PC, THUMB} = REGISTER;
 const {NOW, DEADLINE} = CLOCK;
@@ -103,8 +102,6 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
             leave(region.exitToInterpreter(instruction));
             instruction.isInterpreted = true;
         }
-
-        return 0;
     };
 
     const leaveIf = (condition, getExitStatements) => {
@@ -186,18 +183,19 @@ export const createBlockTranslator = (views, {memory, workspace, profile}) => {
     const callSystem = (name, ...operands) => {
         const isReturn = name === 'restoreStatus';
 
-        if (instruction.hasLeft || !(name in HOST_FUNCTION) || (isReturn && instruction.target === null)) {
-            return leaveToInterpreter();
+        if (instruction.hasLeft || (isReturn ? instruction.target === null : name !== 'writeStatus')) {
+            leaveToInterpreter();
+
+            return;
         }
 
         beginEffects();
         instruction.writes.splice(0).forEach(({register, value}) => cache.set(register, value));
         cache.flush();
         block.effects.hasWrites = true;
-        instruction.endsBlock = isReturn || name === 'writeStatus';
+        instruction.endsBlock = true;
         instruction.targetSize = isReturn ? null : instruction.size;
-
-        return cache.evaluate(callImport(HOST_FUNCTION[name], instruction.endsBlock ? [...operands, cycleCount] : operands));
+        emit(runFunction(name, ...operands, cycleCount));
     };
 
     const block = {

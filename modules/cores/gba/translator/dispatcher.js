@@ -1,165 +1,191 @@
-/* global WebAssembly */
 import {BUS} from '../bus/index.js';
-import {REGION, ROM_PAGE_SIZE} from '../bus/memoryMap.js';
-import {END_BURST_OPERATION, ROW_LENGTH, getFetchOperation, getJumpOperation} from '../bus/timing.js';
-import {add, and, isAtLeast, isEqual, isLess, multiply, or, select, shiftLeft, shiftRight, subtract, xor} from '../cpu/expressions.js';
-import {REGISTER} from '../cpu/registers.js';
+import {add, and, extractBits, invert, isAtLeast, isEqual, isLess, or, shiftRight, subtract} from '../codegen/expressions.js';
+import {
+    addToField,
+    branchTo,
+    callFromTable,
+    callFunction,
+    createLocal,
+    createLocals,
+    createLoop,
+    defineNamedFunctions,
+    loadField,
+    returnValue,
+    runFunction,
+    runIf,
+    setLocal,
+    storeField,
+} from '../codegen/statements.js';
+import {compileModule, createFunctionTable, instantiateModule} from '../codegen/wasmModule.js';
+import {REGISTER, STATUS} from '../cpu/registers.js';
+import {describeInterruptOutputs} from '../interrupts.js';
 import {CLOCK, IMMEDIATELY} from '../scheduler.js';
-import {ENTRY_TABLE_LENGTH} from '../workspace.js';
-import {addToField, branchTo, callRegion, createLoop, getLocal, loadField, loadMemory, returnValue, runIf, setLocal, storeField} from './statements.js';
-import {compileFunctions, encodeFunction} from './wasmEncoder.js';
+import {describeLookup} from './entryTable.js';
+import {LAST_READ} from './hostFunctions.js';
+import {RECORD} from './profile.js';
+import {describeProfiler} from './profiler.js';
 
-/**
- * How a region ends. After JUMP, PC holds a target whose pipeline refill is still to be paid for. After CONTINUE, it holds the next instruction.
- * From FIRST_EXIT on, the outcome picks one of the region's exits to the interpreter.
- */
-export const OUTCOME = {JUMP: 0, CONTINUE: 1, FIRST_EXIT: 2};
+const {LR, PC, THUMB, CONTROL} = REGISTER;
+const {NOW, DEADLINE} = CLOCK;
 
-export const encodeOutcome = (outcome, busState) => (outcome << 8) | busState;
-
-/** The dispatcher's result has the function's index and its outcome. A function index of 0 means that PC has no entry. */
-export const getResultFunctionIndex = (result) => result >> 16;
-export const getResultExitIndex = (result) => (result & 0xffff) - OUTCOME.FIRST_EXIT;
-
-// The entry table is a hash table with linear probing. A slot's MODE is its bus state and Thumb bit plus one, and 0 while the slot is free.
-// A slot is never freed by itself: a FUNCTION_INDEX of 0 marks an entry that was removed.
-// It is negated until the region's function is installed.
-const SLOT = {ADDRESS: 0, MODE: 1, FUNCTION_INDEX: 2, LABEL: 3};
-const SLOT_LENGTH = 4;
-const SLOT_MASK = ENTRY_TABLE_LENGTH - SLOT_LENGTH;
-
-/** Neighboring addresses get neighboring slots, which is kind to the processor's caches. Regions and modes are spread apart. */
-const HASH_SPREAD = 0x9e34;
-
-export const ENTRY_SLOT_COUNT = ENTRY_TABLE_LENGTH / SLOT_LENGTH;
 export const FUNCTION_TABLE_LENGTH = 12_000;
 
-export const createEntryTable = ({entryTable}) => {
-    let usedSlotCount = 0;
+/** Closer to the deadline than this, entering translated code is not worth its cost. */
+const MIN_RUN_CYCLES = 8;
 
-    /** The location's slot, or the free slot where it belongs. `describeLookup` does the same in WebAssembly. */
-    const findSlot = (address, mode) => {
-        let slot = (address + ((address >>> 18) + mode) * HASH_SPREAD) & SLOT_MASK;
+/**
+ * How a region ends. After JUMP, PC holds a target whose pipeline refill is still to be paid for.
+ * Otherwise it holds the next instruction, which after INTERPRET is one that the region cannot execute.
+ */
+export const OUTCOME = {JUMP: 0, CONTINUE: 1, INTERPRET: 2};
 
-        while (entryTable[slot + SLOT.MODE] !== 0 && (entryTable[slot + SLOT.ADDRESS] !== address || entryTable[slot + SLOT.MODE] !== mode)) {
-            slot = (slot + SLOT_LENGTH) & SLOT_MASK;
-        }
+/** The `[lowBit, bitCount]` of each field of a region's result. SEEN_VARIANTS are those for which the next instruction was translated. */
+const RESULT = {BUS_STATE: [0, 8], OUTCOME: [8, 2], CYCLE_COUNT: [10, 6], SEEN_VARIANTS: [16, 16]};
+const MAX_RESULT_CYCLE_COUNT = (1 << RESULT.CYCLE_COUNT[1]) - 1;
 
-        return slot;
-    };
+const packField = ([lowBit], value) => value << lowBit;
 
-    const getMode = (size, busState) => busState * 2 + (size === 2 ? 1 : 0) + 1;
+/** The statements that end a region. `cycleCount` is still to be added to the clock. */
+export const describeRegionEnd = ({registers, clock}, outcome, {address, busState, cycleCount = 0, seenVariants = 0}) => {
+    const returnedCycleCount = Math.min(cycleCount, MAX_RESULT_CYCLE_COUNT);
+    const result =
+        busState | packField(RESULT.OUTCOME, outcome) | packField(RESULT.CYCLE_COUNT, returnedCycleCount) | packField(RESULT.SEEN_VARIANTS, seenVariants);
+    const statements = [storeField(registers, PC, address), returnValue(result)];
+
+    return cycleCount > returnedCycleCount ? [addToField(clock, NOW, cycleCount - returnedCycleCount), ...statements] : statements;
+};
+
+const describeDispatcher = (views, workspace, cpuDescriptions) => {
+    const {registers, clock} = views;
+    const {port, pipeline} = cpuDescriptions;
+    const profiler = describeProfiler(views, workspace, cpuDescriptions);
+    const {isHalted, isLineAssertedAt} = describeInterruptOutputs(views);
+    const now = loadField(clock, NOW);
+
+    const isInterruptDueAt = (time) => and(isLineAssertedAt(time), isEqual(and(loadField(registers, CONTROL), STATUS.IRQ_DISABLE), 0));
+
+    /** An interrupt that has just been unmasked stops translated code at the next block. */
+    const checkInterrupt = (cycleCount) => runIf(isInterruptDueAt(add(now, cycleCount)), [storeField(clock, DEADLINE, IMMEDIATELY)]);
 
     return {
-        findSlot: (address, size, busState) => findSlot(address, getMode(size, busState)),
-        getFunctionIndex: (slot) => entryTable[slot + SLOT.FUNCTION_INDEX],
-        getLabel: (slot) => entryTable[slot + SLOT.LABEL],
-        getUsedSlotCount: () => usedSlotCount,
+        ...profiler.functions,
 
-        set: ({address, size, busState}, functionIndex, label) => {
-            const mode = getMode(size, busState);
-            const slot = findSlot(address, mode);
+        /** Interprets the instruction at which a region ended, since entering the region again would only repeat the exit. */
+        interpretAtExit: (address, functionIndex, seenVariants) => [
+            runFunction('moveTo', address),
+            runIf(port.hasReachedDeadline, [returnValue(0)]),
+            runFunction('interpret', address, profiler.getIndex(address)),
+            runIf(and(loadField(workspace.seenVariants, 0), invert(seenVariants)), [runFunction('countMismatch', functionIndex)]),
+        ],
 
-            usedSlotCount += entryTable[slot + SLOT.MODE] === 0 ? 1 : 0;
-            entryTable[slot + SLOT.ADDRESS] = address;
-            entryTable[slot + SLOT.MODE] = mode;
-            entryTable[slot + SLOT.FUNCTION_INDEX] = functionIndex;
-            entryTable[slot + SLOT.LABEL] = label;
+        /** Runs one region after another. Returns 0 if there is none to enter at `address`. */
+        runRegions: (address, index) => {
+            const [functionIndex, label, result] = createLocals(3);
+            const runLabel = {};
+            const getResultField = (field) => extractBits(result, ...field);
+            const hasOutcome = (outcome) => isEqual(getResultField(RESULT.OUTCOME), outcome);
+            const findEntry = () =>
+                describeLookup(workspace, {address, thumbBit: loadField(registers, THUMB), busState: loadField(views.bus, BUS.STATE)}, functionIndex, label);
+
+            return [
+                runIf(isAtLeast(add(now, MIN_RUN_CYCLES), loadField(clock, DEADLINE)), [returnValue(0)]),
+                findEntry(),
+                runIf(isLess(functionIndex, 1), [
+                    runIf(profiler.hasFlags(index, RECORD.HAS_INACTIVE_ENTRY), [returnValue(callFunction('reactivateAt', address))]),
+                    returnValue(0),
+                ]),
+                runIf(shiftRight(address, 24), [runIf(isEqual(callFunction('matchesMemory'), 0), [returnValue(0)])]),
+                storeField(workspace.lastRead, LAST_READ.END_TIME, IMMEDIATELY),
+                createLoop(runLabel, [
+                    setLocal(result, callFromTable('regions', functionIndex, label)),
+                    setLocal(address, loadField(registers, PC)),
+                    storeField(views.bus, BUS.STATE, getResultField(RESULT.BUS_STATE)),
+                    runIf(hasOutcome(OUTCOME.INTERPRET), [
+                        addToField(clock, NOW, getResultField(RESULT.CYCLE_COUNT)),
+                        runFunction('interpretAtExit', address, functionIndex, getResultField(RESULT.SEEN_VARIANTS)),
+                        returnValue(1),
+                    ]),
+                    runIf(hasOutcome(OUTCOME.JUMP), [
+                        pipeline.runForCurrentSize((size) => [setLocal(address, and(address, -size)), port.spendRefill(address, size)]),
+                    ]),
+                    findEntry(),
+                    runIf(isLess(0, functionIndex), [branchTo(runLabel)]),
+                ]),
+                runFunction('moveTo', address),
+                runFunction('countMissingEntry', address, profiler.getIndex(address)),
+                returnValue(1),
+            ];
         },
 
-        clear: () => {
-            entryTable.fill(0);
-            usedSlotCount = 0;
+        /** Executes until the deadline, a halt, an interrupt or a known idle loop. */
+        execute: () => {
+            const [address, index] = createLocals(2);
+            const hasRun = createLocal();
+            const executeLabel = {};
+
+            return [
+                createLoop(executeLabel, [
+                    setLocal(address, pipeline.nextAddress),
+                    setLocal(index, profiler.getIndex(address)),
+                    setLocal(hasRun, 0),
+                    runIf(profiler.hasFlags(index, RECORD.IS_IDLE_LOOP | RECORD.HAS_ENTRY), [
+                        runIf(profiler.hasFlags(index, RECORD.IS_IDLE_LOOP), [returnValue(0)]),
+                        setLocal(hasRun, callFunction('runRegions', address, index)),
+                    ]),
+                    runIf(isEqual(hasRun, 0), [runFunction('interpret', address, index)]),
+                    runIf(isEqual(or(or(port.hasReachedDeadline, isHalted), isInterruptDueAt(now)), 0), [branchTo(executeLabel)]),
+                ]),
+            ];
         },
+
+        // A block adds its cycles to the clock only when it ends, so `cycleCount` says how far it has come.
+        writeStatusInBlock: (value, mask, cycleCount) => [runFunction('writeStatus', value, mask), checkInterrupt(cycleCount)],
+
+        // The refill that follows is not counted, which can only make the code stop when it need not.
+        restoreStatusInBlock: (cycleCount) => [
+            profiler.recordInterruptReturn(subtract(loadField(registers, LR), 4)),
+            runFunction('restoreStatus'),
+            checkInterrupt(cycleCount),
+        ],
     };
 };
 
-const [functionIndex, label, outcome, busState, address, thumbBit, transition, mode, slotOffset] = Array.from({length: 9}, (_, index) => getLocal(index));
+/** As with the interpreter, one module serves every core. */
+let sharedModule = null;
 
-/** The timing of `fetchTarget` and `fetch` in bus/index.js. */
-const describeRefill = ({clock}, {timingTable}) => {
-    const region = select(shiftRight(address, 28), REGION.UNMAPPED, shiftRight(address, 24));
-    const size = shiftRight(4, thumbBit);
-    const loadTransition = (operation) => loadMemory(2, timingTable.byteOffset, shiftLeft(add(busState, operation), 1));
+/**
+ * The loop that chooses between the interpreter and translated code without returning to JavaScript, and the table of the regions' functions.
+ * `hostFunctions` is `{queueSeed, reactivateAt, countMismatch}`.
+ */
+export const createDispatcher = (views, {cpu, workspace, hostFunctions}) => {
+    const {registers, clock} = views;
+    const regions = createFunctionTable(FUNCTION_TABLE_LENGTH);
+    const imports = {...cpu.program, ...hostFunctions, regions};
 
-    // The row for halfwords precedes the row for words.
-    const spendCycles = (wordOperation) => [
-        setLocal(transition, loadTransition(subtract(wordOperation, multiply(thumbBit, ROW_LENGTH)))),
-        addToField(clock, CLOCK.NOW, and(transition, 0xff)),
-        setLocal(busState, shiftRight(transition, 8)),
-    ];
+    sharedModule ??= compileModule(imports, defineNamedFunctions(describeDispatcher(views, workspace, cpu.descriptions)));
 
-    return [
-        setLocal(address, and(address, subtract(0, size))),
-        ...spendCycles(add(multiply(region, getJumpOperation(1, 4) - getJumpOperation(0, 4)), getJumpOperation(0, 4))),
-        runIf(isEqual(and(add(address, size), ROM_PAGE_SIZE - 1), 0), [setLocal(busState, shiftRight(loadTransition(END_BURST_OPERATION), 8))]),
-        ...spendCycles(getFetchOperation(4)),
-    ];
-};
-
-/** Branches to `foundLabel` with `functionIndex` and `label` set, or falls through. */
-const describeLookup = ({entryTable}, foundLabel) => {
-    const probeLabel = {};
-    const loadSlotField = (field) => loadMemory(4, entryTable.byteOffset + field * 4, slotOffset);
-
-    return [
-        setLocal(mode, add(add(shiftLeft(busState, 1), thumbBit), 1)),
-        setLocal(slotOffset, shiftLeft(and(add(address, multiply(add(shiftRight(address, 18), mode), HASH_SPREAD)), SLOT_MASK), 2)),
-        createLoop(probeLabel, [
-            runIf(or(xor(loadSlotField(SLOT.ADDRESS), address), xor(loadSlotField(SLOT.MODE), mode)), [
-                runIf(loadSlotField(SLOT.MODE), [setLocal(slotOffset, and(add(slotOffset, SLOT_LENGTH * 4), SLOT_MASK * 4)), branchTo(probeLabel)]),
-            ]),
-        ]),
-        setLocal(functionIndex, loadSlotField(SLOT.FUNCTION_INDEX)),
-        setLocal(label, loadSlotField(SLOT.LABEL)),
-        runIf(isLess(0, functionIndex), [branchTo(foundLabel)]),
-    ];
-};
-
-/** Returns `dispatch(functionIndex, label)`, which runs one region of `table` after another without returning to JavaScript. */
-const compileDispatcher = (views, workspace, table) => {
-    const runLabel = {};
-    const statements = [
-        createLoop(runLabel, [
-            setLocal(outcome, callRegion(functionIndex, label)),
-            runIf(isAtLeast(outcome, encodeOutcome(OUTCOME.FIRST_EXIT, 0)), [returnValue(or(shiftLeft(functionIndex, 16), shiftRight(outcome, 8)))]),
-            setLocal(busState, and(outcome, 0xff)),
-            setLocal(address, loadField(views.registers, REGISTER.PC)),
-            setLocal(thumbBit, loadField(views.registers, REGISTER.THUMB)),
-            runIf(isLess(outcome, encodeOutcome(OUTCOME.CONTINUE, 0)), describeRefill(views, workspace)),
-            ...describeLookup(workspace, runLabel),
-        ]),
-        storeField(views.registers, REGISTER.PC, address),
-        storeField(views.bus, BUS.STATE, busState),
-        returnValue(0),
-    ];
-
-    return compileFunctions({memory: workspace.wasmMemory, table}, [encodeFunction({parameterCount: 2, localCount: 7, statements})])[0];
-};
-
-/** The table of the regions' functions, and the code that runs them. */
-export const createDispatcher = (views, workspace, hostFunctions) => {
-    const {clock} = views;
-    const table = new WebAssembly.Table({element: 'anyfunc', initial: FUNCTION_TABLE_LENGTH});
-    const dispatch = compileDispatcher(views, workspace, table);
+    const {execute, writeStatusInBlock, restoreStatusInBlock} = instantiateModule(sharedModule, imports);
 
     return {
-        dispatch,
-        regionImports: {...hostFunctions, memory: workspace.wasmMemory},
+        execute,
 
-        /** Engines compile a function at its first call, which is made here, outside any frame. Past the deadline, a region returns with no effect. */
-        install: (index, regionFunction) => {
-            const deadline = clock[CLOCK.DEADLINE];
+        /** The `callSystem` functions that a block may call. */
+        systemFunctions: {writeStatus: writeStatusInBlock, restoreStatus: restoreStatusInBlock},
 
-            table.set(index, regionFunction);
-            clock[CLOCK.DEADLINE] = IMMEDIATELY;
-            dispatch(index, 0);
-            clock[CLOCK.DEADLINE] = deadline;
+        /** Engines compile a function at its first call, which is made here rather than in a frame. Past the deadline, a region only sets PC. */
+        install: (functionIndex, regionFunction) => {
+            const [deadline, programCounter] = [clock[DEADLINE], registers[PC]];
+
+            regions.set(functionIndex, regionFunction);
+            clock[DEADLINE] = IMMEDIATELY;
+            regionFunction(0);
+            clock[DEADLINE] = deadline;
+            registers[PC] = programCounter;
         },
 
         uninstallAll: (functionCount) => {
-            for (let index = 1; index <= functionCount; index++) {
-                table.set(index, null);
+            for (let functionIndex = 1; functionIndex <= functionCount; functionIndex++) {
+                regions.set(functionIndex, null);
             }
         },
     };

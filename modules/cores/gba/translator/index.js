@@ -1,24 +1,13 @@
 import {BUS} from '../bus/index.js';
-import {isWorkRam} from '../bus/memoryMap.js';
 import {REGISTER} from '../cpu/registers.js';
-import {CLOCK} from '../scheduler.js';
-import {createDispatcher, getResultExitIndex, getResultFunctionIndex} from './dispatcher.js';
+import {createDispatcher} from './dispatcher.js';
 import {createHostFunctions} from './hostFunctions.js';
 import {COUNT_SHIFT, HOT_COUNT, RECORD} from './profile.js';
 import {createRegionBuilder} from './regionBuilder.js';
 import {createRegionCache} from './regionCache.js';
 import {createTranslationQueue} from './translationQueue.js';
 
-const {PC, THUMB} = REGISTER;
-const {NOW, DEADLINE} = CLOCK;
-const {STATE} = BUS;
-const {VARIANTS, IS_JUMP_TARGET, IS_TRANSLATED, HAS_ENTRY, IS_QUEUED, IS_EXCLUDED, IS_IDLE_LOOP} = RECORD;
-
-/** Leaving translated code costs about as much as interpreting this many instructions. */
-const MISSING_ENTRY_COST = 8;
-
-/** Closer to the deadline than this, entering translated code is not worth its cost. */
-const MIN_RUN_CYCLES = 8;
+const {VARIANTS, IS_JUMP_TARGET, IS_EXCLUDED} = RECORD;
 
 /** A region is translated again after this many exits caused by variants that it does not know. */
 const MAX_MISMATCH_COUNT = 256;
@@ -28,15 +17,10 @@ const MAX_OVERWRITE_COUNT = 4;
 const EXCLUSION_PERIOD_FRAMES = 1800;
 
 /** Interprets code while counting how often it runs, and translates what is hot to WebAssembly. Both leave exactly the same machine state. */
-export const createTranslator = (views, {cpu, bus, memory, scheduler, stability, workspace, profile, isInterruptDue, drawPendingLines}) => {
-    const {registers, clock, bus: busFields} = views;
-    const {pipeline} = cpu;
-    const {trace} = bus;
-    const {records} = profile;
+export const createTranslator = (views, {cpu, memory, scheduler, stability, workspace, profile, drawPendingLines}) => {
     const overwriteCounts = new Map();
     const excludedAddresses = [];
     let frameCount = 0;
-    let mayTranslateInFrame = false;
 
     const exclude = (address) => {
         profile.setFlags(address, IS_EXCLUDED);
@@ -58,114 +42,45 @@ export const createTranslator = (views, {cpu, bus, memory, scheduler, stability,
     };
 
     const cache = createRegionCache({memory, workspace, profile, handleOpcodeChanged});
-    const {entryTable} = cache;
-    const regionBuilder = createRegionBuilder(views, {memory, workspace, profile, hasEntry: cache.hasEntry});
-    const host = createHostFunctions(views, {cpu, memory, stability, workspace, isInterruptDue, drawPendingLines});
-    const dispatcher = createDispatcher(views, workspace, host.functions);
-    const {dispatch} = dispatcher;
-    const queue = createTranslationQueue({profile, cache, regionBuilder, dispatcher, exclude});
 
-    /** Queues the next instruction for translation. A frame translates one batch at most, so that it is not late. */
-    const queueSeed = (address, needsEntry) => {
-        if (!(profile.getRecord(address) & IS_QUEUED)) {
-            queue.add({address, size: pipeline.getInstructionSize(), busState: busFields[STATE], variantIndex: 0}, needsEntry);
-        }
+    const hostFunctions = {
+        queueSeed: (address, needsEntry) => {
+            queue.add({address, size: 4 >> views.registers[REGISTER.THUMB], busState: views.bus[BUS.STATE], variantIndex: 0}, needsEntry !== 0);
 
-        queue.addCost(needsEntry ? MISSING_ENTRY_COST : 1);
+            return 0;
+        },
 
-        if (mayTranslateInFrame && queue.hasWork()) {
-            mayTranslateInFrame = false;
-            queue.finishBatch();
-        }
-    };
+        reactivateAt: (address) => (cache.reactivateAt(address) ? 1 : 0),
 
-    const interpret = (address) => {
-        const index = profile.getIndex(address);
-        const sequentialCounter = registers[PC] + pipeline.getInstructionSize();
+        countMismatch: (functionIndex) => {
+            const region = cache.getRegion(functionIndex);
 
-        if (records[index] >> COUNT_SHIFT < HOT_COUNT) {
-            records[index] += 1 << COUNT_SHIFT;
-        } else if (!(records[index] & (IS_TRANSLATED | IS_EXCLUDED | IS_IDLE_LOOP))) {
-            queueSeed(address, false);
-        }
-
-        trace.variants = 0;
-        cpu.step();
-        records[index] |= trace.variants;
-
-        // An exception return can land anywhere, and is no reason to split a block.
-        if (registers[PC] !== sequentialCounter && address >>> 24 !== 0) {
-            profile.recordJump(index, pipeline.getNextAddress(), registers[THUMB]);
-        }
-    };
-
-    const handleMissingEntry = (address) => {
-        const record = profile.getRecord(address);
-
-        pipeline.moveTo(address);
-
-        if (record >> COUNT_SHIFT === HOT_COUNT && !(record & (IS_EXCLUDED | IS_IDLE_LOOP)) && !host.isInterruptReturnAddress(address)) {
-            queueSeed(address, true);
-        }
-    };
-
-    /** The instruction is interpreted at once, since entering the region again would only repeat the exit. */
-    const handleExit = (region, {address, busState, cycleCount, seenVariants}) => {
-        clock[NOW] += cycleCount;
-        busFields[STATE] = busState;
-        pipeline.moveTo(address);
-
-        if (clock[NOW] < clock[DEADLINE]) {
-            interpret(address);
-
-            if (trace.variants & ~seenVariants && ++region.mismatchCount === MAX_MISMATCH_COUNT) {
+            if (++region.mismatchCount === MAX_MISMATCH_COUNT) {
                 cache.retire(region);
             }
-        }
+
+            return 0;
+        },
     };
 
-    /** Returns false if there is no translated code to enter at `address`. */
-    const runTranslatedCode = (address) => {
-        const slot = entryTable.findSlot(address, pipeline.getInstructionSize(), busFields[STATE]);
-
-        if (entryTable.getFunctionIndex(slot) <= 0) {
-            return cache.reactivateAt(address);
-        }
-
-        if (clock[NOW] + MIN_RUN_CYCLES >= clock[DEADLINE] || (isWorkRam(address >>> 24) && !pipeline.matchesMemory())) {
-            return false;
-        }
-
-        host.forgetLastRead();
-
-        const result = dispatch(entryTable.getFunctionIndex(slot), entryTable.getLabel(slot));
-        const region = cache.getRegion(getResultFunctionIndex(result));
-
-        if (region === null) {
-            handleMissingEntry(registers[PC]);
-        } else {
-            handleExit(region, region.exits[getResultExitIndex(result)]);
-        }
-
-        scheduler.updateDeadline();
-
-        return true;
+    const dispatcher = createDispatcher(views, {cpu, workspace, hostFunctions});
+    const imports = {
+        ...createHostFunctions(views, {memory, stability, workspace, drawPendingLines}),
+        ...dispatcher.systemFunctions,
+        memory: workspace.wasmMemory,
     };
+    const regionBuilder = createRegionBuilder(views, {memory, workspace, profile, hasEntry: cache.hasEntry});
+    const queue = createTranslationQueue({profile, cache, regionBuilder, dispatcher, imports, exclude});
 
     return {
-        /** Executes from `address`, the next instruction's, and stops no later than the first instruction boundary after the deadline. */
-        execute: (address) => {
-            if (!(profile.getRecord(address) & HAS_ENTRY && runTranslatedCode(address))) {
-                interpret(address);
-            }
+        /** Stops no later than the first instruction boundary after the deadline, which translated code may have brought forward. */
+        execute: () => {
+            dispatcher.execute();
+            scheduler.updateDeadline();
         },
 
-        /** Without `mayTranslate`, hot code is only queued for `optimize`. */
-        beginFrame: (mayTranslate) => {
-            mayTranslateInFrame = mayTranslate;
-        },
-
-        optimize: queue.runStep,
+        runStep: queue.runStep,
+        finishBatch: queue.finishBatch,
 
         endFrame: () => {
             queue.endFrame();
@@ -196,8 +111,8 @@ export const createInterpreterOnly = (cpu) => {
         execute: cpu.step,
         iterationsPerProbe: 1,
         getRegionCount: () => 0,
-        optimize: () => false,
-        beginFrame: ignore,
+        runStep: () => false,
+        finishBatch: ignore,
         endFrame: ignore,
         retireRegionsAt: ignore,
         handleCodeWrite: ignore,

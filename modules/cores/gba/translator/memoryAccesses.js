@@ -1,12 +1,12 @@
 import {MEMORY_CONTROL} from '../bus/io.js';
 import {REGION, ROM_PAGE_SIZE, getRegion, isRomRegion, isWorkRam} from '../bus/memoryMap.js';
 import {getAccessOperation} from '../bus/timing.js';
-import {add, and, isAtLeast, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftLeft, shiftRight, subtract, xor} from '../cpu/expressions.js';
+import {add, and, isAtLeast, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftLeft, shiftRight, subtract, xor} from '../codegen/expressions.js';
+import {callFunction, discard, loadField, loadMemory, runFunction, runIf, setLocal, storeField, storeMemory} from '../codegen/statements.js';
 import {CLOCK} from '../scheduler.js';
 import {WAITCNT} from '../systemControl.js';
 import {getPageShift} from '../video/pages.js';
-import {HOST_FUNCTION, LAST_READ} from './hostFunctions.js';
-import {callImport, discard, loadField, loadMemory, runIf, setLocal, storeField, storeMemory} from './statements.js';
+import {LAST_READ} from './hostFunctions.js';
 
 const {IO, PALETTE, ROM, SAVE} = REGION;
 const REGISTER_LIST_BIT_COUNT = 16;
@@ -90,7 +90,7 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
     const prepareVideoWrite = (region, offset, wordCount) => {
         const pages = shiftLeft(wordCount === 1 ? 0b01 : 0b11, shiftRight(offset, getPageShift(region)));
 
-        emit(runIf(hasReached(loadField(workspace.nextDrawTime, 0)), [discard(callImport(HOST_FUNCTION.drawPendingLines, [block.getCycleCount()]))]));
+        emit(runIf(hasReached(loadField(workspace.nextDrawTime, 0)), [runFunction('drawPendingLines', block.getCycleCount())]));
         emit(storeField(workspace.writtenPages, region, or(loadField(workspace.writtenPages, region), pages)));
     };
 
@@ -107,7 +107,7 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
     const storePlain = (region, offset, displacement, value, byteCount) =>
         emit(storeMemory(byteCount, memory.getMapping(region).base + displacement, offset, value));
 
-    const callDevice = (importIndex, ...operands) => callImport(importIndex, [...operands, block.getProgramCounter(), block.getCycleCount()]);
+    const callDevice = (name, ...operands) => callFunction(name, ...operands, block.getProgramCounter(), block.getCycleCount());
 
     const readDevice = (address, byteCount) => {
         const loadLastRead = (field) => loadField(workspace.lastRead, field);
@@ -116,7 +116,7 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
         const value = cache.evaluate(loadLastRead(LAST_READ.VALUE));
 
         block.effects.deviceReadCount++;
-        emit(runIf(or(isOtherRead, hasExpired), [setLocal(value, callDevice(HOST_FUNCTION.readDevice, address, byteCount))]));
+        emit(runIf(or(isOtherRead, hasExpired), [setLocal(value, callDevice('readDevice', address, byteCount))]));
 
         return value;
     };
@@ -178,7 +178,7 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
                 storePlain(region, offset, 0, value, byteCount);
             } else {
                 block.effects.hasWrites = true;
-                emit(discard(callDevice(HOST_FUNCTION.writeDevice, address, value, byteCount)));
+                emit(discard(callDevice('writeDevice', address, value, byteCount)));
             }
         },
 

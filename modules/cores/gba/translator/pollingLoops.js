@@ -1,7 +1,7 @@
-import {divideUnsigned, isLess, multiply, select, subtract} from '../cpu/expressions.js';
+import {divideUnsigned, isLess, multiply, select, subtract} from '../codegen/expressions.js';
 import {CLOCK} from '../scheduler.js';
 import {LAST_READ} from './hostFunctions.js';
-import {addToField, loadField, runIf} from './statements.js';
+import {addToField, loadField, runIf} from '../codegen/statements.js';
 
 const {NOW, DEADLINE} = CLOCK;
 

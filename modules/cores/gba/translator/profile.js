@@ -1,3 +1,4 @@
+import {defineFields} from '../../shared/machineState.js';
 import {BIOS_SIZE, EWRAM_SIZE, IWRAM_SIZE, REGION} from '../bus/memoryMap.js';
 
 /** What is known about one instruction address. It guides what gets translated, and never affects the emulated machine. */
@@ -10,20 +11,26 @@ export const RECORD = {
     IS_QUEUED: 1 << 19,
     IS_EXCLUDED: 1 << 20,
     IS_IDLE_LOOP: 1 << 21,
+    HAS_INACTIVE_ENTRY: 1 << 22,
 };
 
 /** The execution count takes the bits above the flags, and stops at HOT_COUNT. */
-export const COUNT_SHIFT = 22;
+export const COUNT_SHIFT = 23;
 export const HOT_COUNT = 255;
 
 /** ROM addresses this far apart share a record. */
 const ROM_WINDOW_SIZE = 0x400000;
 
-export const createProfile = () => {
-    const masks = new Int32Array(256);
-    const bases = new Int32Array(256);
+/** Record 0 stands for every address that cannot hold translated code. */
+export const RECORD_COUNT = 1 + (BIOS_SIZE + EWRAM_SIZE + IWRAM_SIZE + ROM_WINDOW_SIZE) / 2;
 
-    // Record 0 stands for every address that cannot hold translated code.
+/**
+ * The variables of profiler.js. SEED_INDEX is the record of the seed that is being charged, whose run has reached SEED_END_ADDRESS.
+ * TOTAL_COST is the sum of all charges, in interpreted instructions.
+ */
+export const PROFILER = defineFields(['SEED_INDEX', 'SEED_END_ADDRESS', 'TOTAL_COST', 'INTERRUPT_RETURN_ADDRESS']);
+
+export const createProfile = ({records, jumpTargets, seedCosts, recordMasks: masks, recordBases: bases, profiler}) => {
     let recordCount = 1;
 
     const mapRegions = (firstRegion, endRegion, size) => {
@@ -37,21 +44,23 @@ export const createProfile = () => {
     mapRegions(REGION.IWRAM, REGION.IO, IWRAM_SIZE);
     mapRegions(REGION.ROM, REGION.SAVE, ROM_WINDOW_SIZE);
 
-    const records = new Int32Array(recordCount);
-    const jumpTargets = new Int32Array(recordCount);
     const getIndex = (address) => bases[address >>> 24] + ((address & masks[address >>> 24]) >> 1);
 
     return {
-        records,
-        getIndex,
         getRecord: (address) => records[getIndex(address)],
 
         /** Where the instruction last jumped to, with bit 0 set for Thumb code. */
         getJumpTarget: (address) => jumpTargets[getIndex(address)],
 
-        recordJump: (index, targetAddress, thumbBit) => {
-            jumpTargets[index] = targetAddress | thumbBit;
-            records[getIndex(targetAddress)] |= RECORD.IS_JUMP_TARGET;
+        getSeedCost: (address) => seedCosts[getIndex(address)] >>> 0,
+        getTotalCost: () => profiler[PROFILER.TOTAL_COST] >>> 0,
+
+        resetSeedCost: (address) => {
+            seedCosts[getIndex(address)] = 0;
+        },
+
+        resetTotalCost: () => {
+            profiler[PROFILER.TOTAL_COST] = 0;
         },
 
         setFlags: (address, flags) => {

@@ -1,11 +1,10 @@
 import {BIOS_SIZE, REGION, getRegion, isRomRegion, isWorkRam} from '../bus/memoryMap.js';
-import {isLess} from '../cpu/expressions.js';
-import {REGISTER} from '../cpu/registers.js';
+import {isLess} from '../codegen/expressions.js';
 import {createBlockTranslator} from './blockTranslator.js';
-import {OUTCOME, encodeOutcome} from './dispatcher.js';
+import {OUTCOME, describeRegionEnd} from './dispatcher.js';
 import {COUNT_SHIFT, RECORD} from './profile.js';
-import {branchTo, createBlock, createLoop, getLocal, returnValue, runAll, runIf, setLocal, storeField} from './statements.js';
-import {REGION_PARAMETER_COUNT} from './wasmEncoder.js';
+import {branchTo, createBlock, createLoop, getLocal, runAll, runIf, setLocal} from '../codegen/statements.js';
+import {REGION_PARAMETER_COUNT} from './registerCache.js';
 
 /** Code joins a region once it has run this many times. */
 const WARM_COUNT = 16;
@@ -78,16 +77,12 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
 
     const isWarm = (address, size) => profile.getRecord(address) >> COUNT_SHIFT >= WARM_COUNT && isTranslatable(address, size);
 
-    const leaveRegion = (outcome, address, busState) => [storeField(views.registers, REGISTER.PC, address), returnValue(encodeOutcome(outcome, busState))];
-
     /** Yields between blocks, and returns null if `canResume()` is false afterwards. */
     function* buildRegion(seed, canResume) {
         const blocksByKey = new Map();
         const instructions = [];
-        const exits = [];
         let stepEndCount = STEP_INSTRUCTION_COUNT;
         let currentBlock = null;
-        let lastExitInstruction = null;
 
         const addBlock = ({address, size, busState, variantIndex}) => {
             const block = {start: {address, size, busState, variantIndex}, links: [], code: null, label: 0};
@@ -105,30 +100,20 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
             addInstruction: ({address, size, opcode}) => instructions.push({address, size, opcode}),
             canExtendBlock: (address, size) => isWarm(address, size) && !(profile.getRecord(address) & RECORD.IS_JUMP_TARGET),
             canReach: (address, size) => canInclude(address, size) && !(profile.getRecord(address) & RECORD.IS_TRANSLATED),
-            jumpTo: (target, busState) => leaveRegion(OUTCOME.JUMP, target, busState),
+            jumpTo: (target, busState) => describeRegionEnd(views, OUTCOME.JUMP, {address: target, busState}),
+            exitToInterpreter: (instruction) => describeRegionEnd(views, OUTCOME.INTERPRET, instruction),
 
             goTo: (location) => {
                 const target = blocksByKey.get(getLocationKey(location)) ?? (canAddBlock(location) ? addBlock(location) : null);
                 const linkStatements = [];
 
                 if (target === null) {
-                    return leaveRegion(OUTCOME.CONTINUE, location.address, location.busState);
+                    return describeRegionEnd(views, OUTCOME.CONTINUE, location);
                 }
 
                 currentBlock.links.push({target, linkStatements});
 
                 return [runAll(linkStatements)];
-            },
-
-            exitToInterpreter: (instruction) => {
-                const {address, busState, cycleCount, seenVariants} = instruction;
-
-                if (instruction !== lastExitInstruction) {
-                    lastExitInstruction = instruction;
-                    exits.push({address, busState, cycleCount, seenVariants});
-                }
-
-                return [returnValue(encodeOutcome(OUTCOME.FIRST_EXIT + exits.length - 1, 0))];
             },
         };
 
@@ -153,7 +138,7 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
         const localCount = Math.max(...blocks.map(({code}) => code.localCount));
         const entries = blocks.filter(({start, code}) => start.variantIndex === 0 && !code.isEmpty).map(({start, label}) => ({location: start, label}));
 
-        return {instructions, exits, entries, source: {parameterCount: REGION_PARAMETER_COUNT, localCount, statements}};
+        return {instructions, entries, source: {parameterCount: REGION_PARAMETER_COUNT, localCount, statements}};
     }
 
     return {isTranslatable, buildRegion};

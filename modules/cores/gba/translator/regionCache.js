@@ -1,5 +1,6 @@
 import {getRegion, isWorkRam} from '../bus/memoryMap.js';
-import {ENTRY_SLOT_COUNT, FUNCTION_TABLE_LENGTH, createEntryTable} from './dispatcher.js';
+import {FUNCTION_TABLE_LENGTH} from './dispatcher.js';
+import {ENTRY_SLOT_COUNT, createEntryTable} from './entryTable.js';
 import {RECORD} from './profile.js';
 
 /** Reaching any of these limits empties the cache. */
@@ -28,7 +29,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
     let instructionCount = 0;
     let waitSetting = 0;
 
-    const getFunctionIndex = ({address, size, busState}) => Math.abs(entryTable.getFunctionIndex(entryTable.findSlot(address, size, busState)));
+    const getFunctionIndex = (location) => Math.abs(entryTable.getFunctionIndex(location));
     const isUnchanged = ({address, size, opcode}) => memory.readOpcode(address, size) === opcode;
     const matchesMemory = ({instructions}) => instructions.every(isUnchanged);
 
@@ -94,6 +95,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
             const otherRegions = inactiveRegionsByAddress.get(location.address)?.filter((other) => other !== region) ?? [];
 
             inactiveRegionsByAddress.set(location.address, [region, ...otherRegions].slice(0, MAX_INACTIVE_REGIONS_PER_ENTRY));
+            profile.setFlags(location.address, RECORD.HAS_INACTIVE_ENTRY);
         }
     };
 
@@ -129,7 +131,6 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
     };
 
     return {
-        entryTable,
         retire,
         matchesMemory,
         getWaitSetting: () => waitSetting,
@@ -140,11 +141,10 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
         isFull: () => regions.length >= MAX_REGION_COUNT || instructionCount >= MAX_INSTRUCTION_COUNT || entryTable.getUsedSlotCount() >= MAX_USED_SLOT_COUNT,
 
         /** Returns the cache's record of the region. It follows changes to memory from now on, but is not entered before `markInstalled`. */
-        add: ({instructions, exits, entries}) => {
+        add: ({instructions, entries}) => {
             const region = {
                 functionIndex: regions.length,
                 instructions,
-                exits,
                 entries,
                 watchedWords: listWatchedWords(instructions),
                 waitSetting,

@@ -1,9 +1,11 @@
-import {isConstant} from '../cpu/expressions.js';
+import {isConstant} from '../codegen/expressions.js';
 import {REGISTER} from '../cpu/registers.js';
-import {getLocal, loadField, setLocal, storeField} from './statements.js';
-import {REGION_PARAMETER_COUNT} from './wasmEncoder.js';
+import {getLocal, loadField, setLocal, storeField} from '../codegen/statements.js';
 
 const {NEGATIVE, CONTROL} = REGISTER;
+
+/** A region's function takes the label of the block to enter. */
+export const REGION_PARAMETER_COUNT = 1;
 
 /**
  * Keeps a block's registers in locals, each of which is assigned once. A flag stays an unevaluated expression

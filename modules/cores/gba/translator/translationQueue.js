@@ -1,5 +1,6 @@
+import {encodeFunction} from '../codegen/wasmEncoder.js';
+import {compileEncodedModule, getIndexesByName, instantiateModule} from '../codegen/wasmModule.js';
 import {RECORD} from './profile.js';
-import {compileFunctions, encodeFunction} from './wasmEncoder.js';
 
 const {IS_TRANSLATED, IS_QUEUED} = RECORD;
 
@@ -14,11 +15,14 @@ const RETRY_DELAY_FRAMES = 1800;
  * Turns queued locations (seeds) into regions, and each batch of regions into a module. The work is cut into short steps,
  * between which the machine may run or change in any way. `exclude(address)` is called for a seed that cannot be translated.
  */
-export const createTranslationQueue = ({profile, cache, regionBuilder: {isTranslatable, buildRegion}, dispatcher, exclude}) => {
+export const createTranslationQueue = ({profile, cache, regionBuilder: {isTranslatable, buildRegion}, dispatcher, imports, exclude}) => {
+    const indexesByName = getIndexesByName(imports);
     const seeds = [];
     let batch = null;
-    let interpretedCost = 0;
     let retryDelay = 0;
+
+    /** Seeds of similar cost stay in the order in which they ran, so that a region starts at the head of a loop or function. */
+    const getPriority = ({location}) => -(Math.clz32(profile.getSeedCost(location.address)) >> 2);
 
     const clearCache = () => {
         dispatcher.uninstallAll(cache.getRegionCount());
@@ -51,11 +55,15 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
     /** An engine throws a RangeError if it is out of executable memory, or compiles only tiny modules synchronously, as old web views do. */
     function* installRegions(regions, encodedFunctions) {
         try {
-            const functions = compileFunctions(dispatcher.regionImports, encodedFunctions);
+            const module = compileEncodedModule(imports, encodedFunctions);
 
-            for (const [index, region] of regions.entries()) {
+            yield;
+
+            const functions = instantiateModule(module, imports);
+
+            for (const region of regions) {
                 yield;
-                dispatcher.install(region.functionIndex, functions[index]);
+                dispatcher.install(region.functionIndex, functions[region.functionIndex]);
                 cache.markInstalled(region);
             }
         } catch (error) {
@@ -76,6 +84,8 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
             clearCache();
         }
 
+        seeds.sort((left, right) => getPriority(right) - getPriority(left));
+
         for (let instructionCount = 0; instructionCount < BATCH_INSTRUCTION_COUNT && seeds.length > 0 && !cache.isFull();) {
             const region = yield* translateSeed(seeds.shift());
 
@@ -83,19 +93,21 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
                 regions.push(cache.add(region));
                 instructionCount += region.instructions.length;
                 yield;
-                encodedFunctions.push(encodeFunction(region.source));
+                encodedFunctions.push(encodeFunction({name: String(regions.at(-1).functionIndex), ...region.source}, indexesByName));
                 yield;
             }
         }
 
-        interpretedCost = seeds.length > 0 ? BATCH_THRESHOLD : 0;
+        if (seeds.length === 0) {
+            profile.resetTotalCost();
+        }
 
         if (regions.length > 0) {
             yield* installRegions(regions, encodedFunctions);
         }
     }
 
-    const hasWork = () => batch !== null || (interpretedCost >= BATCH_THRESHOLD && retryDelay === 0);
+    const hasWork = () => batch !== null || (profile.getTotalCost() >= BATCH_THRESHOLD && retryDelay === 0);
 
     /** Does one step, if there is work, and returns whether more is pending. */
     const runStep = () => {
@@ -113,12 +125,8 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
         /** `needsEntry` asks for an entry at `location` even if it is inside a translated block. */
         add: (location, needsEntry) => {
             profile.setFlags(location.address, IS_QUEUED);
+            profile.resetSeedCost(location.address);
             seeds.push({location, needsEntry});
-        },
-
-        /** Records that waiting for the queue has cost as much as interpreting `instructionCount` instructions. */
-        addCost: (instructionCount) => {
-            interpretedCost += instructionCount;
         },
 
         finishBatch: () => {

@@ -1,5 +1,5 @@
 import {defineFields} from '../../../shared/machineState.js';
-import {add, and, invert, isAtLeastUnsigned, isLessUnsigned, or, select, subtract, xor} from '../expressions.js';
+import {add, and, invert, isAtLeastUnsigned, isLessUnsigned, or, select, subtract, xor} from '../../codegen/expressions.js';
 import {REGISTER} from '../registers.js';
 
 const {NEGATIVE, NONZERO, CARRY, OVERFLOW} = REGISTER;

@@ -1,6 +1,6 @@
 // Decodes ARM instructions. `getBits(lowBit, bitCount = 1)` gives a field of the opcode: always a number
 // within ARM_DECODED_BITS, and possibly an expression elsewhere. docs/gba-core.md lists the methods of `cpu`.
-import {add, extendSign, isEqual, or, rotateRight, shiftLeft, subtract} from '../expressions.js';
+import {add, extendSign, isEqual, or, rotateRight, shiftLeft, subtract} from '../../codegen/expressions.js';
 import {REGISTER} from '../registers.js';
 import {describeAluOperation, hasLeftOperand} from './alu.js';
 import {describeLongMultiply, describeMultiply} from './multiplier.js';
@@ -125,7 +125,7 @@ const describeBranch = (cpu, getBits) => {
 };
 
 const decodeComputation = (getBits) => {
-    if (getBits(25) || !getBits(7) || !getBits(4)) {
+    if (getBits(25) || !getBits(4) || !getBits(7)) {
         return getBits(23, 2) === 0b10 && !getBits(20) ? describeControlInstruction : describeDataProcessing;
     }
 

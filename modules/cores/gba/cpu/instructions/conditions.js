@@ -1,4 +1,4 @@
-import {and, isAtLeast, isEqual, isLess, isNotEqual, xor} from '../expressions.js';
+import {and, isAtLeast, isEqual, isLess, isNotEqual, or, shiftLeft, shiftRight, xor} from '../../codegen/expressions.js';
 import {REGISTER} from '../registers.js';
 
 const {NEGATIVE, NONZERO, CARRY, OVERFLOW} = REGISTER;
@@ -26,24 +26,9 @@ export const describeCondition = (cpu, conditionCode) => {
     return conditionCode & 1 ? isEqual(isMet, 0) : isMet;
 };
 
-const FLAG_REGISTERS = [NEGATIVE, NONZERO, CARRY, OVERFLOW];
-const FLAG_VALUES = [-1, 1, 1, -1];
+/** For a `conditionCode` that is an expression. Computing every condition is cheaper than branching on the code. */
+export const describeVariableCondition = (cpu, conditionCode) => {
+    const evenResults = EVEN_CONDITIONS.reduce((results, describe, index) => or(shiftLeft(describe(cpu), index), results), 0);
 
-/** For each condition code, a bit for each of the 16 combinations of FLAG_REGISTERS. Constant flags fold the description to its result. */
-const TRUTH_TABLES = Uint16Array.from({length: 16}, (_, conditionCode) => {
-    let table = 0;
-
-    for (let combination = 0; combination < 16; combination++) {
-        const getRegister = (register) => FLAG_VALUES[FLAG_REGISTERS.indexOf(register)] * ((combination >> FLAG_REGISTERS.indexOf(register)) & 1);
-
-        table |= describeCondition({getRegister}, conditionCode) << combination;
-    }
-
-    return table;
-});
-
-export const isConditionMet = (registers, conditionCode) => {
-    const combination = (registers[NEGATIVE] >>> 31) | (registers[NONZERO] === 0 ? 0 : 2) | (registers[CARRY] << 2) | ((registers[OVERFLOW] >>> 31) << 3);
-
-    return ((TRUTH_TABLES[conditionCode] >> combination) & 1) === 1;
+    return and(xor(shiftRight(evenResults, shiftRight(conditionCode, 1)), conditionCode), 1);
 };

@@ -1,4 +1,14 @@
-import {add, isAtLeastUnsigned, isLessUnsigned, multiply, multiplyHighSigned, multiplyHighUnsigned, or, shiftRightSigned, xor} from '../expressions.js';
+import {
+    add,
+    isAtLeastUnsigned,
+    isLessUnsigned,
+    multiply,
+    multiplyHighSigned,
+    multiplyHighUnsigned,
+    or,
+    shiftRightSigned,
+    xor,
+} from '../../codegen/expressions.js';
 import {setResultFlags} from './alu.js';
 
 /** The multiplier array consumes 8 bits a cycle, and stops early once the remaining bits are only sign or zero extension. */

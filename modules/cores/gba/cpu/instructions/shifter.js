@@ -1,5 +1,18 @@
 // The barrel shifter. An operand is `{value, getCarry}`, and `getCarry` is null when the C flag is left alone.
-import {and, extractBits, isEqual, isLess, or, rotateRight, select, selectLazily, shiftLeft, shiftRight, shiftRightSigned, subtract} from '../expressions.js';
+import {
+    and,
+    extractBits,
+    isEqual,
+    isLess,
+    or,
+    rotateRight,
+    select,
+    selectLazily,
+    shiftLeft,
+    shiftRight,
+    shiftRightSigned,
+    subtract,
+} from '../../codegen/expressions.js';
 import {REGISTER} from '../registers.js';
 
 export const SHIFT = {LSL: 0, LSR: 1, ASR: 2, ROR: 3};

@@ -1,4 +1,4 @@
-import {and, extractBits, isEqual, multiply, or, select, shiftLeft, shiftRight, xor} from '../expressions.js';
+import {and, extractBits, isEqual, multiply, or, select, shiftLeft, shiftRight, xor} from '../../codegen/expressions.js';
 import {EXCEPTION_MODES, FLAG_BIT, MODE, REGISTER, STATUS} from '../registers.js';
 
 const {SAVED_STATUS, NEGATIVE, NONZERO, CARRY, OVERFLOW, THUMB, CONTROL} = REGISTER;

@@ -1,5 +1,5 @@
 // Decodes Thumb instructions into the operations that they share with ARM. `getBits` is as in arm.js.
-import {add, and, extendSign, extractBits, multiply, or, shiftLeft, subtract} from '../expressions.js';
+import {add, and, extendSign, extractBits, multiply, or, shiftLeft, subtract} from '../../codegen/expressions.js';
 import {REGISTER} from '../registers.js';
 import {ALU, describeAluOperation, hasLeftOperand} from './alu.js';
 import {CONDITION_ALWAYS} from './conditions.js';

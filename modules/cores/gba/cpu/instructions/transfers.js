@@ -1,4 +1,17 @@
-import {add, and, countBits, extendSign, extractBits, isEqual, isNotEqual, rotateRight, select, shiftLeft, shiftRightSigned, subtract} from '../expressions.js';
+import {
+    add,
+    and,
+    countBits,
+    extendSign,
+    extractBits,
+    isEqual,
+    isNotEqual,
+    rotateRight,
+    select,
+    shiftLeft,
+    shiftRightSigned,
+    subtract,
+} from '../../codegen/expressions.js';
 import {REGISTER} from '../registers.js';
 
 const {PC} = REGISTER;

@@ -5,7 +5,7 @@ export const isConstant = (expression) => typeof expression === 'number';
 
 export const createNode = (kind, first = null, second = null, third = null) => ({kind, first, second, third});
 
-/** Operations that JavaScript has no operator for. Generated interpreter code calls them by name. */
+/** Operations that JavaScript has no operator for. Generated JavaScript calls them by name. */
 export const INTEGER_FUNCTIONS = {
     rotateRight: (value, amount) => (value >>> amount) | (value << -amount),
     countBits: (value) => {
