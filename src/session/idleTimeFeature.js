@@ -4,9 +4,8 @@ import {isPlayingState} from './sessionState.js';
 // Idle work stops this far into the display frame, which leaves room for a step that overruns.
 const IDLE_DEADLINE_SHARE = 0.75;
 
-// Idle work must advance on a device with no idle time too. Fast forward fills every tick, and has no frame to be late for.
-const MIN_IDLE_SLICE_MS = 1.5;
-const MIN_FAST_FORWARD_IDLE_SLICE_MS = 8;
+// Idle work must advance in a full tick too, or a game that is slow until it is translated would stay slow. This is a share of the tick's busy time.
+const MIN_IDLE_WORK_SHARE = 0.25;
 
 /** Spends the time between one painted frame and the next on the session's idle queue, and then on the core's translator. */
 export const createIdleTimeFeature = (session) => {
@@ -22,8 +21,8 @@ export const createIdleTimeFeature = (session) => {
     };
 
     const runIdleWork = (idleDeadline) => {
-        const minSliceMs = session.getStatus().speed > 1 ? MIN_FAST_FORWARD_IDLE_SLICE_MS : MIN_IDLE_SLICE_MS;
-        const deadline = Math.max(idleDeadline, getTime() + minSliceMs);
+        const busyMs = getTime() - tickStartTime;
+        const deadline = Math.max(idleDeadline, getTime() + busyMs * MIN_IDLE_WORK_SHARE);
 
         session.idleQueue.runUntil(deadline);
 
