@@ -50,7 +50,7 @@ export const createFrameLoop = (session) => {
         }
 
         if (isDrawn) {
-            session.picture.presentPixels(frame.pixels, {canBlend: true});
+            session.picture.presentNextFrame(frame.pixels);
         }
 
         session.emit('frame', frame);

@@ -8,17 +8,25 @@ const RED = 0x001f;
 const WHITE = 0x7fff;
 
 /** Presents a flat frame of each colour in turn, and returns the RGB that is shown. */
-const presentColors = (system, settings, colors) => {
-    const picture = createPicture({configure: () => {}, draw: () => {}});
+const presentColors = (system, settings, colors, draw = () => {}) => {
+    const picture = createPicture({configure: () => {}, draw});
 
     picture.configure(system, {...DEFAULT_SETTINGS, ...settings});
-    colors.forEach((color) => picture.presentPixels(new Uint16Array(picture.getCurrent().pixels.length).fill(color), {canBlend: true}));
+    colors.forEach((color) => picture.presentNextFrame(new Uint16Array(picture.getCurrent().pixels.length).fill(color)));
 
     return [...new Uint8Array(picture.getCurrent().rgbaPixels.buffer, 0, 3)];
 };
 
 test('colours are unchanged by default', () => {
     expect(presentColors('gba', {}, [RED])).toEqual([255, 0, 0]);
+});
+
+test('a frame that equals the one on show is not drawn', () => {
+    const drawnColors = [];
+
+    presentColors('gba', {}, [RED, RED, WHITE], ({pixels}) => drawnColors.push(pixels[0]));
+
+    expect(drawnColors).toEqual([0, RED, WHITE]);
 });
 
 test('a monochrome game takes the chosen palette', () => {

@@ -95,11 +95,11 @@ test('a slow device ends each fast forward tick on time, and reports the speed t
 test('performance mode draws about half of the frames', async () => {
     player = await startPlayer({createCore: createStandInCore, settings: {performanceMode: true}});
 
-    const {revision} = player.page.session.picture.getCurrent();
+    const presentNextFrame = jest.spyOn(player.page.session.picture, 'presentNextFrame');
 
     await player.page.runTicks(60);
 
-    expect(player.page.session.picture.getCurrent().revision - revision).toBe(32);
+    expect(presentNextFrame).toHaveBeenCalledTimes(32);
 });
 
 describe('when the core throws', () => {

@@ -125,7 +125,9 @@ export const createAgentFeature = (session) => {
         }
 
         if (frame) {
-            session.picture.presentPixels(frame.pixels, {canBlend: !isFast});
+            const present = isFast ? session.picture.presentPixels : session.picture.presentNextFrame;
+
+            present(frame.pixels);
         }
     };
 

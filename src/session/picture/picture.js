@@ -1,4 +1,5 @@
 import {SCREEN_SIZES} from '../../interfaces/core.js';
+import {arePixelsEqual} from './arePixelsEqual.js';
 import {blendPixels, convertPixels, createColorTable} from './colorTable.js';
 import {encodeScreenshotInSteps} from './screenshot.js';
 
@@ -9,16 +10,24 @@ export const createPicture = (display) => {
     let colorTable = null;
     let isBlending = false;
 
-    const presentPixels = (pixels, {canBlend = false} = {}) => {
-        if (isBlending && canBlend) {
-            blendPixels(pixels, current.pixels, colorTable, current.rgbaPixels);
-        } else {
-            convertPixels(pixels, colorTable, current.rgbaPixels);
-        }
-
+    const drawCurrent = (pixels) => {
         current.pixels.set(pixels);
-        current.revision++;
         display.draw(current);
+    };
+
+    const presentPixels = (pixels) => {
+        convertPixels(pixels, colorTable, current.rgbaPixels);
+        drawCurrent(pixels);
+    };
+
+    /** Presents the frame that follows the one on show. A still picture is not drawn again, which spares the web view a whole repaint. */
+    const presentNextFrame = (pixels) => {
+        if (isBlending) {
+            blendPixels(pixels, current.pixels, colorTable, current.rgbaPixels);
+            drawCurrent(pixels);
+        } else if (!arePixelsEqual(pixels, current.pixels)) {
+            presentPixels(pixels);
+        }
     };
 
     const configure = (system, settings) => {
@@ -26,7 +35,7 @@ export const createPicture = (display) => {
         const key = [system, settings.monochromePalette, settings.colorCorrection].join();
 
         if (current?.width !== width) {
-            current = {width, height, pixels: new Uint16Array(width * height), rgbaPixels: new Uint32Array(width * height), revision: 0};
+            current = {width, height, pixels: new Uint16Array(width * height), rgbaPixels: new Uint32Array(width * height)};
         }
 
         if (key !== colorTableKey) {
@@ -42,7 +51,8 @@ export const createPicture = (display) => {
     return {
         configure,
         presentPixels,
-        /** The picture on show: `{width, height, pixels, rgbaPixels, revision}`. Its buffers are reused. */
+        presentNextFrame,
+        /** The picture on show: `{width, height, pixels, rgbaPixels}`. Its buffers are reused. */
         getCurrent: () => current,
         /** Copies the picture now, and returns a generator whose result is its PNG as base64. */
         captureScreenshot: () => encodeScreenshotInSteps({...current, rgbaPixels: current.rgbaPixels.slice()}),

@@ -1,5 +1,6 @@
 import {FRAME_DURATION_MS} from '../../interfaces/core.js';
 import {FRAME_HEADER_LENGTH, KEEPALIVE_INTERVAL_MS} from '../../lib/watch/protocol.js';
+import {arePixelsEqual} from '../picture/arePixelsEqual.js';
 import {createLinkMonitor} from './linkMonitor.js';
 import {encodeWithinBudgetInSteps} from './pictureEncoder.js';
 import {MIN_PICTURE_INTERVAL_MS, getByteBudget, getPictureIntervalMs} from './ratePolicy.js';
@@ -12,16 +13,6 @@ const UPGRADE_INTERVAL_MS = 500;
 
 // Limits how long a bandwidth estimate that a stall has distorted can silence the stream.
 const MAX_TRANSFER_MS = 1000;
-
-const arePixelsEqual = (first, second) => {
-    for (let index = 0; index < first.length; index++) {
-        if (first[index] !== second[index]) {
-            return false;
-        }
-    }
-
-    return true;
-};
 
 /**
  * Decides when to send a picture, and at what quality. A picture is captured only when it can be sent, so none ever queues.
