@@ -18,10 +18,23 @@ describe('Gradle project', () => {
         expect(buildScript + readText('android/gradle.properties')).not.toMatch(/Password\s*['"=]/);
     });
 
-    test("includes the Wear app's module", () => {
-        const [, directory] = readText('android/settings.gradle').match(/project\(':wear'\)\.projectDir = new File\(rootDir, '(.+)'\)/);
+    test("has one application module, because React Native's plugin fails in a second", () => {
+        expect(readText('android/settings.gradle').match(/^include .*/gm)).toEqual(["include ':app'"]);
+    });
 
-        expect(existsSync(resolvePath('android', directory, 'build.gradle'))).toBe(true);
+    test('names only paths that exist', () => {
+        const paths = [...buildScript.matchAll(/'(\.\.\/[^']+)'/g)].map(([, path]) => path);
+
+        expect(paths).toContain('../../watch/wearos/src/main');
+        expect(paths.filter((path) => !existsSync(resolvePath('android/app', path)))).toEqual([]);
+    });
+
+    test.each(['android/app/src/main', 'watch/wearos/src/main'])("the classes of the manifest in %s are in the module's namespace", (directory) => {
+        const [, namespace] = buildScript.match(/namespace '(.+)'/);
+        const classNames = [...readText(`${directory}/AndroidManifest.xml`).matchAll(/android:name="\.(\w+)"/g)].map(([, name]) => name);
+        const firstLines = classNames.map((name) => readText(`${directory}/java/${namespace.replaceAll('.', '/')}/${name}.kt`).split('\n')[0]);
+
+        expect(firstLines).toEqual([`package ${namespace}`, `package ${namespace}`]);
     });
 
     test('defines every resource that it references', () => {

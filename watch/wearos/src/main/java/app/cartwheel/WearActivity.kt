@@ -1,4 +1,4 @@
-package app.cartwheel.wear
+package app.cartwheel
 
 import android.os.Bundle
 import com.facebook.react.ReactActivity

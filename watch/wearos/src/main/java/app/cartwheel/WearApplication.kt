@@ -1,4 +1,4 @@
-package app.cartwheel.wear
+package app.cartwheel
 
 import android.app.Application
 import com.facebook.react.PackageList
