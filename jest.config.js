@@ -1,14 +1,22 @@
-const UNTRANSPILED_PACKAGES = [
-    '@?react-native',
+/** These use Flow, or the constants that Expo's preset inlines. */
+const BABEL_PACKAGES = ['@?react-native', '@?expo'];
+
+/** These need only their JSX, types and ES modules compiled, which esbuild does in a fraction of Babel's time. */
+const ESBUILD_PATHS = [
+    '@react-native-vector-icons',
     '@react-navigation',
-    '@?expo',
     '@reduxjs',
     'birpc',
+    'expo/virtual',
     'immer',
     'nanoevents',
+    'react-native/Libraries/Renderer/implementations',
+    'react-native-(animatable|chart-kit|gesture-handler|modal|paper|reanimated|screens|svg|toast-message|worklets)',
     'react-redux',
     'standard-navigation',
 ];
+
+const ESBUILD_TRANSFORMER = '<rootDir>/test/native/esbuildTransformer.cjs';
 
 /** Cores and plain logic run without the React Native preset, which is slow to start. */
 const logicProject = {
@@ -26,10 +34,15 @@ const nativeProject = {
     displayName: 'native',
     preset: 'jest-expo',
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro also resolves to the source. The compiled copy logs a deprecation warning when it is imported.
+    moduleNameMapper: {'^react-native-webview$': 'react-native-webview/src'},
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     testMatch: ['<rootDir>/test/native/**/*.test.js'],
-    transform: {'\\.mjs$': 'babel-jest'},
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transform: {
+        [`/node_modules/(${ESBUILD_PATHS.join('|')})/.+\\.(m?js|tsx?)$`]: ESBUILD_TRANSFORMER,
+        '/(modules/cores|modules/session-page|src/session)/.+\\.js$': ESBUILD_TRANSFORMER,
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PATHS].join('|')})`],
 };
 
 /** The native project resolves modules as iOS does. The tests of the whole app run again as Android. */

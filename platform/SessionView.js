@@ -19,6 +19,9 @@ export const SessionView = ({ref, onMessage, onTerminate}) => (
         mediaPlaybackRequiresUserAction={false}
         allowsInlineMediaPlayback
         automaticallyAdjustContentInsets={false}
+        // Otherwise iOS restores the status bar to its state at mount whenever any window closes, the keyboard's included.
+        autoManageStatusBarEnabled={false}
+        fraudulentWebsiteWarningEnabled={false}
         scrollEnabled={false}
         overScrollMode="never"
         style={styles.view}

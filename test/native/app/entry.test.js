@@ -1,9 +1,12 @@
 import {pathToFileURL} from 'node:url';
+import {format} from 'node:util';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage/jest';
 import {pick} from '@react-native-documents/picker';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {hide as hideSplashScreen} from 'expo-splash-screen';
 import {AppRegistry, DeviceEventEmitter, Platform} from 'react-native';
+import {App} from '../../../App.js';
+import {createPhoneServices} from '../../../platform/createServices.js';
 import {RECORDS_DATABASE_NAME} from '../../../src/interfaces/records.js';
 import {SESSION_STATE} from '../../../src/session/sessionState.js';
 import {buildGbFile} from '../../importing/builders/games.js';
@@ -20,13 +23,8 @@ jest.mock('expo-file-system', () => require('../doubles/expoFileSystem.js'));
 jest.mock('expo-splash-screen', () => ({hide: jest.fn(), preventAutoHideAsync: jest.fn()}));
 jest.mock('react-native-blob-util', () => require('../doubles/blobUtil.js'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
-jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => require('../doubles/webView.js').nativeComponentModule);
-jest.mock('expo', () => {
-    const expo = jest.requireActual('expo');
-
-    return {...expo, requireNativeModule: (name) => mockLocalModules[name] ?? expo.requireNativeModule(name)};
-});
+jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({}));
+jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => require('../doubles/webView.js').nativeComponentModule);
 
 // These libraries need their native side at import, and these tests do not use their features.
 jest.mock('expo-media-library', () => ({}));
@@ -37,17 +35,19 @@ jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-tcp-socket', () => ({}));
 jest.mock('react-native-vision-camera', () => ({VisionCamera: {cameraPermissionStatus: 'not-determined'}}));
-jest.mock('react-native-watch-connectivity', () => ({watchEvents: {on: jest.fn()}}));
+jest.mock('react-native-watch-connectivity', () => ({watchEvents: {on: jest.fn()}, getIsPaired: async () => false}));
 jest.mock('react-native-zeroconf', () => ({}));
 jest.mock('react-native-zip-archive', () => ({}));
 
-const mockLocalModules = {
-    CloudMetadata: {addListener: () => ({remove: jest.fn()})},
-    StoreKitPurchases: createStoreKitDouble().nativeModule,
-    WearMessages: {addListener: () => ({remove: jest.fn()})},
-};
+// react-native-modal 13.0.2, its latest release, causes this in development builds.
+const KNOWN_WARNING_PATTERN = /^InteractionManager has been deprecated/;
 
-const testOnAndroid = Platform.OS === 'android' ? test : () => {};
+const expoModules = globalThis.expo.modules;
+
+expoModules.CloudMetadata = {addListener: () => ({remove: jest.fn()})};
+expoModules.WearMessages = {addListener: () => ({remove: jest.fn()})};
+
+const describeOnPlatform = (platformName, defineTests) => Platform.OS === platformName && describe(`only on ${platformName}`, defineTests);
 
 const loadRootComponent = () => {
     const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -61,7 +61,12 @@ const loadRootComponent = () => {
 
 jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
 
-const RootComponent = loadRootComponent();
+// Timers then run only inside `waitFor`, which wraps them in `act`.
+jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+
+const consoleMessages = [];
+
+['warn', 'error'].forEach((methodName) => jest.spyOn(console, methodName).mockImplementation((...values) => consoleMessages.push(format(...values))));
 
 const findButton = (name) => screen.findByRole('button', {name});
 const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -111,18 +116,34 @@ const openMenu = async () => {
 
 configure({asyncUtilTimeout: 20_000});
 
-describe(`the phone entry on ${Platform.OS}`, () => {
-    setUpDevice(Platform.OS);
+let storeKit;
 
+setUpDevice(Platform.OS);
+
+beforeEach(async () => {
+    storeKit = createStoreKitDouble();
+    expoModules.StoreKitPurchases = storeKit.nativeModule;
+    await createAsyncStorage(RECORDS_DATABASE_NAME).clear();
+    consoleMessages.length = 0;
+});
+
+afterEach(() => {
+    expect(consoleMessages.filter((message) => !KNOWN_WARNING_PATTERN.test(message))).toEqual([]);
+});
+
+test(`the phone entry on ${Platform.OS} hides the splash screen once the Library shows`, async () => {
+    const RootComponent = loadRootComponent();
+
+    render(<RootComponent />);
+    await screen.findByText('No games yet');
+
+    expect(hideSplashScreen).toHaveBeenCalledTimes(1);
+});
+
+describe(`the app with the services of ${Platform.OS}`, () => {
     beforeEach(async () => {
-        await createAsyncStorage(RECORDS_DATABASE_NAME).clear();
-        hideSplashScreen.mockClear();
-        render(<RootComponent />);
+        render(<App services={createPhoneServices()} onReady={jest.fn()} />);
         await screen.findByText('No games yet');
-    });
-
-    test('hides the splash screen once the Library shows', () => {
-        expect(hideSplashScreen).toHaveBeenCalledTimes(1);
     });
 
     test("shows the store's answer on the paywall", async () => {
@@ -154,19 +175,32 @@ describe(`the phone entry on ${Platform.OS}`, () => {
         expect(getPlayerWebView()).toBe(webView);
     });
 
-    testOnAndroid('Back closes the menu and resumes the game', async () => {
-        const page = await importAndPlayGame();
+    describeOnPlatform('ios', () => {
+        test.each(['Link', 'Watch', 'AI Play'])('opens %s from the menu after a purchase', async (name) => {
+            await act(async () => storeKit.store.approvePurchase());
+            await importAndPlayGame();
+            await openMenu();
+            await pressButton(name);
 
-        await openMenu();
-        await pressBack();
-
-        await waitForState(page, SESSION_STATE.RUNNING);
+            expect(await screen.findByRole('heading', {name: new RegExp(`^${name}( play)?$`)})).toBeOnTheScreen();
+        });
     });
 
-    testOnAndroid('Back during play returns to the Library', async () => {
-        await importAndPlayGame();
-        await pressBack();
+    describeOnPlatform('android', () => {
+        test('Back closes the menu and resumes the game', async () => {
+            const page = await importAndPlayGame();
 
-        expect(await findButton(/^Play Demo/)).toBeOnTheScreen();
+            await openMenu();
+            await pressBack();
+
+            await waitForState(page, SESSION_STATE.RUNNING);
+        });
+
+        test('Back during play returns to the Library', async () => {
+            await importAndPlayGame();
+            await pressBack();
+
+            expect(await findButton(/^Play Demo/)).toBeOnTheScreen();
+        });
     });
 });

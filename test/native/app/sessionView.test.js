@@ -5,8 +5,8 @@ import {SessionView as StandInSessionView, terminateSessionPage} from '../../../
 import {SessionView} from '../../../platform/SessionView.js';
 import {webViewCommands, WEB_VIEW_TEST_ID} from '../doubles/webView.js';
 
-jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
-jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => require('../doubles/webView.js').nativeComponentModule);
+jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({}));
+jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => require('../doubles/webView.js').nativeComponentModule);
 
 const TERMINATION_EVENT_NAME = Platform.select({ios: 'onContentProcessDidTerminate', android: 'onRenderProcessGone'});
 
@@ -82,4 +82,14 @@ test('the adapter forwards requestFocus to the native view', () => {
     props.ref.current.requestFocus();
 
     expect(webViewCommands.requestFocus).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+    ['leaves the status bar to the app', {autoManageStatusBarEnabled: false}],
+    ['makes no Safe Browsing lookup', {fraudulentWebsiteWarningEnabled: false}],
+    ['plays sound without a tap', {mediaPlaybackRequiresUserAction: false}],
+])('the native view %s', (_name, expectedProps) => {
+    render(<SessionView {...createProps()} />);
+
+    expect(getNativeProps()).toMatchObject(expectedProps);
 });

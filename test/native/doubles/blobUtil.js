@@ -10,6 +10,9 @@ import {Platform} from 'react-native';
 const dirs = {};
 const pathsByContentUri = new Map();
 
+/** A test lowers `freeByteCount` to make the bulk writes fail. */
+export const disk = {freeByteCount: Infinity};
+
 const createError = (code, path) => Object.assign(new Error(`${code}: ${path}`), {code});
 
 const readSource = (location) => nodeFs.readFileSync(pathsByContentUri.get(location) ?? location);
@@ -20,9 +23,23 @@ const assertTargetUsable = (path) => {
     }
 };
 
+/** Returns the part of `bytes` that fits on the disk. A short write throws on Android, and on iOS only from a call that has an `iosMessage`. */
+export const allocateDiskSpace = (bytes, iosMessage) => {
+    const writtenBytes = bytes.subarray(0, disk.freeByteCount);
+    const message = Platform.OS === 'ios' ? iosMessage : 'write failed: ENOSPC (No space left on device)';
+
+    disk.freeByteCount -= writtenBytes.length;
+
+    if (writtenBytes.length < bytes.length && message) {
+        throw new Error(message);
+    }
+
+    return writtenBytes;
+};
+
 const writeWithFlag = (path, data, encoding, flag) => {
     nodeFs.mkdirSync(dirname(path), {recursive: true});
-    nodeFs.writeFileSync(path, encoding === 'uri' ? nodeFs.readFileSync(data) : Buffer.from(data, encoding), {flag});
+    nodeFs.writeFileSync(path, encoding === 'uri' ? allocateDiskSpace(nodeFs.readFileSync(data)) : Buffer.from(data, encoding), {flag});
 };
 
 const fs = {
@@ -32,7 +49,7 @@ const fs = {
     readFile: async (path, encoding) => readSource(path).toString(encoding),
     appendFile: async (path, data, encoding) => writeWithFlag(path, data, encoding, 'a'),
     hash: async (path, algorithm) => createHash(algorithm).update(readSource(path)).digest('hex'),
-    slice: async (location, targetPath, start, end) => nodeFs.writeFileSync(targetPath, readSource(location).subarray(start, end)),
+    slice: async (location, targetPath, start, end) => nodeFs.writeFileSync(targetPath, allocateDiskSpace(readSource(location).subarray(start, end))),
 
     // Rejects for a content URI, as it does with any provider that hides the real path.
     stat: async (path) => ({filename: basename(path), size: nodeFs.statSync(path).size}),
@@ -48,7 +65,7 @@ const fs = {
 
     cp: async (location, targetPath) => {
         assertTargetUsable(targetPath);
-        nodeFs.writeFileSync(targetPath, readSource(location));
+        nodeFs.writeFileSync(targetPath, allocateDiskSpace(readSource(location), 'The file couldn’t be saved because there isn’t enough space.'));
     },
 
     mv: async (path, targetPath) => {
@@ -74,13 +91,15 @@ const fs = {
             onError: (listener) => (listeners.error = listener),
             onEnd: (listener) => (listeners.end = listener),
             open: () =>
-                nodeFs.promises.readFile(path).then((bytes) => {
-                    for (let offset = 0; offset < bytes.length; offset += chunkByteLength) {
-                        listeners.data(bytes.toString(encoding, offset, offset + chunkByteLength));
-                    }
+                Promise.resolve(path)
+                    .then(readSource)
+                    .then((bytes) => {
+                        for (let offset = 0; offset < bytes.length; offset += chunkByteLength) {
+                            listeners.data(bytes.toString(encoding, offset, offset + chunkByteLength));
+                        }
 
-                    listeners.end();
-                }, listeners.error),
+                        listeners.end();
+                    }, listeners.error),
         };
     },
 };
@@ -100,6 +119,7 @@ export const setUpDevice = (platformName) => {
     afterEach(() => {
         replacedPlatform.restore();
         pathsByContentUri.clear();
+        disk.freeByteCount = Infinity;
         nodeFs.rmSync(dirname(dirs.DocumentDir), {recursive: true});
     });
 };
