@@ -8,6 +8,10 @@ import {SINGLE_ENTRY_NAME, createSingleEntryEnvelope} from '../src/lib/importing
 const {fs} = BlobUtil;
 
 const POLL_INTERVAL_MS = 50;
+const IOS_WRITE_FAILURE_MESSAGE = 'failed to write extracted file';
+
+// On iOS neither library says why a write failed. In app storage the cause is a full disk.
+const createStorageFullError = (path) => new Error(`ENOSPC: ${path} was only partly written`);
 
 /**
  * Inflates with the native library, because Hermes has no JIT. The library selects entries by name and writes to that name, so each entry's
@@ -21,6 +25,12 @@ export const createArchives = ({files}) => {
         await files.writeBytes(zipPath, prefix);
         await fs.slice(files.getAbsolutePath(archivePath), dataLocation, entry.dataOffset, entry.dataOffset + entry.compressedSize);
         await fs.appendFile(files.getAbsolutePath(zipPath), dataLocation, 'uri');
+
+        // On iOS `slice` and `appendFile` resolve even if their writes failed.
+        if ((await files.getSize(zipPath)) < prefix.length + entry.compressedSize) {
+            throw createStorageFullError(zipPath);
+        }
+
         await files.appendBytes(zipPath, suffix);
     };
 
@@ -55,6 +65,10 @@ export const createArchives = ({files}) => {
 
         if (extractedSize > entry.size) {
             throw new ImportError('zipEntryOverflow', {declaredBytes: entry.size});
+        }
+
+        if (outcome.error?.message === IOS_WRITE_FAILURE_MESSAGE) {
+            throw createStorageFullError(extractedPath);
         }
 
         if (outcome.error && isStorageFullError(outcome.error)) {

@@ -7,24 +7,6 @@ const {fs} = BlobUtil;
 
 const FILE_URL_PATTERN = /^(file|content):/;
 
-/**
- * Android replays the launch intent when it restores a process that it killed. Importing the same save again would roll back the
- * player's progress, so a launch URL equal to that of the previous launch is dropped.
- */
-const getAndroidLaunchUrl = async () => {
-    const url = (await Linking.getInitialURL()) ?? '';
-    const recordPath = `${fs.dirs.DocumentDir}/last-launch-url`;
-    const previousUrl = (await fs.exists(recordPath)) ? await fs.readFile(recordPath, 'utf8') : '';
-
-    if (url === previousUrl) {
-        return null;
-    }
-
-    await fs.writeFile(recordPath, url, 'utf8');
-
-    return url;
-};
-
 /** Removes the copies that iOS made for an earlier launch, which was killed before it released them. */
 const removeStaleInboxFiles = async (receivedUrls) => {
     const directory = `${fs.dirs.DocumentDir}/Inbox`;
@@ -34,36 +16,48 @@ const removeStaleInboxFiles = async (receivedUrls) => {
     await Promise.all(staleNames.map((name) => removeTemporaryCopy(`${directory}/${name}`)));
 };
 
+/** On Android, MainActivity.kt ensures that each opened file reaches `Linking`, and that a replayed intent does not. */
 export const createIncomingFiles = ({files}) => {
+    const listeners = new Set();
     const receivedUrls = [];
-    let isLaunchHandled = false;
+    const queuedSources = [];
 
-    const deliverUrl = async (url, listener) => {
-        if (url && FILE_URL_PATTERN.test(url)) {
-            receivedUrls.push(url);
-            listener([createUriSource(files, await describeUri(url))]);
+    const deliverQueuedSources = () => {
+        if (listeners.size > 0 && queuedSources.length > 0) {
+            const sources = queuedSources.splice(0);
+
+            listeners.forEach((listener) => listener(sources));
         }
     };
 
-    const handleLaunch = async (listener) => {
-        if (Platform.OS === 'android') {
-            await deliverUrl(await getAndroidLaunchUrl(), listener);
-        } else {
-            await deliverUrl(await Linking.getInitialURL(), listener);
+    const receiveUrl = async (url) => {
+        if (url && FILE_URL_PATTERN.test(url)) {
+            receivedUrls.push(url);
+            queuedSources.push(createUriSource(files, await describeUri(url)));
+            deliverQueuedSources();
+        }
+    };
+
+    const handleLaunch = async () => {
+        await receiveUrl(await Linking.getInitialURL());
+
+        if (Platform.OS === 'ios') {
             await removeStaleInboxFiles(receivedUrls);
         }
     };
 
+    // `Linking` drops an event that has no listener, and the app subscribes only once its screens have mounted.
+    Linking.addEventListener('url', ({url}) => receiveUrl(url));
+    handleLaunch().catch((error) => console.warn(`Reading the launch URL failed: ${error.message}`));
+
     return {
         subscribe: (listener) => {
-            const subscription = Linking.addEventListener('url', ({url}) => deliverUrl(url, listener));
+            listeners.add(listener);
+            deliverQueuedSources();
 
-            if (!isLaunchHandled) {
-                isLaunchHandled = true;
-                handleLaunch(listener).catch((error) => console.warn(`Reading the launch URL failed: ${error.message}`));
-            }
-
-            return () => subscription.remove();
+            return () => {
+                listeners.delete(listener);
+            };
         },
     };
 };

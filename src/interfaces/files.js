@@ -22,5 +22,5 @@ export const GAMES_DIRECTORY = 'games';
 /** Holds everything that is kept for a game. */
 export const getGameDirectory = (gameId) => `${GAMES_DIRECTORY}/${gameId}`;
 
-/** The platforms report a full disk only in the message: ENOSPC on Android, Cocoa error 640 on iOS. */
-export const isStorageFullError = (error) => /ENOSPC|No space left|Code=640|disk is full/i.test(error.message);
+/** The platforms report a full disk only in the message: ENOSPC on Android, Cocoa error 640 or just its description on iOS, or SQLite's text. */
+export const isStorageFullError = (error) => /ENOSPC|No space left|Code=640|enough space|out of space|disk is full/i.test(error.message);

@@ -1,11 +1,12 @@
 import {createArchivesStandIn} from '../../dev/standIns/archives.js';
 import {createArchives} from '../../platform/archives.js';
 import {createFiles} from '../../platform/files.js';
+import {isStorageFullError} from '../../src/interfaces/files.js';
 import {MIB} from '../../src/lib/importing/limits.js';
 import {locateEntryData, readZipDirectory} from '../../src/lib/importing/zipDirectory.js';
 import {areBytesEqual, concatBytes, createFilledBytes, createNoise} from '../importing/builders/bytes.js';
 import {ZIP_METHOD, buildZip, createDeflateBomb} from '../importing/builders/zips.js';
-import {setUpDevice} from './doubles/blobUtil.js';
+import {disk, setUpDevice} from './doubles/blobUtil.js';
 import {statistics} from './doubles/zipArchive.js';
 
 jest.mock('expo-file-system', () => require('./doubles/expoFileSystem.js'));
@@ -65,6 +66,17 @@ describe.each([
 
         expect(writtenByteCount).toBeLessThan(512 * MIB);
     });
+
+    if (createSubject === createArchives) {
+        test.each([
+            ['copying the entry', 1000],
+            ['inflating', MIB],
+        ])('reports a disk that fills while %s', async (_step, freeByteCount) => {
+            disk.freeByteCount = freeByteCount;
+
+            expect(await extractEntry().catch(isStorageFullError)).toBe(true);
+        });
+    }
 
     test('rejects when its signal is aborted', async () => {
         const controller = new AbortController();

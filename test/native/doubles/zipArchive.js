@@ -3,12 +3,13 @@
 import {appendFileSync, createReadStream, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {PassThrough} from 'node:stream';
-import {pipeline} from 'node:stream/promises';
 import {createInflateRaw} from 'node:zlib';
 
 import CRC32 from 'crc-32';
 import {unzipSync} from 'fflate';
 import {Platform} from 'react-native';
+
+import {allocateDiskSpace} from './blobUtil.js';
 
 const LOCAL_HEADER = {CRC32_OFFSET: 14, BYTE_LENGTH: 30};
 
@@ -45,17 +46,15 @@ export const unzip = async (zipPath, directory) => {
     statistics.writtenByteCount = 0;
     writeFileSync(join(directory, name), '');
 
-    await pipeline(input, compression ? createInflateRaw({chunkSize: 1 << 20, writableHighWaterMark: 1}) : new PassThrough(), async (chunks) => {
-        for await (const chunk of chunks) {
-            if (isCancelled && Platform.OS === 'ios') {
-                throw Object.assign(new Error('Operation cancelled'), {code: 'ERR_CANCELLED'});
-            }
-
-            appendFileSync(join(directory, name), chunk);
-            statistics.writtenByteCount += chunk.length;
-            crc32 = CRC32.buf(chunk, crc32);
+    for await (const chunk of input.pipe(compression ? createInflateRaw({chunkSize: 1 << 20, writableHighWaterMark: 1}) : new PassThrough())) {
+        if (isCancelled && Platform.OS === 'ios') {
+            throw Object.assign(new Error('Operation cancelled'), {code: 'ERR_CANCELLED'});
         }
-    });
+
+        appendFileSync(join(directory, name), allocateDiskSpace(chunk, 'failed to write extracted file'));
+        statistics.writtenByteCount += chunk.length;
+        crc32 = CRC32.buf(chunk, crc32);
+    }
 
     if (crc32 !== zip.readInt32LE(LOCAL_HEADER.CRC32_OFFSET)) {
         throw Object.assign(new Error('Checksum mismatch'), {code: 'ERR_CORRUPT_ARCHIVE'});
