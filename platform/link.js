@@ -60,7 +60,8 @@ export const createLink = () => {
             throw new Error(`Host ${hostId} is no longer listed`);
         }
 
-        const socket = TcpSocket.createConnection({host: service.ipv4[0], port: service.port, connectTimeout: CONNECT_TIMEOUT_MS});
+        // IPv4 addresses come first. Before version 14, Android resolves a single address, which may be IPv6.
+        const socket = TcpSocket.createConnection({host: service.addresses[0], port: service.port, connectTimeout: CONNECT_TIMEOUT_MS});
 
         joiningSocket = socket;
         await new Promise((resolve, reject) => socket.once('connect', resolve).once('error', reject));

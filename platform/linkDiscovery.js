@@ -1,11 +1,11 @@
+import {AppState} from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
 import Zeroconf from 'react-native-zeroconf';
 
 // Info.plist lists it in NSBonjourServices as _cartwheel._tcp.
 const SERVICE_TYPE = {type: 'cartwheel', protocol: 'tcp'};
 
-/** The status is 'unknown' if the prompt on iOS is not answered in time. */
-export const requestAccess = async () => {
+const checkAccess = async () => {
     const zeroconf = new Zeroconf();
 
     try {
@@ -13,6 +13,29 @@ export const requestAccess = async () => {
     } finally {
         zeroconf.removeDeviceListeners();
     }
+};
+
+const waitUntilActive = () =>
+    new Promise((resolve) => {
+        const subscription = AppState.addEventListener('change', (appState) => {
+            if (appState === 'active') {
+                subscription.remove();
+                resolve();
+            }
+        });
+    });
+
+/** iOS denies access for as long as its prompt is open, which makes the app inactive, and the library gives up after 5 s. */
+export const requestAccess = async () => {
+    const hasAccess = await checkAccess();
+
+    if (hasAccess || AppState.currentState !== 'inactive') {
+        return hasAccess;
+    }
+
+    await waitUntilActive();
+
+    return checkAccess();
 };
 
 // The service has already gone if the network went down.
@@ -32,7 +55,11 @@ export const startHosting = (name, advertisement, onSocket) => {
     const stop = async () => {
         await started.then((service) => zeroconf.unpublishService(service.name)).catch(ignoreMissingService);
         zeroconf.removeDeviceListeners();
-        server.close();
+
+        // The library closes the server after an error, and on Android a second close throws on a native thread.
+        if (server.listening) {
+            server.close();
+        }
     };
 
     return {started, stop};
@@ -41,11 +68,19 @@ export const startHosting = (name, advertisement, onSocket) => {
 /** Returns `{findService, stop}`. */
 export const startBrowsing = (onHosts, onError) => {
     const zeroconf = new Zeroconf();
+    // The library's own list forgets a service's addresses when Android finds it on a second interface.
+    const servicesByName = new Map();
 
-    // A service is listed by name alone until it resolves. The server listens on IPv4 only.
-    const listServices = () => Object.values(zeroconf.getServices()).filter(({ipv4}) => ipv4?.length > 0);
+    const reportHosts = () => onHosts([...servicesByName.values()].map(({name, txt}) => ({id: name, advertisement: txt})));
 
-    zeroconf.on('update', () => onHosts(listServices().map(({name, txt}) => ({id: name, advertisement: txt}))));
+    zeroconf.on('resolved', (service) => {
+        servicesByName.set(service.name, service);
+        reportHosts();
+    });
+    zeroconf.on('remove', (name) => {
+        servicesByName.delete(name);
+        reportHosts();
+    });
     // An error that names a service is about resolving that one, and the scan goes on.
     zeroconf.on('error', (error) => !error.serviceName && onError(error));
     zeroconf.scan(SERVICE_TYPE);
@@ -55,5 +90,5 @@ export const startBrowsing = (onHosts, onError) => {
         zeroconf.removeDeviceListeners();
     };
 
-    return {findService: (hostId) => listServices().find(({name}) => name === hostId), stop};
+    return {findService: (hostId) => servicesByName.get(hostId), stop};
 };

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import net from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform} from 'react-native';
+import {AppState, DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform} from 'react-native';
 import {createLinkStandIn} from '../../dev/standIns/link.js';
 import {MAX_MESSAGE_BYTE_LENGTH} from '../../src/interfaces/link.js';
 import {encodeFrame} from '../../src/lib/link/framing.js';
@@ -182,6 +182,55 @@ describe.each([
 });
 
 describe('the adapter', () => {
+    test('waits for the answer to a prompt that outlasts the access check on iOS', async () => {
+        jest.spyOn(zeroconfModule, 'checkLocalNetworkAccess').mockResolvedValueOnce('denied');
+        AppState.currentState = 'inactive';
+        AppState.addEventListener.mockImplementationOnce((_type, listener) => {
+            setImmediate(() => listener((AppState.currentState = 'active')));
+
+            return {remove: jest.fn()};
+        });
+
+        expect(await createLink().requestAccess()).toBe(true);
+    });
+
+    test('keeps listing a host that is found again on a second interface', async () => {
+        await startHost(createLink());
+
+        const guest = await findHost(createLink());
+
+        DeviceEventEmitter.emit('RNZeroconfFound', {name: guest.hosts[0].id});
+
+        expect(guest.hosts).toHaveLength(1);
+    });
+
+    test('connects to a host that resolved only to an IPv6 address', async () => {
+        const connect = jest.spyOn(NativeModules.TcpSockets, 'connect');
+        const {link} = observeLink(createLink());
+
+        connect.mockImplementation((id) => setImmediate(() => DeviceEventEmitter.emit('error', {id, error: 'Connection refused'})));
+        link.browse(jest.fn(), jest.fn());
+        DeviceEventEmitter.emit('RNZeroconfResolved', {name: 'Phone', port: 4000, addresses: ['::1'], txt: ADVERTISEMENT});
+        await Promise.allSettled([link.join('Phone')]);
+
+        expect(connect).toHaveBeenCalledWith(expect.any(Number), '::1', 4000, expect.anything());
+    });
+
+    test('does not close a server again that failed while it had a guest', async () => {
+        const listen = jest.spyOn(NativeModules.TcpSockets, 'listen');
+        const host = await startHost(createLink());
+        const guest = await findHost(createLink());
+        const close = jest.spyOn(NativeModules.TcpSockets, 'close');
+
+        await guest.link.join(guest.hosts[0].id);
+        await waitUntil(() => host.guestCount === 1);
+        DeviceEventEmitter.emit('error', {id: listen.mock.calls[0][0], error: 'Socket closed'});
+        host.link.stopDiscovery();
+        await waitUntil(() => zeroconfModule.services.size === 0);
+
+        expect(close).toHaveBeenCalledTimes(1);
+    });
+
     test('reports a failed scan, but not one service that failed to resolve', () => {
         const onError = jest.fn();
 

@@ -38,7 +38,10 @@ export const createTcpSocketsModule = () => {
                 emit('listening', {id, connection: {localAddress: LOOPBACK_ADDRESS, localPort: server.address().port}}),
             );
         },
-        close: (id) => handles.get(id).close(),
+        close: (id) => {
+            handles.get(id).close();
+            handles.delete(id);
+        },
         connect: (id, host, port) => {
             const socket = net.connect(port, host, () => emit('connect', {id, connection: {}}));
 
