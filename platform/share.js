@@ -18,10 +18,6 @@ export const createShare = ({files}) => ({
 
         await fs.mkdir(directory);
         await fs.cp(files.getAbsolutePath(path), sharedPath);
-
-        const url = encodeFileUri(sharedPath);
-        const {success} = await Share.open({url, type: mimeType, failOnCancel: false});
-
-        return success;
+        await Share.open({url: encodeFileUri(sharedPath), type: mimeType, failOnCancel: false});
     },
 });
