@@ -37,12 +37,12 @@ const listLinkedPackages = (platform) => {
 
 const linkedPackages = {ios: listLinkedPackages('ios'), android: listLinkedPackages('android')};
 
-/** The permissions that remain when the manifests of the linked libraries are merged into the one at `manifestPath`. */
-const listMergedPermissions = async (manifestPath) => {
+/** The permissions that remain when the manifests of the linked libraries are merged into those at `manifestPaths`. */
+const listMergedPermissions = async (...manifestPaths) => {
     const libraryPaths = linkedPackages.android
         .map((name) => `${packageDirectories[name] ?? resolvePath('node_modules', name)}/android/src/main/AndroidManifest.xml`)
         .filter((path) => existsSync(path));
-    const documents = await Promise.all([manifestPath, ...libraryPaths].map(readXml));
+    const documents = await Promise.all([...manifestPaths, ...libraryPaths].map(readXml));
     const entries = documents.flatMap(({manifest}) => listAttributes(manifest, 'uses-permission'));
     const removedNames = entries.filter((entry) => entry['tools:node'] === 'remove').map((entry) => entry['android:name']);
     const names = entries.map((entry) => entry['android:name']).filter((name) => !removedNames.includes(name));
@@ -70,5 +70,5 @@ test('the Android app gains no unused permission from its libraries', async () =
 });
 
 test('the Wear app gains no unused permission from its libraries', async () => {
-    expect(await listMergedPermissions('watch/wearos/src/main/AndroidManifest.xml')).toEqual(['INTERNET', 'VIBRATE']);
+    expect(await listMergedPermissions('watch/wearos/src/main/AndroidManifest.xml', 'watch/wearos/src/release/AndroidManifest.xml')).toEqual(['VIBRATE']);
 });
