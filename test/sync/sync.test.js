@@ -75,6 +75,14 @@ test('a cut-off upload replaces nothing', async () => {
     expect(await tablet.getContentIds()).toEqual({});
 });
 
+test("a damaged cloud file does not block another device's version of that save", async () => {
+    await cloudStore.put(`${phone.games[0].fileHash}_battery_abc_9.cwsync1`, 'truncated');
+    await phone.writeSave(BATTERY_KEY, 1);
+    await syncBothDevices();
+
+    expect(await tablet.getContentIds()).toEqual({battery: getContentId(1)});
+});
+
 describe('once both devices agree', () => {
     beforeEach(async () => {
         await phone.writeSave(BATTERY_KEY, 1);

@@ -1,4 +1,5 @@
 import {SAVE_REASON} from '../../database/saveEntry.js';
+import {DAMAGED_SAVE} from '../../database/saveFile.js';
 import {decodeCloudFile} from './cloudFile.js';
 import {keepLosingSave} from './keepLosingSave.js';
 import {recordLocalChange} from './recordLocalChange.js';
@@ -71,20 +72,39 @@ const archiveCloudCopyOfDamagedSave = async ({cloud, saveStore}, replica) => {
 /** A game whose file is missing may be part-way through its deletion. */
 const canReceiveSaves = async ({files, isGameOpen}, game) => !isGameOpen(game.id) && files.exists(game.filePath);
 
+const receiveFile = async (context, replica, file) => {
+    const remote = await downloadFile(context.cloud, file);
+
+    // The save and the game can both change during a download.
+    await recordLocalChange(context, replica);
+
+    if (await canReceiveSaves(context, replica.game)) {
+        await applyRemote(context, replica, remote);
+    }
+};
+
+/** A damaged file is reported after the others have been applied, since the device that wrote it may never replace it. */
 export const downloadUnseenFiles = async (context, replica) => {
+    let damagedSaveError = null;
+
     await archiveCloudCopyOfDamagedSave(context, replica);
 
     // Later versions go first, since they often make the earlier ones unnecessary.
     for (const file of [...replica.cloudFiles].sort((first, second) => second.counter - first.counter)) {
-        if (replica.isUnseen(file) && (await canReceiveSaves(context, replica.game))) {
-            const remote = await downloadFile(context.cloud, file);
-
-            // The save and the game can both change during a download.
-            await recordLocalChange(context, replica);
-
-            if (await canReceiveSaves(context, replica.game)) {
-                await applyRemote(context, replica, remote);
+        try {
+            if (replica.isUnseen(file) && (await canReceiveSaves(context, replica.game))) {
+                await receiveFile(context, replica, file);
             }
+        } catch (error) {
+            if (error.code !== DAMAGED_SAVE) {
+                throw error;
+            }
+
+            damagedSaveError = error;
         }
+    }
+
+    if (damagedSaveError) {
+        throw damagedSaveError;
     }
 };
