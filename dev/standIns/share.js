@@ -8,7 +8,5 @@ export const createShareStandIn = ({files, document = globalThis.document}) => (
         link.href = `data:${mimeType};base64,${await files.readBase64(path)}`;
         link.download = sanitizeFileName(fileName, {replacement: '_'});
         link.click();
-
-        return true;
     },
 });
