@@ -24,8 +24,9 @@ const CAPTURE_END_LINE = FIRST_CAPTURE_LINE + VISIBLE_LINE_COUNT;
 /** Where the beam is when the BIOS hands over to the cartridge: within line 126. */
 export const BOOT_TIME = (BLANK_LINE_COUNT + 126) * LINE_CYCLES + 826;
 
-const DISPSTAT = 0x04;
-const VCOUNT = 0x06;
+export const DISPSTAT = 0x04;
+export const VCOUNT = 0x06;
+
 const LAST_REGISTER = 0x54;
 const STATUS = {VERTICAL_BLANK: 0x01, HORIZONTAL_BLANK: 0x02, LINE_MATCH: 0x04};
 const STATUS_WRITABLE_BITS = 0xff38;

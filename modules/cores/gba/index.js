@@ -2,6 +2,7 @@ import {NO_SAMPLES, createFrameResult} from '../shared/frameResult.js';
 import {NOT_PLAIN} from './bus/memory.js';
 import {MAX_ROM_SIZE} from './bus/memoryMap.js';
 import {REGISTER} from './cpu/registers.js';
+import {warmUpDevices} from './deviceWarmUp/index.js';
 import {FRAME_CYCLES} from './display.js';
 import {ALL_KEYS} from './keypad.js';
 import {createMachine} from './machine.js';
@@ -100,17 +101,19 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         cpsr: cpu.status.getCurrent() >>> 0,
     });
 
+    const load = (newRom, battery, overrides) => {
+        if (newRom.length > MAX_ROM_SIZE) {
+            throw new Error(`ROM has ${newRom.length} bytes, and the limit is ${MAX_ROM_SIZE}`);
+        }
+
+        rom = machine.powerOn(newRom);
+        cartridge.load(rom, battery, overrides, now());
+        isFrameOpen = false;
+    };
+
     return {
-        load: (newRom, battery, overrides) => {
-            if (newRom.length > MAX_ROM_SIZE) {
-                throw new Error(`ROM has ${newRom.length} bytes, and the limit is ${MAX_ROM_SIZE}`);
-            }
-
-            rom = machine.powerOn(newRom);
-            cartridge.load(rom, battery, overrides, now());
-            isFrameOpen = false;
-        },
-
+        warmUp: () => warmUpDevices({load, runCycles, read: memory.read, write: memory.write}),
+        load,
         runCycles,
         runFrame: (options) => runCycles(FRAME_CYCLES, options),
 

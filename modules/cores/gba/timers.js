@@ -5,9 +5,9 @@ import {CLOCK, EVENT, NEVER} from './scheduler.js';
 const TIMER_COUNT = 4;
 const SOUND_TIMER_COUNT = 2;
 const COUNTER_RANGE = 0x10000;
-const TM0CNT_L = 0x100;
+export const TM0CNT_L = 0x100;
 const TM3CNT_H = 0x10e;
-const CONTROL = {PRESCALER: 0x03, CASCADE: 0x04, IRQ_ENABLE: 0x40, ENABLE: 0x80};
+export const CONTROL = {PRESCALER: 0x03, CASCADE: 0x04, IRQ_ENABLE: 0x40, ENABLE: 0x80};
 const PRESCALER_SHIFTS = [0, 6, 8, 10];
 const PRESCALER_MASK = 0x3ff;
 

@@ -36,6 +36,7 @@ export const createSound = (views) => {
     const {ramPort} = tones.channels[CHANNEL.WAVE].oscillator;
 
     const powerOn = (time) => {
+        synthesizer.reset();
         control.powerOn();
         sampleChannels.powerOn();
         tones.powerOn(convertToDots(time) + SEQUENCER_PERIOD);

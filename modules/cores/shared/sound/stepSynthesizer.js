@@ -113,6 +113,12 @@ export const createStepSynthesizer = () => {
 
     const noSamples = getSampleView(0);
 
+    /** Drops the sound that is still decaying in the filters. */
+    const reset = () => {
+        [leftDeltas, rightDeltas, centerDeltas, integrators].forEach((values) => values.fill(0));
+        startPosition = 0;
+    };
+
     const beginFrame = (time, isAudioEnabled) => {
         startTime = time;
         isEnabled = isAudioEnabled;
@@ -139,5 +145,5 @@ export const createStepSynthesizer = () => {
         maximumSample = Math.min(maximum, INT16_MAX);
     };
 
-    return {addStep, addNoiseStep, beginFrame, endFrame, setClippingRange};
+    return {reset, addStep, addNoiseStep, beginFrame, endFrame, setClippingRange};
 };
