@@ -74,9 +74,8 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         if (result.frameEnded) {
             endFrame();
 
-            // One batch at most, so that the frame is not very late.
             if (optimize) {
-                machine.translator.finishBatch();
+                machine.translator.runFrameSteps();
             }
         }
 

@@ -1,10 +1,11 @@
 /* global WebAssembly */
 import {createMachineState, defineArrayPart, defineFieldPart} from '../shared/machineState.js';
+import {CODE_WINDOW} from './bus/cpuPort.js';
 import {BIOS_SIZE, MAX_ROM_SIZE, REGION_COUNT} from './bus/memoryMap.js';
 import {TIMING_TABLE_LENGTH} from './bus/timing.js';
 import {ENTRY_TABLE_LENGTH} from './translator/entryTable.js';
 import {LAST_READ} from './translator/hostFunctions.js';
-import {PROFILER, RECORD_COUNT} from './translator/profile.js';
+import {RECORD_COUNT} from './translator/profile.js';
 
 const PAGE_SIZE = 0x10000;
 const SECTION_ALIGNMENT = 16;
@@ -17,6 +18,7 @@ const defineSections = (stateByteLength) => ({
     // See stability.js and bus/cpuPort.js.
     stableUntil: ONE_WORD,
     seenVariants: ONE_WORD,
+    codeWindow: defineFieldPart(CODE_WINDOW),
 
     // For each region of video memory, the pages written since the renderer last looked, and from when a write must wait for a line to be drawn.
     writtenPages: defineArrayPart(Int32Array, REGION_COUNT),
@@ -34,8 +36,8 @@ const defineSections = (stateByteLength) => ({
     codeMap: defineArrayPart(Uint8Array, stateByteLength / 4),
     entryTable: defineArrayPart(Int32Array, ENTRY_TABLE_LENGTH),
 
-    // See translator/profile.js.
-    profiler: defineFieldPart(PROFILER),
+    // See translator/profile.js and profiler.js.
+    interruptReturnAddress: ONE_WORD,
     recordMasks: WORD_PER_TOP_BYTE,
     recordBases: WORD_PER_TOP_BYTE,
     records: defineArrayPart(Int32Array, RECORD_COUNT),

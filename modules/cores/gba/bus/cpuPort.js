@@ -1,18 +1,5 @@
-import {
-    add,
-    and,
-    isAtLeast,
-    isEqual,
-    isLess,
-    isLessUnsigned,
-    isNotEqual,
-    multiply,
-    or,
-    select,
-    shiftLeft,
-    shiftRight,
-    subtract,
-} from '../codegen/expressions.js';
+import {defineFields} from '../../shared/machineState.js';
+import {add, and, isAtLeast, isEqual, isLessUnsigned, isNotEqual, multiply, or, select, shiftLeft, shiftRight, subtract} from '../codegen/expressions.js';
 import {
     addToField,
     branchTo,
@@ -39,6 +26,9 @@ const {NOW, DEADLINE} = CLOCK;
 const {STATE} = BUS;
 const {UNMAPPED, EWRAM, IO} = REGION;
 
+/** The range of plain memory that code last ran from, which holds no page start. Adding DISTANCE to an address in it gives the workspace offset. */
+export const CODE_WINDOW = defineFields(['START', 'LENGTH', 'DISTANCE']);
+
 /** The names of the generated functions, by byte count. */
 export const LOAD_FUNCTIONS = {1: 'loadByte', 2: 'loadHalfword', 4: 'loadWord'};
 export const STORE_FUNCTIONS = {1: 'storeByte', 2: 'storeHalfword', 4: 'storeWord'};
@@ -51,7 +41,7 @@ const describeOperation = (region, getOperation) => add(multiply(region, getOper
 
 /** Describes the CPU's timed accesses. Each method returns a statement, and leaves what it reads in the local `result`. */
 export const describeCpuPort = ({clock, bus: fields}, workspace) => {
-    const {timingTable, regionMasks, regionStarts, regionEnds, regionBases, biosWords, codeMap, stableUntil, seenVariants} = workspace;
+    const {timingTable, regionMasks, regionStarts, regionEnds, regionBases, biosWords, codeMap, codeWindow, stableUntil, seenVariants} = workspace;
     const hasReachedDeadline = isAtLeast(loadField(clock, NOW), loadField(clock, DEADLINE));
     const waitForBus = runIf(hasReachedDeadline, [runFunction('waitForBus')]);
 
@@ -89,32 +79,63 @@ export const describeCpuPort = ({clock, bus: fields}, workspace) => {
 
     const endBurstAtPageStart = (address) => runIf(isEqual(describePageOffset(address, 1), 0), [spendCycles(END_BURST_OPERATION)]);
 
-    const readPlainMemory = (result, address, byteCount, otherStatement) => {
+    /** Runs `describePlain(region, offset)` if `address` is in plain memory, where `offset` is that within the region's mirror. */
+    const runIfPlain = (address, describePlain, otherStatements) => {
         const [region, offset] = createLocals(2);
-        const isPlain = and(isAtLeast(offset, loadField(regionStarts, region)), isLess(offset, loadField(regionEnds, region)));
+        const start = loadField(regionStarts, region);
+        const isPlain = isLessUnsigned(subtract(offset, start), subtract(loadField(regionEnds, region), start));
 
         return runAll([
             setLocal(region, shiftRight(address, 24)),
             setLocal(offset, and(address, loadField(regionMasks, region))),
-            runIf(isPlain, [setLocal(result, loadMemory(byteCount, 0, add(loadField(regionBases, region), and(offset, -byteCount))))], [otherStatement]),
+            runIf(isPlain, describePlain(region, offset), otherStatements),
         ]);
     };
 
-    const readOpcode = (result, address, byteCount) => {
-        const readBios = setLocal(result, loadMemory(byteCount, biosWords.byteOffset, and(address, -byteCount)));
-        const readOther = setLocal(result, callFunction('readBusOpcode', address, byteCount));
+    const isInCodeWindow = (address) => isLessUnsigned(subtract(address, loadField(codeWindow, CODE_WINDOW.START)), loadField(codeWindow, CODE_WINDOW.LENGTH));
+    const readCodeWindow = (address, byteCount) => loadMemory(byteCount, 0, and(add(address, loadField(codeWindow, CODE_WINDOW.DISTANCE)), -byteCount));
 
-        return readPlainMemory(result, address, byteCount, runIf(isLessUnsigned(address, BIOS_SIZE), [readBios], [readOther]));
+    /** `address` is at `offset` in a memory whose offsets from `start` to `end` are plain, and which lies at `base` in the workspace. */
+    const moveCodeWindow = (address, offset, {start, end, base}) => {
+        const [pageOffset, startOffset] = createLocals(2);
+        const getMinimum = (left, right) => select(isLessUnsigned(left, right), left, right);
+
+        return [
+            setLocal(pageOffset, and(offset, -ROM_PAGE_SIZE)),
+            setLocal(startOffset, select(isLessUnsigned(pageOffset, start), start, add(pageOffset, 1))),
+            storeField(codeWindow, CODE_WINDOW.START, add(subtract(address, offset), startOffset)),
+            storeField(codeWindow, CODE_WINDOW.LENGTH, subtract(getMinimum(end, add(pageOffset, ROM_PAGE_SIZE)), startOffset)),
+            storeField(codeWindow, CODE_WINDOW.DISTANCE, subtract(add(base, offset), address)),
+        ];
     };
 
+    const readOutsideCodeWindow = (address, byteCount) => {
+        const getMapping = (region) => ({start: loadField(regionStarts, region), end: loadField(regionEnds, region), base: loadField(regionBases, region)});
+
+        return [
+            runIfPlain(address, (region, offset) => moveCodeWindow(address, offset, getMapping(region)), [
+                runIf(isLessUnsigned(address, BIOS_SIZE), moveCodeWindow(address, address, {start: 0, end: BIOS_SIZE, base: biosWords.byteOffset}), [
+                    returnValue(callFunction('readBusOpcode', address, byteCount)),
+                ]),
+            ]),
+            returnValue(select(isEqual(byteCount, 2), readCodeWindow(address, 2), readCodeWindow(address, 4))),
+        ];
+    };
+
+    const readOpcode = (result, address, byteCount) =>
+        runIf(
+            isInCodeWindow(address),
+            [setLocal(result, readCodeWindow(address, byteCount))],
+            [setLocal(result, callFunction('readOutsideCodeWindow', address, byteCount))],
+        );
+
     const describeLoad = (byteCount) => (address, isSequential) => {
-        const value = createLocal();
+        const readPlain = (region, offset) => [returnValue(loadMemory(byteCount, 0, add(loadField(regionBases, region), and(offset, -byteCount))))];
 
         return [
             waitForBus,
             spendAccess(address, byteCount, isSequential),
-            readPlainMemory(value, address, byteCount, setLocal(value, callFunction('readBus', address, byteCount))),
-            returnValue(value),
+            runIfPlain(address, readPlain, [returnValue(callFunction('readBus', address, byteCount))]),
         ];
     };
 
@@ -144,6 +165,7 @@ export const describeCpuPort = ({clock, bus: fields}, workspace) => {
         readOpcode,
 
         functions: {
+            readOutsideCodeWindow,
             loadByte: describeLoad(1),
             loadHalfword: describeLoad(2),
             loadWord: describeLoad(4),
@@ -174,8 +196,15 @@ export const describeCpuPort = ({clock, bus: fields}, workspace) => {
             idleForMultiplier: (roundCount, extraCycleCount) => [recordVariant(roundCount), runFunction('idle', add(roundCount, extraCycleCount))],
         },
 
-        fetch: (result, address, byteCount) =>
-            runAll([endBurstAtPageStart(address), waitForBus, spendCycles(getFetchOperation(byteCount)), readOpcode(result, address, byteCount)]),
+        fetch: (result, address, byteCount) => {
+            const spendFetch = runAll([waitForBus, spendCycles(getFetchOperation(byteCount))]);
+
+            return runIf(
+                isInCodeWindow(address),
+                [spendFetch, setLocal(result, readCodeWindow(address, byteCount))],
+                [endBurstAtPageStart(address), spendFetch, setLocal(result, callFunction('readOutsideCodeWindow', address, byteCount))],
+            );
+        },
 
         fetchTarget: (result, address, byteCount, continuesPrefetch) =>
             runAll([waitForBus, spendJump(address, byteCount, continuesPrefetch), readOpcode(result, address, byteCount)]),

@@ -47,7 +47,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
     const mapRegion = (region, view, mirrorSize, start, end) => {
         masks[region] = mirrorSize - 1;
         starts[region] = start;
-        ends[region] = end;
+        ends[region] = Math.max(start, end);
         bases[region] = view.byteOffset;
     };
 
@@ -260,6 +260,7 @@ export const createMemory = (views, {workspace, cartridge, stability, io, drawPe
         loadRom: (rom) => {
             romLength = (rom.length + 3) & ~3;
             romSpace.fill(0, rom.length, romLength).set(rom);
+            workspace.codeWindow.fill(0);
 
             for (let region = ROM; region < SAVE; region++) {
                 // An EEPROM may answer anywhere in the upper half of the last mirror.

@@ -23,7 +23,7 @@ const FIRST_ROM_STATE = Object.keys(SPEED).length;
 export const BUS_STATE_COUNT = FIRST_ROM_STATE + SLOW_SEQUENTIAL_WAITS.length * PREFETCHER_STATE_COUNT;
 
 // An operation is the index of a row. Sized operations have a row for bytes and halfwords, then one for words.
-export const ROW_LENGTH = 256;
+const ROW_LENGTH = 256;
 export const INTERNAL_OPERATION = 0;
 export const END_BURST_OPERATION = ROW_LENGTH;
 

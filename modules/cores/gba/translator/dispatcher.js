@@ -1,5 +1,5 @@
 import {BUS} from '../bus/index.js';
-import {add, and, extractBits, invert, isAtLeast, isEqual, isLess, or, shiftRight, subtract} from '../codegen/expressions.js';
+import {add, and, extractBits, invert, isAtLeast, isEqual, isLess, shiftRight, subtract} from '../codegen/expressions.js';
 import {
     addToField,
     branchTo,
@@ -11,6 +11,7 @@ import {
     defineNamedFunctions,
     loadField,
     returnValue,
+    runAll,
     runFunction,
     runIf,
     setLocal,
@@ -58,24 +59,27 @@ export const describeRegionEnd = ({registers, clock}, outcome, {address, busStat
 const describeDispatcher = (views, workspace, cpuDescriptions) => {
     const {registers, clock} = views;
     const {port, pipeline} = cpuDescriptions;
-    const profiler = describeProfiler(views, workspace, cpuDescriptions);
     const {isHalted, isLineAssertedAt} = describeInterruptOutputs(views);
     const now = loadField(clock, NOW);
 
-    const isInterruptDueAt = (time) => and(isLineAssertedAt(time), isEqual(and(loadField(registers, CONTROL), STATUS.IRQ_DISABLE), 0));
+    const acceptsInterrupts = isEqual(and(loadField(registers, CONTROL), STATUS.IRQ_DISABLE), 0);
+    const runIfInterruptDueAt = (time, statements) => runIf(isLineAssertedAt(time), [runIf(acceptsInterrupts, statements)]);
+    const runIfCpuMustYield = (statements) =>
+        runAll([runIf(port.hasReachedDeadline, statements), runIf(isHalted, statements), runIfInterruptDueAt(now, statements)]);
+    const profiler = describeProfiler(views, workspace, {...cpuDescriptions, runIfCpuMustYield});
 
     /** An interrupt that has just been unmasked stops translated code at the next block. */
-    const checkInterrupt = (cycleCount) => runIf(isInterruptDueAt(add(now, cycleCount)), [storeField(clock, DEADLINE, IMMEDIATELY)]);
+    const checkInterrupt = (cycleCount) => runIfInterruptDueAt(add(now, cycleCount), [storeField(clock, DEADLINE, IMMEDIATELY)]);
 
     return {
         ...profiler.functions,
 
         /** Interprets the instruction at which a region ended, since entering the region again would only repeat the exit. */
-        interpretAtExit: (address, functionIndex, seenVariants) => [
+        interpretAtExit: (address, index, functionIndex, seenVariants) => [
             runFunction('moveTo', address),
             runIf(port.hasReachedDeadline, [returnValue(0)]),
-            runFunction('interpret', address, profiler.getIndex(address)),
-            runIf(and(loadField(workspace.seenVariants, 0), invert(seenVariants)), [runFunction('countMismatch', functionIndex)]),
+            runFunction('interpret', address, index),
+            runIf(and(profiler.getFlags(index, RECORD.VARIANTS), invert(seenVariants)), [runFunction('countMismatch', functionIndex)]),
         ],
 
         /** Runs one region after another. Returns 0 if there is none to enter at `address`. */
@@ -91,7 +95,7 @@ const describeDispatcher = (views, workspace, cpuDescriptions) => {
                 runIf(isAtLeast(add(now, MIN_RUN_CYCLES), loadField(clock, DEADLINE)), [returnValue(0)]),
                 findEntry(),
                 runIf(isLess(functionIndex, 1), [
-                    runIf(profiler.hasFlags(index, RECORD.HAS_INACTIVE_ENTRY), [returnValue(callFunction('reactivateAt', address))]),
+                    runIf(profiler.getFlags(index, RECORD.HAS_INACTIVE_ENTRY), [returnValue(callFunction('reactivateAt', address))]),
                     returnValue(0),
                 ]),
                 runIf(shiftRight(address, 24), [runIf(isEqual(callFunction('matchesMemory'), 0), [returnValue(0)])]),
@@ -102,7 +106,7 @@ const describeDispatcher = (views, workspace, cpuDescriptions) => {
                     storeField(views.bus, BUS.STATE, getResultField(RESULT.BUS_STATE)),
                     runIf(hasOutcome(OUTCOME.INTERPRET), [
                         addToField(clock, NOW, getResultField(RESULT.CYCLE_COUNT)),
-                        runFunction('interpretAtExit', address, functionIndex, getResultField(RESULT.SEEN_VARIANTS)),
+                        runFunction('interpretAtExit', address, profiler.getIndex(address), functionIndex, getResultField(RESULT.SEEN_VARIANTS)),
                         returnValue(1),
                     ]),
                     runIf(hasOutcome(OUTCOME.JUMP), [
@@ -128,12 +132,13 @@ const describeDispatcher = (views, workspace, cpuDescriptions) => {
                     setLocal(address, pipeline.nextAddress),
                     setLocal(index, profiler.getIndex(address)),
                     setLocal(hasRun, 0),
-                    runIf(profiler.hasFlags(index, RECORD.IS_IDLE_LOOP | RECORD.HAS_ENTRY), [
-                        runIf(profiler.hasFlags(index, RECORD.IS_IDLE_LOOP), [returnValue(0)]),
+                    runIf(profiler.getFlags(index, RECORD.IS_IDLE_LOOP | RECORD.HAS_ENTRY), [
+                        runIf(profiler.getFlags(index, RECORD.IS_IDLE_LOOP), [returnValue(0)]),
                         setLocal(hasRun, callFunction('runRegions', address, index)),
                     ]),
                     runIf(isEqual(hasRun, 0), [runFunction('interpret', address, index)]),
-                    runIf(isEqual(or(or(port.hasReachedDeadline, isHalted), isInterruptDueAt(now)), 0), [branchTo(executeLabel)]),
+                    runIfCpuMustYield([returnValue(0)]),
+                    branchTo(executeLabel),
                 ]),
             ];
         },

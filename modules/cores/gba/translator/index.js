@@ -80,7 +80,7 @@ export const createTranslator = (views, {cpu, memory, scheduler, stability, work
         },
 
         runStep: queue.runStep,
-        finishBatch: queue.finishBatch,
+        runFrameSteps: queue.runFrameSteps,
 
         endFrame: () => {
             queue.endFrame();
@@ -112,7 +112,7 @@ export const createInterpreterOnly = (cpu) => {
         iterationsPerProbe: 1,
         getRegionCount: () => 0,
         runStep: () => false,
-        finishBatch: ignore,
+        runFrameSteps: ignore,
         endFrame: ignore,
         retireRegionsAt: ignore,
         handleCodeWrite: ignore,

@@ -1,88 +1,91 @@
-import {add, and, isEqual, isLess, isNotEqual, or, shiftRight} from '../codegen/expressions.js';
-import {addToField, createLocals, loadField, runAll, runFunction, runIf, setLocal, storeField} from '../codegen/statements.js';
+import {add, and, isAtLeast, isEqual, isLess, isNotEqual, or, shiftLeft, shiftRight, subtract, xor} from '../codegen/expressions.js';
+import {addToField, branchTo, createBlock, createLocals, createLoop, loadField, runFunction, runIf, setLocal, storeField} from '../codegen/statements.js';
 import {REGISTER} from '../cpu/registers.js';
-import {COUNT_SHIFT, HOT_COUNT, PROFILER, RECORD} from './profile.js';
+import {COUNT_SHIFT, HOT_COUNT, RECORD} from './profile.js';
 
-const {IS_JUMP_TARGET, IS_TRANSLATED, IS_QUEUED, IS_EXCLUDED, IS_IDLE_LOOP} = RECORD;
-const {SEED_INDEX, SEED_END_ADDRESS, TOTAL_COST, INTERRUPT_RETURN_ADDRESS} = PROFILER;
+const {PC, THUMB} = REGISTER;
+const {IS_JUMP_TARGET, IS_TRANSLATED, HAS_ENTRY, IS_QUEUED, IS_EXCLUDED, IS_IDLE_LOOP, IS_BOUNDARY} = RECORD;
 
 /** Leaving translated code costs about as much as interpreting this many instructions. */
 const MISSING_ENTRY_COST = 8;
 
+/** Translating even a small region costs more than interpreting this many instructions, so a cheaper seed is not queued yet. */
+const MIN_SEED_COST = 2048;
+
 /**
- * Describes the code that keeps the profile while instructions are interpreted. The start of each straight run of hot code becomes a seed,
- * through the import `queueSeed(address, needsEntry)`, and is charged with the instructions of the run until it is translated.
+ * Describes the code that keeps the profile while instructions are interpreted. The start of a straight run of hot code is a seed. It is charged
+ * with the run's instructions, and handed to the import `queueSeed(address, needsEntry)`. `runIfCpuMustYield(statements)` tests for the end of any run.
  */
-export const describeProfiler = (
-    {registers},
-    {records, jumpTargets, seedCosts, recordMasks, recordBases, profiler: fields, seenVariants},
-    {pipeline, describeStep},
-) => {
+export const describeProfiler = ({registers}, workspace, {pipeline, describeStep, runIfCpuMustYield}) => {
+    const {records, jumpTargets, seedCosts, recordMasks, recordBases, seenVariants, interruptReturnAddress} = workspace;
+    const thumbBit = loadField(registers, THUMB);
+
     const getIndex = (address) => {
         const region = shiftRight(address, 24);
 
         return add(loadField(recordBases, region), shiftRight(and(address, loadField(recordMasks, region)), 1));
     };
 
-    const isCold = (index) => isLess(loadField(records, index), HOT_COUNT << COUNT_SHIFT);
-    const hasFlags = (index, flags) => and(loadField(records, index), flags);
-    const lacksFlags = (index, flags) => isEqual(hasFlags(index, flags), 0);
-    const setFlags = (index, flags) => storeField(records, index, or(loadField(records, index), flags));
+    const isHot = (index) => isAtLeast(loadField(records, index), HOT_COUNT << COUNT_SHIFT);
+    const getFlags = (index, flags) => and(loadField(records, index), flags);
+    const lacksFlags = (index, flags) => isEqual(getFlags(index, flags), 0);
 
-    const selectSeed = (address, index, needsEntry) =>
-        runAll([runIf(lacksFlags(index, IS_QUEUED), [runFunction('queueSeed', address, needsEntry)]), storeField(fields, SEED_INDEX, index)]);
+    const queueIfCostly = (address, index, needsEntry) =>
+        runIf(and(isAtLeast(loadField(seedCosts, index), MIN_SEED_COST), lacksFlags(index, IS_QUEUED)), [runFunction('queueSeed', address, needsEntry)]);
 
-    const chargeSeed = (cost) => runAll([addToField(seedCosts, loadField(fields, SEED_INDEX), cost), addToField(fields, TOTAL_COST, cost)]);
+    /** A jump from the BIOS is an exception return, which can land anywhere and is no reason to split a block. */
+    const recordJump = (address, index) => {
+        const [target, targetIndex] = createLocals(2);
 
-    const countExecution = (address, index, endAddress) =>
-        runIf(
-            isCold(index),
-            [addToField(records, index, 1 << COUNT_SHIFT)],
-            [
-                runIf(lacksFlags(index, IS_TRANSLATED | IS_EXCLUDED | IS_IDLE_LOOP), [
-                    runIf(isNotEqual(address, loadField(fields, SEED_END_ADDRESS)), [selectSeed(address, index, 0)]),
-                    storeField(fields, SEED_END_ADDRESS, endAddress),
-                    chargeSeed(1),
-                ]),
-            ],
-        );
-
-    const functions = {
-        /** Executes the next instruction, whose `address` has the record at `index`. */
-        interpret: (address, index) => {
-            const [endAddress, nextAddress] = createLocals(2);
-
-            return [
-                setLocal(endAddress, add(address, pipeline.instructionSize)),
-                countExecution(address, index, endAddress),
-                storeField(seenVariants, 0, 0),
-                pipeline.runForCurrentSize((size) => [describeStep(size)]),
-                setFlags(index, loadField(seenVariants, 0)),
-                setLocal(nextAddress, pipeline.nextAddress),
-
-                // A jump out of the BIOS is an exception return, which can land anywhere and is no reason to split a block.
-                runIf(isNotEqual(nextAddress, endAddress), [
-                    runIf(shiftRight(address, 24), [
-                        storeField(jumpTargets, index, or(nextAddress, loadField(registers, REGISTER.THUMB))),
-                        setLocal(index, getIndex(nextAddress)),
-                        setFlags(index, IS_JUMP_TARGET),
-                    ]),
-                ]),
-            ];
-        },
-
-        /** Translated code has ended at `address`, which has no entry. */
-        countMissingEntry: (address, index) => {
-            const isHot = and(isEqual(isCold(index), 0), lacksFlags(index, IS_EXCLUDED | IS_IDLE_LOOP));
-
-            return [
-                runIf(and(isHot, isNotEqual(address, loadField(fields, INTERRUPT_RETURN_ADDRESS))), [
-                    selectSeed(address, index, 1),
-                    chargeSeed(MISSING_ENTRY_COST),
-                ]),
-            ];
-        },
+        return runIf(shiftRight(address, 24), [
+            setLocal(target, pipeline.nextAddress),
+            setLocal(targetIndex, getIndex(target)),
+            storeField(jumpTargets, index, or(target, thumbBit)),
+            storeField(records, targetIndex, or(loadField(records, targetIndex), IS_JUMP_TARGET)),
+        ]);
     };
 
-    return {functions, getIndex, hasFlags, recordInterruptReturn: (address) => storeField(fields, INTERRUPT_RETURN_ADDRESS, address)};
+    const describeRun = (address, firstIndex, size) => {
+        const [index, programCounter, record, runFlags, isSeed] = createLocals(5);
+        const [stepLabel, endLabel] = [{}, {}];
+        const indexStep = size / 2;
+        const hasJumped = or(xor(loadField(registers, PC), programCounter), xor(thumbBit, size === 2 ? 1 : 0));
+
+        const step = [
+            storeField(seenVariants, 0, 0),
+            describeStep(size),
+            setLocal(record, or(loadField(records, index), loadField(seenVariants, 0))),
+            storeField(records, index, add(record, shiftLeft(isLess(record, HOT_COUNT << COUNT_SHIFT), COUNT_SHIFT))),
+            setLocal(index, add(index, indexStep)),
+            setLocal(programCounter, add(programCounter, size)),
+            runIf(hasJumped, [recordJump(address, subtract(index, indexStep)), branchTo(endLabel)]),
+            runIfCpuMustYield([branchTo(endLabel)]),
+            runIf(isEqual(getFlags(index, IS_TRANSLATED | IS_EXCLUDED | HAS_ENTRY | IS_IDLE_LOOP | IS_BOUNDARY), runFlags), [branchTo(stepLabel)]),
+        ];
+
+        return [
+            setLocal(index, firstIndex),
+            setLocal(programCounter, add(address, size)),
+            setLocal(runFlags, getFlags(index, IS_TRANSLATED | IS_EXCLUDED)),
+            setLocal(isSeed, and(isHot(index), isEqual(runFlags, 0))),
+            runIf(isSeed, [queueIfCostly(address, index, 0)]),
+            createBlock(endLabel, [createLoop(stepLabel, step)]),
+            runIf(isSeed, [addToField(seedCosts, firstIndex, shiftRight(subtract(index, firstIndex), indexStep - 1))]),
+        ];
+    };
+
+    const functions = {
+        /** Executes one run, from the next instruction, whose `address` has the record at `index`. It ends at a jump, and where the records' flags change. */
+        interpret: (address, index) => [pipeline.runForCurrentSize((size) => describeRun(address, index, size))],
+
+        /** Translated code has ended at `address`, which has no entry. */
+        countMissingEntry: (address, index) => [
+            runIf(and(and(isHot(index), lacksFlags(index, IS_EXCLUDED | IS_IDLE_LOOP)), isNotEqual(address, loadField(interruptReturnAddress, 0))), [
+                queueIfCostly(address, index, 1),
+                addToField(seedCosts, index, MISSING_ENTRY_COST),
+            ]),
+        ],
+    };
+
+    return {functions, getIndex, getFlags, recordInterruptReturn: (address) => storeField(interruptReturnAddress, 0, address)};
 };

@@ -5,11 +5,25 @@ import {RECORD} from './profile.js';
 const {IS_TRANSLATED, IS_QUEUED} = RECORD;
 
 /** A module has a fixed cost, so queued locations wait until this many hot instructions have been interpreted. */
-const BATCH_THRESHOLD = 8192;
+const BATCH_THRESHOLD = 32_768;
 
-/** A module takes no new regions beyond this size. */
+/** A module takes no new regions beyond this size. One with an urgent region is small, so that it is installed soon. */
 const BATCH_INSTRUCTION_COUNT = 500;
+const URGENT_BATCH_INSTRUCTION_COUNT = 64;
+
+/** A frame that translates by itself stops after this many steps, so that it is not very late. */
+const STEPS_PER_FRAME = 50;
 const RETRY_DELAY_FRAMES = 1800;
+
+/** A seed's cost per frame is a moving average, in which the last frame has this weight. */
+const LAST_FRAME_WEIGHT = 0.25;
+
+/** Seeds that cost less than this per frame have priority 0. Each further priority begins at a multiple of that cost. */
+const URGENT_FRAME_COST = 256;
+const PRIORITY_COST_RATIO = 4;
+
+/** Seeds of one priority stay in the order in which they ran, so that a region starts at the head of a loop or function. */
+const getPriority = ({frameCost}) => Math.max(0, Math.ceil(Math.log(frameCost / URGENT_FRAME_COST) / Math.log(PRIORITY_COST_RATIO)));
 
 /**
  * Turns queued locations (seeds) into regions, and each batch of regions into a module. The work is cut into short steps,
@@ -19,10 +33,8 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
     const indexesByName = getIndexesByName(imports);
     const seeds = [];
     let batch = null;
+    let totalCost = 0;
     let retryDelay = 0;
-
-    /** Seeds of similar cost stay in the order in which they ran, so that a region starts at the head of a loop or function. */
-    const getPriority = ({location}) => -(Math.clz32(profile.getSeedCost(location.address)) >> 2);
 
     const clearCache = () => {
         dispatcher.uninstallAll(cache.getRegionCount());
@@ -86,7 +98,9 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
 
         seeds.sort((left, right) => getPriority(right) - getPriority(left));
 
-        for (let instructionCount = 0; instructionCount < BATCH_INSTRUCTION_COUNT && seeds.length > 0 && !cache.isFull();) {
+        const maxInstructionCount = seeds.some((seed) => getPriority(seed) > 0) ? URGENT_BATCH_INSTRUCTION_COUNT : BATCH_INSTRUCTION_COUNT;
+
+        for (let instructionCount = 0; instructionCount < maxInstructionCount && seeds.length > 0 && !cache.isFull();) {
             const region = yield* translateSeed(seeds.shift());
 
             if (region !== null) {
@@ -99,7 +113,7 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
         }
 
         if (seeds.length === 0) {
-            profile.resetTotalCost();
+            totalCost = 0;
         }
 
         if (regions.length > 0) {
@@ -107,7 +121,7 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
         }
     }
 
-    const hasWork = () => batch !== null || (profile.getTotalCost() >= BATCH_THRESHOLD && retryDelay === 0);
+    const hasWork = () => batch !== null || (totalCost >= BATCH_THRESHOLD && retryDelay === 0);
 
     /** Does one step, if there is work, and returns whether more is pending. */
     const runStep = () => {
@@ -125,18 +139,27 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
         /** `needsEntry` asks for an entry at `location` even if it is inside a translated block. */
         add: (location, needsEntry) => {
             profile.setFlags(location.address, IS_QUEUED);
-            profile.resetSeedCost(location.address);
-            seeds.push({location, needsEntry});
+            totalCost += profile.takeSeedCost(location.address);
+            seeds.push({location, needsEntry, frameCost: 0});
         },
 
-        finishBatch: () => {
-            do {
-                runStep();
-            } while (batch !== null);
+        runFrameSteps: () => {
+            let stepCount = 0;
+
+            while (stepCount < STEPS_PER_FRAME && runStep()) {
+                stepCount++;
+            }
         },
 
         endFrame: () => {
             retryDelay = Math.max(0, retryDelay - 1);
+
+            for (const seed of seeds) {
+                const cost = profile.takeSeedCost(seed.location.address);
+
+                totalCost += cost;
+                seed.frameCost += (cost - seed.frameCost) * LAST_FRAME_WEIGHT;
+            }
         },
 
         /** Drops all translated code, finished or not. */
