@@ -1,3 +1,4 @@
+import {events, machine} from './activeMachine.js';
 import {syncOamDma} from './dma/oamDma.js';
 import {handleVramDmaEvent} from './dma/vramDma.js';
 import * as EVENT from './fields/event.js';
@@ -9,36 +10,36 @@ import {handleBlankFrame, handleVerticalBlank} from './video/control.js';
 import {handleStatEvent} from './video/statInterrupt.js';
 
 /** Runs, in order, every event that is due before `endTime`. Each handler reschedules or cancels its event. */
-export const runEventsBefore = (machine, endTime) => {
+export const runEventsBefore = (endTime) => {
     while (machine.nextEventTime < endTime) {
         const {nextEvent: event, nextEventTime: time} = machine;
 
         switch (event) {
             case EVENT.STAT:
-                handleStatEvent(machine, time);
+                handleStatEvent(time);
                 break;
             case EVENT.TIMER:
-                handleTimerEvent(machine, time);
+                handleTimerEvent(time);
                 break;
             case EVENT.OAM_DMA:
-                syncOamDma(machine, time);
+                syncOamDma(time);
                 break;
             case EVENT.VERTICAL_BLANK:
-                handleVerticalBlank(machine, time);
+                handleVerticalBlank(time);
                 break;
             case EVENT.VRAM_DMA:
-                handleVramDmaEvent(machine, time);
+                handleVramDmaEvent(time);
                 break;
             case EVENT.SERIAL:
-                handleSerialEvent(machine, time);
+                handleSerialEvent(time);
                 break;
             default:
-                handleBlankFrame(machine, time);
+                handleBlankFrame(time);
         }
 
         // Only a corrupt snapshot leaves an event due, and it must not hang the host.
-        if (machine.events[event] <= time) {
-            scheduleEvent(machine, event, NEVER);
+        if (events[event] <= time) {
+            scheduleEvent(event, NEVER);
         }
     }
 };

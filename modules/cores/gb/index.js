@@ -1,4 +1,5 @@
 import {createFrameResult} from '../shared/frameResult.js';
+import {machine} from './activeMachine.js';
 import {refreshCachedRom} from './bus/romCache.js';
 import {createBatterySave, loadBatterySave} from './cartridge/batterySave.js';
 import {createCartridge} from './cartridge/cartridge.js';
@@ -6,76 +7,88 @@ import {warmUpInterpreter} from './cpu/warmUp.js';
 import {getRegisters, peekByte, pokeByte} from './debugAccess.js';
 import {MAX_RUN_DOTS, runMachine} from './frameLoop.js';
 import {setKeys} from './joypad.js';
-import {createMachine} from './machine.js';
+import {activateMachine, createMachineContext} from './machine.js';
 import {powerOn} from './postBoot.js';
 import {exchangeWithExternalClock, isAwaitingExternalClock} from './serial.js';
-import {loadSnapshot} from './snapshot.js';
+import {loadSnapshot, saveSnapshot} from './snapshot.js';
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from './video/geometry.js';
 
 /** Creates the monochrome (`system` 'gb') or color ('gbc') core. */
 export const createGbCore = (system, {now = Date.now, cameraFrame = null} = {}) => {
-    const host = {now, cameraFrame, linkPeer: null, verticalBlankHook: null};
     const result = createFrameResult(SCREEN_WIDTH, SCREEN_HEIGHT);
-    let loadedMachine = null;
+    let context = null;
     let heldKeys = 0;
 
-    const getMachine = () => {
-        if (loadedMachine === null) {
+    const activate = () => {
+        if (context === null) {
             throw new Error('No ROM is loaded');
         }
 
-        return loadedMachine;
+        activateMachine(context);
     };
+
+    const bindToMachine = (operation) => (first, second, third) => {
+        activate();
+
+        return operation(first, second, third);
+    };
+
+    /** A callback may use another core, which then is the active one. */
+    const wrapHostCallback = (callback) => (argument) => {
+        const value = callback(argument);
+
+        activate();
+
+        return value;
+    };
+
+    const host = {now: wrapHostCallback(now), cameraFrame: cameraFrame && wrapHostCallback(cameraFrame), exchangeWithPeer: null, verticalBlankHook: null};
+    const linkPort = {exchange: bindToMachine(exchangeWithExternalClock), isReady: bindToMachine(isAwaitingExternalClock)};
+    const peek = bindToMachine((address) => peekByte(address & 0xffff));
 
     const runCycles = (count, options) => {
-        setKeys(getMachine(), heldKeys);
+        activate();
+        setKeys(heldKeys);
 
-        return runMachine(loadedMachine, count, options, result);
-    };
-
-    const linkPort = {
-        exchange: (value) => exchangeWithExternalClock(getMachine(), value),
-        isReady: () => isAwaitingExternalClock(getMachine()),
+        return runMachine(count, options, result);
     };
 
     warmUpInterpreter();
 
     return {
         load: (rom, battery, overrides) => {
-            const machine = createMachine(system, createCartridge(rom, overrides), host);
-
-            powerOn(machine);
+            context = createMachineContext(system, createCartridge(rom, overrides), host);
+            activate();
+            powerOn();
 
             if (battery) {
-                loadBatterySave(machine, battery);
+                loadBatterySave(battery);
             }
-
-            loadedMachine = machine;
         },
         runFrame: (options) => runCycles(MAX_RUN_DOTS, options),
         runCycles,
         setInput: (mask) => {
             heldKeys = mask;
         },
-        saveState: (target) => getMachine().state.createSnapshot(target),
-        loadState: (bytes) => loadSnapshot(getMachine(), bytes),
-        splitState: (bytes) => getMachine().state.splitSnapshot(bytes),
-        joinState: (namedParts) => getMachine().state.joinSnapshot(namedParts),
+        saveState: bindToMachine(saveSnapshot),
+        loadState: bindToMachine(loadSnapshot),
+        splitState: bindToMachine((bytes) => machine.state.splitSnapshot(bytes)),
+        joinState: bindToMachine((namedParts) => machine.state.joinSnapshot(namedParts)),
         setLinkPeer: (peer) => {
-            host.linkPeer = peer;
+            host.exchangeWithPeer = peer && wrapHostCallback((value) => peer.exchange(value));
 
             return linkPort;
         },
-        batterySave: () => createBatterySave(getMachine()),
-        inspect: () => ({registers: getRegisters(getMachine()), peek: (address) => peekByte(getMachine(), address & 0xffff)}),
+        batterySave: bindToMachine(createBatterySave),
+        inspect: bindToMachine(() => ({registers: getRegisters(), peek})),
         cheatTarget: {
-            readByte: (address, bank) => peekByte(getMachine(), address & 0xffff, bank),
-            writeByte: (address, value, bank) => pokeByte(getMachine(), address & 0xffff, value & 0xff, bank),
-            getRom: () => getMachine().rom,
-            handleRomChanged: (offset, byteLength) => refreshCachedRom(getMachine().rom, offset, byteLength),
+            readByte: bindToMachine((address, bank) => peekByte(address & 0xffff, bank)),
+            writeByte: bindToMachine((address, value, bank) => pokeByte(address & 0xffff, value & 0xff, bank)),
+            getRom: bindToMachine(() => machine.rom),
+            handleRomChanged: bindToMachine((offset, byteLength) => refreshCachedRom(machine.rom, offset, byteLength)),
             getKeys: () => heldKeys,
             setVerticalBlankHook: (callback) => {
-                host.verticalBlankHook = callback;
+                host.verticalBlankHook = callback && wrapHostCallback(callback);
             },
         },
     };

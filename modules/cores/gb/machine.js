@@ -1,97 +1,94 @@
 import {createMachineState} from '../shared/machineState.js';
-import {updateDirectAccess} from './bus/directAccess.js';
+import {machine, workingParts} from './activeMachine.js';
+import {selectRom, updateDirectAccess} from './bus/directAccess.js';
 import {listPorts} from './bus/ports.js';
 import {updateRomOffsets} from './cartridge/cartridge.js';
 import {isColorGame} from './cartridge/header.js';
-import {createInterpreterCalls} from './cpu/interpreter.js';
-import {findNextEvent} from './scheduler.js';
+import {findNextEvent, interruptExecution} from './scheduler.js';
 import {createSound} from './sound/index.js';
 import {defineStateParts} from './state.js';
 import {selectTiming} from './systemClock.js';
-import {MONOCHROME_TIMING} from './timing.js';
-import {MAX_LINE_OBJECTS} from './video/geometry.js';
-import {createObjectBands, invalidateObjectBands} from './video/objectBands.js';
-import {ALL_PALETTES} from './video/palettes.js';
+import {invalidateObjectBands} from './video/objectBands.js';
+import {ALL_PALETTES, invalidatePalettes} from './video/palettes.js';
 import {createScreen} from './video/screen.js';
 
-const createAlias = (ArrayType, {buffer, byteOffset, byteLength}) => new ArrayType(buffer, byteOffset, byteLength / (ArrayType.BYTES_PER_ELEMENT ?? 1));
+const INITIAL_PROPERTIES = {...machine};
 
-/**
- * Builds the object that every hardware function takes first. `host` is `{now, cameraFrame, linkPeer, verticalBlankHook}`.
- * The properties are spelled out because engines keep those of a plain literal inside the object, where they are fastest.
- */
-export const createMachine = (systemName, cartridge, host) => {
+let activeContext = null;
+
+/** Returns a context: all that a machine consists of while another is active. `host` is `{now, cameraFrame, exchangeWithPeer, verticalBlankHook}`. */
+export const createMachineContext = (systemName, cartridge, host) => {
+    const {rom} = cartridge;
     const isColor = systemName === 'gbc';
-    const isColorMode = isColor && isColorGame(cartridge.rom);
+    const isColorMode = isColor && isColorGame(rom);
     const state = createMachineState(systemName, defineStateParts(isColor, cartridge));
     const {views} = state;
 
+    state.reset(rom);
+
     return {
-        isColor,
-        isColorMode,
-        host,
-        cartridge,
-        state,
-        rom: cartridge.rom,
-        ports: listPorts(isColor, isColorMode),
-        interpreterCalls: createInterpreterCalls(),
-        sound: createSound(views, {isColor}),
-
-        // Machine state.
-        registers: views.registers,
-        cpu: views.cpu,
-        events: views.events,
-        times: views.times,
-        system: views.system,
-        serial: views.serial,
-        oamDma: views.oamDma,
-        vramDma: views.vramDma,
-        video: views.video,
-        mapper: views.mapper,
-        wallTimes: views.wallTimes,
-        scannedObjects: views.scannedObjects,
-        lineWrites: views.lineWrites,
-        io: views.io,
-        oam: views.oam,
-        paletteRam: views.paletteRam,
-        mapperMemory: views.mapperMemory,
-        workRam: views.workRam,
-        videoRam: views.videoRam,
-        cartridgeRam: views.cartridgeRam,
-
-        // Wider views of the same bytes.
-        pairs: createAlias(Uint16Array, views.registers),
-        registerWords: createAlias(Int32Array, views.registers),
-        paletteColors: createAlias(Uint16Array, views.paletteRam),
-        workRamView: createAlias(DataView, views.workRam),
-        ioView: createAlias(DataView, views.io),
-
-        // Derived from the state by `refreshDerivedState`.
-        timing: MONOCHROME_TIMING,
-        nextEvent: 0,
-        nextEventTime: 0,
-        isBusShared: false,
-        objectBands: createObjectBands(),
-        romOffsets: new Int32Array(2),
-
-        // Working values and output of the current run.
-        stableTicks: 0,
-        lineObjects: new Int32Array(MAX_LINE_OBJECTS),
-        peekSnapshot: undefined,
-        screen: createScreen(),
-        isDrawing: false,
-        isOutputOpen: false,
-        hasFrameEnded: false,
-        hasSaveChanged: false,
-        hasMotorRun: false,
+        parts: Array.from(workingParts, ([name, array]) => ({stored: views[name], working: array.subarray(0, views[name].length)})),
+        properties: {
+            ...INITIAL_PROPERTIES,
+            isColor,
+            isColorMode,
+            host,
+            cartridge,
+            state,
+            rom,
+            ports: listPorts(isColor, isColorMode),
+            sound: createSound(views, {isColor}),
+            screen: createScreen(),
+            wallTimes: views.wallTimes,
+            mapperMemory: views.mapperMemory,
+            videoRam: views.videoRam,
+            cartridgeRam: views.cartridgeRam,
+        },
     };
 };
 
-export const refreshDerivedState = (machine) => {
-    selectTiming(machine);
-    findNextEvent(machine);
-    updateDirectAccess(machine);
-    updateRomOffsets(machine);
-    invalidateObjectBands(machine);
-    machine.screen.stalePalettes = ALL_PALETTES;
+export const refreshDerivedState = () => {
+    selectTiming();
+    findNextEvent();
+    updateRomOffsets();
+    updateDirectAccess();
+    invalidateObjectBands();
+    invalidatePalettes(ALL_PALETTES);
+};
+
+/** Brings `machine.state` up to date. */
+export const storeWorkingParts = () => {
+    for (const {stored, working} of activeContext.parts) {
+        stored.set(working);
+    }
+};
+
+/** Continues from the contents of `machine.state`. */
+export const loadWorkingParts = () => {
+    for (const {stored, working} of activeContext.parts) {
+        working.set(stored);
+    }
+
+    refreshDerivedState();
+};
+
+export const deactivateMachine = () => {
+    if (activeContext !== null) {
+        storeWorkingParts();
+        Object.assign(activeContext.properties, machine);
+        activeContext = null;
+    }
+};
+
+export const activateMachine = (context) => {
+    if (context !== activeContext) {
+        deactivateMachine();
+        activeContext = context;
+        Object.assign(machine, context.properties);
+        selectRom();
+        loadWorkingParts();
+
+        // A switch from within a host callback has replaced the interpreter's deadline.
+        interruptExecution();
+    }
 };

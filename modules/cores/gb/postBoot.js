@@ -1,3 +1,4 @@
+import {events, io, machine, mapper, pairs, paletteColors, times} from './activeMachine.js';
 import {getLogo} from './cartridge/header.js';
 import * as IO from './constants/io.js';
 import * as MAPPER from './fields/mapper.js';
@@ -8,10 +9,10 @@ import {NEVER, TICKS_PER_DOT} from './timing.js';
 import {startVideo} from './video/control.js';
 import {FIRST_OBJECT_PALETTE, WHITE} from './video/palettes.js';
 
-// The state in which each boot ROM hands over to the cartridge. `pairs` is BC, DE, HL and FA; `divider` is in T-cycles.
-const MONOCHROME_BOOT_STATE = {pairs: [0x0013, 0x00d8, 0x014d, 0xb001], divider: 0xabcc, line: 153, position: 813};
-const COMPATIBILITY_BOOT_STATE = {pairs: [0x0000, 0x0008, 0x007c, 0x8011], divider: 0x2678, line: 148, position: 717};
-const COLOR_BOOT_STATE = {pairs: [0x0000, 0xff56, 0x000d, 0x8011], divider: 0x1ea0, line: 144, position: 349};
+// The state in which each boot ROM hands over to the cartridge. `registerPairs` is BC, DE, HL and FA; `divider` is in T-cycles.
+const MONOCHROME_BOOT_STATE = {registerPairs: [0x0013, 0x00d8, 0x014d, 0xb001], divider: 0xabcc, line: 153, position: 813};
+const COMPATIBILITY_BOOT_STATE = {registerPairs: [0x0000, 0x0008, 0x007c, 0x8011], divider: 0x2678, line: 148, position: 717};
+const COLOR_BOOT_STATE = {registerPairs: [0x0000, 0xff56, 0x000d, 0x8011], divider: 0x1ea0, line: 144, position: 349};
 
 const STACK_POINTER = 0xfffe;
 const ENTRY_POINT = 0x0100;
@@ -52,34 +53,34 @@ const MARK_ROWS = [0x3c, 0x42, 0xb9, 0xa5, 0xb9, 0xa5, 0x42, 0x3c];
 const doubleBits = (nibble) => [0, 1, 2, 3].reduce((byte, bit) => byte | (((nibble >> bit) & 1) * (3 << (bit * 2))), 0);
 
 /** The boot ROM scales the logo in the cartridge's own header to twice its size, and leaves the tiles behind. */
-const unpackLogoTiles = ({rom, videoRam}) => {
-    getLogo(rom).forEach((byte, index) => {
+const unpackLogoTiles = () => {
+    getLogo(machine.rom).forEach((byte, index) => {
         for (let row = 0; row < 4; row++) {
-            videoRam[LOGO_TILES_INDEX + index * 8 + row * 2] = doubleBits(row < 2 ? byte >> 4 : byte);
+            machine.videoRam[LOGO_TILES_INDEX + index * 8 + row * 2] = doubleBits(row < 2 ? byte >> 4 : byte);
         }
     });
     MARK_ROWS.forEach((plane, row) => {
-        videoRam[MARK_TILE_INDEX + row * 2] = plane;
+        machine.videoRam[MARK_TILE_INDEX + row * 2] = plane;
     });
 };
 
-const writeLogoMap = ({videoRam}) => {
+const writeLogoMap = () => {
     for (let column = 0; column < LOGO_ROW_TILES; column++) {
-        videoRam[LOGO_MAP_INDEX + column] = 1 + column;
-        videoRam[LOGO_MAP_INDEX + 32 + column] = 1 + LOGO_ROW_TILES + column;
+        machine.videoRam[LOGO_MAP_INDEX + column] = 1 + column;
+        machine.videoRam[LOGO_MAP_INDEX + 32 + column] = 1 + LOGO_ROW_TILES + column;
     }
 
-    videoRam[MARK_MAP_INDEX] = 1 + 2 * LOGO_ROW_TILES;
+    machine.videoRam[MARK_MAP_INDEX] = 1 + 2 * LOGO_ROW_TILES;
 };
 
-const initializeMemory = (machine) => {
-    const {isColor, isColorMode, paletteColors} = machine;
+const initializeMemory = () => {
+    const {isColor, isColorMode} = machine;
 
     machine.cartridgeRam.fill(0xff);
-    unpackLogoTiles(machine);
+    unpackLogoTiles();
 
     if (!isColor) {
-        writeLogoMap(machine);
+        writeLogoMap();
     } else if (isColorMode) {
         paletteColors.fill(WHITE);
     } else {
@@ -88,34 +89,32 @@ const initializeMemory = (machine) => {
     }
 };
 
-const selectByModel = ({isColor, isColorMode}, monochrome, compatibility, color) => {
-    if (isColorMode) {
+const selectByModel = (monochrome, compatibility, color) => {
+    if (machine.isColorMode) {
         return color;
     }
 
-    return isColor ? compatibility : monochrome;
+    return machine.isColor ? compatibility : monochrome;
 };
 
-export const powerOn = (machine) => {
-    const {times} = machine;
-    const {pairs, divider, line, position} = selectByModel(machine, MONOCHROME_BOOT_STATE, COMPATIBILITY_BOOT_STATE, COLOR_BOOT_STATE);
+export const powerOn = () => {
+    const {registerPairs, divider, line, position} = selectByModel(MONOCHROME_BOOT_STATE, COMPATIBILITY_BOOT_STATE, COLOR_BOOT_STATE);
 
-    machine.state.reset(machine.rom);
-    machine.pairs.set([...pairs, STACK_POINTER, ENTRY_POINT]);
+    pairs.set([...registerPairs, STACK_POINTER, ENTRY_POINT]);
 
-    for (const [name, value] of Object.entries(selectByModel(machine, INITIAL_PORTS, COMPATIBILITY_PORTS, COLOR_PORTS))) {
-        machine.io[IO[name]] = value;
+    for (const [name, value] of Object.entries(selectByModel(INITIAL_PORTS, COMPATIBILITY_PORTS, COLOR_PORTS))) {
+        io[IO[name]] = value;
     }
 
-    initializeMemory(machine);
-    machine.events.fill(NEVER);
+    initializeMemory();
+    events.fill(NEVER);
     machine.wallTimes.fill(machine.cartridge.hasClock ? machine.host.now() : 0);
-    machine.mapper[MAPPER.ROM_BANK] = 1;
+    mapper[MAPPER.ROM_BANK] = 1;
     times[TIME.OAM_DMA_SYNC] = MIN_TIMESTAMP;
     times[TIME.DIVIDER_RESET] = -divider * TICKS_PER_DOT;
     times[TIME.OAM_DMA_START] = NEVER;
     times[TIME.HALT_END] = NEVER;
-    refreshDerivedState(machine);
-    startVideo(machine, line, -position);
+    refreshDerivedState();
+    startVideo(line, -position);
     machine.sound.powerOn(0, divider);
 };

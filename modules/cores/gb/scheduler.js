@@ -1,3 +1,4 @@
+import {events, machine, times} from './activeMachine.js';
 import {deadline} from './cpu/sharedMemory.js';
 import * as TIME from './fields/time.js';
 import {NEVER} from './timing.js';
@@ -11,8 +12,7 @@ export const interruptExecution = () => {
     deadline[0] = MIN_TIMESTAMP;
 };
 
-export const findNextEvent = (machine) => {
-    const {events} = machine;
+export const findNextEvent = () => {
     let nextEvent = 0;
 
     for (let event = 1; event < events.length; event++) {
@@ -26,34 +26,34 @@ export const findNextEvent = (machine) => {
 };
 
 /** Sets the due time of `event`. NEVER cancels it. */
-export const scheduleEvent = (machine, event, time) => {
-    if (machine.events[event] === time) {
+export const scheduleEvent = (event, time) => {
+    if (events[event] === time) {
         return;
     }
 
-    machine.events[event] = time;
+    events[event] = time;
 
     if (time < machine.nextEventTime) {
         interruptExecution();
     }
 
     if (time <= machine.nextEventTime || event === machine.nextEvent) {
-        findNextEvent(machine);
+        findNextEvent();
     }
 };
 
-const shiftTimes = (times, delta) => {
-    for (let index = 0; index < times.length; index++) {
-        if (times[index] !== NEVER) {
-            times[index] = Math.max(times[index] - delta, MIN_TIMESTAMP);
+const shiftTimes = (timestamps, delta) => {
+    for (let index = 0; index < timestamps.length; index++) {
+        if (timestamps[index] !== NEVER) {
+            timestamps[index] = Math.max(timestamps[index] - delta, MIN_TIMESTAMP);
         }
     }
 };
 
 /** Subtracts `delta` from every timestamp, so that the clock stays a small integer. */
-export const rebaseClock = (machine, delta) => {
-    shiftTimes(machine.events, delta);
-    shiftTimes(machine.times, delta);
-    machine.times[TIME.DIVIDER_RESET] = -(-machine.times[TIME.DIVIDER_RESET] & (DIVIDER_PERIOD_TICKS - 1));
-    findNextEvent(machine);
+export const rebaseClock = (delta) => {
+    shiftTimes(events, delta);
+    shiftTimes(times, delta);
+    times[TIME.DIVIDER_RESET] = -(-times[TIME.DIVIDER_RESET] & (DIVIDER_PERIOD_TICKS - 1));
+    findNextEvent();
 };

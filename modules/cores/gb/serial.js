@@ -1,3 +1,4 @@
+import {io, machine, serial, times} from './activeMachine.js';
 import * as INTERRUPT from './constants/interrupt.js';
 import * as IO from './constants/io.js';
 import {OPEN_BUS} from './constants/memory.js';
@@ -16,18 +17,16 @@ const FAST_TAP = 1;
 /** The serial clock toggles on each falling edge of its tap, so a bit takes two edges. */
 const EDGES_PER_BYTE = 16;
 
-const getTap = ({io, isColorMode}) => (isColorMode && io[IO.SC] & SC.FAST_CLOCK ? FAST_TAP : NORMAL_TAP);
+const getTap = () => (machine.isColorMode && io[IO.SC] & SC.FAST_CLOCK ? FAST_TAP : NORMAL_TAP);
 
-const getTransferBits = ({io}) => io[IO.SC] & (SC.TRANSFER | SC.INTERNAL_CLOCK);
+const getTransferBits = () => io[IO.SC] & (SC.TRANSFER | SC.INTERNAL_CLOCK);
 
-const completeTransfer = (machine) => {
-    machine.io[IO.SC] &= ~SC.TRANSFER;
-    requestInterrupt(machine, INTERRUPT.SERIAL);
+const completeTransfer = () => {
+    io[IO.SC] &= ~SC.TRANSFER;
+    requestInterrupt(INTERRUPT.SERIAL);
 };
 
-const applyClockEdges = (machine, edgeCount) => {
-    const {io, serial} = machine;
-
+const applyClockEdges = (edgeCount) => {
     for (let edge = 0; edge < edgeCount && serial[SERIAL.EDGES_LEFT] > 0; edge++) {
         const edgesLeft = --serial[SERIAL.EDGES_LEFT];
 
@@ -36,71 +35,71 @@ const applyClockEdges = (machine, edgeCount) => {
         }
 
         if (edgesLeft === 0) {
-            completeTransfer(machine);
+            completeTransfer();
         }
     }
 };
 
-export const syncSerial = (machine, time) => {
-    if (time > machine.times[TIME.SERIAL_SYNC]) {
-        applyClockEdges(machine, countTapEdges(machine, getTap(machine), machine.times[TIME.SERIAL_SYNC], time));
-        machine.times[TIME.SERIAL_SYNC] = time;
+export const syncSerial = (time) => {
+    if (time > times[TIME.SERIAL_SYNC]) {
+        applyClockEdges(countTapEdges(getTap(), times[TIME.SERIAL_SYNC], time));
+        times[TIME.SERIAL_SYNC] = time;
     }
 };
 
-export const scheduleSerial = (machine) => {
-    const edgesLeft = machine.serial[SERIAL.EDGES_LEFT];
-    const endTime = getTapEdgeTime(machine, getTap(machine), machine.times[TIME.SERIAL_SYNC], edgesLeft);
+export const scheduleSerial = () => {
+    const edgesLeft = serial[SERIAL.EDGES_LEFT];
+    const endTime = getTapEdgeTime(getTap(), times[TIME.SERIAL_SYNC], edgesLeft);
 
-    scheduleEvent(machine, EVENT.SERIAL, edgesLeft > 0 ? endTime : NEVER);
+    scheduleEvent(EVENT.SERIAL, edgesLeft > 0 ? endTime : NEVER);
 };
 
-export const handleSerialEvent = (machine, time) => {
-    syncSerial(machine, time);
-    scheduleSerial(machine);
+export const handleSerialEvent = (time) => {
+    syncSerial(time);
+    scheduleSerial();
 };
 
 /** Offers SB to the link peer. A null reply leaves the machine waiting, to ask again later. */
-export const requestPeerReply = (machine) => {
-    const reply = machine.host.linkPeer ? machine.host.linkPeer.exchange(machine.io[IO.SB]) : OPEN_BUS;
+export const requestPeerReply = () => {
+    const reply = machine.host.exchangeWithPeer ? machine.host.exchangeWithPeer(io[IO.SB]) : OPEN_BUS;
 
-    machine.serial[SERIAL.IS_WAITING] = reply === null ? 1 : 0;
-    machine.serial[SERIAL.INCOMING] = (reply ?? OPEN_BUS) & 0xff;
+    serial[SERIAL.IS_WAITING] = reply === null ? 1 : 0;
+    serial[SERIAL.INCOMING] = (reply ?? OPEN_BUS) & 0xff;
     interruptExecution();
 };
 
-export const writeSerialControl = (machine, value, time) => {
-    syncSerial(machine, time);
-    machine.io[IO.SC] = value | SC.UNUSED_BITS | (machine.isColorMode ? 0 : SC.FAST_CLOCK);
+export const writeSerialControl = (value, time) => {
+    syncSerial(time);
+    io[IO.SC] = value | SC.UNUSED_BITS | (machine.isColorMode ? 0 : SC.FAST_CLOCK);
 
-    const isClocking = getTransferBits(machine) === (SC.TRANSFER | SC.INTERNAL_CLOCK);
+    const isClocking = getTransferBits() === (SC.TRANSFER | SC.INTERNAL_CLOCK);
 
-    machine.serial[SERIAL.EDGES_LEFT] = isClocking ? EDGES_PER_BYTE : 0;
-    scheduleSerial(machine);
+    serial[SERIAL.EDGES_LEFT] = isClocking ? EDGES_PER_BYTE : 0;
+    scheduleSerial();
 
     if (isClocking) {
-        requestPeerReply(machine);
+        requestPeerReply();
     }
 };
 
 /** Call just before the divider is cleared, which is a falling edge for a tap that is high. */
-export const clockSerialOnDividerReset = (machine, time) => {
-    syncSerial(machine, time);
-    applyClockEdges(machine, isTapHigh(machine, getTap(machine), time) ? 1 : 0);
+export const clockSerialOnDividerReset = (time) => {
+    syncSerial(time);
+    applyClockEdges(isTapHigh(getTap(), time) ? 1 : 0);
 };
 
-export const isAwaitingExternalClock = (machine) => getTransferBits(machine) === SC.TRANSFER;
+export const isAwaitingExternalClock = () => getTransferBits() === SC.TRANSFER;
 
 /** Clocks `value` in from the other side of the cable, and returns the byte that is shifted out. */
-export const exchangeWithExternalClock = (machine, value) => {
-    if (!isAwaitingExternalClock(machine)) {
+export const exchangeWithExternalClock = (value) => {
+    if (!isAwaitingExternalClock()) {
         return OPEN_BUS;
     }
 
-    const outgoing = machine.io[IO.SB];
+    const outgoing = io[IO.SB];
 
-    machine.io[IO.SB] = value;
-    completeTransfer(machine);
+    io[IO.SB] = value;
+    completeTransfer();
 
     return outgoing;
 };

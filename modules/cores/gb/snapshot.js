@@ -1,5 +1,6 @@
+import {machine} from './activeMachine.js';
 import * as TIME from './fields/time.js';
-import {refreshDerivedState} from './machine.js';
+import {loadWorkingParts, storeWorkingParts} from './machine.js';
 import {MIN_TIMESTAMP} from './scheduler.js';
 import {NEVER} from './timing.js';
 
@@ -28,13 +29,19 @@ const validateScalars = ({events, oamDma, serial, times, video}, snapshot) => {
     assertRange(serial, 0, MAX_COUNTER, false);
 };
 
+export const saveSnapshot = (target) => {
+    storeWorkingParts();
+
+    return machine.state.createSnapshot(target);
+};
+
 /** Throws before changing anything if `snapshot` is not a valid state of this machine. */
-export const loadSnapshot = (machine, snapshot) => {
+export const loadSnapshot = (snapshot) => {
     machine.state.validateSnapshot(snapshot);
-    validateScalars(machine, snapshot);
+    validateScalars(machine.state.views, snapshot);
     machine.state.restoreSnapshot(snapshot);
     machine.isOutputOpen = false;
     machine.hasSaveChanged = false;
     machine.screen.writeCount = 0;
-    refreshDerivedState(machine);
+    loadWorkingParts();
 };

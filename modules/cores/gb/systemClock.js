@@ -1,3 +1,4 @@
+import {io, machine, times} from './activeMachine.js';
 import * as IO from './constants/io.js';
 import * as KEY1 from './constants/key1.js';
 import * as TIME from './fields/time.js';
@@ -6,31 +7,31 @@ import {clockTimerOnDividerReset, scheduleTimer} from './timer.js';
 import {COLOR_TIMING, DOUBLE_SPEED_TIMING, MONOCHROME_TIMING, convertToDots} from './timing.js';
 import {delayVideo} from './video/control.js';
 
-export const isDoubleSpeed = ({io}) => (io[IO.KEY1] & KEY1.DOUBLE_SPEED) !== 0;
+export const isDoubleSpeed = () => (io[IO.KEY1] & KEY1.DOUBLE_SPEED) !== 0;
 
-export const selectTiming = (machine) => {
+export const selectTiming = () => {
     const normalTiming = machine.isColor ? COLOR_TIMING : MONOCHROME_TIMING;
 
-    machine.timing = isDoubleSpeed(machine) ? DOUBLE_SPEED_TIMING : normalTiming;
+    machine.timing = isDoubleSpeed() ? DOUBLE_SPEED_TIMING : normalTiming;
 };
 
-const restartDivider = (machine, time, isStop) => {
-    clockTimerOnDividerReset(machine, time, isStop);
-    clockSerialOnDividerReset(machine, time);
-    machine.times[TIME.DIVIDER_RESET] = time;
-    selectTiming(machine);
-    scheduleTimer(machine);
-    scheduleSerial(machine);
+const restartDivider = (time, isStop) => {
+    clockTimerOnDividerReset(time, isStop);
+    clockSerialOnDividerReset(time);
+    times[TIME.DIVIDER_RESET] = time;
+    selectTiming();
+    scheduleTimer();
+    scheduleSerial();
 };
 
-export const resetDivider = (machine, time) => {
-    restartDivider(machine, time, false);
+export const resetDivider = (time) => {
+    restartDivider(time, false);
     machine.sound.resetDivider(convertToDots(time));
 };
 
-export const switchSpeed = (machine, time) => {
-    machine.io[IO.KEY1] = (machine.io[IO.KEY1] ^ KEY1.DOUBLE_SPEED) & ~KEY1.SWITCH_ARMED;
-    restartDivider(machine, time, true);
-    machine.sound.switchSpeed(convertToDots(time), isDoubleSpeed(machine));
-    delayVideo(machine, machine.timing.speedSwitchVideoShift);
+export const switchSpeed = (time) => {
+    io[IO.KEY1] = (io[IO.KEY1] ^ KEY1.DOUBLE_SPEED) & ~KEY1.SWITCH_ARMED;
+    restartDivider(time, true);
+    machine.sound.switchSpeed(convertToDots(time), isDoubleSpeed());
+    delayVideo(machine.timing.speedSwitchVideoShift);
 };

@@ -2,6 +2,26 @@ import {loadProgram, runProgram} from './harness.js';
 
 const TIMER_PENDING = 'ld a, 4 / ldh [rIE], a / ldh [rIF], a';
 
+describe('memory boundaries', () => {
+    test.each([
+        ['across two banks of work RAM', 0xd001],
+        ['across work RAM and its echo', 0xe001],
+        ['at the start of high RAM', 0xff82],
+        ['at the end of high RAM', 0xffff],
+        ['across high RAM and IE', 0x0000],
+    ])('a word is pushed and popped %s', (name, stackPointer) => {
+        const source = `ld a, 3 / ldh [$FF70], a / ld sp, ${stackPointer} / ld bc, $1234 / push bc / pop de / ld a, [${(stackPointer - 1) & 0xffff}]`;
+
+        expect(runProgram(source, {system: 'gbc'})).toMatchObject({a: 0x12, d: 0x12, e: 0x34});
+    });
+
+    test('execution continues from the first bank of work RAM into the mapped one', () => {
+        const storeIncrementAndReturn = 'ld hl, $D000 / ld [hl], $04 / inc hl / ld [hl], $C9';
+
+        expect(runProgram(`ld a, 3 / ldh [$FF70], a / ${storeIncrementAndReturn} / ld b, 6 / call $CFF0`, {system: 'gbc'}).b).toBe(7);
+    });
+});
+
 describe('instructions', () => {
     test.each([
         ['ld a, $0F / add $01', {a: 0x10, f: 0x20}],

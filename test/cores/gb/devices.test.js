@@ -1,3 +1,4 @@
+import {workRam} from '../../../modules/cores/gb/activeMachine.js';
 import * as INTERRUPT from '../../../modules/cores/gb/constants/interrupt.js';
 import {createBusDriver, loadProgram, runProgram} from './harness.js';
 
@@ -39,7 +40,7 @@ describe('OAM DMA', () => {
     const startTransfer = () => {
         const bus = createBusDriver();
 
-        bus.machine.workRam.set(Array.from({length: 160}, (_, index) => index + 1));
+        workRam.set(Array.from({length: 160}, (_, index) => index + 1));
         bus.writeRegisters({LCDC: 0, DMA: 0xc0});
 
         return bus;

@@ -1,4 +1,5 @@
 import {buildGbRom} from '../../../dev/cartridges/gb/rom.js';
+import {machine} from '../../../modules/cores/gb/activeMachine.js';
 import {readBus, writeBus} from '../../../modules/cores/gb/bus/bus.js';
 import {createCartridge} from '../../../modules/cores/gb/cartridge/cartridge.js';
 import {HEADER} from '../../../modules/cores/gb/cartridge/header.js';
@@ -6,7 +7,7 @@ import * as ADDRESS from '../../../modules/cores/gb/constants/address.js';
 import * as IO from '../../../modules/cores/gb/constants/io.js';
 import {runEventsBefore} from '../../../modules/cores/gb/events.js';
 import {createGbCore} from '../../../modules/cores/gb/index.js';
-import {createMachine} from '../../../modules/cores/gb/machine.js';
+import {activateMachine, createMachineContext} from '../../../modules/cores/gb/machine.js';
 import {powerOn} from '../../../modules/cores/gb/postBoot.js';
 
 export const BANK_BYTE_LENGTH = 0x4000;
@@ -54,20 +55,19 @@ export const createBankedRom = ({type = 0, bankCount = 2, ramSizeCode = 0, isCol
     return rom;
 };
 
-/** Drives a machine's bus in the place of its processor. A target is an address or a register name, and each access takes a cycle. */
+/** Activates a new machine, and drives its bus in the place of its processor. A target is an address or a register name, and each access takes a cycle. */
 export const createBusDriver = ({system = 'gb', cameraFrame, rom, ...romOptions} = {}) => {
     const cartridge = createCartridge(rom ?? createBankedRom({isColor: system === 'gbc', ...romOptions}));
-    const machine = createMachine(system, cartridge, {now: () => 0, cameraFrame});
     const getAddress = (target) => (typeof target === 'string' ? ADDRESS.IO + IO[target] : target);
     let time = 0;
 
     const wait = (cycleCount) => {
         time += cycleCount * machine.timing.cycle;
-        runEventsBefore(machine, time);
+        runEventsBefore(time);
     };
 
     const read = (target) => {
-        const value = readBus(machine, getAddress(target), time);
+        const value = readBus(getAddress(target), time);
 
         wait(1);
 
@@ -75,15 +75,16 @@ export const createBusDriver = ({system = 'gb', cameraFrame, rom, ...romOptions}
     };
 
     const write = (target, value) => {
-        writeBus(machine, getAddress(target), value, time);
+        writeBus(getAddress(target), value, time);
         wait(1);
     };
 
     const writeRegisters = (values) => Object.entries(values).forEach(([name, value]) => write(name, value));
 
-    powerOn(machine);
+    activateMachine(createMachineContext(system, cartridge, {now: () => 0, cameraFrame}));
+    powerOn();
 
-    return {machine, read, write, writeRegisters, wait};
+    return {read, write, writeRegisters, wait};
 };
 
 export const findFirstDifference = (actual, expected) => actual.findIndex((value, index) => value !== expected[index]);

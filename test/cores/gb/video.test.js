@@ -1,3 +1,4 @@
+import {io, machine, oam, paletteRam, video} from '../../../modules/cores/gb/activeMachine.js';
 import * as ATTRIBUTE from '../../../modules/cores/gb/constants/attribute.js';
 import * as INTERRUPT from '../../../modules/cores/gb/constants/interrupt.js';
 import * as IO from '../../../modules/cores/gb/constants/io.js';
@@ -31,10 +32,10 @@ describe('line timing', () => {
         ['fine scroll', {SCX: 5}, [], 44],
         ['the window', {LCDC: 0xb1, WX: 50}, [], 44],
         ['an object on a tile boundary', {LCDC: 0x93}, [16, 8], 45],
-    ])('mode 3 with %s', (name, registers, oam, cycleCount) => {
+    ])('mode 3 with %s', (name, registers, objectBytes, cycleCount) => {
         const bus = createBusDriver();
 
-        bus.machine.oam.set(oam);
+        oam.set(objectBytes);
         bus.writeRegisters(registers);
         waitForMode(bus, 3);
         expect(waitForMode(bus, 0)).toBe(cycleCount);
@@ -80,13 +81,13 @@ describe('picture', () => {
     test('a palette write during the transfer splits the line', () => {
         const bus = createBusDriver();
 
-        bus.machine.isDrawing = true;
+        machine.isDrawing = true;
         waitForMode(bus, 3);
         bus.wait(20);
         bus.write('BGP', 0xff);
         bus.wait(144 * LINE_CYCLES);
 
-        const {frontPixels} = bus.machine.screen;
+        const {frontPixels} = machine.screen;
 
         expect([frontPixels[60], frontPixels[100], frontPixels[160 + 60]]).toEqual([WHITE, BLACK, BLACK]);
     });
@@ -100,21 +101,21 @@ describe('picture', () => {
     test('a monochrome game ignores the bank bit of an object', () => {
         const bus = createBusDriver();
 
-        bus.machine.isDrawing = true;
-        bus.machine.videoRam.fill(0xff, 0x0800, 0x0810);
-        bus.machine.oam.set([16, 8, 0x80, ATTRIBUTE.BANK]);
+        machine.isDrawing = true;
+        machine.videoRam.fill(0xff, 0x0800, 0x0810);
+        oam.set([16, 8, 0x80, ATTRIBUTE.BANK]);
         bus.write('LCDC', 0x93);
         bus.wait(154 * LINE_CYCLES);
-        expect(bus.machine.screen.frontPixels[0]).toBe(BLACK);
+        expect(machine.screen.frontPixels[0]).toBe(BLACK);
     });
 
     test('color hardware tints a monochrome game', () => {
         const bus = createBusDriver({system: 'gbc', isColor: false});
 
-        bus.machine.isDrawing = true;
+        machine.isDrawing = true;
         bus.write('BGP', 0x55);
         bus.wait(154 * LINE_CYCLES);
-        expect(bus.machine.screen.frontPixels[0]).toBe(0x1bef);
+        expect(machine.screen.frontPixels[0]).toBe(0x1bef);
     });
 
     test.each([
@@ -125,10 +126,10 @@ describe('picture', () => {
         const nextInteger = createRandomSource(1);
 
         for (let scene = 0; scene < 4; scene++) {
-            const {machine} = createBusDriver({system, isColor});
-            const {io, screen, video} = machine;
+            createBusDriver({system, isColor});
+            const {screen} = machine;
 
-            [machine.videoRam, machine.oam, machine.paletteRam, io.subarray(IO.BGP, IO.WY)].forEach((bytes) => fillRandomly(bytes, nextInteger));
+            [machine.videoRam, oam, paletteRam, io.subarray(IO.BGP, IO.WY)].forEach((bytes) => fillRandomly(bytes, nextInteger));
 
             for (let line = 0; line < 144; line++) {
                 const getPixels = () => screen.backPixels.slice(line * 160, (line + 1) * 160);
@@ -137,15 +138,15 @@ describe('picture', () => {
                     [IO.SCX, IO.SCY, IO.WX, IO.LCDC].forEach((port) => io.set([nextInteger(256)], port));
                     io[IO.LCDC] |= LCDC.ENABLE;
                     io[IO.WY] = line;
-                    startLine(machine, line);
+                    startLine(line);
                     video[VIDEO.WINDOW_ROW] = nextInteger(144);
-                } while (hasWindowEdgeCase(machine) || hasBackgroundDelayGlitch(machine));
+                } while (hasWindowEdgeCase() || hasBackgroundDelayGlitch());
 
-                drawLine(machine);
+                drawLine();
 
-                const [wholeLine, transferEnd] = [getPixels(), getTransferEnd(machine)];
+                const [wholeLine, transferEnd] = [getPixels(), getTransferEnd()];
 
-                expect(TRANSFER_START + 2 * runPixelPipeline(machine, true).endDot).toBe(transferEnd);
+                expect(TRANSFER_START + 2 * runPixelPipeline(true).endDot).toBe(transferEnd);
                 expect(findFirstDifference(wholeLine, getPixels())).toBe(-1);
             }
         }

@@ -1,3 +1,4 @@
+import {io, machine, workRam} from '../activeMachine.js';
 import {writeMapperRegister} from '../cartridge/cartridge.js';
 import * as ADDRESS from '../constants/address.js';
 import {OPEN_BUS} from '../constants/memory.js';
@@ -10,59 +11,59 @@ import {readPort, writePort} from './ports.js';
 
 // Here and in every device, `time` is the start of the machine cycle that makes the access.
 
-const isBlockedByDma = (machine, address, time) => {
+const isBlockedByDma = (address, time) => {
     if (!machine.isBusShared) {
         return false;
     }
 
-    limitStableTicks(machine, 0);
-    syncOamDma(machine, time);
+    limitStableTicks(0);
+    syncOamDma(time);
 
-    return hasDmaConflict(machine, address);
+    return hasDmaConflict(address);
 };
 
-export const readBus = (machine, address, time) => {
+export const readBus = (address, time) => {
     if (address >= ADDRESS.IO) {
-        return address >= ADDRESS.HIGH_RAM ? machine.io[address & 0xff] : readPort(machine, address & 0xff, time);
+        return address >= ADDRESS.HIGH_RAM ? io[address & 0xff] : readPort(address & 0xff, time);
     }
 
-    if (isBlockedByDma(machine, address, time)) {
-        return readDuringDma(machine, address, time);
+    if (isBlockedByDma(address, time)) {
+        return readDuringDma(address, time);
     }
 
     if (address >= ADDRESS.OAM) {
-        return readOam(machine, address & 0xff, time);
+        return readOam(address & 0xff, time);
     }
 
-    if (address >= ADDRESS.VIDEO_RAM && address < ADDRESS.CARTRIDGE_RAM && !isVideoRamReadable(machine, time)) {
+    if (address >= ADDRESS.VIDEO_RAM && address < ADDRESS.CARTRIDGE_RAM && !isVideoRamReadable(time)) {
         return OPEN_BUS;
     }
 
-    return readMemory(machine, address, time);
+    return readMemory(address, time);
 };
 
-export const readBusWhileStepping = (machine, address, time) => {
+export const readBusWhileStepping = (address, time) => {
     if (address >= ADDRESS.OAM && address < ADDRESS.IO) {
-        corruptOamBySteppedRead(machine, time);
+        corruptOamBySteppedRead(time);
     }
 
-    return readBus(machine, address, time);
+    return readBus(address, time);
 };
 
-export const writeBus = (machine, address, value, time) => {
+export const writeBus = (address, value, time) => {
     if (address >= ADDRESS.IO) {
-        writePort(machine, address & 0xff, value, time);
-    } else if (isBlockedByDma(machine, address, time)) {
-        writeDuringDma(machine, address, value, time);
+        writePort(address & 0xff, value, time);
+    } else if (isBlockedByDma(address, time)) {
+        writeDuringDma(address, value, time);
     } else if (address < ADDRESS.VIDEO_RAM) {
-        writeMapperRegister(machine, address, value, time);
+        writeMapperRegister(address, value, time);
     } else if (address < ADDRESS.CARTRIDGE_RAM) {
-        writeVideoRam(machine, address, value, time);
+        writeVideoRam(address, value, time);
     } else if (address < ADDRESS.WORK_RAM) {
-        machine.cartridge.mapper.writeRam(machine, address, value, time);
+        machine.cartridge.mapper.writeRam(address, value, time);
     } else if (address < ADDRESS.OAM) {
-        machine.workRam[getWorkRamIndex(machine, address)] = value;
+        workRam[getWorkRamIndex(address)] = value;
     } else {
-        writeOam(machine, address & 0xff, value, time);
+        writeOam(address & 0xff, value, time);
     }
 };

@@ -1,6 +1,8 @@
+import {machine, oamDma, romOffsets, times} from '../activeMachine.js';
 import * as ADDRESS from '../constants/address.js';
-import {UNMAPPED} from '../constants/memory.js';
-import {romCacheOffsets, workRamOffsets} from '../cpu/sharedMemory.js';
+import * as DIRECT_INDEX from '../constants/directIndex.js';
+import {HIGH_RAM_PAGE, PAGE_SHIFT, UNMAPPED} from '../constants/memory.js';
+import {readOffsets, writeOffsets} from '../cpu/sharedMemory.js';
 import * as OAM_DMA from '../fields/oamDma.js';
 import * as TIME from '../fields/time.js';
 import {NEVER} from '../timing.js';
@@ -8,40 +10,40 @@ import {getWorkRamIndex} from './memoryMap.js';
 import {cacheRom} from './romCache.js';
 
 // Maintains the page tables through which the interpreter reaches ROM and work RAM without a bus call.
-// They describe the machine that ran last.
 
-const active = {machine: null, romOffset: 0};
+let cachedRomIndex = 0;
+
+const mapRomBank = (firstPage, romOffset) => {
+    const offset = machine.isBusShared ? UNMAPPED : cachedRomIndex + romOffset;
+
+    readOffsets[firstPage] = readOffsets[firstPage + 1] = readOffsets[firstPage + 2] = readOffsets[firstPage + 3] = offset;
+};
 
 /** Call after a ROM bank switch. */
-export const mapRomPages = (machine) => {
-    if (machine === active.machine) {
-        romCacheOffsets[0] = machine.isBusShared ? UNMAPPED : active.romOffset + machine.romOffsets[0];
-        romCacheOffsets[1] = machine.isBusShared ? UNMAPPED : active.romOffset + machine.romOffsets[1];
-    }
+export const mapRomPages = () => {
+    mapRomBank(0, romOffsets[0]);
+    mapRomBank(ADDRESS.BANKED_ROM >> PAGE_SHIFT, romOffsets[1]);
+};
+
+const mapRamPage = (page, offset) => {
+    readOffsets[page] = writeOffsets[page] = machine.isBusShared ? UNMAPPED : offset;
 };
 
 /** Call after a work RAM bank switch. */
-export const mapWorkRamPages = (machine) => {
-    if (machine === active.machine) {
-        workRamOffsets[ADDRESS.WORK_RAM >> 12] = machine.isBusShared ? UNMAPPED : -ADDRESS.WORK_RAM;
-        workRamOffsets[ADDRESS.BANKED_WORK_RAM >> 12] = machine.isBusShared
-            ? UNMAPPED
-            : getWorkRamIndex(machine, ADDRESS.BANKED_WORK_RAM) - ADDRESS.BANKED_WORK_RAM;
-    }
+export const mapWorkRamPages = () => {
+    mapRamPage(ADDRESS.WORK_RAM >> PAGE_SHIFT, -ADDRESS.WORK_RAM);
+    mapRamPage(ADDRESS.BANKED_WORK_RAM >> PAGE_SHIFT, getWorkRamIndex(ADDRESS.BANKED_WORK_RAM) - ADDRESS.BANKED_WORK_RAM);
 };
 
 /** Opens the direct paths, or closes them while OAM DMA can cause bus conflicts. */
-export const updateDirectAccess = (machine) => {
-    machine.isBusShared = machine.oamDma[OAM_DMA.IS_ACTIVE] === 1 || machine.times[TIME.OAM_DMA_START] !== NEVER;
-    mapRomPages(machine);
-    mapWorkRamPages(machine);
+export const updateDirectAccess = () => {
+    machine.isBusShared = oamDma[OAM_DMA.IS_ACTIVE] === 1 || times[TIME.OAM_DMA_START] !== NEVER;
+    mapRamPage(HIGH_RAM_PAGE, DIRECT_INDEX.IO - ADDRESS.IO);
+    mapRomPages();
+    mapWorkRamPages();
 };
 
-/** Points the page tables at `machine`. Call it before the machine runs. */
-export const activateMachine = (machine) => {
-    if (machine !== active.machine) {
-        active.machine = machine;
-        active.romOffset = cacheRom(machine.rom);
-        updateDirectAccess(machine);
-    }
+/** Call after `machine.rom` is replaced, before mapping its pages. */
+export const selectRom = () => {
+    cachedRomIndex = cacheRom(machine.rom);
 };

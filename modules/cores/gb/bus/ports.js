@@ -1,3 +1,4 @@
+import {io, machine} from '../activeMachine.js';
 import * as INTERRUPT from '../constants/interrupt.js';
 import * as IO from '../constants/io.js';
 import * as KEY1 from '../constants/key1.js';
@@ -21,7 +22,7 @@ import {mapWorkRamPages} from './directAccess.js';
 
 // A port is `{read(machine, time, port), write(machine, value, time, port)}`.
 
-const readStored = (machine, time, port) => machine.io[port];
+const readStored = (time, port) => io[port];
 
 const readOpenBus = () => OPEN_BUS;
 
@@ -30,56 +31,56 @@ const ignoreWrite = () => {};
 const definePort = (write, read = readStored) => ({read, write});
 
 const defineStoredPort = (writableBits) =>
-    definePort(({io}, value, time, port) => {
+    definePort((value, time, port) => {
         io[port] = (io[port] & ~writableBits) | (value & writableBits);
     });
 
 /** For a value that changes with no event, so that a loop which reads it is never skipped. */
 const defineVolatilePort = (write, read) =>
-    definePort(write, (machine, time, port) => {
-        limitStableTicks(machine, 0);
+    definePort(write, (time, port) => {
+        limitStableTicks(0);
 
-        return read(machine, time, port);
+        return read(time, port);
     });
 
-const readSound = (machine, time, port) => machine.sound.readRegister(port, convertToDots(time));
+const readSound = (time, port) => machine.sound.readRegister(port, convertToDots(time));
 
-const writeSound = (machine, value, time, port) => machine.sound.writeRegister(port, value, convertToDots(time));
+const writeSound = (value, time, port) => machine.sound.writeRegister(port, value, convertToDots(time));
 
-const readSerial = (machine, time, port) => {
-    syncSerial(machine, time);
+const readSerial = (time, port) => {
+    syncSerial(time);
 
-    return machine.io[port];
+    return io[port];
 };
 
-const writeSerialData = (machine, value, time) => {
-    syncSerial(machine, time);
-    machine.io[IO.SB] = value;
+const writeSerialData = (value, time) => {
+    syncSerial(time);
+    io[IO.SB] = value;
 };
 
-const readInterruptFlags = (machine, time) => {
-    runEventsBefore(machine, time + machine.timing.interruptSample);
+const readInterruptFlags = (time) => {
+    runEventsBefore(time + machine.timing.interruptSample);
 
-    return machine.io[IO.IF];
+    return io[IO.IF];
 };
 
-const writeInterruptFlags = (machine, value, time) => {
-    runEventsBefore(machine, time + machine.timing.flagWrite);
-    machine.io[IO.IF] = value | ~INTERRUPT.ALL;
+const writeInterruptFlags = (value, time) => {
+    runEventsBefore(time + machine.timing.flagWrite);
+    io[IO.IF] = value | ~INTERRUPT.ALL;
     interruptExecution();
 };
 
-const writeInterruptEnable = (machine, value) => {
-    machine.io[IO.IE] = value;
+const writeInterruptEnable = (value) => {
+    io[IO.IE] = value;
     interruptExecution();
 };
 
 /** The byte that OAM DMA copies in this cycle still comes from the old bank. */
 const defineBankPort = (bankBits) =>
-    definePort((machine, value, time, port) => {
-        syncOamDma(machine, time + machine.timing.cycle);
-        machine.io[port] = value | ~bankBits;
-        mapWorkRamPages(machine);
+    definePort((value, time, port) => {
+        syncOamDma(time + machine.timing.cycle);
+        io[port] = value | ~bankBits;
+        mapWorkRamPages();
     });
 
 const defineRange = (start, end, port) => Object.fromEntries(Array.from({length: end - start}, (_, index) => [start + index, port]));
@@ -91,7 +92,7 @@ const MONOCHROME_PORTS = {
     [IO.JOYP]: definePort(writeJoypad),
     [IO.SB]: defineVolatilePort(writeSerialData, readSerial),
     [IO.SC]: defineVolatilePort(writeSerialControl, readSerial),
-    [IO.DIV]: defineVolatilePort((machine, value, time) => resetDivider(machine, time), readDivider),
+    [IO.DIV]: defineVolatilePort((value, time) => resetDivider(time), readDivider),
     [IO.TIMA]: defineVolatilePort(writeTimerCounter, readTimerCounter),
     [IO.TMA]: definePort(writeTimerModulo),
     [IO.TAC]: definePort(writeTimerControl),
@@ -145,24 +146,30 @@ export const listPorts = (isColor, isColorMode) => {
     return Object.values(isColor ? colorPorts : MONOCHROME_PORTS);
 };
 
-export const readPort = (machine, port, time) => {
-    syncOamDma(machine, time);
+export const readPort = (port, time) => {
+    syncOamDma(time);
 
     // Games poll these two, and a direct call is much cheaper than one through the table.
     if (port === IO.STAT) {
-        return readStatus(machine, time);
+        return readStatus(time);
     }
 
     if (port === IO.LY) {
-        return readLine(machine, time);
+        return readLine(time);
     }
 
     const {read} = machine.ports[port];
 
-    return read === readStored ? machine.io[port] : read(machine, time, port);
+    return read === readStored ? io[port] : read(time, port);
 };
 
-export const writePort = (machine, port, value, time) => {
-    syncOamDma(machine, time);
-    machine.ports[port].write(machine, value, time, port);
+export const writePort = (port, value, time) => {
+    syncOamDma(time);
+
+    // Raster effects write these two thousands of times a frame.
+    if (port === IO.SCY || port === IO.SCX) {
+        writeDrawingRegister(value, time, port);
+    } else {
+        machine.ports[port].write(value, time, port);
+    }
 };

@@ -1,22 +1,23 @@
+import * as DIRECT_INDEX from '../constants/directIndex.js';
 import {MAX_ROM_BYTE_LENGTH} from '../constants/memory.js';
-import {romCache} from '../cpu/sharedMemory.js';
+import {directMemory} from '../cpu/sharedMemory.js';
 
-// The interpreter reads ROM from copies in `romCache`.
+// The interpreter reads ROM from copies in `directMemory`.
 
 let offsetsByRom = new WeakMap();
-let usedByteLength = 0;
+let usedByteLength = DIRECT_INDEX.ROM_CACHE;
 
 /** Returns the offset of `rom` in the cache, copying it there first if needed. A ROM that does not fit evicts all others. */
 export const cacheRom = (rom) => {
     if (!offsetsByRom.has(rom)) {
         const bytes = rom.subarray(0, MAX_ROM_BYTE_LENGTH);
 
-        if (usedByteLength + bytes.length > romCache.length) {
+        if (usedByteLength + bytes.length > directMemory.length) {
             offsetsByRom = new WeakMap();
-            usedByteLength = 0;
+            usedByteLength = DIRECT_INDEX.ROM_CACHE;
         }
 
-        romCache.set(bytes, usedByteLength);
+        directMemory.set(bytes, usedByteLength);
         offsetsByRom.set(rom, usedByteLength);
         usedByteLength += bytes.length;
     }
@@ -27,6 +28,6 @@ export const cacheRom = (rom) => {
 /** Call after changing `byteLength` bytes of `rom` at `offset`. */
 export const refreshCachedRom = (rom, offset, byteLength) => {
     if (offsetsByRom.has(rom) && offset < MAX_ROM_BYTE_LENGTH) {
-        romCache.set(rom.subarray(offset, Math.min(offset + byteLength, MAX_ROM_BYTE_LENGTH)), offsetsByRom.get(rom) + offset);
+        directMemory.set(rom.subarray(offset, Math.min(offset + byteLength, MAX_ROM_BYTE_LENGTH)), offsetsByRom.get(rom) + offset);
     }
 };

@@ -1,3 +1,4 @@
+import {machine, mapper} from '../activeMachine.js';
 import * as ADDRESS from '../constants/address.js';
 import {OPEN_BUS, RAM_BANK_BYTE_LENGTH} from '../constants/memory.js';
 import * as MAPPER from '../fields/mapper.js';
@@ -7,30 +8,30 @@ export const RAM_ENABLE_KEY = 0x0a;
 /** Most mappers decode the top address bits into these four registers. */
 export const MAPPER_REGISTERS = [MAPPER.RAM_ACCESS, MAPPER.ROM_BANK, MAPPER.RAM_BANK, MAPPER.MODE];
 
-export const isRamEnabled = ({mapper}) => (mapper[MAPPER.RAM_ACCESS] & 0x0f) === RAM_ENABLE_KEY;
+export const isRamEnabled = () => (mapper[MAPPER.RAM_ACCESS] & 0x0f) === RAM_ENABLE_KEY;
 
 /** Banks past the end of RAM wrap, because their address lines are not connected. */
-export const getRamIndex = (machine, address, bank = machine.cartridge.mapper.getRamBank(machine)) =>
+export const getRamIndex = (address, bank = machine.cartridge.mapper.getRamBank()) =>
     (bank * RAM_BANK_BYTE_LENGTH + address - ADDRESS.CARTRIDGE_RAM) & (machine.cartridgeRam.length - 1);
 
-export const loadRamByte = (machine, index) => (machine.cartridgeRam.length > 0 ? machine.cartridgeRam[index] : OPEN_BUS);
+export const loadRamByte = (index) => (machine.cartridgeRam.length > 0 ? machine.cartridgeRam[index] : OPEN_BUS);
 
-export const storeRamByte = (machine, index, value) => {
+export const storeRamByte = (index, value) => {
     if (machine.cartridgeRam.length > 0 && machine.cartridgeRam[index] !== value) {
         machine.cartridgeRam[index] = value;
         machine.hasSaveChanged = true;
     }
 };
 
-export const readBankedRam = (machine, address) => (isRamEnabled(machine) ? loadRamByte(machine, getRamIndex(machine, address)) : OPEN_BUS);
+export const readBankedRam = (address) => (isRamEnabled() ? loadRamByte(getRamIndex(address)) : OPEN_BUS);
 
-export const writeBankedRam = (machine, address, value) => {
-    if (isRamEnabled(machine)) {
-        storeRamByte(machine, getRamIndex(machine, address), value);
+export const writeBankedRam = (address, value) => {
+    if (isRamEnabled()) {
+        storeRamByte(getRamIndex(address), value);
     }
 };
 
-export const storeRegister = ({mapper}, address, value) => {
+export const storeRegister = (address, value) => {
     mapper[MAPPER_REGISTERS[address >> 13]] = value;
 };
 
@@ -38,8 +39,8 @@ export const storeRegister = ({mapper}, address, value) => {
 export const defineMapper = (overrides) => ({
     writeRegister: storeRegister,
     getLowRomBank: () => 0,
-    getHighRomBank: ({mapper}) => mapper[MAPPER.ROM_BANK],
-    getRamBank: ({mapper}) => mapper[MAPPER.RAM_BANK],
+    getHighRomBank: () => mapper[MAPPER.ROM_BANK],
+    getRamBank: () => mapper[MAPPER.RAM_BANK],
     readRam: readBankedRam,
     writeRam: writeBankedRam,
     clock: null,

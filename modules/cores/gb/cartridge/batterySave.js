@@ -1,3 +1,4 @@
+import {machine} from '../activeMachine.js';
 import {unpackNibbles} from './banks.js';
 import {MBC2, MBC2_CELL_COUNT, MBC2_UNUSED_BITS} from './mbc2.js';
 
@@ -5,14 +6,14 @@ import {MBC2, MBC2_CELL_COUNT, MBC2_UNUSED_BITS} from './mbc2.js';
 const RAM_GRANULARITY = 256;
 
 /** Returns the cartridge's RAM followed by its clock footer, or null if it keeps nothing. */
-export const createBatterySave = (machine) => {
+export const createBatterySave = () => {
     const {cartridge, cartridgeRam} = machine;
 
     if (!cartridge.hasSave) {
         return null;
     }
 
-    const footer = cartridge.hasClock ? cartridge.mapper.clock.createFooter(machine) : [];
+    const footer = cartridge.hasClock ? cartridge.mapper.clock.createFooter() : [];
     const save = new Uint8Array(cartridgeRam.length + footer.length);
 
     save.set(cartridgeRam);
@@ -24,7 +25,7 @@ export const createBatterySave = (machine) => {
 const readMbc2Cells = (save) => (save.length === MBC2_CELL_COUNT / 2 ? unpackNibbles(save) : save).map((cell) => cell | MBC2_UNUSED_BITS);
 
 /** Accepts a save that is shorter or longer than the RAM, with or without a clock footer. */
-export const loadBatterySave = (machine, save) => {
+export const loadBatterySave = (save) => {
     const {cartridge, cartridgeRam} = machine;
     const remainder = save.length % RAM_GRANULARITY;
     const hasFooter = cartridge.hasClock && cartridge.mapper.clock.footerByteLengths.includes(remainder);
@@ -33,6 +34,6 @@ export const loadBatterySave = (machine, save) => {
     cartridgeRam.set((cartridge.mapper === MBC2 ? readMbc2Cells(image) : image).subarray(0, cartridgeRam.length));
 
     if (hasFooter) {
-        cartridge.mapper.clock.loadFooter(machine, save.subarray(image.length));
+        cartridge.mapper.clock.loadFooter(save.subarray(image.length));
     }
 };

@@ -1,4 +1,5 @@
 import {getGbCartridgeType} from '../../../../src/lib/cartridge/gbCartridgeTypes.js';
+import {machine, romOffsets} from '../activeMachine.js';
 import {mapRomPages} from '../bus/directAccess.js';
 import * as ADDRESS from '../constants/address.js';
 import {OPEN_BUS, RAM_BANK_BYTE_LENGTH, ROM_BANK_BYTE_LENGTH} from '../constants/memory.js';
@@ -61,15 +62,15 @@ export const createCartridge = (source, overrides) => {
     return {rom, mapper, ramByteLength, hasClock, hasRumble: type.hasRumble, hasSave: hasClock || (type.hasBattery && ramByteLength > 0)};
 };
 
-export const updateRomOffsets = (machine) => {
-    const {cartridge, rom, romOffsets} = machine;
+export const updateRomOffsets = () => {
+    const {cartridge, rom} = machine;
 
-    romOffsets[0] = (cartridge.mapper.getLowRomBank(machine) * ROM_BANK_BYTE_LENGTH) & (rom.length - 1);
-    romOffsets[1] = ((cartridge.mapper.getHighRomBank(machine) * ROM_BANK_BYTE_LENGTH) & (rom.length - 1)) - ADDRESS.BANKED_ROM;
-    mapRomPages(machine);
+    romOffsets[0] = (cartridge.mapper.getLowRomBank() * ROM_BANK_BYTE_LENGTH) & (rom.length - 1);
+    romOffsets[1] = ((cartridge.mapper.getHighRomBank() * ROM_BANK_BYTE_LENGTH) & (rom.length - 1)) - ADDRESS.BANKED_ROM;
+    mapRomPages();
 };
 
-export const writeMapperRegister = (machine, address, value, time) => {
-    machine.cartridge.mapper.writeRegister(machine, address, value, time);
-    updateRomOffsets(machine);
+export const writeMapperRegister = (address, value, time) => {
+    machine.cartridge.mapper.writeRegister(address, value, time);
+    updateRomOffsets();
 };

@@ -1,3 +1,4 @@
+import {machine, mapper, times} from '../activeMachine.js';
 import * as MAPPER from '../fields/mapper.js';
 import * as TIME from '../fields/time.js';
 import * as WALL_TIME from '../fields/wallTime.js';
@@ -29,8 +30,8 @@ const writeCurrentTime = (memory, minuteCount) => {
 };
 
 /** Brings the time in `memory` up to `time`, and returns the wall time of its last tick. */
-const advanceTime = (machine, memory, time) => {
-    const elapsedMinutes = countElapsedPeriods(machine, time, MINUTE_MILLISECONDS);
+const advanceTime = (memory, time) => {
+    const elapsedMinutes = countElapsedPeriods(time, MINUTE_MILLISECONDS);
     const day = readCounter(memory, LOCATION.CURRENT_TIME + COUNTER_NIBBLES);
 
     writeCurrentTime(memory, day * DAY_MINUTES + readCounter(memory, LOCATION.CURRENT_TIME) + elapsedMinutes);
@@ -38,27 +39,27 @@ const advanceTime = (machine, memory, time) => {
     return machine.wallTimes[WALL_TIME.REFERENCE] + elapsedMinutes * MINUTE_MILLISECONDS;
 };
 
-const executeExtendedCommand = (machine, command, time) => {
-    const {mapper, mapperMemory, wallTimes} = machine;
+const executeExtendedCommand = (command, time) => {
+    const {mapperMemory, wallTimes} = machine;
 
     if (command === EXTENDED_COMMAND.GET_TIME) {
         mapperMemory.copyWithin(LOCATION.TRANSFER, LOCATION.CURRENT_TIME, LOCATION.CURRENT_TIME + TIME_NIBBLES);
     } else if (command === EXTENDED_COMMAND.SET_TIME) {
         mapperMemory.copyWithin(LOCATION.CURRENT_TIME, LOCATION.TRANSFER, LOCATION.TRANSFER + TIME_NIBBLES);
-        wallTimes[WALL_TIME.REFERENCE] = getWallTime(machine, time);
+        wallTimes[WALL_TIME.REFERENCE] = getWallTime(time);
         machine.hasSaveChanged = true;
     } else if (command === EXTENDED_COMMAND.GET_STATUS) {
         mapper[MAPPER.RESPONSE] = 1;
     }
 };
 
-export const executeClockCommand = (machine, time) => {
-    const {mapper, mapperMemory, wallTimes} = machine;
+export const executeClockCommand = (time) => {
+    const {mapperMemory, wallTimes} = machine;
     const command = mapper[MAPPER.COMMAND] >> 4;
     const argument = mapper[MAPPER.COMMAND] & 0x0f;
     const index = mapper[MAPPER.ACCESS_INDEX];
 
-    wallTimes[WALL_TIME.REFERENCE] = advanceTime(machine, mapperMemory, time);
+    wallTimes[WALL_TIME.REFERENCE] = advanceTime(mapperMemory, time);
 
     switch (command) {
         case COMMAND.READ:
@@ -78,7 +79,7 @@ export const executeClockCommand = (machine, time) => {
             mapper[MAPPER.ACCESS_INDEX] = (index & 0x0f) | (argument << 4);
             break;
         case COMMAND.EXTENDED:
-            executeExtendedCommand(machine, argument, time);
+            executeExtendedCommand(argument, time);
             break;
     }
 };
@@ -86,26 +87,26 @@ export const executeClockCommand = (machine, time) => {
 /** The footer is the chip's memory, two nibbles a byte, then the Unix time. The short form has only the time. */
 export const HUC3_CLOCK = {
     footerByteLengths: [FOOTER_BYTE_LENGTH, SHORT_FOOTER.BYTE_LENGTH],
-    createFooter: (machine) => {
+    createFooter: () => {
         const footer = new Uint8Array(FOOTER_BYTE_LENGTH);
         const memory = machine.mapperMemory.slice();
 
-        writeTimestamp(createFooterView(footer), TIMESTAMP_OFFSET, advanceTime(machine, memory, machine.times[TIME.FRAME_START]));
+        writeTimestamp(createFooterView(footer), TIMESTAMP_OFFSET, advanceTime(memory, times[TIME.FRAME_START]));
         memory.forEach((nibble, index) => {
             footer[index >> 1] |= nibble << ((index & 1) * 4);
         });
 
         return footer;
     },
-    loadFooter: (machine, footer) => {
+    loadFooter: (footer) => {
         const view = createFooterView(footer);
 
         if (footer.length === FOOTER_BYTE_LENGTH) {
             machine.mapperMemory.set(unpackNibbles(footer.subarray(0, TIMESTAMP_OFFSET)));
-            loadTimestamp(machine, view, TIMESTAMP_OFFSET);
+            loadTimestamp(view, TIMESTAMP_OFFSET);
         } else {
             writeCurrentTime(machine.mapperMemory, view.getUint16(SHORT_FOOTER.DAY, true) * DAY_MINUTES + view.getUint16(SHORT_FOOTER.MINUTE, true));
-            loadTimestamp(machine, view, SHORT_FOOTER.TIMESTAMP);
+            loadTimestamp(view, SHORT_FOOTER.TIMESTAMP);
         }
     },
 };

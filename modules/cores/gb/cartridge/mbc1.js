@@ -1,16 +1,16 @@
+import {mapper} from '../activeMachine.js';
 import * as MAPPER from '../fields/mapper.js';
 import {defineMapper} from './banks.js';
 
-const getSecondaryBank = ({mapper}) => mapper[MAPPER.RAM_BANK] & 3;
+const getSecondaryBank = () => mapper[MAPPER.RAM_BANK] & 3;
 
 /** In mode 1 the secondary register also banks RAM and the low ROM area. */
-const getModeBank = (machine) => (machine.mapper[MAPPER.MODE] & 1 ? getSecondaryBank(machine) : 0);
+const getModeBank = () => (mapper[MAPPER.MODE] & 1 ? getSecondaryBank() : 0);
 
 const defineMbc1 = (primaryBitCount) =>
     defineMapper({
-        getLowRomBank: (machine) => getModeBank(machine) << primaryBitCount,
-        getHighRomBank: (machine) =>
-            (getSecondaryBank(machine) << primaryBitCount) | ((machine.mapper[MAPPER.ROM_BANK] & 0x1f || 1) & ((1 << primaryBitCount) - 1)),
+        getLowRomBank: () => getModeBank() << primaryBitCount,
+        getHighRomBank: () => (getSecondaryBank() << primaryBitCount) | ((mapper[MAPPER.ROM_BANK] & 0x1f || 1) & ((1 << primaryBitCount) - 1)),
         getRamBank: getModeBank,
     });
 

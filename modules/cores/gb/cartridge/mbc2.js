@@ -1,3 +1,4 @@
+import {mapper} from '../activeMachine.js';
 import * as ADDRESS from '../constants/address.js';
 import * as MAPPER from '../fields/mapper.js';
 import {defineMapper, writeBankedRam} from './banks.js';
@@ -9,11 +10,11 @@ export const MBC2_CELL_COUNT = 512;
 export const MBC2_UNUSED_BITS = 0xf0;
 
 export const MBC2 = defineMapper({
-    writeRegister: ({mapper}, address, value) => {
+    writeRegister: (address, value) => {
         if (address < ADDRESS.BANKED_ROM) {
             mapper[address & ROM_BANK_SELECT ? MAPPER.ROM_BANK : MAPPER.RAM_ACCESS] = value;
         }
     },
-    getHighRomBank: ({mapper}) => mapper[MAPPER.ROM_BANK] & 0x0f || 1,
-    writeRam: (machine, address, value) => writeBankedRam(machine, address, value | MBC2_UNUSED_BITS),
+    getHighRomBank: () => mapper[MAPPER.ROM_BANK] & 0x0f || 1,
+    writeRam: (address, value) => writeBankedRam(address, value | MBC2_UNUSED_BITS),
 });

@@ -1,3 +1,4 @@
+import {machine, times} from '../activeMachine.js';
 import * as TIME from '../fields/time.js';
 import * as WALL_TIME from '../fields/wallTime.js';
 import {SECOND_MILLISECONDS, countElapsedPeriods, createFooterView, getWallTime, loadTimestamp, writeTimestamp} from './wallTime.js';
@@ -37,31 +38,31 @@ const addSeconds = (registers, secondCount) => {
 };
 
 /** Brings `registers` up to `time`, and returns the wall time of their last tick. */
-const advanceRegisters = (machine, registers, time) => {
-    const secondCount = isHalted(registers) ? 0 : countElapsedPeriods(machine, time, SECOND_MILLISECONDS);
+const advanceRegisters = (registers, time) => {
+    const secondCount = isHalted(registers) ? 0 : countElapsedPeriods(time, SECOND_MILLISECONDS);
 
     addSeconds(registers, secondCount);
 
     return machine.wallTimes[WALL_TIME.REFERENCE] + secondCount * SECOND_MILLISECONDS;
 };
 
-const syncClock = (machine, time) => {
-    machine.wallTimes[WALL_TIME.REFERENCE] = advanceRegisters(machine, machine.mapperMemory, time);
+const syncClock = (time) => {
+    machine.wallTimes[WALL_TIME.REFERENCE] = advanceRegisters(machine.mapperMemory, time);
 };
 
-export const latchClock = (machine, time) => {
-    syncClock(machine, time);
+export const latchClock = (time) => {
+    syncClock(time);
     machine.mapperMemory.copyWithin(CLOCK_REGISTER_COUNT, 0, CLOCK_REGISTER_COUNT);
 };
 
-export const readClockRegister = ({mapperMemory}, index) => mapperMemory[CLOCK_REGISTER_COUNT + index];
+export const readClockRegister = (index) => machine.mapperMemory[CLOCK_REGISTER_COUNT + index];
 
 /** A halt keeps the fraction of the current second, and a write to the seconds clears it. */
-export const writeClockRegister = (machine, index, value, time) => {
+export const writeClockRegister = (index, value, time) => {
     const {mapperMemory, wallTimes} = machine;
-    const wallTime = getWallTime(machine, time);
+    const wallTime = getWallTime(time);
 
-    syncClock(machine, time);
+    syncClock(time);
 
     if (index === SECONDS) {
         wallTimes[WALL_TIME.REFERENCE] = wallTime;
@@ -77,22 +78,22 @@ export const writeClockRegister = (machine, index, value, time) => {
 /** The common footer: ten 32-bit registers, then the Unix time in 64 or 32 bits. */
 export const MBC3_CLOCK = {
     footerByteLengths: [FOOTER_BYTE_LENGTH, SHORT_FOOTER_BYTE_LENGTH],
-    createFooter: (machine) => {
+    createFooter: () => {
         const footer = new Uint8Array(FOOTER_BYTE_LENGTH);
         const view = createFooterView(footer);
         const registers = machine.mapperMemory.slice(0, 2 * CLOCK_REGISTER_COUNT);
 
-        writeTimestamp(view, TIMESTAMP_OFFSET, advanceRegisters(machine, registers, machine.times[TIME.FRAME_START]));
+        writeTimestamp(view, TIMESTAMP_OFFSET, advanceRegisters(registers, times[TIME.FRAME_START]));
         registers.forEach((value, index) => view.setUint32(index * 4, value, true));
 
         return footer;
     },
-    loadFooter: (machine, footer) => {
+    loadFooter: (footer) => {
         for (let index = 0; index < 2 * CLOCK_REGISTER_COUNT; index++) {
             machine.mapperMemory[index] = footer[index * 4] & REGISTER_MASKS[index % CLOCK_REGISTER_COUNT];
         }
 
-        loadTimestamp(machine, createFooterView(footer), TIMESTAMP_OFFSET);
+        loadTimestamp(createFooterView(footer), TIMESTAMP_OFFSET);
         machine.wallTimes[WALL_TIME.HALT_START] = machine.wallTimes[WALL_TIME.REFERENCE];
     },
 };

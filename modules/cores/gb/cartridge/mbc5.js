@@ -1,3 +1,4 @@
+import {machine, mapper} from '../activeMachine.js';
 import * as MAPPER from '../fields/mapper.js';
 import {MAPPER_REGISTERS, defineMapper} from './banks.js';
 
@@ -5,8 +6,7 @@ const HIGH_BANK_BIT_SELECT = 0x1000;
 const MOTOR = 0x08;
 
 export const MBC5 = defineMapper({
-    writeRegister: (machine, address, value) => {
-        const {mapper} = machine;
+    writeRegister: (address, value) => {
         const register = MAPPER_REGISTERS[address >> 13];
 
         if (register === MAPPER.ROM_BANK) {

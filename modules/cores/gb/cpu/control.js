@@ -1,3 +1,4 @@
+import {cpu, io, machine, pairs, serial, times, vramDma, workRam} from '../activeMachine.js';
 import {writeBus} from '../bus/bus.js';
 import * as CPU_MODE from '../constants/cpuMode.js';
 import * as IO from '../constants/io.js';
@@ -9,40 +10,42 @@ import * as SERIAL from '../fields/serial.js';
 import * as TIME from '../fields/time.js';
 import * as VRAM_DMA from '../fields/vramDma.js';
 import {getPendingInterrupts} from '../interrupts.js';
+import {createBusPaths} from './busPaths.js';
 import {interpret} from './interpreter.js';
 import {prefetchOpcode, stepLowPowerMode} from './lowPower.js';
-import {deadline, workRamOffsets} from './sharedMemory.js';
+import {deadline, writeOffsets} from './sharedMemory.js';
 
 const FIRST_VECTOR = 0x40;
 const VECTOR_BYTE_LENGTH = 8;
+const BUS_PATHS = createBusPaths();
 
-const pushByte = (machine, value, time) => {
-    const address = (machine.pairs[PAIR.SP] - 1) & 0xffff;
-    const workRamIndex = address + workRamOffsets[address >> 12];
+const pushByte = (value, time) => {
+    const address = (pairs[PAIR.SP] - 1) & 0xffff;
+    const workRamIndex = address + writeOffsets[address >> 12];
 
-    machine.pairs[PAIR.SP] = address;
+    pairs[PAIR.SP] = address;
 
     if (workRamIndex >= 0) {
-        machine.workRam[workRamIndex] = value;
+        workRam[workRamIndex] = value;
     } else {
-        writeBus(machine, address, value, time);
+        writeBus(address, value, time);
     }
 };
 
 /** Takes five cycles. The vector is chosen between the two pushes, so a push onto IE can cancel it and jump to 0. */
-const dispatchInterrupt = (machine) => {
-    const {cpu, pairs, times, timing} = machine;
+const dispatchInterrupt = () => {
+    const {timing} = machine;
     const lowPushTime = times[TIME.NOW] + 4 * timing.cycle;
 
-    pushByte(machine, pairs[PAIR.PC] >> 8, lowPushTime - timing.cycle);
-    runEventsBefore(machine, lowPushTime + timing.interruptSample);
+    pushByte(pairs[PAIR.PC] >> 8, lowPushTime - timing.cycle);
+    runEventsBefore(lowPushTime + timing.interruptSample);
 
-    const pending = getPendingInterrupts(machine);
+    const pending = getPendingInterrupts();
     const interrupt = pending & -pending;
 
-    pushByte(machine, pairs[PAIR.PC] & 0xff, lowPushTime);
-    runEventsBefore(machine, lowPushTime + timing.acknowledge);
-    machine.io[IO.IF] &= ~interrupt;
+    pushByte(pairs[PAIR.PC] & 0xff, lowPushTime);
+    runEventsBefore(lowPushTime + timing.acknowledge);
+    io[IO.IF] &= ~interrupt;
     pairs[PAIR.PC] = interrupt === 0 ? 0 : FIRST_VECTOR + (31 - Math.clz32(interrupt)) * VECTOR_BYTE_LENGTH;
     cpu[CPU.IME] = 0;
     cpu[CPU.IS_ENABLE_PENDING] = 0;
@@ -50,9 +53,7 @@ const dispatchInterrupt = (machine) => {
     times[TIME.NOW] = lowPushTime + timing.cycle;
 };
 
-const runInstructions = (machine, endTime) => {
-    const {cpu} = machine;
-
+const runInstructions = (endTime) => {
     deadline[0] = Math.min(endTime, machine.nextEventTime - machine.timing.interruptSample + 1);
 
     // EI lets one more instruction run before an interrupt can be taken.
@@ -60,32 +61,30 @@ const runInstructions = (machine, endTime) => {
         cpu[CPU.IS_ENABLE_PENDING] = 0;
         cpu[CPU.IME] = 1;
 
-        if (getPendingInterrupts(machine) !== 0) {
-            deadline[0] = machine.times[TIME.NOW];
+        if (getPendingInterrupts() !== 0) {
+            deadline[0] = times[TIME.NOW];
         }
     }
 
-    interpret(machine, machine.interpreterCalls);
+    interpret(BUS_PATHS, machine.timing.cycle);
 };
 
 /** Runs to the first instruction boundary at or after `endTime`, the end of the frame, or a wait for the link peer. */
-export const runCpu = (machine, endTime) => {
-    const {cpu, serial, times, vramDma} = machine;
-
+export const runCpu = (endTime) => {
     while (times[TIME.NOW] < endTime && !machine.hasFrameEnded && !serial[SERIAL.IS_WAITING]) {
         const sampleTime = times[TIME.NOW] + machine.timing.interruptSample;
 
         if (cpu[CPU.MODE] !== CPU_MODE.RUNNING) {
-            stepLowPowerMode(machine, endTime);
+            stepLowPowerMode(endTime);
         } else if (machine.nextEventTime < sampleTime) {
-            runEventsBefore(machine, sampleTime);
+            runEventsBefore(sampleTime);
         } else if (vramDma[VRAM_DMA.IS_REQUESTED]) {
-            prefetchOpcode(machine);
-            runVramDma(machine);
-        } else if (cpu[CPU.IME] && getPendingInterrupts(machine) !== 0) {
-            dispatchInterrupt(machine);
+            prefetchOpcode();
+            runVramDma();
+        } else if (cpu[CPU.IME] && getPendingInterrupts() !== 0) {
+            dispatchInterrupt();
         } else {
-            runInstructions(machine, endTime);
+            runInstructions(endTime);
         }
     }
 };

@@ -1,6 +1,7 @@
 import * as PAIR from '../fields/pair.js';
 import * as REGISTER from '../fields/register.js';
 import {
+    A,
     DISABLE_INTERRUPTS,
     ENABLE_INTERRUPTS,
     ENABLE_INTERRUPTS_LATER,
@@ -8,23 +9,20 @@ import {
     IMMEDIATE_BYTE,
     IMMEDIATE_OFFSET,
     IMMEDIATE_WORD,
-    emitAddressStep,
+    SP,
     emitDelayLoopSkip,
     emitJump,
+    emitLoadHigh,
+    emitLoopJump,
     emitModeChange,
-    emitPop,
-    emitPush,
-    emitRead,
-    emitReadHigh,
-    emitSteppedRead,
-    emitWrite,
-    emitWriteHigh,
+    emitStoreHigh,
 } from './microOperations.js';
 
 // Each SM83 instruction, as the JavaScript statements that follow the fetch of its opcode and operands.
 
-const [A, C, F] = [...'ACF'].map((name) => `registers[${REGISTER[name]}]`);
-const [HL, SP] = ['HL', 'SP'].map((name) => `pairs[${PAIR[name]}]`);
+const [C, F] = [...'CF'].map((name) => `registers[${REGISTER[name]}]`);
+const HL = `pairs[${PAIR.HL}]`;
+const RETURN_ADDRESS = '(pc & 0xffff)';
 const [ZERO, SUBTRACT, HALF_CARRY, CARRY] = [0x80, 0x40, 0x20, 0x10];
 
 // Operands that are decoded from the instruction as it runs.
@@ -100,20 +98,21 @@ const DECIMAL_ADJUST = `
 const BIT_INDEX = '((instruction >> 11) & 7)';
 const IS_PREFIXED_OPERAND_AT_HL = '(instruction & 0x700) === 0x600';
 
-const PREFIXED_INSTRUCTION = `
-    if (${IS_PREFIXED_OPERAND_AT_HL}) {${emitRead(HL)}} else {value = ${PREFIXED_OPERAND};}
-    if (instruction & 0x8000) {
-        // RES and SET
-        result = (value & ~(1 << ${BIT_INDEX})) | (((instruction >> 14) & 1) << ${BIT_INDEX});
-    } else if (instruction & 0x4000) {
+const emitPrefixedInstruction = (memory) => `
+    if (${IS_PREFIXED_OPERAND_AT_HL}) {${memory.emitReadBeforeWrite(HL)}} else {value = ${PREFIXED_OPERAND};}
+    if ((instruction & 0xc000) === 0x4000) {
         // BIT
         result = value & (1 << ${BIT_INDEX});
         ${F} = (${F} & ${CARRY}) | ${HALF_CARRY} | ${ZERO_FLAG};
-        break;
     } else {
-        switch (${BIT_INDEX}) {${SHIFT_OPERATIONS.map((operation, index) => `case ${index}: ${operation} break;`).join('')}}
-    }
-    if (${IS_PREFIXED_OPERAND_AT_HL}) {${emitWrite(HL, 'result & 0xff')}} else {${PREFIXED_OPERAND} = result;}`;
+        if (instruction & 0x8000) {
+            // RES and SET
+            result = (value & ~(1 << ${BIT_INDEX})) | (((instruction >> 14) & 1) << ${BIT_INDEX});
+        } else {
+            switch (${BIT_INDEX}) {${SHIFT_OPERATIONS.map((operation, index) => `case ${index}: ${operation} break;`).join('')}}
+        }
+        if (${IS_PREFIXED_OPERAND_AT_HL}) {${memory.emitWriteBack('result & 0xff')}} else {${PREFIXED_OPERAND} = result;}
+    }`;
 
 /** The unconditional form of a jump differs from the conditional ones in `opcodeBit`, which it has as `expectedBit`. */
 const emitBranch = (opcodeBit, expectedBit, source) => `if ((instruction & ${opcodeBit}) === ${expectedBit} || ${IS_CONDITION_MET}) {${source}}`;
@@ -121,42 +120,42 @@ const emitBranch = (opcodeBit, expectedBit, source) => `if ((instruction & ${opc
 const toBits = (number) => number.toString(2).padStart(3, '0');
 
 /** [opcode patterns, byte length, source]. In a pattern, x is any bit. An opcode belongs to the first row that matches it. */
-const INSTRUCTION_TABLE = [
+const createInstructionTable = (memory) => [
     ['00000000', 1, ''], // nop
     ['00010000', 1, emitModeChange('ENTERING_STOP')], // stop
     ['01110110', 1, emitModeChange('ENTERING_HALT')], // halt
     ['11110011', 1, DISABLE_INTERRUPTS], // di
     ['11111011', 1, ENABLE_INTERRUPTS_LATER], // ei
 
-    ['01110xxx', 1, emitWrite(HL, SOURCE)], // ld [hl], r
-    ['01xxx110', 1, `${emitRead(HL)} ${TARGET} = value;`], // ld r, [hl]
+    ['01110xxx', 1, memory.emitWrite(HL, SOURCE)], // ld [hl], r
+    ['01xxx110', 1, `${memory.emitRead(HL)} ${TARGET} = value;`], // ld r, [hl]
     ['01xxxxxx', 1, `${TARGET} = ${SOURCE};`], // ld r, r
-    ['00110110', 2, emitWrite(HL, IMMEDIATE_BYTE)], // ld [hl], n
+    ['00110110', 2, memory.emitWrite(HL, IMMEDIATE_BYTE)], // ld [hl], n
     ['00xxx110', 2, `${TARGET} = ${IMMEDIATE_BYTE};`], // ld r, n
-    ['000x0010', 1, emitWrite(OPERAND_PAIR, A)], // ld [rr], a
-    ['000x1010', 1, `${emitRead(OPERAND_PAIR)} ${A} = value;`], // ld a, [rr]
-    ['001x0010', 1, `${emitWrite(HL, A)} ${HL} = address + ${HL_STEP};`], // ld [hl+], a and ld [hl-], a
-    ['001x1010', 1, `${emitSteppedRead(HL, HL_STEP)} ${A} = value;`], // ld a, [hl+] and ld a, [hl-]
-    ['11100000', 2, emitWriteHigh(IMMEDIATE_BYTE, A)], // ldh [n], a
-    ['11100010', 1, emitWriteHigh(C, A)], // ldh [c], a
-    ['11101010', 3, emitWrite(IMMEDIATE_WORD, A)], // ld [nn], a
-    ['11110000', 2, `${emitReadHigh(IMMEDIATE_BYTE)} ${A} = value;`], // ldh a, [n]
-    ['11110010', 1, `${emitReadHigh(C)} ${A} = value;`], // ldh a, [c]
-    ['11111010', 3, `${emitRead(IMMEDIATE_WORD)} ${A} = value;`], // ld a, [nn]
+    ['000x0010', 1, memory.emitWrite(OPERAND_PAIR, A)], // ld [rr], a
+    ['000x1010', 1, `${memory.emitRead(OPERAND_PAIR)} ${A} = value;`], // ld a, [rr]
+    ['001x0010', 1, `${memory.emitWrite(HL, A)} ${HL} = address + ${HL_STEP};`], // ld [hl+], a and ld [hl-], a
+    ['001x1010', 1, `${memory.emitSteppedRead(HL, HL_STEP)} ${A} = value;`], // ld a, [hl+] and ld a, [hl-]
+    ['11100000', 2, emitStoreHigh(IMMEDIATE_BYTE)], // ldh [n], a
+    ['11100010', 1, emitStoreHigh(C)], // ldh [c], a
+    ['11101010', 3, memory.emitWrite(IMMEDIATE_WORD, A)], // ld [nn], a
+    ['11110000', 2, emitLoadHigh(IMMEDIATE_BYTE)], // ldh a, [n]
+    ['11110010', 1, emitLoadHigh(C)], // ldh a, [c]
+    ['11111010', 3, `${memory.emitRead(IMMEDIATE_WORD)} ${A} = value;`], // ld a, [nn]
 
-    ['00001000', 3, emitWrite(IMMEDIATE_WORD, `${SP} & 0xff`) + emitWrite('(address + 1) & 0xffff', `${SP} >> 8`)], // ld [nn], sp
+    ['00001000', 3, memory.emitWriteWord(IMMEDIATE_WORD, SP)], // ld [nn], sp
     ['11111000', 2, `${OFFSET_STACK_POINTER} ${HL} = result;`], // ld hl, sp + e
     ['11111001', 1, `${SP} = ${HL}; ${IDLE}`], // ld sp, hl
-    ['11110001', 1, `${emitPop()} ${A} = result >> 8; ${F} = result & 0xf0;`], // pop af
-    ['11xx0001', 1, `${emitPop()} ${OPERAND_PAIR} = result;`], // pop rr
-    ['11110101', 1, emitPush(`((${A} << 8) | ${F})`)], // push af
-    ['11xx0101', 1, emitPush(OPERAND_PAIR)], // push rr
+    ['11110001', 1, `${memory.emitPop()} ${A} = result >> 8; ${F} = result & 0xf0;`], // pop af
+    ['11xx0001', 1, `${memory.emitPop()} ${OPERAND_PAIR} = result;`], // pop rr
+    ['11110101', 1, memory.emitPush(`((${A} << 8) | ${F})`)], // push af
+    ['11xx0101', 1, memory.emitPush(OPERAND_PAIR)], // push rr
 
     ...ALU_OPERATIONS.flatMap((operation, index) => [
-        [`10${toBits(index)}xxx`, 1, `if ((instruction & 7) === 6) {${emitRead(HL)}} else {value = ${SOURCE};} ${operation}`],
+        [`10${toBits(index)}xxx`, 1, `if ((instruction & 7) === 6) {${memory.emitRead(HL)}} else {value = ${SOURCE};} ${operation}`],
         [`11${toBits(index)}110`, 2, `value = ${IMMEDIATE_BYTE}; ${operation}`],
     ]),
-    ['0011010x', 1, emitRead(HL) + COUNT + emitWrite(HL, 'result & 0xff')], // inc [hl] and dec [hl]
+    ['0011010x', 1, memory.emitReadBeforeWrite(HL) + COUNT + memory.emitWriteBack('result & 0xff')], // inc [hl] and dec [hl]
     ['00xxx100', 1, `value = ${TARGET}; ${COUNT} ${TARGET} = result;`], // inc r
     ['00xxx101', 1, `${emitDelayLoopSkip(TARGET)} value = ${TARGET}; ${COUNT} ${TARGET} = result;`], // dec r
     ['00100111', 1, DECIMAL_ADJUST], // daa
@@ -165,28 +164,30 @@ const INSTRUCTION_TABLE = [
     ['00111111', 1, `${F} = (${F} & ${ZERO | CARRY}) ^ ${CARRY};`], // ccf
     ...Object.entries({11: SP, xx: OPERAND_PAIR}).flatMap(([bits, pair]) => [
         [`00${bits}0001`, 3, `${pair} = ${IMMEDIATE_WORD};`], // ld rr, nn
-        [`00${bits}x011`, 1, emitAddressStep(pair, PAIR_STEP)], // inc rr and dec rr
+        [`00${bits}x011`, 1, memory.emitAddressStep(pair, PAIR_STEP)], // inc rr and dec rr
         [`00${bits}1001`, 1, emitAddToHl(pair)], // add hl, rr
     ]),
     ['11101000', 2, `${OFFSET_STACK_POINTER} ${SP} = result; ${IDLE}`], // add sp, e
     ...SHIFT_OPERATIONS.slice(0, 4).map((rotation, index) => [`00${toBits(index)}111`, 1, `value = ${A}; ${rotation} ${A} = result; ${F} &= ${CARRY};`]),
-    ['11001011', 2, PREFIXED_INSTRUCTION],
+    ['11001011', 2, emitPrefixedInstruction(memory)],
 
-    ['00011000 001xx000', 2, emitBranch(0x20, 0, emitJump(`(pc + ${IMMEDIATE_OFFSET}) & 0xffff`))], // jr
-    ['11000011 110xx010', 3, emitBranch(0x01, 1, emitJump(IMMEDIATE_WORD))], // jp
-    ['11101001', 1, `pc = ${HL};`], // jp hl
-    ['11001101 110xx100', 3, emitBranch(0x01, 1, `${emitPush('pc')} pc = ${IMMEDIATE_WORD};`)], // call
-    ['11xxx111', 1, `${emitPush('pc')} pc = instruction & 0x38;`], // rst
-    ['110xx000', 1, `${IDLE} if (${IS_CONDITION_MET}) {${emitPop()} pc = result; ${IDLE}}`], // ret cc
-    ['110x1001', 1, `${emitPop()} pc = result; ${IDLE} if (instruction & 0x10) {${ENABLE_INTERRUPTS}}`], // ret and reti
+    ['00011000 001xx000', 2, emitBranch(0x20, 0, emitLoopJump(`(pc + ${IMMEDIATE_OFFSET}) & 0xffff`))], // jr
+    ['11000011 110xx010', 3, emitBranch(0x01, 1, emitLoopJump(IMMEDIATE_WORD))], // jp
+    ['11101001', 1, emitJump(HL)], // jp hl
+    ['11001101 110xx100', 3, emitBranch(0x01, 1, `${memory.emitPush(RETURN_ADDRESS)} ${emitJump(IMMEDIATE_WORD)}`)], // call
+    ['11xxx111', 1, `${memory.emitPush(RETURN_ADDRESS)} ${emitJump('instruction & 0x38')}`], // rst
+    ['110xx000', 1, `if (${IS_CONDITION_MET}) {${memory.emitPop(IDLE)} ${IDLE} ${emitJump('result')}} ${IDLE}`], // ret cc
+    ['110x1001', 1, `${memory.emitPop()} ${IDLE} if (instruction & 0x10) {${ENABLE_INTERRUPTS}} ${emitJump('result')}`], // ret and reti
 
     // The eleven opcodes that remain hang the processor.
     ['xxxxxxxx', 1, emitModeChange('LOCKED')],
 ];
 
-const listInstructions = () => {
-    const instructions = INSTRUCTION_TABLE.map(([, byteLength, source]) => ({opcodes: [], byteLength, source}));
-    const matchers = INSTRUCTION_TABLE.map(([patterns]) => new RegExp(patterns.replace(/x/g, '.').replace(' ', '|')));
+/** Returns a list of `{opcodes, byteLength, source}`. `memory` is `directOperations.js` or `busOperations.js`. */
+export const listInstructions = (memory) => {
+    const table = createInstructionTable(memory);
+    const instructions = table.map(([, byteLength, source]) => ({opcodes: [], byteLength, source}));
+    const matchers = table.map(([patterns]) => new RegExp(patterns.replace(/x/g, '.').replace(' ', '|')));
 
     for (let opcode = 0; opcode <= 0xff; opcode++) {
         const bits = opcode.toString(2).padStart(8, '0');
@@ -196,6 +197,3 @@ const listInstructions = () => {
 
     return instructions;
 };
-
-/** A list of `{opcodes, byteLength, source}`. */
-export const INSTRUCTIONS = listInstructions();

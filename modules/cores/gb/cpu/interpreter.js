@@ -1,120 +1,100 @@
-import {readBus, readBusWhileStepping, writeBus} from '../bus/bus.js';
-import {readPort} from '../bus/ports.js';
+import {cpu, io, pairs, registerWords, registers, times} from '../activeMachine.js';
 import * as ADDRESS from '../constants/address.js';
-import {syncOamDma} from '../dma/oamDma.js';
+import * as DIRECT_INDEX from '../constants/directIndex.js';
+import {PAGE_MASK, PAGE_SHIFT} from '../constants/memory.js';
 import * as CPU from '../fields/cpu.js';
 import * as PAIR from '../fields/pair.js';
 import * as TIME from '../fields/time.js';
 import {NEVER} from '../timing.js';
-import {corruptOamByWrite} from '../video/oamCorruption.js';
-import {INSTRUCTIONS} from './instructionSet.js';
-import {emitRomIndex, emitWorkRamIndex} from './microOperations.js';
-import {countSkippableIterations, getSkippableTicks} from './pollingLoop.js';
+import {compileFunction} from './compile.js';
+import * as directOperations from './directOperations.js';
+import {listInstructions} from './instructionSet.js';
+import {A, IDLE} from './microOperations.js';
+import {getSkippableTicks} from './pollingLoop.js';
 import * as sharedMemory from './sharedMemory.js';
 
-const BYTE_LENGTHS = Uint8Array.from({length: 0x100}, (_, opcode) => INSTRUCTIONS.find(({opcodes}) => opcodes.includes(opcode)).byteLength);
+const SCOPE = {...sharedMemory, cpu, getSkippableTicks, io, pairs, registerWords, registers, times};
 
-/** Returns the opcode in the low byte and its operands above it, each read on its own cycle. */
-const fetchInstruction = (machine, pc, time) => {
-    const {cpu} = machine;
-    let instruction = cpu[CPU.HAS_PREFETCH] ? cpu[CPU.PREFETCHED_OPCODE] : readBus(machine, pc, time);
-    const byteLength = BYTE_LENGTHS[instruction];
+export const DIRECT_INSTRUCTIONS = listInstructions(directOperations);
 
-    cpu[CPU.HAS_PREFETCH] = 0;
+/** The mask proves to the engine that the time is a small integer, so a call needs no code to box it. */
+const TIME_ARGUMENT = `time & ${NEVER}`;
 
-    for (let index = 1; index < byteLength; index++) {
-        instruction |= readBus(machine, (pc + index) & 0xffff, time + index * machine.timing.cycle) << (index * 8);
-    }
-
-    return instruction;
-};
-
-const emitRegisterCopy = (target, source) => [0, 1, 2].map((index) => `${target}[${index}] = ${source}[${index}];`).join('');
-
-const emitAdvance = (byteCount) => (byteCount === 0 ? '' : `pc = (pc + ${byteCount}) & 0xffff; time = (time + cycle * ${byteCount}) | 0;`);
+const emitAdvance = (byteCount) => (byteCount === 0 ? '' : `pc = (pc + ${byteCount}) | 0; time = (time + cycle * ${byteCount}) | 0;`);
 
 const emitCase = ({opcodes, byteLength, source}) => `${opcodes.map((opcode) => `case ${opcode}:`).join(' ')} ${emitAdvance(byteLength - 1)} ${source} break;`;
 
-/** An iteration that changes no memory and ends with the registers it began with will repeat until one of its inputs changes. */
-const SKIP_POLLING_LOOP = `
-    pairs[${PAIR.PC}] = pc;
-    if ((changes | (words[0] ^ loopStart[0]) | (words[1] ^ loopStart[1]) | (words[2] ^ loopStart[2])) === 0) {
-        time = (time + calls.getSkippableTicks(machine, time - loopStart[3], time)) | 0;
-    }
-    ${emitRegisterCopy('loopStart', 'words')}
-    loopStart[3] = time;
-    changes = 0;
-    machine.stableTicks = ${NEVER};`;
+/**
+ * Sets `codeOffset`, which maps PC into `directMemory`, and `endTime`, before which that mapping and the deadline both hold.
+ * PC advances by at most a byte a cycle, so no instruction that starts before `endTime` can cross the end of the page.
+ */
+const START_RUN = `
+    let codeOffset = pc >= ${ADDRESS.HIGH_RAM} ? ${DIRECT_INDEX.IO - ADDRESS.IO} : readOffsets[pc >> ${PAGE_SHIFT}];
+    const byteCount = ${PAGE_MASK - 1} - (pc & ${PAGE_MASK});
+    let endTime = Math.min(deadline[0], (time + byteCount * cycle) | 0);
 
-const FETCH_THROUGH_BUS = 'instruction = calls.fetchInstruction(machine, pc, time) & 0xffffff;';
-
-/** Where fetches have no side effect, one 32-bit load gets the whole instruction, unless that load would cross a page. */
-const emitFetch = (fallback) => `
-    index = ${emitRomIndex('pc')};
-    if (index >= 0 && (pc & 0x3fff) < 0x3ffd) {
-        instruction = romCacheView.getInt32(index, true) & 0xffffff;
-    } else {
-        index = ${emitWorkRamIndex('pc')};
-        if (index >= 0 && (pc & 0xfff) < 0xffd) {
-            instruction = machine.workRamView.getInt32(index, true) & 0xffffff;
-        } else if (pc >= ${ADDRESS.HIGH_RAM} && pc < 0xfffd) {
-            instruction = machine.ioView.getInt32(pc & 0xff, true) & 0xffffff;
-        } else {
-            ${fallback}
-        }
+    if (((pc + codeOffset) | (byteCount - 1) | (0 - cpu[${CPU.HAS_PREFETCH}])) < 0) {
+        directView.setInt32(${DIRECT_INDEX.FETCHED_INSTRUCTION}, busPaths.fetchInstruction(pc, ${TIME_ARGUMENT}), true);
+        codeOffset = ${DIRECT_INDEX.FETCHED_INSTRUCTION} - pc;
+        endTime = 0;
     }`;
 
-const INTERPRETER_SOURCE = `
-    'use strict';
-    return function interpret(machine, calls) {
-        const {io, workRam} = machine;
-        const cycle = machine.timing.cycle & 0xff;
-        ${emitRegisterCopy('words', 'machine.registerWords')}
-        let pc = pairs[${PAIR.PC}];
-        let time = machine.times[${TIME.NOW}];
-        let changes = 1;
-        let instruction = 0;
+/** This loop calls nothing, so engines keep its variables in registers. */
+const RUN_CONSECUTIVE_INSTRUCTIONS = `
+    do {
+        let address = 0, index = 0, value = 0, result = 0;
 
-        if (machine.cpu[${CPU.HAS_PREFETCH}]) {${FETCH_THROUGH_BUS}} else {let index = 0; ${emitFetch(FETCH_THROUGH_BUS)}}
+        instruction = directView.getInt32((pc + codeOffset) | 0, true) & 0xffffff;
+        ${emitAdvance(1)}
+        switch (instruction & 0xff) {${DIRECT_INSTRUCTIONS.map(emitCase).join('\n')}}
+    } while (time < endTime);`;
 
-        for (;;) {
-            let address = 0, index = 0, value = 0, result = 0;
+const RUN_BUS_INSTRUCTION = `
+    time = busPaths.handlers[instruction & 0xff](instruction, pc & 0xffff, ${TIME_ARGUMENT}, cycle) | 0;
+    pc = pairs[${PAIR.PC}];`;
 
-            ${emitAdvance(1)}
-            next: {
-                jumpedBack: {
-                    switch (instruction & 0xff) {${INSTRUCTIONS.map(emitCase).join('\n')}}
-                    break next;
-                }
-                ${SKIP_POLLING_LOOP}
-            }
-            if (time >= deadline[0]) {
-                break;
-            }
-            // A call here would make engines keep pc and time on the stack, so a bus fetch is left to the next entry.
-            ${emitFetch('break;')}
-        }
+/** An iteration that changes no memory and ends with the registers it began with will repeat until one of its inputs changes. */
+const SKIP_POLLING_LOOP = `
+    changes |= (registerWords[0] ^ loopStart[0]) | (registerWords[1] ^ loopStart[1]) | (pairs[${PAIR.SP}] ^ loopStart[2]) | (pc ^ loopStart[3]);
+    if (changes === 0) {
+        time = (time + getSkippableTicks(time - loopStart[4], time)) | 0;
+    }
+    loopStart[0] = registerWords[0];
+    loopStart[1] = registerWords[1];
+    loopStart[2] = pairs[${PAIR.SP}];
+    loopStart[3] = pc;
+    loopStart[4] = time;
+    changes = 0;
+    stableTicks[0] = ${NEVER};`;
 
-        pairs[${PAIR.PC}] = pc;
-        ${emitRegisterCopy('machine.registerWords', 'words')}
-        machine.times[${TIME.NOW}] = time;
-    };`;
+/** The ways in which an instruction can end a run: a label to break to, and the source that follows. */
+const EXITS = {
+    writesPort: `busPaths.writePort(port, ${A}, ${TIME_ARGUMENT}); changes = 1; ${IDLE}`,
+    readsPort: `${A} = busPaths.readPort(port, ${TIME_ARGUMENT}); ${IDLE}`,
+    needsBus: RUN_BUS_INSTRUCTION,
+    jumpedBack: SKIP_POLLING_LOOP,
+    jumped: '',
+};
 
-export const createInterpreterCalls = () => ({
-    corruptOamByWrite,
-    countSkippableIterations,
-    fetchInstruction,
-    getSkippableTicks,
-    readBus,
-    readBusWhileStepping,
-    readPort,
-    syncOamDma,
-    writeBus,
-});
+const INTERPRETER_BODY = `
+    const cycle = cycleTicks & 0xff;
+    let pc = pairs[${PAIR.PC}];
+    let time = times[${TIME.NOW}];
+    let changes = 1;
+
+    do {
+        let instruction = 0, port = 0;
+
+        ${START_RUN}
+        ${Object.entries(EXITS).reduce((inner, [label, source]) => `${label}: {${inner} break jumped;} ${source}`, RUN_CONSECUTIVE_INSTRUCTIONS)}
+        pc &= 0xffff;
+    } while (time < deadline[0]);
+
+    pairs[${PAIR.PC}] = pc;
+    times[${TIME.NOW}] = time;`;
 
 /**
- * `interpret(machine, calls)` runs at least one instruction, and continues until the deadline.
- * It is generated so that the instruction set is written once per family, yet runs as one switch. No ROM data enters the source.
+ * Runs at least one instruction, and continues until the deadline.
+ * It is generated so that the instruction set is written once per family, yet runs as one switch.
  */
-// eslint-disable-next-line no-new-func
-export const interpret = new Function(...Object.keys(sharedMemory), INTERPRETER_SOURCE)(...Object.values(sharedMemory));
+export const interpret = compileFunction('interpret(busPaths, cycleTicks)', INTERPRETER_BODY, SCOPE);

@@ -1,91 +1,89 @@
-import {activateMachine} from '../bus/directAccess.js';
-import {createCartridge} from '../cartridge/cartridge.js';
-import {HEADER} from '../cartridge/header.js';
+import {io, pairs, registers, times} from '../activeMachine.js';
 import * as ADDRESS from '../constants/address.js';
+import * as DIRECT_INDEX from '../constants/directIndex.js';
 import * as IO from '../constants/io.js';
-import * as CPU from '../fields/cpu.js';
+import {PAGE_SHIFT, UNMAPPED} from '../constants/memory.js';
 import * as PAIR from '../fields/pair.js';
 import * as TIME from '../fields/time.js';
-import {createMachine} from '../machine.js';
-import {powerOn} from '../postBoot.js';
-import {INSTRUCTIONS} from './instructionSet.js';
-import {createInterpreterCalls, interpret} from './interpreter.js';
+import {deactivateMachine} from '../machine.js';
+import {MONOCHROME_TIMING} from '../timing.js';
+import {createBusPaths} from './busPaths.js';
+import {DIRECT_INSTRUCTIONS, interpret} from './interpreter.js';
 import {JUMP_BACK_IF_NOT_ZERO} from './microOperations.js';
-import {deadline} from './sharedMemory.js';
+import {deadline, directView, readOffsets, writeOffsets} from './sharedMemory.js';
 
-/** As addresses these are ROM, OAM and work RAM; as low address bytes, a port and high RAM; as flags, all clear and all set. */
+/** As addresses these are unmapped and work RAM; as low address bytes, a port and high RAM; as flags, each is clear in some and set in others. */
 const FILL_BYTES = [0x0f, 0x70, 0xfe, 0xc1];
-const CODE_ADDRESSES = [0, ADDRESS.VIDEO_RAM, ADDRESS.WORK_RAM, ADDRESS.HIGH_RAM];
 const JUMP_TO_SELF = 0x4000fe18;
 const DELAY_LOOP = 0x3d | (JUMP_BACK_IF_NOT_ZERO << 8);
 const PREFIXED_INSTRUCTIONS = [0x06, 0x08, 0x10, 0x18, 0x20, 0x28, 0x30, 0x38, 0x40, 0x80].map((operation) => 0xcb | (operation << 8));
-const LOOP_TICKS = 72;
+const LOOP_TICKS = 128;
 
 let isWarm = false;
 let nextInstruction = 0;
 
-const createEmptyCalls = (fetchInstruction, emptyCall) => {
-    const calls = createInterpreterCalls();
+const createEmptyBusPaths = (fetchInstruction, emptyCall) => {
+    const busPaths = createBusPaths();
 
-    for (const name of Object.keys(calls)) {
-        calls[name] = name === 'fetchInstruction' ? fetchInstruction : emptyCall;
-    }
+    busPaths.handlers.fill(emptyCall);
 
-    return calls;
+    return Object.assign(busPaths, {fetchInstruction, readPort: emptyCall, writePort: emptyCall});
 };
 
-const runEveryPath = (machine) => {
-    const firstCalls = createEmptyCalls(
+/** Two different callees make each call site polymorphic, which stops engines from inlining the devices. */
+const EMPTY_BUS_PATHS = [
+    createEmptyBusPaths(
         () => nextInstruction,
         () => 0,
-    );
-    const secondCalls = createEmptyCalls(
+    ),
+    createEmptyBusPaths(
         () => nextInstruction,
         () => 1,
-    );
-    const runInstruction = (instruction, fillByte, address, tickCount) => {
-        for (const calls of [firstCalls, secondCalls]) {
-            machine.registers.fill(fillByte);
-            machine.io[IO.IE] = fillByte;
-            machine.cpu[CPU.HAS_PREFETCH] = fillByte & 1;
-            machine.isBusShared = (fillByte & 1) === 1;
-            machine.pairs[PAIR.PC] = address;
-            machine.times[TIME.NOW] = 0;
-            deadline[0] = tickCount;
-            nextInstruction = instruction & 0xffffff;
-            interpret(machine, calls);
-        }
-    };
+    ),
+];
 
-    machine.workRamView.setInt32(0, JUMP_TO_SELF, true);
-    machine.ioView.setInt32(ADDRESS.HIGH_RAM & 0xff, JUMP_TO_SELF, true);
+const runFrom = (address, fillByte, tickCount) => {
+    for (const busPaths of EMPTY_BUS_PATHS) {
+        registers.fill(fillByte);
+        io[IO.IF] = io[IO.IE] = fillByte;
+        pairs[PAIR.PC] = address;
+        times[TIME.NOW] = 0;
+        deadline[0] = tickCount;
+        interpret(busPaths, MONOCHROME_TIMING.cycle);
+    }
+};
 
+const runEveryPath = () => {
     for (const fillByte of FILL_BYTES) {
-        const instructions = INSTRUCTIONS.flatMap(({opcodes}) => opcodes.slice(0, 8)).map((opcode) => opcode | (fillByte * 0x10100));
+        const instructions = DIRECT_INSTRUCTIONS.flatMap(({opcodes}) => opcodes.slice(0, 8)).map((opcode) => opcode | (fillByte * 0x10100));
 
-        [...instructions, ...PREFIXED_INSTRUCTIONS, DELAY_LOOP].forEach((instruction) => runInstruction(instruction, fillByte, ADDRESS.VIDEO_RAM, 0));
-        CODE_ADDRESSES.forEach((address) => runInstruction(JUMP_TO_SELF, fillByte, address, LOOP_TICKS));
+        for (nextInstruction of [...instructions, ...PREFIXED_INSTRUCTIONS, DELAY_LOOP]) {
+            runFrom(ADDRESS.VIDEO_RAM, fillByte, 0);
+        }
+
+        directView.setInt32(DIRECT_INDEX.IO + IO.HIGH_RAM, JUMP_TO_SELF, true);
+        runFrom(ADDRESS.HIGH_RAM, fillByte, LOOP_TICKS);
     }
 };
 
 /**
- * Runs every path of the interpreter once, on a scratch machine.
+ * Runs every path of the interpreter once, with no machine active.
  * An engine optimizes only the paths that it has seen, and would recompile the whole switch each time a game reached a new one.
- * Two different callees make each call site polymorphic, which stops it from inlining the devices, whose own new paths would do the same.
  */
 export const warmUpInterpreter = () => {
     if (isWarm) {
         return;
     }
 
-    const machine = createMachine('gb', createCartridge(new Uint8Array(HEADER.END)), {});
+    deactivateMachine();
 
-    new DataView(machine.rom.buffer).setInt32(0, JUMP_TO_SELF, true);
-    powerOn(machine);
-    activateMachine(machine);
+    for (const offsets of [readOffsets, writeOffsets]) {
+        offsets.fill(UNMAPPED);
+        offsets[ADDRESS.WORK_RAM >> PAGE_SHIFT] = -ADDRESS.WORK_RAM;
+    }
 
     // Engines record nothing during a function's first calls, so it takes a second round.
-    runEveryPath(machine);
-    runEveryPath(machine);
+    runEveryPath();
+    runEveryPath();
     isWarm = true;
 };

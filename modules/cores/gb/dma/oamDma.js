@@ -1,3 +1,4 @@
+import {cpu, io, machine, oam, oamDma, times, workRam} from '../activeMachine.js';
 import {updateDirectAccess} from '../bus/directAccess.js';
 import {getWorkRamIndex, readMemory} from '../bus/memoryMap.js';
 import * as ADDRESS from '../constants/address.js';
@@ -19,44 +20,43 @@ const START_DELAY_CYCLES = 2;
 const BUS = {CARTRIDGE: 0, VIDEO: 1, WORK_RAM: 2};
 
 /** Only color hardware gives work RAM a bus of its own. */
-const getBus = ({isColor}, address) => {
+const getBus = (address) => {
     if (address >= ADDRESS.VIDEO_RAM && address < ADDRESS.CARTRIDGE_RAM) {
         return BUS.VIDEO;
     }
 
-    return isColor && address >= ADDRESS.WORK_RAM ? BUS.WORK_RAM : BUS.CARTRIDGE;
+    return machine.isColor && address >= ADDRESS.WORK_RAM ? BUS.WORK_RAM : BUS.CARTRIDGE;
 };
 
-const isSourceUnmapped = ({isColor, oamDma}) => isColor && oamDma[OAM_DMA.SOURCE] >= ADDRESS.ECHO_RAM;
+const isSourceUnmapped = () => machine.isColor && oamDma[OAM_DMA.SOURCE] >= ADDRESS.ECHO_RAM;
 
-const getSourceBus = (machine) => (isSourceUnmapped(machine) ? BUS.CARTRIDGE : getBus(machine, machine.oamDma[OAM_DMA.SOURCE]));
+const getSourceBus = () => (isSourceUnmapped() ? BUS.CARTRIDGE : getBus(oamDma[OAM_DMA.SOURCE]));
 
-const readSource = (machine, index, time) => (isSourceUnmapped(machine) ? OPEN_BUS : readMemory(machine, machine.oamDma[OAM_DMA.SOURCE] + index, time));
+const readSource = (index, time) => (isSourceUnmapped() ? OPEN_BUS : readMemory(oamDma[OAM_DMA.SOURCE] + index, time));
 
-const isPaused = ({cpu}) => cpu[CPU.MODE] === CPU_MODE.HALTED || cpu[CPU.MODE] === CPU_MODE.STOPPED;
+const isPaused = () => cpu[CPU.MODE] === CPU_MODE.HALTED || cpu[CPU.MODE] === CPU_MODE.STOPPED;
 
-const copyBytes = (machine, startIndex, endIndex, time) => {
-    const {oam, workRam} = machine;
-    const source = machine.oamDma[OAM_DMA.SOURCE];
+const copyBytes = (startIndex, endIndex, time) => {
+    const source = oamDma[OAM_DMA.SOURCE];
     const isFromWorkRam = source >= ADDRESS.WORK_RAM && source < ADDRESS.ECHO_RAM;
-    const workRamIndex = getWorkRamIndex(machine, source);
+    const workRamIndex = getWorkRamIndex(source);
 
     for (let index = startIndex; index < endIndex; index++) {
-        oam[index] = isFromWorkRam ? workRam[workRamIndex + index] : readSource(machine, index, time);
+        oam[index] = isFromWorkRam ? workRam[workRamIndex + index] : readSource(index, time);
     }
 
-    invalidateObjectBands(machine);
+    invalidateObjectBands();
 };
 
 /** Copies one byte for each cycle that has ended by `time`. */
-const advanceTransfer = (machine, time) => {
-    const {oamDma, times, timing} = machine;
+const advanceTransfer = (time) => {
+    const {timing} = machine;
 
     if (!oamDma[OAM_DMA.IS_ACTIVE] || time <= times[TIME.OAM_DMA_SYNC]) {
         return;
     }
 
-    if (isPaused(machine)) {
+    if (isPaused()) {
         times[TIME.OAM_DMA_SYNC] = time;
 
         return;
@@ -65,123 +65,123 @@ const advanceTransfer = (machine, time) => {
     const startIndex = oamDma[OAM_DMA.INDEX];
     const endIndex = Math.min(startIndex + ((time - times[TIME.OAM_DMA_SYNC]) >> timing.cycleShift), OAM_BYTE_LENGTH);
 
-    copyBytes(machine, startIndex, endIndex, time);
+    copyBytes(startIndex, endIndex, time);
     oamDma[OAM_DMA.INDEX] = endIndex;
     times[TIME.OAM_DMA_SYNC] += (endIndex - startIndex) * timing.cycle;
-    syncVideo(machine, times[TIME.OAM_DMA_SYNC]);
+    syncVideo(times[TIME.OAM_DMA_SYNC]);
 
     if (endIndex === OAM_BYTE_LENGTH) {
-        prepareScanChange(machine, times[TIME.OAM_DMA_SYNC], timing.scanDmaEnd);
+        prepareScanChange(times[TIME.OAM_DMA_SYNC], timing.scanDmaEnd);
         oamDma[OAM_DMA.IS_ACTIVE] = 0;
     }
 };
 
-const runOamDma = (machine, time) => {
-    const {oamDma, times, timing} = machine;
+const runOamDma = (time) => {
+    const {timing} = machine;
     const startTime = times[TIME.OAM_DMA_START];
 
     // An active transfer continues until its replacement starts.
     if (startTime <= time) {
-        advanceTransfer(machine, startTime);
-        prepareScanChange(machine, startTime, 0);
+        advanceTransfer(startTime);
+        prepareScanChange(startTime, 0);
 
         if (!oamDma[OAM_DMA.IS_ACTIVE]) {
-            latchScanBytes(machine);
+            latchScanBytes();
         }
 
         oamDma[OAM_DMA.IS_ACTIVE] = 1;
-        oamDma[OAM_DMA.SOURCE] = machine.io[IO.DMA] << 8;
+        oamDma[OAM_DMA.SOURCE] = io[IO.DMA] << 8;
         oamDma[OAM_DMA.INDEX] = 0;
         times[TIME.OAM_DMA_SYNC] = startTime;
         times[TIME.OAM_DMA_START] = NEVER;
     }
 
-    advanceTransfer(machine, time);
-    updateDirectAccess(machine);
+    advanceTransfer(time);
+    updateDirectAccess();
 
-    const isRunning = oamDma[OAM_DMA.IS_ACTIVE] && !isPaused(machine);
+    const isRunning = oamDma[OAM_DMA.IS_ACTIVE] && !isPaused();
     const endTime = isRunning ? times[TIME.OAM_DMA_SYNC] + (OAM_BYTE_LENGTH - oamDma[OAM_DMA.INDEX]) * timing.cycle : NEVER;
 
-    scheduleEvent(machine, EVENT.OAM_DMA, Math.min(times[TIME.OAM_DMA_START], endTime));
+    scheduleEvent(EVENT.OAM_DMA, Math.min(times[TIME.OAM_DMA_START], endTime));
 };
 
-export const syncOamDma = (machine, time) => {
+export const syncOamDma = (time) => {
     if (machine.isBusShared) {
-        runOamDma(machine, time);
+        runOamDma(time);
     }
 };
 
-export const startOamDma = (machine, value, time) => {
-    machine.io[IO.DMA] = value;
-    machine.times[TIME.OAM_DMA_START] = time + START_DELAY_CYCLES * machine.timing.cycle;
-    updateDirectAccess(machine);
-    syncOamDma(machine, time);
+export const startOamDma = (value, time) => {
+    io[IO.DMA] = value;
+    times[TIME.OAM_DMA_START] = time + START_DELAY_CYCLES * machine.timing.cycle;
+    updateDirectAccess();
+    syncOamDma(time);
 };
 
 /** Returns whether a running transfer disturbs the processor's access to `address`, which is below the ports. */
-export const hasDmaConflict = (machine, address) => {
-    if (!machine.oamDma[OAM_DMA.IS_ACTIVE]) {
+export const hasDmaConflict = (address) => {
+    if (!oamDma[OAM_DMA.IS_ACTIVE]) {
         return false;
     }
 
-    const bus = getBus(machine, address);
-    const sourceBus = getSourceBus(machine);
+    const bus = getBus(address);
+    const sourceBus = getSourceBus();
 
     return address >= ADDRESS.OAM || bus === sourceBus || (bus === BUS.WORK_RAM && sourceBus === BUS.CARTRIDGE);
 };
 
 /** A transfer from the cartridge still drives the address line that selects the half of work RAM. */
-const getRedirectedIndex = (machine, address) => getWorkRamIndex(machine, (machine.oamDma[OAM_DMA.SOURCE] & 0x1000) | (address & 0x0fff));
+const getRedirectedIndex = (address) => getWorkRamIndex((oamDma[OAM_DMA.SOURCE] & 0x1000) | (address & 0x0fff));
 
 /** Completes the byte that is being copied in the cycle at `time`, and returns its OAM index. */
-const finishCurrentByte = (machine, time) => {
-    const index = machine.oamDma[OAM_DMA.INDEX];
+const finishCurrentByte = (time) => {
+    const index = oamDma[OAM_DMA.INDEX];
 
-    syncOamDma(machine, time + machine.timing.cycle);
-    invalidateObjectBands(machine);
+    syncOamDma(time + machine.timing.cycle);
+    invalidateObjectBands();
 
     return index;
 };
 
 /** The transfer drives the address lines, so the processor reads the byte that is being copied. */
-export const readDuringDma = (machine, address, time) => {
-    const sourceBus = getSourceBus(machine);
+export const readDuringDma = (address, time) => {
+    const sourceBus = getSourceBus();
 
     if (address >= ADDRESS.OAM) {
         return OPEN_BUS;
     }
 
-    if (getBus(machine, address) !== sourceBus) {
-        return machine.workRam[getRedirectedIndex(machine, address)];
+    if (getBus(address) !== sourceBus) {
+        return workRam[getRedirectedIndex(address)];
     }
 
-    const index = finishCurrentByte(machine, time);
-    const value = machine.oam[index];
+    const index = finishCurrentByte(time);
+    const value = oam[index];
 
     if (machine.isColor && sourceBus === BUS.VIDEO) {
-        machine.oam[index] = 0;
+        oam[index] = 0;
     }
 
     return value;
 };
 
 /** The processor drives the data lines, so its byte reaches OAM and not its own address. */
-export const writeDuringDma = (machine, address, value, time) => {
-    const {isColor, oam} = machine;
-    const sourceBus = getSourceBus(machine);
-    const isFromWorkRam = machine.oamDma[OAM_DMA.SOURCE] >= ADDRESS.WORK_RAM;
+export const writeDuringDma = (address, value, time) => {
+    const {isColor} = machine;
+    const sourceBus = getSourceBus();
+    const isFromWorkRam = oamDma[OAM_DMA.SOURCE] >= ADDRESS.WORK_RAM;
 
     if (address >= ADDRESS.OAM) {
         return;
     }
 
-    if (getBus(machine, address) !== sourceBus) {
-        machine.workRam[getRedirectedIndex(machine, address)] = value;
+    if (getBus(address) !== sourceBus) {
+        workRam[getRedirectedIndex(address)] = value;
 
         return;
     }
 
-    const index = finishCurrentByte(machine, time);
+    const index = finishCurrentByte(time);
 
     if (!isColor) {
         oam[index] = isFromWorkRam ? oam[index] & value : value;

@@ -1,9 +1,10 @@
+import {cpu, events, io, machine, times, vramDma} from '../activeMachine.js';
 import {getVideoRamIndex, readMemory} from '../bus/memoryMap.js';
 import * as ADDRESS from '../constants/address.js';
 import * as CPU_MODE from '../constants/cpuMode.js';
 import * as IO from '../constants/io.js';
 import {OPEN_BUS} from '../constants/memory.js';
-import {workRamOffsets} from '../cpu/sharedMemory.js';
+import {directMemory, readOffsets} from '../cpu/sharedMemory.js';
 import * as CPU from '../fields/cpu.js';
 import * as EVENT from '../fields/event.js';
 import * as TIME from '../fields/time.js';
@@ -17,39 +18,38 @@ const BLOCK_BYTE_LENGTH = 16;
 const TICKS_PER_BYTE = 4;
 const HDMA5 = {BLOCK_COUNT: 0x7f, PER_LINE: 0x80, INACTIVE: 0x80, FINISHED: 0xff};
 
-const requestTransfer = (machine) => {
-    machine.vramDma[VRAM_DMA.IS_REQUESTED] = 1;
+const requestTransfer = () => {
+    vramDma[VRAM_DMA.IS_REQUESTED] = 1;
     interruptExecution();
 };
 
-export const writeVramDmaAddress = ({vramDma}, value, time, port) => {
+export const writeVramDmaAddress = (value, time, port) => {
     const field = port < IO.HDMA3 ? VRAM_DMA.SOURCE : VRAM_DMA.DESTINATION;
     const isHighByte = port === IO.HDMA1 || port === IO.HDMA3;
 
     vramDma[field] = isHighByte ? (value << 8) | (vramDma[field] & 0xff) : (vramDma[field] & 0xff00) | (value & 0xf0);
 };
 
-export const handleVramDmaEvent = (machine, time) => {
-    if (machine.cpu[CPU.MODE] < CPU_MODE.HALTED && isInHorizontalBlank(machine, time)) {
-        requestTransfer(machine);
+export const handleVramDmaEvent = (time) => {
+    if (cpu[CPU.MODE] < CPU_MODE.HALTED && isInHorizontalBlank(time)) {
+        requestTransfer();
     }
 
-    scheduleVramDmaRequest(machine, time + 1);
+    scheduleVramDmaRequest(time + 1);
 };
 
 /** Handles a request that is due before `time`, and returns whether the picture is in horizontal blank just before it. */
-const sampleHorizontalBlank = (machine, time) => {
-    while (machine.events[EVENT.VRAM_DMA] < time) {
-        handleVramDmaEvent(machine, machine.events[EVENT.VRAM_DMA]);
+const sampleHorizontalBlank = (time) => {
+    while (events[EVENT.VRAM_DMA] < time) {
+        handleVramDmaEvent(events[EVENT.VRAM_DMA]);
     }
 
-    return isInHorizontalBlank(machine, time - 1);
+    return isInHorizontalBlank(time - 1);
 };
 
-export const writeVramDmaControl = (machine, value, time) => {
-    const {io, vramDma} = machine;
+export const writeVramDmaControl = (value, time) => {
     const writeTime = time + machine.timing.vramDmaWrite;
-    const isBlank = sampleHorizontalBlank(machine, writeTime) || !isLcdOn(machine);
+    const isBlank = sampleHorizontalBlank(writeTime) || !isLcdOn();
     const isPerLine = (value & HDMA5.PER_LINE) !== 0;
     const wasPerLine = vramDma[VRAM_DMA.IS_PER_LINE] === 1;
 
@@ -57,64 +57,59 @@ export const writeVramDmaControl = (machine, value, time) => {
     vramDma[VRAM_DMA.IS_PER_LINE] = isPerLine ? 1 : 0;
 
     if (!wasPerLine && (!isPerLine || isBlank)) {
-        requestTransfer(machine);
+        requestTransfer();
     }
 
-    scheduleVramDmaRequest(machine, writeTime);
+    scheduleVramDmaRequest(writeTime);
 };
 
 /** Switching the display off looks like the start of a horizontal blank. */
-export const triggerVramDmaOnDisable = (machine, time) => {
-    if (machine.vramDma[VRAM_DMA.IS_PER_LINE] && !sampleHorizontalBlank(machine, time + machine.timing.vramDmaWrite)) {
-        requestTransfer(machine);
+export const triggerVramDmaOnDisable = (time) => {
+    if (vramDma[VRAM_DMA.IS_PER_LINE] && !sampleHorizontalBlank(time + machine.timing.vramDmaWrite)) {
+        requestTransfer();
     }
 };
 
-export const pauseVramDma = (machine, time) => {
-    const {vramDma} = machine;
-
+export const pauseVramDma = (time) => {
     if (vramDma[VRAM_DMA.IS_PER_LINE]) {
-        vramDma[VRAM_DMA.WAS_BLANK_AT_HALT] = sampleHorizontalBlank(machine, time + machine.timing.vramDmaHalt) ? 1 : 0;
+        vramDma[VRAM_DMA.WAS_BLANK_AT_HALT] = sampleHorizontalBlank(time + machine.timing.vramDmaHalt) ? 1 : 0;
     }
 };
 
 /** The edge detector is not clocked during a halt: on waking, it compares the blank signal with its value before the halt. */
-export const resumeVramDma = (machine, time) => {
-    const {vramDma} = machine;
-
+export const resumeVramDma = (time) => {
     if (vramDma[VRAM_DMA.IS_PER_LINE]) {
         const wakeTime = time + machine.timing.vramDmaWake;
 
-        if (!vramDma[VRAM_DMA.WAS_BLANK_AT_HALT] && isInHorizontalBlank(machine, wakeTime - 1)) {
-            requestTransfer(machine);
+        if (!vramDma[VRAM_DMA.WAS_BLANK_AT_HALT] && isInHorizontalBlank(wakeTime - 1)) {
+            requestTransfer();
         }
 
-        scheduleVramDmaRequest(machine, wakeTime);
+        scheduleVramDmaRequest(wakeTime);
     }
 };
 
-const readSource = (machine, address, time) => {
+const readSource = (address, time) => {
     const isReadable = address < ADDRESS.VIDEO_RAM || (address >= ADDRESS.CARTRIDGE_RAM && address < ADDRESS.ECHO_RAM);
 
-    return isReadable ? readMemory(machine, address, time) : OPEN_BUS;
+    return isReadable ? readMemory(address, time) : OPEN_BUS;
 };
 
-const copyBlock = (machine) => {
-    const {times, videoRam, vramDma, workRam} = machine;
+const copyBlock = () => {
     const source = vramDma[VRAM_DMA.SOURCE];
-    const workRamIndex = source + workRamOffsets[source >> 12];
-    const targetIndex = getVideoRamIndex(machine, vramDma[VRAM_DMA.DESTINATION]);
+    const directIndex = source + readOffsets[source >> 12];
+    const targetIndex = getVideoRamIndex(vramDma[VRAM_DMA.DESTINATION]);
     const startTime = times[TIME.NOW] + TICKS_PER_BYTE;
-    const isUnlocked = isVideoRamWritableFor(machine, startTime, BLOCK_BYTE_LENGTH * TICKS_PER_BYTE);
+    const isUnlocked = isVideoRamWritableFor(startTime, BLOCK_BYTE_LENGTH * TICKS_PER_BYTE);
 
     for (let index = 0; index < BLOCK_BYTE_LENGTH; index++) {
         const time = startTime + index * TICKS_PER_BYTE;
-        const value = workRamIndex >= 0 ? workRam[workRamIndex + index] : readSource(machine, source + index, time);
+        const value = directIndex >= 0 ? directMemory[directIndex + index] : readSource(source + index, time);
 
         if (isUnlocked) {
-            videoRam[targetIndex + index] = value;
+            machine.videoRam[targetIndex + index] = value;
         } else {
-            writeVideoRam(machine, targetIndex + index, value, time);
+            writeVideoRam(targetIndex + index, value, time);
         }
     }
 
@@ -123,36 +118,34 @@ const copyBlock = (machine) => {
     vramDma[VRAM_DMA.DESTINATION] = (vramDma[VRAM_DMA.DESTINATION] + BLOCK_BYTE_LENGTH) & 0xffff;
 };
 
-const stopLineRequests = (machine) => {
-    machine.vramDma[VRAM_DMA.IS_PER_LINE] = 0;
-    scheduleVramDmaRequest(machine, machine.times[TIME.NOW]);
+const stopLineRequests = () => {
+    vramDma[VRAM_DMA.IS_PER_LINE] = 0;
+    scheduleVramDmaRequest(times[TIME.NOW]);
 };
 
 /** Copies one block while the processor stalls. A general-purpose transfer keeps its request until the last block. */
-export const runVramDma = (machine) => {
-    const {io, vramDma} = machine;
-
-    copyBlock(machine);
+export const runVramDma = () => {
+    copyBlock();
     io[IO.HDMA5] = (io[IO.HDMA5] - 1) | (io[IO.HDMA5] & HDMA5.INACTIVE) | (vramDma[VRAM_DMA.DESTINATION] === 0 ? HDMA5.INACTIVE : 0);
 
     const isFinished = (io[IO.HDMA5] & HDMA5.INACTIVE) !== 0;
 
     if (isFinished || vramDma[VRAM_DMA.IS_PER_LINE]) {
         vramDma[VRAM_DMA.IS_REQUESTED] = 0;
-        machine.times[TIME.NOW] += machine.timing.cycle;
+        times[TIME.NOW] += machine.timing.cycle;
     }
 
     if (isFinished) {
-        stopLineRequests(machine);
+        stopLineRequests();
     }
 };
 
 /** A block that is waiting at the switch to double speed is copied during the pause. It is not counted, and the transfer stops. */
-export const abortRequestedVramDma = (machine) => {
-    if (machine.vramDma[VRAM_DMA.IS_REQUESTED]) {
-        copyBlock(machine);
-        machine.io[IO.HDMA5] |= HDMA5.INACTIVE;
-        machine.vramDma[VRAM_DMA.IS_REQUESTED] = 0;
-        stopLineRequests(machine);
+export const abortRequestedVramDma = () => {
+    if (vramDma[VRAM_DMA.IS_REQUESTED]) {
+        copyBlock();
+        io[IO.HDMA5] |= HDMA5.INACTIVE;
+        vramDma[VRAM_DMA.IS_REQUESTED] = 0;
+        stopLineRequests();
     }
 };

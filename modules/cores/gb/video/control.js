@@ -1,3 +1,4 @@
+import {events, io, machine, times, video} from '../activeMachine.js';
 import * as INTERRUPT from '../constants/interrupt.js';
 import * as IO from '../constants/io.js';
 import * as LCDC from '../constants/lcdc.js';
@@ -25,15 +26,13 @@ const FIRST_LATE_POSITION = TRANSFER_START - 24;
 const ENABLE_POSITION = 25;
 const VIDEO_EVENTS = [EVENT.STAT, EVENT.VRAM_DMA, EVENT.VERTICAL_BLANK];
 
-const endFrame = (machine) => {
+const endFrame = () => {
     machine.hasFrameEnded = true;
     interruptExecution();
 };
 
-export const handleVerticalBlank = (machine, time) => {
-    const {video} = machine;
-
-    syncLine(machine, time);
+export const handleVerticalBlank = (time) => {
+    syncLine(time);
 
     // The display does not show the first frame after it is enabled.
     if (machine.isDrawing && !video[VIDEO.IS_FIRST_FRAME]) {
@@ -42,63 +41,61 @@ export const handleVerticalBlank = (machine, time) => {
 
     video[VIDEO.IS_FIRST_FRAME] = 0;
     video[VIDEO.WINDOW_ROW] = 0;
-    requestInterrupt(machine, INTERRUPT.VERTICAL_BLANK);
-    scheduleEvent(machine, EVENT.VERTICAL_BLANK, time + FRAME_TICKS);
-    endFrame(machine);
+    requestInterrupt(INTERRUPT.VERTICAL_BLANK);
+    scheduleEvent(EVENT.VERTICAL_BLANK, time + FRAME_TICKS);
+    endFrame();
 };
 
 /** Ends a frame's time with the display off. */
-export const handleBlankFrame = (machine, time) => {
+export const handleBlankFrame = (time) => {
     clearPicture(machine.screen);
-    scheduleEvent(machine, EVENT.BLANK_FRAME, time + FRAME_TICKS);
-    endFrame(machine);
+    scheduleEvent(EVENT.BLANK_FRAME, time + FRAME_TICKS);
+    endFrame();
 };
 
 /** Predicts both line events again from `time`. An event that is already due keeps its time. */
-const rescheduleLineEvents = (machine, time) => {
-    if (machine.events[EVENT.STAT] > time) {
-        scheduleStatEvent(machine, time + 1);
+const rescheduleLineEvents = (time) => {
+    if (events[EVENT.STAT] > time) {
+        scheduleStatEvent(time + 1);
     }
 
-    if (machine.events[EVENT.VRAM_DMA] > time) {
-        scheduleVramDmaRequest(machine, time + 1);
+    if (events[EVENT.VRAM_DMA] > time) {
+        scheduleVramDmaRequest(time + 1);
     }
 };
 
-const invalidateTransferEnd = (machine, time) => {
-    machine.video[VIDEO.TRANSFER_END] = 0;
-    rescheduleLineEvents(machine, time);
+const invalidateTransferEnd = (time) => {
+    video[VIDEO.TRANSFER_END] = 0;
+    rescheduleLineEvents(time);
 };
 
 /** Starts the line counter at `line`, whose first tick is at `lineStartTime`. */
-export const startVideo = (machine, line, lineStartTime) => {
+export const startVideo = (line, lineStartTime) => {
     const ticksToBlank = (SCREEN_HEIGHT - line) * LINE_TICKS + FIRST_LINE_CLOCK;
 
-    machine.times[TIME.LINE_START] = lineStartTime;
-    startLine(machine, line);
-    scheduleEvent(machine, EVENT.BLANK_FRAME, NEVER);
-    scheduleEvent(machine, EVENT.VERTICAL_BLANK, lineStartTime + ticksToBlank + (line < SCREEN_HEIGHT ? 0 : FRAME_TICKS));
+    times[TIME.LINE_START] = lineStartTime;
+    startLine(line);
+    scheduleEvent(EVENT.BLANK_FRAME, NEVER);
+    scheduleEvent(EVENT.VERTICAL_BLANK, lineStartTime + ticksToBlank + (line < SCREEN_HEIGHT ? 0 : FRAME_TICKS));
 };
 
-const enableLcd = (machine, value, time) => {
-    const {times, timing, video} = machine;
+const enableLcd = (value, time) => {
+    const {timing} = machine;
 
-    machine.io[IO.LCDC] = value;
-    startVideo(machine, 0, time + timing.enableWrite - ENABLE_POSITION);
-    skipScan(machine);
+    io[IO.LCDC] = value;
+    startVideo(0, time + timing.enableWrite - ENABLE_POSITION);
+    skipScan();
     video[VIDEO.IS_FIRST_LINE] = 1;
     video[VIDEO.IS_FIRST_FRAME] = 1;
     times[TIME.COINCIDENCE_HOLD_END] = times[TIME.LINE_START] + getNextClockEdge(ENABLE_POSITION, FIRST_COMPARE);
-    rescheduleLineEvents(machine, time);
+    rescheduleLineEvents(time);
 };
 
-const disableLcd = (machine, value, time) => {
-    const {times, video} = machine;
-
-    triggerVramDmaOnDisable(machine, time);
-    holdCoincidence(machine, syncStatSignal(machine, time, machine.timing.enableWrite) - 1, NEVER);
-    machine.io[IO.LCDC] = value;
-    startLine(machine, 0);
+const disableLcd = (value, time) => {
+    triggerVramDmaOnDisable(time);
+    holdCoincidence(syncStatSignal(time, machine.timing.enableWrite) - 1, NEVER);
+    io[IO.LCDC] = value;
+    startLine(0);
     video[VIDEO.IS_TRANSFER_DONE] = 1;
     video[VIDEO.WINDOW_ROW] = 0;
     video[VIDEO.IS_WINDOW_CARRIED] = 0;
@@ -107,87 +104,87 @@ const disableLcd = (machine, value, time) => {
     times[TIME.LINE_START] = NEVER;
 
     for (const event of VIDEO_EVENTS) {
-        scheduleEvent(machine, event, NEVER);
+        scheduleEvent(event, NEVER);
     }
 
-    scheduleEvent(machine, EVENT.BLANK_FRAME, Math.max(time, times[TIME.FRAME_START] + FRAME_TICKS));
+    scheduleEvent(EVENT.BLANK_FRAME, Math.max(time, times[TIME.FRAME_START] + FRAME_TICKS));
 };
 
 /** A speed switch moves the video clock by `tickCount` ticks against the processor's. */
-export const delayVideo = (machine, tickCount) => {
-    if (isLcdOn(machine)) {
-        machine.times[TIME.LINE_START] += tickCount;
+export const delayVideo = (tickCount) => {
+    if (isLcdOn()) {
+        times[TIME.LINE_START] += tickCount;
 
         for (const event of VIDEO_EVENTS) {
-            scheduleEvent(machine, event, machine.events[event] === NEVER ? NEVER : machine.events[event] + tickCount);
+            scheduleEvent(event, events[event] === NEVER ? NEVER : events[event] + tickCount);
         }
     }
 };
 
 /** Call before the object height or the owner of OAM changes, `delay` ticks after `time`. */
-export const prepareScanChange = (machine, time, delay) => {
-    const position = syncVideo(machine, time) + delay;
+export const prepareScanChange = (time, delay) => {
+    const position = syncVideo(time) + delay;
 
-    commitScan(machine, position);
+    commitScan(position);
 
     if (position < TRANSFER_START) {
-        machine.video[VIDEO.TRANSFER_END] = 0;
+        video[VIDEO.TRANSFER_END] = 0;
     }
 };
 
-const isMidLine = ({video}, position) => position >= FIRST_LATE_POSITION && !video[VIDEO.IS_TRANSFER_DONE];
+const isMidLine = (position) => position >= FIRST_LATE_POSITION && !video[VIDEO.IS_TRANSFER_DONE];
 
 /** Writes a register that the transfer reads. A write during the transfer is logged, to be replayed at its dot. */
-export const writeDrawingRegister = (machine, value, time, port) => {
-    if (machine.io[port] === value) {
+export const writeDrawingRegister = (value, time, port) => {
+    if (io[port] === value) {
         return;
     }
 
-    const position = syncVideo(machine, time);
-    const changedSignals = getLoggedSignals(machine, port) !== 0 && isMidLine(machine, position) ? logLineWrite(machine, port, value, position) : 0;
+    const position = syncVideo(time);
+    const changedSignals = getLoggedSignals(port) !== 0 && isMidLine(position) ? logLineWrite(port, value, position) : 0;
 
-    machine.io[port] = value;
+    io[port] = value;
 
     if (changedSignals & TIMING_SIGNALS) {
-        invalidateTransferEnd(machine, time);
+        invalidateTransferEnd(time);
     }
 
     if (port >= IO.BGP && port <= IO.OBP1) {
-        invalidateMonochromePalette(machine, port);
+        invalidateMonochromePalette(port);
     }
 };
 
-const updateWindowArming = (machine, time) => {
-    const position = syncLine(machine, time);
+const updateWindowArming = (time) => {
+    const position = syncLine(time);
 
-    if (isLcdOn(machine) && compareWindowY(machine, position + machine.timing.windowArmWrite) && isMidLine(machine, position)) {
-        machine.video[VIDEO.WRITTEN_SIGNALS] |= WINDOW_SIGNALS;
-        invalidateTransferEnd(machine, time);
+    if (isLcdOn() && compareWindowY(position + machine.timing.windowArmWrite) && isMidLine(position)) {
+        video[VIDEO.WRITTEN_SIGNALS] |= WINDOW_SIGNALS;
+        invalidateTransferEnd(time);
     }
 };
 
-export const writeWindowY = (machine, value, time) => {
-    syncVideo(machine, time);
-    machine.io[IO.WY] = value;
-    updateWindowArming(machine, time);
+export const writeWindowY = (value, time) => {
+    syncVideo(time);
+    io[IO.WY] = value;
+    updateWindowArming(time);
 };
 
-export const writeLcdControl = (machine, value, time) => {
-    const changedBits = machine.io[IO.LCDC] ^ value;
+export const writeLcdControl = (value, time) => {
+    const changedBits = io[IO.LCDC] ^ value;
 
     if (changedBits & LCDC.ENABLE) {
-        (value & LCDC.ENABLE ? enableLcd : disableLcd)(machine, value, time);
+        (value & LCDC.ENABLE ? enableLcd : disableLcd)(value, time);
 
         return;
     }
 
     if (changedBits & LCDC.TALL_OBJECTS) {
-        prepareScanChange(machine, time, machine.timing.scanSizeWrite);
+        prepareScanChange(time, machine.timing.scanSizeWrite);
     }
 
-    writeDrawingRegister(machine, value, time, IO.LCDC);
+    writeDrawingRegister(value, time, IO.LCDC);
 
     if (changedBits & LCDC.WINDOW_ENABLE) {
-        updateWindowArming(machine, time);
+        updateWindowArming(time);
     }
 };

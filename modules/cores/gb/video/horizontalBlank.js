@@ -1,3 +1,4 @@
+import {times, video, vramDma} from '../activeMachine.js';
 import * as EVENT from '../fields/event.js';
 import * as TIME from '../fields/time.js';
 import * as VIDEO from '../fields/video.js';
@@ -10,44 +11,43 @@ import {EARLIEST_TRANSFER_END, getLastPixelPosition} from './transfer.js';
 
 const DMA_REQUEST_DELAY = 2;
 
-export const hasReachedLastPixel = (machine, position) =>
-    machine.video[VIDEO.LINE] < SCREEN_HEIGHT && position >= EARLIEST_TRANSFER_END && position >= getLastPixelPosition(machine);
+export const hasReachedLastPixel = (position) => video[VIDEO.LINE] < SCREEN_HEIGHT && position >= EARLIEST_TRANSFER_END && position >= getLastPixelPosition();
 
 /**
  * Returns the first position, at or after `position`, at which a horizontal blank could start.
  * For a later line this is a lower bound, which the event that it schedules refines.
  */
-export const predictHorizontalBlank = (machine, position) => {
-    const line = machine.video[VIDEO.LINE];
+export const predictHorizontalBlank = (position) => {
+    const line = video[VIDEO.LINE];
 
-    if (line < SCREEN_HEIGHT && !hasReachedLastPixel(machine, position - 1)) {
-        return position <= EARLIEST_TRANSFER_END ? EARLIEST_TRANSFER_END : getLastPixelPosition(machine);
+    if (line < SCREEN_HEIGHT && !hasReachedLastPixel(position - 1)) {
+        return position <= EARLIEST_TRANSFER_END ? EARLIEST_TRANSFER_END : getLastPixelPosition();
     }
 
     return (line < SCREEN_HEIGHT - 1 ? 1 : LINE_COUNT - line) * LINE_TICKS + EARLIEST_TRANSFER_END;
 };
 
 /** The blank signal as VRAM DMA sees it. */
-export const isInHorizontalBlank = (machine, time) => {
-    if (!isLcdOn(machine)) {
+export const isInHorizontalBlank = (time) => {
+    if (!isLcdOn()) {
         return false;
     }
 
-    const position = syncLine(machine, time);
-    const line = machine.video[VIDEO.LINE];
+    const position = syncLine(time);
+    const line = video[VIDEO.LINE];
 
-    return position < LY_CHANGE ? line > 0 && line <= SCREEN_HEIGHT : hasReachedLastPixel(machine, position - DMA_REQUEST_DELAY);
+    return position < LY_CHANGE ? line > 0 && line <= SCREEN_HEIGHT : hasReachedLastPixel(position - DMA_REQUEST_DELAY);
 };
 
 /** Schedules the first request at or after `time`. */
-export const scheduleVramDmaRequest = (machine, time) => {
-    if (!machine.vramDma[VRAM_DMA.IS_PER_LINE] || !isLcdOn(machine)) {
-        scheduleEvent(machine, EVENT.VRAM_DMA, NEVER);
+export const scheduleVramDmaRequest = (time) => {
+    if (!vramDma[VRAM_DMA.IS_PER_LINE] || !isLcdOn()) {
+        scheduleEvent(EVENT.VRAM_DMA, NEVER);
 
         return;
     }
 
-    const position = predictHorizontalBlank(machine, syncLine(machine, time) - DMA_REQUEST_DELAY) + DMA_REQUEST_DELAY;
+    const position = predictHorizontalBlank(syncLine(time) - DMA_REQUEST_DELAY) + DMA_REQUEST_DELAY;
 
-    scheduleEvent(machine, EVENT.VRAM_DMA, machine.times[TIME.LINE_START] + position);
+    scheduleEvent(EVENT.VRAM_DMA, times[TIME.LINE_START] + position);
 };

@@ -1,10 +1,11 @@
+import {io, lineObjects, machine, oam, video} from '../activeMachine.js';
 import * as ATTRIBUTE from '../constants/attribute.js';
 import * as IO from '../constants/io.js';
 import * as LCDC from '../constants/lcdc.js';
 import * as VIDEO from '../fields/video.js';
 import {FIRST_VISIBLE_PIXEL, LAST_PIXEL, SCREEN_WIDTH} from './geometry.js';
 import {getObjectIndex, getObjectRow, getObjectX, selectLineObjects} from './objectScan.js';
-import {getObjectPalette, refreshPalettes} from './palettes.js';
+import {colorPairs, colors, getObjectPalette, refreshPalettes} from './palettes.js';
 import {SECOND_BANK, getMapRowIndex, getObjectRowIndex, getTileRowIndex, readObjectAttributes} from './tiles.js';
 import {isWindowOnLine} from './window.js';
 
@@ -36,10 +37,9 @@ const readTileRow = (videoRam, rowIndex, attributes) => {
 };
 
 /** Draws map entries from `firstColumn` on, and keeps their colors in `tileRows` from `firstSlot` on for object priority. */
-const drawTiles = (machine, mapRowIndex, firstColumn, y, startX, endX, firstSlot) => {
+const drawTiles = (mapRowIndex, firstColumn, y, startX, endX, firstSlot) => {
     const {isColorMode, videoRam} = machine;
-    const {colorPairs} = machine.screen;
-    const isUnsigned = (machine.io[IO.LCDC] & LCDC.UNSIGNED_TILES) !== 0;
+    const isUnsigned = (io[IO.LCDC] & LCDC.UNSIGNED_TILES) !== 0;
     const tileCount = (endX - startX + 7) >> 3;
 
     for (let count = 0; count < tileCount; count++) {
@@ -64,10 +64,9 @@ const isTileInFront = (layerX, isObjectBehind) => {
     return (isObjectBehind || row >= HAS_PRIORITY) && ((row << (2 * (layerX & 7))) & 0xc000) !== 0;
 };
 
-const drawObjects = (machine, backgroundX, windowX) => {
-    const {io, isColorMode, lineObjects, oam, videoRam} = machine;
-    const {colors} = machine.screen;
-    const count = selectLineObjects(machine);
+const drawObjects = (backgroundX, windowX) => {
+    const {isColorMode, videoRam} = machine;
+    const count = selectLineObjects();
     const isTall = (io[IO.LCDC] & LCDC.TALL_OBJECTS) !== 0;
     const canTilesCover = (io[IO.LCDC] & LCDC.BACKGROUND_ENABLE) !== 0;
 
@@ -78,9 +77,9 @@ const drawObjects = (machine, backgroundX, windowX) => {
     for (let index = 0; index < count && getObjectX(lineObjects[index]) <= LAST_PIXEL; index++) {
         const object = lineObjects[index];
         const oamIndex = getObjectIndex(object) * 4;
-        const attributes = readObjectAttributes(machine, oamIndex + 3);
+        const attributes = readObjectAttributes(oamIndex + 3);
         const isBehind = (attributes & ATTRIBUTE.PRIORITY) !== 0;
-        const colorOffset = getObjectPalette(machine, attributes) * 4;
+        const colorOffset = getObjectPalette(attributes) * 4;
         const rank = 0xff - (isColorMode ? oamIndex : index);
         let row = readTileRow(videoRam, getObjectRowIndex(isTall, oam[oamIndex + 2], attributes, getObjectRow(object)), attributes);
 
@@ -100,25 +99,25 @@ const drawObjects = (machine, backgroundX, windowX) => {
     }
 };
 
-export const drawLine = (machine) => {
-    const {io, screen, video} = machine;
+export const drawLine = () => {
+    const {screen} = machine;
     const control = io[IO.LCDC];
     const y = video[VIDEO.LINE] + io[IO.SCY];
     const backgroundX = FIRST_VISIBLE_PIXEL - (io[IO.SCX] & 7);
-    const windowX = isWindowOnLine(machine) ? io[IO.WX] + 1 : LAST_PIXEL + 1;
+    const windowX = isWindowOnLine() ? io[IO.WX] + 1 : LAST_PIXEL + 1;
     const windowRow = video[VIDEO.WINDOW_ROW];
 
-    refreshPalettes(machine);
+    refreshPalettes();
 
     if (machine.isColorMode || control & LCDC.BACKGROUND_ENABLE) {
-        drawTiles(machine, getMapRowIndex(control & LCDC.BACKGROUND_MAP, y), io[IO.SCX] >> 3, y, backgroundX, windowX, 0);
-        drawTiles(machine, getMapRowIndex(control & LCDC.WINDOW_MAP, windowRow), 0, windowRow, windowX, LAST_PIXEL + 1, WINDOW_SLOT);
+        drawTiles(getMapRowIndex(control & LCDC.BACKGROUND_MAP, y), io[IO.SCX] >> 3, y, backgroundX, windowX, 0);
+        drawTiles(getMapRowIndex(control & LCDC.WINDOW_MAP, windowRow), 0, windowRow, windowX, LAST_PIXEL + 1, WINDOW_SLOT);
     } else {
-        linePixels.fill(screen.colors[0]);
+        linePixels.fill(colors[0]);
     }
 
     if (control & LCDC.OBJECT_ENABLE) {
-        drawObjects(machine, backgroundX, windowX);
+        drawObjects(backgroundX, windowX);
     }
 
     screen.backPixels.set(visiblePixels, video[VIDEO.LINE] * SCREEN_WIDTH);

@@ -1,3 +1,4 @@
+import {io, lineWrites, machine, video} from '../activeMachine.js';
 import * as IO from '../constants/io.js';
 import * as LCDC from '../constants/lcdc.js';
 import * as SIGNAL from '../constants/signal.js';
@@ -71,7 +72,7 @@ const insertEntry = (writes, count, entry) => {
     writes[index] = entry;
 };
 
-const insertWrite = ({lineWrites, screen, video}, dot, signal, previousValue, value) => {
+const insertWrite = (dot, signal, previousValue, value) => {
     if (dot <= 0) {
         return;
     }
@@ -82,32 +83,32 @@ const insertWrite = ({lineWrites, screen, video}, dot, signal, previousValue, va
     if (isTimingSignal && video[VIDEO.WRITE_COUNT] < MAX_LINE_WRITES) {
         insertEntry(lineWrites, video[VIDEO.WRITE_COUNT]++, entry);
         video[VIDEO.WRITTEN_SIGNALS] |= 1 << signal;
-    } else if (!isTimingSignal && screen.writeCount < MAX_LINE_WRITES) {
-        insertEntry(screen.lineWrites, screen.writeCount++, entry);
+    } else if (!isTimingSignal && machine.screen.writeCount < MAX_LINE_WRITES) {
+        insertEntry(machine.screen.lineWrites, machine.screen.writeCount++, entry);
     }
 };
 
 /** Returns the mask of the signals of `port` whose writes must be logged in the current frame. */
-export const getLoggedSignals = ({isDrawing}, port) => (isDrawing ? SIGNAL_MASKS_BY_PORT[port] : SIGNAL_MASKS_BY_PORT[port] & TIMING_SIGNALS);
+export const getLoggedSignals = (port) => (machine.isDrawing ? SIGNAL_MASKS_BY_PORT[port] : SIGNAL_MASKS_BY_PORT[port] & TIMING_SIGNALS);
 
 /** Logs a write that is about to replace the register at `port`, and returns the mask of the logged signals that it changes. */
-export const logLineWrite = (machine, port, value, position) => {
-    const previousValue = machine.io[port];
+export const logLineWrite = (port, value, position) => {
+    const previousValue = io[port];
     let changedSignals = 0;
 
-    for (let signals = getLoggedSignals(machine, port); signals !== 0; signals &= signals - 1) {
+    for (let signals = getLoggedSignals(port); signals !== 0; signals &= signals - 1) {
         const signal = 31 - Math.clz32(signals & -signals);
         const {mask, getDelay} = SIGNAL_LIST[signal];
 
         if ((previousValue ^ value) & mask) {
-            const dot = convertToDots(position + getDelay(machine.timing, value & mask) - getTransferStart(machine));
+            const dot = convertToDots(position + getDelay(machine.timing, value & mask) - getTransferStart());
 
             // On monochrome hardware bits rise sooner than they fall, so the mixer sees both values combined for one dot.
             if (!machine.isColor && MIXER_SIGNALS & (1 << signal)) {
-                insertWrite(machine, dot, signal, previousValue & mask, (previousValue | value) & mask);
-                insertWrite(machine, dot + 1, signal, (previousValue | value) & mask, value & mask);
+                insertWrite(dot, signal, previousValue & mask, (previousValue | value) & mask);
+                insertWrite(dot + 1, signal, (previousValue | value) & mask, value & mask);
             } else {
-                insertWrite(machine, dot, signal, previousValue & mask, value & mask);
+                insertWrite(dot, signal, previousValue & mask, value & mask);
             }
 
             changedSignals |= 1 << signal;
@@ -118,22 +119,22 @@ export const logLineWrite = (machine, port, value, position) => {
 };
 
 /** Merges both logs into `writes`, and returns the number of entries. */
-export const mergeLineWrites = ({lineWrites, screen, video}, writes) => {
+export const mergeLineWrites = (writes) => {
     const timingCount = Math.min(video[VIDEO.WRITE_COUNT], MAX_LINE_WRITES);
 
-    for (let index = 0; index < screen.writeCount; index++) {
-        writes[index] = screen.lineWrites[index];
+    for (let index = 0; index < machine.screen.writeCount; index++) {
+        writes[index] = machine.screen.lineWrites[index];
     }
 
     for (let index = 0; index < timingCount; index++) {
-        insertEntry(writes, screen.writeCount + index, lineWrites[index]);
+        insertEntry(writes, machine.screen.writeCount + index, lineWrites[index]);
     }
 
-    return screen.writeCount + timingCount;
+    return machine.screen.writeCount + timingCount;
 };
 
 /** Fills `signals` with their values at the start of the transfer, by undoing the first `writeCount` entries of `writes`. */
-export const loadInitialSignals = ({io}, {signals, writes, writeCount}) => {
+export const loadInitialSignals = ({signals, writes, writeCount}) => {
     for (let signal = 0; signal < SIGNAL_COUNT; signal++) {
         signals[signal] = io[SIGNAL_LIST[signal].port] & SIGNAL_LIST[signal].mask;
     }

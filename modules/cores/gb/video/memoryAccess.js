@@ -1,3 +1,4 @@
+import {io, machine, oam, paletteRam, video} from '../activeMachine.js';
 import {getVideoRamIndex} from '../bus/memoryMap.js';
 import * as IO from '../constants/io.js';
 import {OAM_BYTE_LENGTH, OPEN_BUS} from '../constants/memory.js';
@@ -8,6 +9,7 @@ import {isLcdOn, syncLine} from './lineCounter.js';
 import {corruptOamByRead, corruptOamByWrite} from './oamCorruption.js';
 import {invalidateObjectBands} from './objectBands.js';
 import {commitScan} from './objectScan.js';
+import {invalidatePalettes} from './palettes.js';
 import {completeTransfer, getTransferStart, hasTransferEnded} from './transfer.js';
 
 // The processor's access to video RAM, OAM and palette RAM, which the video unit locks while it reads them.
@@ -16,90 +18,88 @@ const PALETTE_INDEX = {ADDRESS: 0x3f, AUTO_INCREMENT: 0x80};
 const OBJECT_PALETTE_OFFSET = 0x40;
 
 /** Past the transfer, the line is completed here, so that the caller can change what it was drawn from. */
-const isLockedByTransfer = (machine, time, lockDelay, unlockDelay) => {
-    const position = syncLine(machine, time);
+const isLockedByTransfer = (time, lockDelay, unlockDelay) => {
+    const position = syncLine(time);
 
-    limitStableTicks(machine, 0);
+    limitStableTicks(0);
 
-    if (machine.video[VIDEO.LINE] >= SCREEN_HEIGHT || position < getTransferStart(machine) + lockDelay) {
+    if (video[VIDEO.LINE] >= SCREEN_HEIGHT || position < getTransferStart() + lockDelay) {
         return false;
     }
 
-    if (!hasTransferEnded(machine, position - unlockDelay)) {
+    if (!hasTransferEnded(position - unlockDelay)) {
         return true;
     }
 
-    if (!machine.video[VIDEO.IS_TRANSFER_DONE]) {
-        completeTransfer(machine);
+    if (!video[VIDEO.IS_TRANSFER_DONE]) {
+        completeTransfer();
     }
 
     return false;
 };
 
-const isLockedByScan = (machine, time, startPosition, endPosition) => {
-    const {video} = machine;
-    const position = syncLine(machine, time);
+const isLockedByScan = (time, startPosition, endPosition) => {
+    const position = syncLine(time);
 
-    return isLcdOn(machine) && video[VIDEO.LINE] < SCREEN_HEIGHT && !video[VIDEO.IS_FIRST_LINE] && position >= startPosition && position < endPosition;
+    return isLcdOn() && video[VIDEO.LINE] < SCREEN_HEIGHT && !video[VIDEO.IS_FIRST_LINE] && position >= startPosition && position < endPosition;
 };
 
-export const isVideoRamReadable = (machine, time) => !isLockedByTransfer(machine, time, machine.timing.vramReadLock, machine.timing.transferEndRead);
+export const isVideoRamReadable = (time) => !isLockedByTransfer(time, machine.timing.vramReadLock, machine.timing.transferEndRead);
 
 /** Returns whether writes are sure to land for `tickCount` ticks from `time`. The span must be shorter than the scan. */
-export const isVideoRamWritableFor = (machine, time, tickCount) => {
+export const isVideoRamWritableFor = (time, tickCount) => {
     const {transferEndRead, vramWriteLock} = machine.timing;
 
-    return !isLockedByTransfer(machine, time, vramWriteLock - tickCount, transferEndRead);
+    return !isLockedByTransfer(time, vramWriteLock - tickCount, transferEndRead);
 };
 
-export const writeVideoRam = (machine, address, value, time) => {
-    if (!isLockedByTransfer(machine, time, machine.timing.vramWriteLock, machine.timing.transferEndRead)) {
-        machine.videoRam[getVideoRamIndex(machine, address)] = value;
+export const writeVideoRam = (address, value, time) => {
+    if (!isLockedByTransfer(time, machine.timing.vramWriteLock, machine.timing.transferEndRead)) {
+        machine.videoRam[getVideoRamIndex(address)] = value;
     }
 };
 
 /** Color hardware has 24 more bytes behind OAM, mirrored over the rest of the page. */
 const getOamIndex = (lowByte) => (lowByte < OAM_BYTE_LENGTH ? lowByte : lowByte & 0xe7);
 
-export const readOam = (machine, lowByte, time) => {
+export const readOam = (lowByte, time) => {
     const {oamReadLock, transferEndRead, oamTransferLock} = machine.timing;
 
-    if (isLockedByTransfer(machine, time, oamTransferLock, transferEndRead) || isLockedByScan(machine, time, oamReadLock, TRANSFER_START + oamTransferLock)) {
-        corruptOamByRead(machine, time);
+    if (isLockedByTransfer(time, oamTransferLock, transferEndRead) || isLockedByScan(time, oamReadLock, TRANSFER_START + oamTransferLock)) {
+        corruptOamByRead(time);
 
         return OPEN_BUS;
     }
 
-    return machine.oam[getOamIndex(lowByte)];
+    return oam[getOamIndex(lowByte)];
 };
 
-export const writeOam = (machine, lowByte, value, time) => {
+export const writeOam = (lowByte, value, time) => {
     const {oamTransferLock, oamWriteGap, oamWriteLock, transferEndRead} = machine.timing;
 
-    if (isLockedByTransfer(machine, time, oamTransferLock, transferEndRead) || isLockedByScan(machine, time, oamWriteLock, TRANSFER_START + oamWriteGap)) {
-        corruptOamByWrite(machine, time);
+    if (isLockedByTransfer(time, oamTransferLock, transferEndRead) || isLockedByScan(time, oamWriteLock, TRANSFER_START + oamWriteGap)) {
+        corruptOamByWrite(time);
     } else if (lowByte < OAM_BYTE_LENGTH || machine.isColor) {
-        commitScan(machine, syncLine(machine, time));
-        machine.oam[getOamIndex(lowByte)] = value;
-        invalidateObjectBands(machine);
+        commitScan(syncLine(time));
+        oam[getOamIndex(lowByte)] = value;
+        invalidateObjectBands();
     }
 };
 
-const isPaletteLocked = (machine, time) => isLockedByTransfer(machine, time, machine.timing.paletteLock, machine.timing.paletteUnlock);
+const isPaletteLocked = (time) => isLockedByTransfer(time, machine.timing.paletteLock, machine.timing.paletteUnlock);
 
 /** Each data port follows its index port. */
-const getPaletteIndex = ({io}, dataPort) => (dataPort === IO.OCPD ? OBJECT_PALETTE_OFFSET : 0) + (io[dataPort - 1] & PALETTE_INDEX.ADDRESS);
+const getPaletteIndex = (dataPort) => (dataPort === IO.OCPD ? OBJECT_PALETTE_OFFSET : 0) + (io[dataPort - 1] & PALETTE_INDEX.ADDRESS);
 
-export const readPaletteData = (machine, time, port) => (isPaletteLocked(machine, time) ? OPEN_BUS : machine.paletteRam[getPaletteIndex(machine, port)]);
+export const readPaletteData = (time, port) => (isPaletteLocked(time) ? OPEN_BUS : paletteRam[getPaletteIndex(port)]);
 
 /** The index advances even when the write is blocked. */
-export const writePaletteData = (machine, value, time, port) => {
-    const {io} = machine;
-    const index = getPaletteIndex(machine, port);
+export const writePaletteData = (value, time, port) => {
+    const index = getPaletteIndex(port);
 
-    if (!isPaletteLocked(machine, time)) {
-        machine.paletteRam[index] = value;
-        machine.screen.stalePalettes |= 1 << (index >> 3);
+    if (!isPaletteLocked(time)) {
+        paletteRam[index] = value;
+        invalidatePalettes(1 << (index >> 3));
     }
 
     if (io[port - 1] & PALETTE_INDEX.AUTO_INCREMENT) {

@@ -1,3 +1,4 @@
+import {machine, oam, oamDma, video} from '../activeMachine.js';
 import * as OAM_DMA from '../fields/oamDma.js';
 import * as VIDEO from '../fields/video.js';
 import {SCREEN_HEIGHT} from './geometry.js';
@@ -11,17 +12,15 @@ const ROW_COUNT = 20;
 const THIRD_WORD = 4;
 
 /** Returns the row that the scan is reading, or 0, which cannot be corrupted. */
-const getScannedRow = (machine, time) => {
-    const {oamDma, video} = machine;
-    const row = (syncLine(machine, time) - machine.timing.oamReadLock) >> 3;
+const getScannedRow = (time) => {
+    const row = (syncLine(time) - machine.timing.oamReadLock) >> 3;
     const isScanning = video[VIDEO.LINE] < SCREEN_HEIGHT && !video[VIDEO.IS_FIRST_LINE] && !oamDma[OAM_DMA.IS_ACTIVE];
 
     return !machine.isColor && isScanning && row > 0 && row < ROW_COUNT ? row : 0;
 };
 
-const corruptRow = (machine, time, mixBytes) => {
-    const {oam} = machine;
-    const start = getScannedRow(machine, time) * ROW_BYTE_LENGTH;
+const corruptRow = (time, mixBytes) => {
+    const start = getScannedRow(time) * ROW_BYTE_LENGTH;
     const previous = start - ROW_BYTE_LENGTH;
 
     if (start === 0) {
@@ -33,21 +32,20 @@ const corruptRow = (machine, time, mixBytes) => {
     }
 
     oam.copyWithin(start + 2, previous + 2, start);
-    invalidateObjectBands(machine);
+    invalidateObjectBands();
 };
 
 const mixForWrite = (current, first, third) => ((current ^ third) & (first ^ third)) ^ third;
 
 const mixForRead = (current, first, third) => first | (current & third);
 
-export const corruptOamByWrite = (machine, time) => corruptRow(machine, time, mixForWrite);
+export const corruptOamByWrite = (time) => corruptRow(time, mixForWrite);
 
-export const corruptOamByRead = (machine, time) => corruptRow(machine, time, mixForRead);
+export const corruptOamByRead = (time) => corruptRow(time, mixForRead);
 
 /** The extra damage of a read whose address is stepped in the same cycle. The ordinary read corruption follows it. */
-export const corruptOamBySteppedRead = (machine, time) => {
-    const {oam} = machine;
-    const row = getScannedRow(machine, time);
+export const corruptOamBySteppedRead = (time) => {
+    const row = getScannedRow(time);
     const start = row * ROW_BYTE_LENGTH;
     const previous = start - ROW_BYTE_LENGTH;
     const earlier = previous - ROW_BYTE_LENGTH;

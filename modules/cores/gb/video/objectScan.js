@@ -1,9 +1,10 @@
+import {io, lineObjects, oam, oamDma, scannedObjects, video} from '../activeMachine.js';
 import * as IO from '../constants/io.js';
 import * as LCDC from '../constants/lcdc.js';
 import * as OAM_DMA from '../fields/oamDma.js';
 import * as VIDEO from '../fields/video.js';
 import {MAX_LINE_OBJECTS, SCAN_START} from './geometry.js';
-import {ALL_OBJECTS_BAND, OBJECT_COUNT, refreshObjectBands} from './objectBands.js';
+import {ALL_OBJECTS_BAND, OBJECT_COUNT, bandCounts, bandIndexes, refreshObjectBands} from './objectBands.js';
 
 const TICKS_PER_OBJECT = 4;
 const OBJECT_Y_OFFSET = 16;
@@ -13,10 +14,10 @@ export const getObjectX = (object) => object >> 16;
 export const getObjectIndex = (object) => (object >> 8) & 0xff;
 export const getObjectRow = (object) => object & 0x0f;
 
-const readCoordinates = (oam, index) => oam[index * 4] | (oam[index * 4 + 1] << 8);
+const readCoordinates = (index) => oam[index * 4] | (oam[index * 4 + 1] << 8);
 
 /** Continues from the committed part of the scan up to `endIndex`, appends to `objects`, and returns the new count. */
-const scanObjects = ({io, oam, oamDma, objectBands, video}, objects, endIndex) => {
+const scanObjects = (objects, endIndex) => {
     const height = io[IO.LCDC] & LCDC.TALL_OBJECTS ? 16 : 8;
     const y = video[VIDEO.LINE] + OBJECT_Y_OFFSET;
     const isDmaActive = oamDma[OAM_DMA.IS_ACTIVE] === 1;
@@ -25,13 +26,13 @@ const scanObjects = ({io, oam, oamDma, objectBands, video}, objects, endIndex) =
     const band = isDmaActive ? ALL_OBJECTS_BAND : y >> 3;
     let count = video[VIDEO.SCAN_COUNT];
 
-    refreshObjectBands(objectBands, oam);
+    refreshObjectBands();
 
-    for (let slot = 0; slot < objectBands.counts[band] && count < MAX_LINE_OBJECTS; slot++) {
-        const index = objectBands.indexes[band * OBJECT_COUNT + slot];
+    for (let slot = 0; slot < bandCounts[band] && count < MAX_LINE_OBJECTS; slot++) {
+        const index = bandIndexes[band * OBJECT_COUNT + slot];
 
         // While DMA holds OAM, the scan keeps seeing the last pair of bytes that it read.
-        const coordinates = isDmaActive ? latch : readCoordinates(oam, index);
+        const coordinates = isDmaActive ? latch : readCoordinates(index);
         const row = y - (coordinates & 0xff);
 
         if (row >= 0 && row < height && index >= startIndex && index < endIndex) {
@@ -43,30 +44,28 @@ const scanObjects = ({io, oam, oamDma, objectBands, video}, objects, endIndex) =
 };
 
 /** Fixes the result of the scan up to `position`, before one of its inputs changes. */
-export const commitScan = (machine, position) => {
-    const {video} = machine;
+export const commitScan = (position) => {
     const endIndex = Math.min(Math.ceil((position - SCAN_START) / TICKS_PER_OBJECT) | 0, OBJECT_COUNT);
 
     if (!video[VIDEO.IS_TRANSFER_DONE] && endIndex > video[VIDEO.SCAN_INDEX]) {
-        video[VIDEO.SCAN_COUNT] = scanObjects(machine, machine.scannedObjects, endIndex);
+        video[VIDEO.SCAN_COUNT] = scanObjects(scannedObjects, endIndex);
         video[VIDEO.SCAN_INDEX] = endIndex;
     }
 };
 
 /** Records the last pair of bytes that the scan read, as DMA takes OAM from it. */
-export const latchScanBytes = ({oam, video}) => {
-    video[VIDEO.SCAN_LATCH] = readCoordinates(oam, (video[VIDEO.SCAN_INDEX] || OBJECT_COUNT) - 1);
+export const latchScanBytes = () => {
+    video[VIDEO.SCAN_LATCH] = readCoordinates((video[VIDEO.SCAN_INDEX] || OBJECT_COUNT) - 1);
 };
 
 /** The first line after the display is enabled has no scan. */
-export const skipScan = ({video}) => {
+export const skipScan = () => {
     video[VIDEO.SCAN_INDEX] = OBJECT_COUNT;
 };
 
 /** Fills `machine.lineObjects` with the current line's objects in fetch order, and returns their count. */
-export const selectLineObjects = (machine) => {
-    const {lineObjects, scannedObjects, video} = machine;
-    const count = scanObjects(machine, lineObjects, OBJECT_COUNT);
+export const selectLineObjects = () => {
+    const count = scanObjects(lineObjects, OBJECT_COUNT);
 
     for (let sortedCount = 0; sortedCount < count; sortedCount++) {
         const object = sortedCount < video[VIDEO.SCAN_COUNT] ? scannedObjects[sortedCount] : lineObjects[sortedCount];

@@ -1,5 +1,7 @@
+import {io, machine, paletteColors} from '../activeMachine.js';
 import * as ATTRIBUTE from '../constants/attribute.js';
 import * as IO from '../constants/io.js';
+import {createFixedArray} from '../fixedArray.js';
 
 export const WHITE = 0x7fff;
 
@@ -9,37 +11,42 @@ export const ALL_PALETTES = 0xffff;
 
 const GRAYS = Uint16Array.of(WHITE, 0x56b5, 0x294a, 0x0000);
 
-export const getObjectPalette = ({isColorMode}, attributes) =>
-    FIRST_OBJECT_PALETTE + (isColorMode ? attributes & ATTRIBUTE.COLOR_PALETTE : (attributes & ATTRIBUTE.MONOCHROME_PALETTE) >> 4);
+/** The line renderer's tables: for each palette its single pixels, and every pair of adjacent pixels. */
+export const colors = createFixedArray(Uint16Array, 16 * 4);
+export const colorPairs = createFixedArray(Int32Array, 16 * 16);
+
+let stalePalettes = ALL_PALETTES;
+
+export const getObjectPalette = (attributes) =>
+    FIRST_OBJECT_PALETTE + (machine.isColorMode ? attributes & ATTRIBUTE.COLOR_PALETTE : (attributes & ATTRIBUTE.MONOCHROME_PALETTE) >> 4);
 
 /** Returns the pixel for `color` of `palette`. Monochrome games first map the color through `shades`: BGP, OBP0 or OBP1. */
-export const resolveColor = ({isColor, isColorMode, paletteColors}, palette, color, shades) => {
-    const shade = isColorMode ? color : (shades >> (color * 2)) & 3;
+export const resolveColor = (palette, color, shades) => {
+    const shade = machine.isColorMode ? color : (shades >> (color * 2)) & 3;
 
-    return isColor ? paletteColors[palette * 4 + shade] & WHITE : GRAYS[shade];
+    return machine.isColor ? paletteColors[palette * 4 + shade] & WHITE : GRAYS[shade];
 };
 
-export const invalidateMonochromePalette = ({screen}, port) => {
-    screen.stalePalettes |= port === IO.BGP ? 1 : 1 << (FIRST_OBJECT_PALETTE + port - IO.OBP0);
+export const invalidatePalettes = (paletteMask) => {
+    stalePalettes |= paletteMask;
 };
+
+export const invalidateMonochromePalette = (port) => invalidatePalettes(port === IO.BGP ? 1 : 1 << (FIRST_OBJECT_PALETTE + port - IO.OBP0));
 
 /** Rebuilds the line renderer's tables for the palettes that changed: single pixels, and every pair of adjacent pixels. */
-export const refreshPalettes = (machine) => {
-    const {io, screen} = machine;
-    const {colors, colorPairs} = screen;
-
-    while (screen.stalePalettes !== 0) {
-        const palette = 31 - Math.clz32(screen.stalePalettes);
+export const refreshPalettes = () => {
+    while (stalePalettes !== 0) {
+        const palette = 31 - Math.clz32(stalePalettes);
         const shades = io[palette < FIRST_OBJECT_PALETTE ? IO.BGP : IO.OBP0 + (palette & 1)];
 
         for (let color = 0; color < 4; color++) {
-            colors[palette * 4 + color] = resolveColor(machine, palette, color, shades);
+            colors[palette * 4 + color] = resolveColor(palette, color, shades);
         }
 
         for (let pair = 0; pair < 16; pair++) {
             colorPairs[palette * 16 + pair] = colors[palette * 4 + (pair >> 2)] | (colors[palette * 4 + (pair & 3)] << 16);
         }
 
-        screen.stalePalettes ^= 1 << palette;
+        stalePalettes ^= 1 << palette;
     }
 };

@@ -1,3 +1,4 @@
+import {machine} from '../activeMachine.js';
 import * as ATTRIBUTE from '../constants/attribute.js';
 import * as SIGNAL from '../constants/signal.js';
 import {LEFTMOST_BIT, TILE_WIDTH} from './geometry.js';
@@ -6,7 +7,7 @@ import {getObjectPalette, resolveColor} from './palettes.js';
 import {getPlaneColor} from './tiles.js';
 
 /** Returns the color of `pixel`, whose background is at `bit` of the shift registers. */
-export const mixPixel = (machine, pipeline, pixel, bit) => {
+export const mixPixel = (pipeline, pixel, bit) => {
     const {attributes, signals} = pipeline;
     const objectPixel = pipeline.objectPixels[pixel];
 
@@ -18,17 +19,17 @@ export const mixPixel = (machine, pipeline, pixel, bit) => {
         const objectAttributes = getPixelAttributes(objectPixel);
 
         if (color === 0 || !isBackgroundEnabled || !((attributes | objectAttributes) & ATTRIBUTE.PRIORITY)) {
-            const palette = getObjectPalette(machine, objectAttributes);
+            const palette = getObjectPalette(objectAttributes);
 
-            return resolveColor(machine, palette, getPixelColor(objectPixel), signals[SIGNAL.OBJECT_PALETTE_0 + (palette & 1)]);
+            return resolveColor(palette, getPixelColor(objectPixel), signals[SIGNAL.OBJECT_PALETTE_0 + (palette & 1)]);
         }
     }
 
-    return resolveColor(machine, attributes & ATTRIBUTE.COLOR_PALETTE, color, signals[SIGNAL.BACKGROUND_PALETTE]);
+    return resolveColor(attributes & ATTRIBUTE.COLOR_PALETTE, color, signals[SIGNAL.BACKGROUND_PALETTE]);
 };
 
 /** Draws the eight pixels in the shift registers, from `firstPixel` on. No input of the mixer may change among them. */
-export const mixTile = (machine, pipeline, firstPixel) => {
+export const mixTile = (pipeline, firstPixel) => {
     const {highPlane, lowPlane, objectPixels, pixelOffset, signals} = pipeline;
     const pixels = machine.screen.backPixels;
     const palette = pipeline.attributes & ATTRIBUTE.COLOR_PALETTE;
@@ -40,7 +41,7 @@ export const mixTile = (machine, pipeline, firstPixel) => {
 
         pixels[pixelOffset + pixel] =
             isBackgroundVisible && objectPixels[pixel] === 0
-                ? resolveColor(machine, palette, getPlaneColor(lowPlane, highPlane, bit), shades)
-                : mixPixel(machine, pipeline, pixel, bit);
+                ? resolveColor(palette, getPlaneColor(lowPlane, highPlane, bit), shades)
+                : mixPixel(pipeline, pixel, bit);
     }
 };

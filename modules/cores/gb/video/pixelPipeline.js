@@ -1,3 +1,4 @@
+import {lineObjects, machine, video} from '../activeMachine.js';
 import * as FETCH_STEP from '../constants/fetchStep.js';
 import * as SIGNAL from '../constants/signal.js';
 import * as VIDEO from '../fields/video.js';
@@ -43,20 +44,20 @@ const pipeline = {
     endDot: 0,
 };
 
-const resetPipeline = (machine) => {
-    pipeline.writeCount = mergeLineWrites(machine, pipeline.writes);
-    loadInitialSignals(machine, pipeline);
-    pipeline.isInWindow = machine.video[VIDEO.IS_WINDOW_CARRIED] === 1 && pipeline.signals[SIGNAL.WINDOW_ENABLE] !== 0;
+const resetPipeline = () => {
+    pipeline.writeCount = mergeLineWrites(pipeline.writes);
+    loadInitialSignals(pipeline);
+    pipeline.isInWindow = video[VIDEO.IS_WINDOW_CARRIED] === 1 && pipeline.signals[SIGNAL.WINDOW_ENABLE] !== 0;
     pipeline.writeIndex = 0;
-    pipeline.pixelOffset = machine.video[VIDEO.LINE] * SCREEN_WIDTH - FIRST_VISIBLE_PIXEL;
+    pipeline.pixelOffset = video[VIDEO.LINE] * SCREEN_WIDTH - FIRST_VISIBLE_PIXEL;
     pipeline.windowColumn = 0;
-    pipeline.windowRow = machine.video[VIDEO.WINDOW_ROW];
+    pipeline.windowRow = video[VIDEO.WINDOW_ROW];
     pipeline.tileSelectDot = -1;
     pipeline.lastPixelDot = MAX_TRANSFER_DOTS;
 };
 
 /** Applies the writes that are logged up to `dot`, and returns the dot of the next one. */
-const replayWrites = ({timing}, dot) => {
+const replayWrites = (dot) => {
     for (; pipeline.writeIndex < pipeline.writeCount; pipeline.writeIndex++) {
         const entry = pipeline.writes[pipeline.writeIndex];
 
@@ -66,7 +67,7 @@ const replayWrites = ({timing}, dot) => {
 
         pipeline.signals[getWriteSignal(entry)] = getWriteValue(entry);
 
-        if (timing.hasTileSelectGlitch && getWriteSignal(entry) === SIGNAL.TILE_SELECT) {
+        if (machine.timing.hasTileSelectGlitch && getWriteSignal(entry) === SIGNAL.TILE_SELECT) {
             pipeline.tileSelectDot = getWriteDot(entry);
         }
     }
@@ -99,7 +100,7 @@ const hasOnlyTileFetchWrites = (endDot) => {
  * Shifts out whole tiles, a pixel on each dot, while nothing can stall the pipeline or change the mixer. Returns the number of dots run.
  * A tile must just have been loaded, and no object or window may start before `endPixel`.
  */
-const runSteadyTiles = (machine, isDrawing, firstDot, firstPixel, endPixel) => {
+const runSteadyTiles = (isDrawing, firstDot, firstPixel, endPixel) => {
     const maxDotCount = Math.min(endPixel - firstPixel, MAX_TRANSFER_DOTS - firstDot);
     let dotCount = 0;
 
@@ -109,11 +110,11 @@ const runSteadyTiles = (machine, isDrawing, firstDot, firstPixel, endPixel) => {
 
         if (isDrawing) {
             for (let step = FETCH_STEP.MAP; step < FETCH_STEP.DONE; step += 2) {
-                replayWrites(machine, dot + step);
-                stepTileFetch(machine, pipeline, step, machine.isColor ? pixel : pixel + 1, dot + step);
+                replayWrites(dot + step);
+                stepTileFetch(pipeline, step, machine.isColor ? pixel : pixel + 1, dot + step);
             }
 
-            mixTile(machine, pipeline, pixel);
+            mixTile(pipeline, pixel);
         }
 
         loadFetchedTile(pipeline);
@@ -127,12 +128,12 @@ const runSteadyTiles = (machine, isDrawing, firstDot, firstPixel, endPixel) => {
  * Runs the current line's transfer dot by dot, replaying the logged writes. It changes no machine state, so it can run any number of times.
  * Returns `{lastPixelDot, endDot, windowRow, isWindowCarried}`.
  */
-export const runPixelPipeline = (machine, isDrawing) => {
-    const {isColor, lineObjects, video} = machine;
+export const runPixelPipeline = (isDrawing) => {
+    const {isColor} = machine;
     const {signals} = pipeline;
     const pixels = machine.screen.backPixels;
-    const objectCount = selectLineObjects(machine);
-    const windowArmDot = convertToDots(video[VIDEO.WINDOW_ARM_POSITION] - getTransferStart(machine));
+    const objectCount = selectLineObjects();
+    const windowArmDot = convertToDots(video[VIDEO.WINDOW_ARM_POSITION] - getTransferStart());
     let nextWriteDot = 0;
     let objectIndex = 0;
     let objectStep = NOT_FETCHING;
@@ -144,11 +145,11 @@ export const runPixelPipeline = (machine, isDrawing) => {
     let wasWindowMatched = video[VIDEO.IS_WINDOW_CARRIED] === 1;
     let dot = 0;
 
-    resetPipeline(machine);
+    resetPipeline();
 
     for (; dot < MAX_TRANSFER_DOTS; dot++) {
         if (dot >= nextWriteDot) {
-            nextWriteDot = replayWrites(machine, dot);
+            nextWriteDot = replayWrites(dot);
         }
 
         if (signals[SIGNAL.WINDOW_ENABLE] === 0) {
@@ -183,12 +184,12 @@ export const runPixelPipeline = (machine, isDrawing) => {
             // Monochrome hardware forms the map address a dot later, when the pixel counter may have moved on.
             const isAdvancing = isScrollAligned && !isShifterEmpty && !isObjectMatched;
 
-            stepTileFetch(machine, pipeline, tileStep, isAdvancing && !isColor ? pixel + 1 : pixel, dot);
+            stepTileFetch(pipeline, tileStep, isAdvancing && !isColor ? pixel + 1 : pixel, dot);
         }
 
         if (objectStep !== NOT_FETCHING) {
             if (isDrawing) {
-                stepObjectFetch(machine, pipeline, objectStep, lineObjects[objectIndex], dot);
+                stepObjectFetch(pipeline, objectStep, lineObjects[objectIndex], dot);
             }
 
             if (++objectStep === FETCH_DOTS) {
@@ -207,7 +208,7 @@ export const runPixelPipeline = (machine, isDrawing) => {
 
             if (isScrollAligned) {
                 if (isDrawing && pixel >= FIRST_VISIBLE_PIXEL) {
-                    pixels[pipeline.pixelOffset + pixel] = mixPixel(machine, pipeline, pixel, LEFTMOST_BIT);
+                    pixels[pipeline.pixelOffset + pixel] = mixPixel(pipeline, pixel, LEFTMOST_BIT);
                 }
 
                 pipeline.lowPlane = (pipeline.lowPlane << 1) & 0xff;
@@ -230,7 +231,7 @@ export const runPixelPipeline = (machine, isDrawing) => {
             if (pixel >= FIRST_VISIBLE_PIXEL && objectStep === NOT_FETCHING && !wasWindowMatched) {
                 const objectX = objectIndex < objectCount ? getObjectX(lineObjects[objectIndex]) : LAST_PIXEL;
                 const windowX = signals[SIGNAL.WINDOW_X] >= pixel ? signals[SIGNAL.WINDOW_X] : LAST_PIXEL;
-                const dotCount = runSteadyTiles(machine, isDrawing, dot + 1, pixel, Math.min(objectX, windowX, LAST_PIXEL));
+                const dotCount = runSteadyTiles(isDrawing, dot + 1, pixel, Math.min(objectX, windowX, LAST_PIXEL));
 
                 dot += dotCount;
                 pixel += dotCount;
@@ -239,7 +240,7 @@ export const runPixelPipeline = (machine, isDrawing) => {
     }
 
     if (isDrawing) {
-        pixels[pipeline.pixelOffset + LAST_PIXEL] = mixPixel(machine, pipeline, LAST_PIXEL, LEFTMOST_BIT);
+        pixels[pipeline.pixelOffset + LAST_PIXEL] = mixPixel(pipeline, LAST_PIXEL, LEFTMOST_BIT);
     }
 
     if (isDrawing && objectCount > 0) {

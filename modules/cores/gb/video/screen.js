@@ -1,5 +1,5 @@
 import {MAX_LINE_WRITES, SCREEN_HEIGHT, SCREEN_WIDTH} from './geometry.js';
-import {ALL_PALETTES, WHITE} from './palettes.js';
+import {WHITE} from './palettes.js';
 
 const createPicture = () => new Uint16Array(SCREEN_WIDTH * SCREEN_HEIGHT).fill(WHITE);
 
@@ -10,9 +10,6 @@ export const createScreen = () => ({
     isBlank: true,
     lineWrites: new Int32Array(MAX_LINE_WRITES),
     writeCount: 0,
-    colors: new Uint16Array(16 * 4),
-    colorPairs: new Int32Array(16 * 16),
-    stalePalettes: ALL_PALETTES,
 });
 
 export const presentPicture = (screen) => {

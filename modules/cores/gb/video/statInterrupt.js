@@ -1,3 +1,4 @@
+import {events, io, machine, times, video} from '../activeMachine.js';
 import * as INTERRUPT from '../constants/interrupt.js';
 import * as IO from '../constants/io.js';
 import * as STAT from '../constants/stat.js';
@@ -19,7 +20,7 @@ export const FIRST_COMPARE = FIRST_LINE_CLOCK - 1;
 const WRAPPED_COMPARE = FIRST_COMPARE + 2 * LINE_CLOCK_TICKS;
 
 /** LY becomes 0 early in the last line. */
-const getComparedLine = ({video}, position) => {
+const getComparedLine = (position) => {
     const line = video[VIDEO.LINE];
 
     if (position < FIRST_COMPARE) {
@@ -30,22 +31,20 @@ const getComparedLine = ({video}, position) => {
 };
 
 /** The LY = LYC latch. It holds its value from a write to LYC until the next comparison, and while the display is off. */
-export const isCoincident = (machine, position) => {
-    const {times} = machine;
-
+export const isCoincident = (position) => {
     if (position < times[TIME.COINCIDENCE_HOLD_END] - times[TIME.LINE_START]) {
-        return machine.video[VIDEO.HELD_COINCIDENCE] === 1;
+        return video[VIDEO.HELD_COINCIDENCE] === 1;
     }
 
-    return getComparedLine(machine, position) === machine.io[IO.LYC];
+    return getComparedLine(position) === io[IO.LYC];
 };
 
-export const holdCoincidence = (machine, position, endTime) => {
-    machine.video[VIDEO.HELD_COINCIDENCE] = isCoincident(machine, position) ? 1 : 0;
-    machine.times[TIME.COINCIDENCE_HOLD_END] = endTime;
+export const holdCoincidence = (position, endTime) => {
+    video[VIDEO.HELD_COINCIDENCE] = isCoincident(position) ? 1 : 0;
+    times[TIME.COINCIDENCE_HOLD_END] = endTime;
 };
 
-const isInVerticalBlank = ({video}, position) => {
+const isInVerticalBlank = (position) => {
     const line = video[VIDEO.LINE];
 
     if (line === 0) {
@@ -55,20 +54,20 @@ const isInVerticalBlank = ({video}, position) => {
     return line > SCREEN_HEIGHT || (line === SCREEN_HEIGHT && position >= FIRST_LINE_CLOCK);
 };
 
-const isSignalHigh = (machine, position) => {
-    const {timing, video} = machine;
-    const sources = machine.io[IO.STAT];
+const isSignalHigh = (position) => {
+    const {timing} = machine;
+    const sources = io[IO.STAT];
     const line = video[VIDEO.LINE];
 
-    if (sources & STAT.COINCIDENCE_SOURCE && isCoincident(machine, position)) {
+    if (sources & STAT.COINCIDENCE_SOURCE && isCoincident(position)) {
         return true;
     }
 
-    if (!isLcdOn(machine)) {
+    if (!isLcdOn()) {
         return false;
     }
 
-    if (isInVerticalBlank(machine, position)) {
+    if (isInVerticalBlank(position)) {
         return (sources & STAT.VERTICAL_BLANK_SOURCE) !== 0;
     }
 
@@ -79,19 +78,18 @@ const isSignalHigh = (machine, position) => {
 
     const isStillBlank = line === SCREEN_HEIGHT || (line > 0 && position < timing.blankSourceEnd);
 
-    return (sources & STAT.HORIZONTAL_BLANK_SOURCE) !== 0 && (isStillBlank || hasReachedLastPixel(machine, position));
+    return (sources & STAT.HORIZONTAL_BLANK_SOURCE) !== 0 && (isStillBlank || hasReachedLastPixel(position));
 };
 
 /** Returns the first occurrence, at or after `position`, of `targetPosition` on `targetLine`. */
-const findInFrame = ({video}, position, targetLine, targetPosition) => {
+const findInFrame = (position, targetLine, targetPosition) => {
     const candidate = (targetLine - video[VIDEO.LINE]) * LINE_TICKS + targetPosition;
 
     return candidate >= position ? candidate : candidate + FRAME_TICKS;
 };
 
-const predictCoincidence = (machine, position) => {
-    const {times} = machine;
-    const compareLine = machine.io[IO.LYC];
+const predictCoincidence = (position) => {
+    const compareLine = io[IO.LYC];
     const holdEnd = times[TIME.COINCIDENCE_HOLD_END] - times[TIME.LINE_START];
 
     if (holdEnd >= position) {
@@ -99,91 +97,89 @@ const predictCoincidence = (machine, position) => {
     }
 
     if (compareLine === 0) {
-        return findInFrame(machine, position, LAST_LINE, WRAPPED_COMPARE);
+        return findInFrame(position, LAST_LINE, WRAPPED_COMPARE);
     }
 
-    return compareLine <= LAST_LINE ? findInFrame(machine, position, compareLine, FIRST_COMPARE) : NEVER;
+    return compareLine <= LAST_LINE ? findInFrame(position, compareLine, FIRST_COMPARE) : NEVER;
 };
 
-const predictScan = (machine, position) => {
-    const line = machine.video[VIDEO.LINE];
+const predictScan = (position) => {
+    const line = video[VIDEO.LINE];
     const nextLine = position <= (line === 0 ? FIRST_LINE_CLOCK : LY_CHANGE) ? line : line + 1;
 
-    return nextLine === 0 || nextLine > SCREEN_HEIGHT
-        ? findInFrame(machine, position, 0, FIRST_LINE_CLOCK)
-        : findInFrame(machine, position, nextLine, LY_CHANGE);
+    return nextLine === 0 || nextLine > SCREEN_HEIGHT ? findInFrame(position, 0, FIRST_LINE_CLOCK) : findInFrame(position, nextLine, LY_CHANGE);
 };
 
 /** Schedules the first possible rise at or after `time`. */
-export const scheduleStatEvent = (machine, time) => {
-    const sources = machine.io[IO.STAT];
+export const scheduleStatEvent = (time) => {
+    const sources = io[IO.STAT];
     let risePosition = NEVER;
 
-    if (sources !== 0 && isLcdOn(machine)) {
-        const position = time - machine.times[TIME.LINE_START];
+    if (sources !== 0 && isLcdOn()) {
+        const position = time - times[TIME.LINE_START];
 
         risePosition = Math.min(
-            sources & STAT.COINCIDENCE_SOURCE ? predictCoincidence(machine, position) : NEVER,
-            sources & STAT.OAM_SCAN_SOURCE ? predictScan(machine, position) : NEVER,
-            sources & STAT.VERTICAL_BLANK_SOURCE ? findInFrame(machine, position, SCREEN_HEIGHT, FIRST_LINE_CLOCK) : NEVER,
-            sources & STAT.HORIZONTAL_BLANK_SOURCE ? predictHorizontalBlank(machine, position) : NEVER,
+            sources & STAT.COINCIDENCE_SOURCE ? predictCoincidence(position) : NEVER,
+            sources & STAT.OAM_SCAN_SOURCE ? predictScan(position) : NEVER,
+            sources & STAT.VERTICAL_BLANK_SOURCE ? findInFrame(position, SCREEN_HEIGHT, FIRST_LINE_CLOCK) : NEVER,
+            sources & STAT.HORIZONTAL_BLANK_SOURCE ? predictHorizontalBlank(position) : NEVER,
         );
     }
 
-    scheduleEvent(machine, EVENT.STAT, risePosition === NEVER ? NEVER : machine.times[TIME.LINE_START] + risePosition);
+    scheduleEvent(EVENT.STAT, risePosition === NEVER ? NEVER : times[TIME.LINE_START] + risePosition);
 };
 
-export const handleStatEvent = (machine, time) => {
-    const position = syncLine(machine, time);
+export const handleStatEvent = (time) => {
+    const position = syncLine(time);
 
-    if (isSignalHigh(machine, position) && !isSignalHigh(machine, position - 1)) {
-        requestInterrupt(machine, INTERRUPT.STAT);
+    if (isSignalHigh(position) && !isSignalHigh(position - 1)) {
+        requestInterrupt(INTERRUPT.STAT);
     }
 
-    scheduleStatEvent(machine, time + 1);
+    scheduleStatEvent(time + 1);
 };
 
 /** Handles the rises before `time + delay`, and returns the position of that moment. */
-export const syncStatSignal = (machine, time, delay) => {
-    while (machine.events[EVENT.STAT] < time + delay) {
-        handleStatEvent(machine, machine.events[EVENT.STAT]);
+export const syncStatSignal = (time, delay) => {
+    while (events[EVENT.STAT] < time + delay) {
+        handleStatEvent(events[EVENT.STAT]);
     }
 
-    return syncLine(machine, time) + delay;
+    return syncLine(time) + delay;
 };
 
-const setSources = (machine, sources, time) => {
+const setSources = (sources, time) => {
     const delay = machine.timing.statWrite;
-    const position = syncStatSignal(machine, time, delay) - 1;
-    const wasHigh = isSignalHigh(machine, position);
+    const position = syncStatSignal(time, delay) - 1;
+    const wasHigh = isSignalHigh(position);
 
-    machine.io[IO.STAT] = sources & STAT.SOURCES;
+    io[IO.STAT] = sources & STAT.SOURCES;
 
-    if (!wasHigh && isSignalHigh(machine, position)) {
-        requestInterrupt(machine, INTERRUPT.STAT);
+    if (!wasHigh && isSignalHigh(position)) {
+        requestInterrupt(INTERRUPT.STAT);
     }
 
-    scheduleStatEvent(machine, time + delay);
+    scheduleStatEvent(time + delay);
 };
 
 /** On monochrome hardware every source is enabled for a moment while the data bus settles. */
-export const writeStatSources = (machine, value, time) => {
+export const writeStatSources = (value, time) => {
     if (!machine.isColor) {
-        setSources(machine, STAT.SOURCES, time);
+        setSources(STAT.SOURCES, time);
     }
 
-    setSources(machine, value, time);
+    setSources(value, time);
 };
 
-export const writeLineCompare = (machine, value, time) => {
+export const writeLineCompare = (value, time) => {
     const {lycWrite} = machine.timing;
 
-    if (isLcdOn(machine)) {
-        const position = syncStatSignal(machine, time, lycWrite);
+    if (isLcdOn()) {
+        const position = syncStatSignal(time, lycWrite);
 
-        holdCoincidence(machine, position - 1, machine.times[TIME.LINE_START] + getNextClockEdge(position, FIRST_COMPARE));
+        holdCoincidence(position - 1, times[TIME.LINE_START] + getNextClockEdge(position, FIRST_COMPARE));
     }
 
-    machine.io[IO.LYC] = value;
-    scheduleStatEvent(machine, time + lycWrite);
+    io[IO.LYC] = value;
+    scheduleStatEvent(time + lycWrite);
 };

@@ -1,3 +1,4 @@
+import {io, machine, video} from '../activeMachine.js';
 import * as IO from '../constants/io.js';
 import * as STAT from '../constants/stat.js';
 import {limitStableTicks} from '../cpu/pollingLoop.js';
@@ -14,44 +15,44 @@ const STAT_UNUSED_BIT = 0x80;
 /** By this position the mode and the coincidence flag have finished their changes at the start of a line. */
 const SETTLED_POSITION = 48;
 
-export const readLine = (machine, time) => {
-    if (!isLcdOn(machine)) {
+export const readLine = (time) => {
+    if (!isLcdOn()) {
         return 0;
     }
 
     const {lyRead, lyWrapRead} = machine.timing;
-    const position = syncLine(machine, time);
-    const line = machine.video[VIDEO.LINE];
+    const position = syncLine(time);
+    const line = video[VIDEO.LINE];
 
     if (position < lyRead) {
-        limitStableTicks(machine, lyRead - position);
+        limitStableTicks(lyRead - position);
 
         return Math.max(line - 1, 0);
     }
 
     if (line === LAST_LINE && position < lyWrapRead) {
-        limitStableTicks(machine, 0);
+        limitStableTicks(0);
 
         return line;
     }
 
-    limitStableTicks(machine, LINE_TICKS + lyRead - position);
+    limitStableTicks(LINE_TICKS + lyRead - position);
 
     return line === LAST_LINE ? 0 : line;
 };
 
-const getMode = (machine, position) => {
-    const {timing, video} = machine;
+const getMode = (position) => {
+    const {timing} = machine;
     const line = video[VIDEO.LINE];
 
     if (line >= SCREEN_HEIGHT) {
         return line === SCREEN_HEIGHT && position < timing.modeRead ? MODE.HORIZONTAL_BLANK : MODE.VERTICAL_BLANK;
     }
 
-    const ticksToTransfer = getTransferStart(machine) + timing.transferRead - position;
+    const ticksToTransfer = getTransferStart() + timing.transferRead - position;
 
     if (ticksToTransfer > 0) {
-        limitStableTicks(machine, ticksToTransfer);
+        limitStableTicks(ticksToTransfer);
 
         if (video[VIDEO.IS_FIRST_LINE]) {
             return MODE.HORIZONTAL_BLANK;
@@ -64,10 +65,10 @@ const getMode = (machine, position) => {
         return line === 0 && position < timing.verticalBlankEndRead ? MODE.VERTICAL_BLANK : MODE.HORIZONTAL_BLANK;
     }
 
-    const ticksToBlank = getTransferEnd(machine) + timing.transferEndRead - position;
+    const ticksToBlank = getTransferEnd() + timing.transferEndRead - position;
 
     if (ticksToBlank > 0) {
-        limitStableTicks(machine, ticksToBlank);
+        limitStableTicks(ticksToBlank);
 
         return MODE.TRANSFER;
     }
@@ -75,19 +76,19 @@ const getMode = (machine, position) => {
     return MODE.HORIZONTAL_BLANK;
 };
 
-export const readStatus = (machine, time) => {
-    const {io, timing, video} = machine;
+export const readStatus = (time) => {
+    const {timing} = machine;
 
-    if (!isLcdOn(machine)) {
+    if (!isLcdOn()) {
         return STAT_UNUSED_BIT | io[IO.STAT] | (video[VIDEO.HELD_COINCIDENCE] ? STAT.COINCIDENCE : 0);
     }
 
-    const position = syncLine(machine, time);
+    const position = syncLine(time);
 
     // The flag reads as set only if it is set throughout the read.
-    const isFlagSet = isCoincident(machine, position + timing.coincidenceEarly) && isCoincident(machine, position + timing.coincidenceLate);
+    const isFlagSet = isCoincident(position + timing.coincidenceEarly) && isCoincident(position + timing.coincidenceLate);
 
-    limitStableTicks(machine, position < SETTLED_POSITION ? 0 : LINE_TICKS - position);
+    limitStableTicks(position < SETTLED_POSITION ? 0 : LINE_TICKS - position);
 
-    return STAT_UNUSED_BIT | io[IO.STAT] | (isFlagSet ? STAT.COINCIDENCE : 0) | getMode(machine, position);
+    return STAT_UNUSED_BIT | io[IO.STAT] | (isFlagSet ? STAT.COINCIDENCE : 0) | getMode(position);
 };

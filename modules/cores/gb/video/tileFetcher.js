@@ -1,15 +1,16 @@
+import {machine, video} from '../activeMachine.js';
 import * as FETCH_STEP from '../constants/fetchStep.js';
 import * as LCDC from '../constants/lcdc.js';
 import * as SIGNAL from '../constants/signal.js';
 import * as VIDEO from '../fields/video.js';
 import {SECOND_BANK, getMapRowIndex, getTileRowIndex, orientPlane} from './tiles.js';
 
-const getLayerY = ({video}, pipeline) => (pipeline.isInWindow ? pipeline.windowRow : video[VIDEO.LINE] + pipeline.signals[SIGNAL.SCROLL_Y]);
+const getLayerY = (pipeline) => (pipeline.isInWindow ? pipeline.windowRow : video[VIDEO.LINE] + pipeline.signals[SIGNAL.SCROLL_Y]);
 
-const fetchMapEntry = (machine, pipeline, pixel) => {
+const fetchMapEntry = (pipeline, pixel) => {
     const {isInWindow, signals} = pipeline;
     const column = isInWindow ? pipeline.windowColumn : (pixel + signals[SIGNAL.SCROLL_X]) >> 3;
-    const y = getLayerY(machine, pipeline);
+    const y = getLayerY(pipeline);
     const mapIndex = getMapRowIndex(signals[SIGNAL.MAPS] & (isInWindow ? LCDC.WINDOW_MAP : LCDC.BACKGROUND_MAP), y) + (column & 31);
 
     pipeline.fetchedY = y;
@@ -18,32 +19,32 @@ const fetchMapEntry = (machine, pipeline, pixel) => {
 };
 
 /** On color hardware, a read whose address changes under it returns stale data: the tile number, or the last byte from the unsigned tiles. */
-const getGlitchedPlane = ({videoRam}, pipeline, planeIndex, isUnsigned) => {
+const getGlitchedPlane = (pipeline, planeIndex, isUnsigned) => {
     if (isUnsigned) {
         return pipeline.stalePlane;
     }
 
-    pipeline.stalePlane = videoRam[getTileRowIndex(true, pipeline.fetchedTile, pipeline.fetchedAttributes, pipeline.fetchedY) + planeIndex];
+    pipeline.stalePlane = machine.videoRam[getTileRowIndex(true, pipeline.fetchedTile, pipeline.fetchedAttributes, pipeline.fetchedY) + planeIndex];
 
     return pipeline.fetchedTile;
 };
 
-const fetchPlane = (machine, pipeline, planeIndex, dot) => {
+const fetchPlane = (pipeline, planeIndex, dot) => {
     // Color hardware latches the row with the map entry. Monochrome hardware adds SCY again for each plane.
-    const y = machine.isColor ? pipeline.fetchedY : getLayerY(machine, pipeline);
+    const y = machine.isColor ? pipeline.fetchedY : getLayerY(pipeline);
     const isUnsigned = pipeline.signals[SIGNAL.TILE_SELECT] !== 0;
     const plane = machine.videoRam[getTileRowIndex(isUnsigned, pipeline.fetchedTile, pipeline.fetchedAttributes, y) + planeIndex];
 
-    return dot === pipeline.tileSelectDot && pipeline.fetchedTile < 0x80 ? getGlitchedPlane(machine, pipeline, planeIndex, isUnsigned) : plane;
+    return dot === pipeline.tileSelectDot && pipeline.fetchedTile < 0x80 ? getGlitchedPlane(pipeline, planeIndex, isUnsigned) : plane;
 };
 
-export const stepTileFetch = (machine, pipeline, step, pixel, dot) => {
+export const stepTileFetch = (pipeline, step, pixel, dot) => {
     if (step === FETCH_STEP.MAP) {
-        fetchMapEntry(machine, pipeline, pixel);
+        fetchMapEntry(pipeline, pixel);
     } else if (step === FETCH_STEP.LOW_PLANE) {
-        pipeline.fetchedLowPlane = fetchPlane(machine, pipeline, 0, dot);
+        pipeline.fetchedLowPlane = fetchPlane(pipeline, 0, dot);
     } else if (step === FETCH_STEP.HIGH_PLANE) {
-        pipeline.fetchedHighPlane = fetchPlane(machine, pipeline, 1, dot);
+        pipeline.fetchedHighPlane = fetchPlane(pipeline, 1, dot);
     }
 };
 

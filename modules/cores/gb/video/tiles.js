@@ -1,3 +1,4 @@
+import {machine, oam} from '../activeMachine.js';
 import * as ATTRIBUTE from '../constants/attribute.js';
 
 const BANK_SHIFT = 10;
@@ -20,7 +21,7 @@ export const getTileRowIndex = (isUnsigned, tile, attributes, y) =>
     getBankIndex(attributes) | ((isUnsigned ? tile : (tile ^ 0x80) + 0x80) * TILE_BYTE_LENGTH) | (((attributes & ATTRIBUTE.FLIP_Y ? ~y : y) & 7) << 1);
 
 /** Monochrome games leave anything in the bits that only color games use. */
-export const readObjectAttributes = ({isColorMode, oam}, byteIndex) => (isColorMode ? oam[byteIndex] : oam[byteIndex] & ~ATTRIBUTE.BANK);
+export const readObjectAttributes = (byteIndex) => (machine.isColorMode ? oam[byteIndex] : oam[byteIndex] & ~ATTRIBUTE.BANK);
 
 export const getObjectRowIndex = (isTall, tile, attributes, row) =>
     getBankIndex(attributes) + (isTall ? tile & 0xfe : tile) * TILE_BYTE_LENGTH + ((attributes & ATTRIBUTE.FLIP_Y ? ~row : row) & (isTall ? 15 : 7)) * 2;

@@ -1,3 +1,4 @@
+import {io, lineObjects, machine, oamDma, video} from '../activeMachine.js';
 import * as IO from '../constants/io.js';
 import * as LCDC from '../constants/lcdc.js';
 import * as OAM_DMA from '../fields/oamDma.js';
@@ -17,19 +18,18 @@ export const EARLIEST_TRANSFER_END = TRANSFER_START + MIN_TRANSFER_DOTS * TICKS_
 /** Keeps the window's tile numbers apart from the background's. */
 const WINDOW_PIXEL_BASE = 0x100;
 
-export const getTransferStart = ({video}) => (video[VIDEO.IS_FIRST_LINE] ? FIRST_LINE_TRANSFER_START : TRANSFER_START);
+export const getTransferStart = () => (video[VIDEO.IS_FIRST_LINE] ? FIRST_LINE_TRANSFER_START : TRANSFER_START);
 
-const storeLength = (machine, lastPixelDot, endDot) => {
-    machine.video[VIDEO.LAST_PIXEL_POSITION] = getTransferStart(machine) + lastPixelDot * TICKS_PER_DOT;
-    machine.video[VIDEO.TRANSFER_END] = getTransferStart(machine) + endDot * TICKS_PER_DOT;
+const storeLength = (lastPixelDot, endDot) => {
+    video[VIDEO.LAST_PIXEL_POSITION] = getTransferStart() + lastPixelDot * TICKS_PER_DOT;
+    video[VIDEO.TRANSFER_END] = getTransferStart() + endDot * TICKS_PER_DOT;
 };
 
 /** Each object costs a fetch. The first one on a tile also waits for that tile's own fetch to finish. */
-const measureSteadyLine = (machine) => {
-    const {io, lineObjects} = machine;
+const measureSteadyLine = () => {
     const fineScroll = io[IO.SCX] & 7;
-    const hasWindow = isWindowOnLine(machine);
-    const objectCount = machine.isColor || io[IO.LCDC] & LCDC.OBJECT_ENABLE ? selectLineObjects(machine) : 0;
+    const hasWindow = isWindowOnLine();
+    const objectCount = machine.isColor || io[IO.LCDC] & LCDC.OBJECT_ENABLE ? selectLineObjects() : 0;
     let endDot = MIN_TRANSFER_DOTS + fineScroll + (hasWindow ? FETCH_DOTS : 0);
     let lastPixelDot = endDot;
     let previousTile = -1;
@@ -47,45 +47,45 @@ const measureSteadyLine = (machine) => {
         }
     }
 
-    storeLength(machine, lastPixelDot, endDot);
+    storeLength(lastPixelDot, endDot);
 };
 
-const measureTransfer = (machine) => {
-    if (machine.video[VIDEO.WRITTEN_SIGNALS] & TIMING_SIGNALS || hasWindowEdgeCase(machine)) {
-        const {lastPixelDot, endDot} = runPixelPipeline(machine, false);
+const measureTransfer = () => {
+    if (video[VIDEO.WRITTEN_SIGNALS] & TIMING_SIGNALS || hasWindowEdgeCase()) {
+        const {lastPixelDot, endDot} = runPixelPipeline(false);
 
-        storeLength(machine, lastPixelDot, endDot);
+        storeLength(lastPixelDot, endDot);
     } else {
-        measureSteadyLine(machine);
+        measureSteadyLine();
     }
 };
 
 /** Returns the position at which the current line's transfer ends, if nothing more is written. */
-export const getTransferEnd = (machine) => {
-    if (machine.video[VIDEO.TRANSFER_END] === 0) {
-        measureTransfer(machine);
+export const getTransferEnd = () => {
+    if (video[VIDEO.TRANSFER_END] === 0) {
+        measureTransfer();
     }
 
-    return machine.video[VIDEO.TRANSFER_END];
+    return video[VIDEO.TRANSFER_END];
 };
 
 /** The pixel counter reaches its last value before any objects at that X are fetched, and that already raises the STAT source. */
-export const getLastPixelPosition = (machine) => {
-    getTransferEnd(machine);
+export const getLastPixelPosition = () => {
+    getTransferEnd();
 
-    return machine.video[VIDEO.LAST_PIXEL_POSITION];
+    return video[VIDEO.LAST_PIXEL_POSITION];
 };
 
-export const hasTransferEnded = (machine, position) => position >= EARLIEST_TRANSFER_END && position >= getTransferEnd(machine);
+export const hasTransferEnded = (position) => position >= EARLIEST_TRANSFER_END && position >= getTransferEnd();
 
 /** Draws the current line, if the frame is shown, and advances the window past it. */
-export const completeTransfer = (machine) => {
-    const {isDrawing, video} = machine;
+export const completeTransfer = () => {
+    const {isDrawing} = machine;
 
     video[VIDEO.IS_TRANSFER_DONE] = 1;
 
     if (video[VIDEO.WRITTEN_SIGNALS] & WINDOW_SIGNALS) {
-        const {windowRow, isWindowCarried} = runPixelPipeline(machine, isDrawing);
+        const {windowRow, isWindowCarried} = runPixelPipeline(isDrawing);
 
         video[VIDEO.WINDOW_ROW] = windowRow;
         video[VIDEO.IS_WINDOW_CARRIED] = isWindowCarried ? 1 : 0;
@@ -96,12 +96,12 @@ export const completeTransfer = (machine) => {
     if (isDrawing) {
         const hasLoggedWrites = video[VIDEO.WRITTEN_SIGNALS] !== 0 || machine.screen.writeCount > 0;
 
-        if (hasLoggedWrites || machine.oamDma[OAM_DMA.IS_ACTIVE] || hasWindowEdgeCase(machine) || hasBackgroundDelayGlitch(machine)) {
-            runPixelPipeline(machine, true);
+        if (hasLoggedWrites || oamDma[OAM_DMA.IS_ACTIVE] || hasWindowEdgeCase() || hasBackgroundDelayGlitch()) {
+            runPixelPipeline(true);
         } else {
-            drawLine(machine);
+            drawLine();
         }
     }
 
-    finishWindowLine(machine);
+    finishWindowLine();
 };

@@ -1,3 +1,4 @@
+import {io, machine, video} from '../activeMachine.js';
 import * as IO from '../constants/io.js';
 import * as LCDC from '../constants/lcdc.js';
 import * as VIDEO from '../fields/video.js';
@@ -7,86 +8,78 @@ import {FIRST_LINE_CLOCK, LAST_PIXEL, LY_CHANGE, getNextClockEdge} from './geome
 /** The last WX that the pixel counter matches while it still runs. */
 const LAST_WINDOW_X = LAST_PIXEL - 1;
 
-const isEnabled = ({io}) => (io[IO.LCDC] & LCDC.WINDOW_ENABLE) !== 0;
+const isEnabled = () => (io[IO.LCDC] & LCDC.WINDOW_ENABLE) !== 0;
 
-const isArmed = ({video}) => video[VIDEO.WINDOW_ARM_POSITION] !== NEVER;
+const isArmed = () => video[VIDEO.WINDOW_ARM_POSITION] !== NEVER;
 
-const matchesLine = (machine, line) => machine.io[IO.WY] === line && isEnabled(machine);
+const matchesLine = (line) => io[IO.WY] === line && isEnabled();
 
-const getFirstCompare = ({timing}, line) => (line === 0 ? timing.firstWindowCompare : FIRST_LINE_CLOCK);
+const getFirstCompare = (line) => (line === 0 ? machine.timing.firstWindowCompare : FIRST_LINE_CLOCK);
 
 /** Once WY has matched LY with the window enabled, the window stays armed for the rest of the frame. */
-export const startWindowLine = (machine, line) => {
-    if (line !== 0 && isArmed(machine)) {
-        machine.video[VIDEO.WINDOW_ARM_POSITION] = 0;
+export const startWindowLine = (line) => {
+    if (line !== 0 && isArmed()) {
+        video[VIDEO.WINDOW_ARM_POSITION] = 0;
     } else {
-        machine.video[VIDEO.WINDOW_ARM_POSITION] = matchesLine(machine, line) ? getFirstCompare(machine, line) : NEVER;
+        video[VIDEO.WINDOW_ARM_POSITION] = matchesLine(line) ? getFirstCompare(line) : NEVER;
     }
 };
 
-const predictArmPosition = (machine, position) => {
-    const line = machine.video[VIDEO.LINE];
+const predictArmPosition = (position) => {
+    const line = video[VIDEO.LINE];
     const nextEdge = getNextClockEdge(position, FIRST_LINE_CLOCK);
 
-    if (nextEdge < LY_CHANGE && matchesLine(machine, line - 1)) {
+    if (nextEdge < LY_CHANGE && matchesLine(line - 1)) {
         return 0;
     }
 
-    return matchesLine(machine, line) ? Math.max(nextEdge, getFirstCompare(machine, line)) : NEVER;
+    return matchesLine(line) ? Math.max(nextEdge, getFirstCompare(line)) : NEVER;
 };
 
 /** Repeats the WY comparison after WY or LCDC changed at `position`. Returns whether the result changed. */
-export const compareWindowY = (machine, position) => {
-    const {video} = machine;
+export const compareWindowY = (position) => {
     const previousPosition = video[VIDEO.WINDOW_ARM_POSITION];
 
     if (previousPosition !== 0 && previousPosition >= position) {
-        video[VIDEO.WINDOW_ARM_POSITION] = predictArmPosition(machine, position);
+        video[VIDEO.WINDOW_ARM_POSITION] = predictArmPosition(position);
     }
 
     return video[VIDEO.WINDOW_ARM_POSITION] !== previousPosition;
 };
 
 /** Returns whether the window starts on a line whose registers do not change. */
-export const isWindowOnLine = (machine) => isArmed(machine) && isEnabled(machine) && machine.io[IO.WX] <= LAST_WINDOW_X;
+export const isWindowOnLine = () => isArmed() && isEnabled() && io[IO.WX] <= LAST_WINDOW_X;
 
 /** Returns whether the window starts at an edge of the line, where only the pixel pipeline gets its timing and pixels right. */
-export const hasWindowEdgeCase = (machine) => {
-    const {io, video} = machine;
-
-    return video[VIDEO.IS_WINDOW_CARRIED] === 1 || (isWindowOnLine(machine) && (io[IO.WX] === LAST_WINDOW_X || (io[IO.WX] === 0 && (io[IO.SCX] & 7) !== 0)));
+export const hasWindowEdgeCase = () => {
+    return video[VIDEO.IS_WINDOW_CARRIED] === 1 || (isWindowOnLine() && (io[IO.WX] === LAST_WINDOW_X || (io[IO.WX] === 0 && (io[IO.SCX] & 7) !== 0)));
 };
 
 /** On monochrome hardware, an armed but disabled window that matches on a tile boundary delays the background by a pixel. */
-export const hasBackgroundDelayGlitch = (machine) => {
-    const {io} = machine;
-
-    return !machine.isColor && isArmed(machine) && !isEnabled(machine) && io[IO.WX] <= LAST_WINDOW_X && ((io[IO.WX] + io[IO.SCX]) & 7) === 7;
+export const hasBackgroundDelayGlitch = () => {
+    return !machine.isColor && isArmed() && !isEnabled() && io[IO.WX] <= LAST_WINDOW_X && ((io[IO.WX] + io[IO.SCX]) & 7) === 7;
 };
 
 /** Advances the window past a line whose window registers did not change. */
-export const finishWindowLine = (machine) => {
-    const {io, video} = machine;
-
-    if (isWindowOnLine(machine) || (video[VIDEO.IS_WINDOW_CARRIED] && isEnabled(machine))) {
+export const finishWindowLine = () => {
+    if (isWindowOnLine() || (video[VIDEO.IS_WINDOW_CARRIED] && isEnabled())) {
         video[VIDEO.WINDOW_ROW]++;
     }
 
-    video[VIDEO.IS_WINDOW_CARRIED] = io[IO.WX] === LAST_WINDOW_X && !machine.isColor && isArmed(machine) ? 1 : 0;
+    video[VIDEO.IS_WINDOW_CARRIED] = io[IO.WX] === LAST_WINDOW_X && !machine.isColor && isArmed() ? 1 : 0;
 };
 
 /** Advances the window past `lineCount` unchanged lines at once. Returns false, and does nothing, if they depend on each other. */
-export const skipWindowLines = (machine, lineCount) => {
-    const {io, video} = machine;
-    const unarmedCount = isArmed(machine) ? 0 : io[IO.WY] - video[VIDEO.LINE];
+export const skipWindowLines = (lineCount) => {
+    const unarmedCount = isArmed() ? 0 : io[IO.WY] - video[VIDEO.LINE];
 
     if (io[IO.WX] === LAST_WINDOW_X || video[VIDEO.IS_WINDOW_CARRIED]) {
         return false;
     }
 
-    if (isEnabled(machine) && unarmedCount >= 0 && unarmedCount < lineCount) {
+    if (isEnabled() && unarmedCount >= 0 && unarmedCount < lineCount) {
         video[VIDEO.WINDOW_ARM_POSITION] = 0;
-        video[VIDEO.WINDOW_ROW] += isWindowOnLine(machine) ? lineCount - unarmedCount : 0;
+        video[VIDEO.WINDOW_ROW] += isWindowOnLine() ? lineCount - unarmedCount : 0;
     }
 
     return true;
