@@ -1,3 +1,4 @@
+import {getSpanEnd, getSpanStart} from './affineSpan.js';
 import {
     AFFINE_ONE,
     BGCNT,
@@ -15,6 +16,7 @@ import {
 
 const OPAQUE = 0x8000;
 const OPAQUE_PAIR = OPAQUE | (OPAQUE << 16);
+const MIN_MAP_SIZE = 128;
 const SMALL_BITMAP_WIDTH = 160;
 const SMALL_BITMAP_HEIGHT = 128;
 
@@ -26,25 +28,45 @@ const isWholeRow = (startX, startY, stepX, stepY, height) => stepX === AFFINE_ON
 
 /** Returns the painter of rotated and scaled backgrounds: the tile maps of modes 1 and 2, and the bitmaps of modes 3-5. Coordinates have 8 fraction bits. */
 export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords, vramWords}, latches, {pixels, pairs}, {colors}, {paintRow256Colors}) => {
+    const paintRotatedTiles = (start, end, mapAddress, columnMask, tileAddress, startX, startY, stepX, stepY, pixelMask) => {
+        const columnCount = columnMask + 1;
+
+        for (let position = start, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+            const tile = vramBytes[(mapAddress + Math.imul((y >> TILE_SHIFT) & columnMask, columnCount) + ((x >> TILE_SHIFT) & columnMask)) | 0];
+            const colorIndex = vramBytes[tileAddress | (tile << 6) | ((y >> 5) & 0x38) | ((x >> 8) & 7)];
+
+            if (colorIndex !== 0) {
+                pixels[position] = colors[colorIndex] & pixelMask;
+            }
+        }
+    };
+
+    const paintScaledTiles = (start, end, mapRowAddress, columnMask, tileRowAddress, startX, stepX, pixelMask) => {
+        for (let position = start, x = startX; position < end; position++, x = (x + stepX) | 0) {
+            const colorIndex = vramBytes[tileRowAddress | (vramBytes[mapRowAddress | ((x >> TILE_SHIFT) & columnMask)] << 6) | ((x >> 8) & 7)];
+
+            if (colorIndex !== 0) {
+                pixels[position] = colors[colorIndex] & pixelMask;
+            }
+        }
+    };
+
     const paintTileMap = (control, startX, startY, stepX, stepY, target, pixelMask) => {
-        const columnBits = 4 + (control >> 14);
-        const columnMask = (1 << columnBits) - 1;
-        const rowShift = TILE_SHIFT - columnBits;
-        const rowMask = columnMask << columnBits;
-        const overflowMask = control & BGCNT.WRAP ? 0 : -1 << (columnBits + TILE_SHIFT);
+        const size = MIN_MAP_SIZE << (control >> 14);
+        const columnMask = (size >> 3) - 1;
+        const left = control & BGCNT.WRAP ? 0 : Math.max(getSpanStart(startX, stepX, size), getSpanStart(startY, stepY, size));
+        const right = control & BGCNT.WRAP ? SCREEN_WIDTH : Math.min(getSpanEnd(startX, stepX, size), getSpanEnd(startY, stepY, size));
+        const x = (startX + Math.imul(left, stepX)) | 0;
+        const y = (startY + Math.imul(left, stepY)) | 0;
         const mapAddress = getMapBaseAddress(control);
         const tileAddress = getTileBaseAddress(control);
-        const end = target + SCREEN_WIDTH;
 
-        for (let position = target, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
-            if (((x | y) & overflowMask) === 0) {
-                const tile = vramBytes[(mapAddress + (((y >> rowShift) & rowMask) | ((x >> TILE_SHIFT) & columnMask))) | 0];
-                const colorIndex = vramBytes[tileAddress | (tile << 6) | ((y >> 5) & 0x38) | ((x >> 8) & 7)];
+        if (stepY === 0) {
+            const mapRowAddress = mapAddress + ((y >> TILE_SHIFT) & columnMask) * (columnMask + 1);
 
-                if (colorIndex !== 0) {
-                    pixels[position] = colors[colorIndex] & pixelMask;
-                }
-            }
+            paintScaledTiles(target + left, target + right, mapRowAddress, columnMask, tileAddress | ((y >> 5) & 0x38), x, stepX, pixelMask);
+        } else {
+            paintRotatedTiles(target + left, target + right, mapAddress, columnMask, tileAddress, x, y, stepX, stepY, pixelMask);
         }
     };
 

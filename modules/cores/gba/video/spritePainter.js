@@ -1,3 +1,4 @@
+import {getSpanEnd, getSpanStart} from './affineSpan.js';
 import {DISPCNT, MOSAIC_FIELD, REGISTER, SPRITE_VRAM_ADDRESS, getLowestSpriteAddress, getMosaicSize} from './registers.js';
 
 const SPRITE_VRAM_MASK = 0x7fff;
@@ -41,22 +42,20 @@ export const createSpritePainter = ({io, vramBytes}, {pixels}, {colors}, {paintR
         const left = Math.max(sprite.left, 0);
         const fromCenterX = left - sprite.left - (sprite.boxWidth >> 1);
         const fromCenterY = row - (sprite.boxHeight >> 1);
-        const end = target + right;
-        let fixedX = Math.imul(pa, fromCenterX) + Math.imul(sprite.pb, fromCenterY) + (width << 7);
-        let fixedY = Math.imul(pc, fromCenterX) + Math.imul(sprite.pd, fromCenterY) + (height << 7);
+        const leftX = Math.imul(pa, fromCenterX) + Math.imul(sprite.pb, fromCenterY) + (width << 7);
+        const leftY = Math.imul(pc, fromCenterX) + Math.imul(sprite.pd, fromCenterY) + (height << 7);
+        const skippedCount = Math.max(getSpanStart(leftX, pa, width), getSpanStart(leftY, pc, height));
+        const end = target + Math.min(right, left + getSpanEnd(leftX, pa, width), left + getSpanEnd(leftY, pc, height));
+        let x = (leftX + Math.imul(skippedCount, pa)) | 0;
+        let y = (leftY + Math.imul(skippedCount, pc)) | 0;
 
-        for (let position = target + left; position < end; position++, fixedX = (fixedX + pa) | 0, fixedY = (fixedY + pc) | 0) {
-            const x = fixedX >>> 8;
-            const y = fixedY >>> 8;
+        for (let position = target + left + skippedCount; position < end; position++, x = (x + pa) | 0, y = (y + pc) | 0) {
+            const nibbleOffset = (((x >> 11) << 6) | ((y >> 5) & 0x38) | ((x >> 8) & 7)) << depthShift;
+            const address = getTileAddress((firstOffset + Math.imul(y >> 11, rowStride)) | 0, nibbleOffset >> 1, wrapMask);
+            const colorIndex = (vramBytes[address] >> ((nibbleOffset & 1) << 2)) & indexMask;
 
-            if (x < width && y < height) {
-                const nibbleOffset = (((x & ~7) << 3) | ((y & 7) << 3) | (x & 7)) << depthShift;
-                const address = getTileAddress(firstOffset + Math.imul(y >> 3, rowStride), nibbleOffset >> 1, wrapMask);
-                const colorIndex = (vramBytes[address] >> ((nibbleOffset & 1) << 2)) & indexMask;
-
-                if (colorIndex !== 0 && address >= lowestAddress) {
-                    pixels[position] = colors[firstColor | colorIndex] & pixelMask;
-                }
+            if (colorIndex !== 0 && address >= lowestAddress) {
+                pixels[position] = colors[firstColor | colorIndex] & pixelMask;
             }
         }
     };
