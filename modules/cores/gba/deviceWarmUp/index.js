@@ -3,7 +3,8 @@ import {createDriver} from './driver.js';
 import {changePicture, fillVideoMemory} from './picture.js';
 import {changeSound} from './sound.js';
 
-const STEPS_PER_FRAME = 38;
+/** It does not divide the line count, so steps end at any point of a line. */
+const STEPS_PER_FRAME = 37;
 
 const CHANGING = {video: true, audio: true, changesPicture: true};
 const STILL = {video: true, audio: true, changesPicture: false};

@@ -11,9 +11,10 @@ const OAM_START = REGION.OAM << 24;
 const ANY_VALUE = 0xffff;
 const FULL_WEIGHT = 16;
 
-/** With 24 sprites, some lines have overlapping ones and some have not. */
+/** With this many sprites, some lines have overlapping ones and some have not. */
+const USED_SPRITE_COUNT = 24;
 const OAM_ENTRY_SIZE = 8;
-const USED_OAM_SIZE = 24 * OAM_ENTRY_SIZE;
+const USED_OAM_SIZE = USED_SPRITE_COUNT * OAM_ENTRY_SIZE;
 const USED_OAM_START = OAM_START + OAM_SIZE - USED_OAM_SIZE;
 
 const MODES = [MODE.TEXT, MODE.TEXT, ...Object.values(MODE)];
@@ -56,6 +57,13 @@ const changeRegisters = ({drawInteger, drawBits, drawItem, writeRegister}) => {
     setRegister(drawItem([REGISTER.BLDALPHA, REGISTER.BLDY]), drawItem([FULL_WEIGHT, drawBits(ANY_VALUE), drawBits(ANY_VALUE)]));
 };
 
+const changeSprite = ({drawInteger, drawBits, write}) => {
+    const address = USED_OAM_START + drawInteger(USED_SPRITE_COUNT) * OAM_ENTRY_SIZE;
+
+    write(address, drawBits(~0), 4);
+    write(address + 4, drawBits(ANY_VALUE) | ((drawInteger(2 * AFFINE_ONE) - AFFINE_ONE) << 16), 4);
+};
+
 const startCopy = ({drawInteger, drawBits, drawItem, drawDataAddress, startDma}) => {
     const unitSize = drawItem([2, 4]);
     const control = drawBits(COPY_OPTIONS) | (unitSize === 4 ? CONTROL.WORD_SIZED : 0);
@@ -72,6 +80,7 @@ const changeInterrupts = ({drawBits, writeRegister}) => writeRegister(DISPSTAT, 
 
 export const changePicture = (driver) => {
     changeRegisters(driver);
+    changeSprite(driver);
     driver.drawItem([startCopy, startCopy, startLineCopies, stopLineCopies, changeInterrupts])(driver);
     driver.readRegister(driver.drawItem([DISPSTAT, VCOUNT, driver.drawInteger(REGISTER.BLDY) * 2]));
 };
