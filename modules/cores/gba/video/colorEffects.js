@@ -44,11 +44,17 @@ const selectPixels = (mask, selected, other) => other ^ ((selected ^ other) & ma
 
 const saturateChannels = (weightedSum, units) => (weightedSum >> 4) | Math.imul((weightedSum >> 9) & units, 31);
 
+const joinChannels = (even, odd) => (even & EVEN_CHANNELS) | ((odd & ODD_CHANNELS) << 5);
+
 const blendPair = (top, bottom, topWeight, bottomWeight) => {
     const even = (Math.imul(top & EVEN_CHANNELS, topWeight) + Math.imul(bottom & EVEN_CHANNELS, bottomWeight)) | 0;
     const odd = (Math.imul((top >> 5) & ODD_CHANNELS, topWeight) + Math.imul((bottom >> 5) & ODD_CHANNELS, bottomWeight)) | 0;
 
-    return (saturateChannels(even, EVEN_UNITS) & EVEN_CHANNELS) | ((saturateChannels(odd, ODD_UNITS) & ODD_CHANNELS) << 5);
+    if (topWeight + bottomWeight <= FULL_WEIGHT) {
+        return joinChannels(even >> 4, odd >> 4);
+    }
+
+    return joinChannels(saturateChannels(even, EVEN_UNITS), saturateChannels(odd, ODD_UNITS));
 };
 
 /** Computes (channel * weight + bias) / 16 for each channel. */
@@ -56,7 +62,7 @@ const scalePair = (pair, weight, bias) => {
     const even = Math.imul(pair & EVEN_CHANNELS, weight) + Math.imul(EVEN_UNITS, bias);
     const odd = Math.imul((pair >> 5) & ODD_CHANNELS, weight) + Math.imul(ODD_UNITS, bias);
 
-    return ((even >> 4) & EVEN_CHANNELS) | (((odd >> 4) & ODD_CHANNELS) << 5);
+    return joinChannels(even >> 4, odd >> 4);
 };
 
 /** Applies windows, alpha blending and brightness to the line buffers, two pixels at a time. */

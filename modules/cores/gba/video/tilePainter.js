@@ -4,8 +4,6 @@ const reverseNibbles = (word) => reverseBytes(((word & 0x0f0f0f0f) << 4) | ((wor
 
 const hasZeroNibble = (word) => ((word - 0x11111111) & ~word & 0x88888888) !== 0;
 
-const hasZeroByte = (word) => ((word - 0x01010101) & ~word & 0x80808080) !== 0;
-
 /**
  * Paints the 8-pixel tile row at word `rowIndex` of VRAM to `position` in the line buffers, leaving the pixels under color 0 as they are.
  * Rows are passed by index because Chromium allocates an argument that does not fit in 31 bits.
@@ -34,26 +32,21 @@ export const createTilePainter = ({vramWords}, {pixels, unalignedPairs}, {colors
         }
     };
 
-    const paintRow256Colors = (position, rowIndex, isFlipped, firstColor, pixelMask) => {
-        const pairMask = pixelMask | (pixelMask << 16);
+    const paintPixel = (position, firstColor, colorIndex, pixelMask) => {
+        if (colorIndex !== 0) {
+            pixels[position] = colors[firstColor | colorIndex] & pixelMask;
+        }
+    };
 
+    const paintRow256Colors = (position, rowIndex, isFlipped, firstColor, pixelMask) => {
         for (let half = 0; half < 2; half++) {
             const word = isFlipped ? reverseBytes(vramWords[rowIndex + 1 - half]) : vramWords[rowIndex + half];
             const start = position + half * 4;
 
-            if (hasZeroByte(word)) {
-                for (let remaining = word, index = start; remaining !== 0; remaining >>>= 8, index++) {
-                    if (remaining & 0xff) {
-                        pixels[index] = colors[firstColor | (remaining & 0xff)] & pixelMask;
-                    }
-                }
-            } else {
-                const leftPair = colors[firstColor | (word & 0xff)] | (colors[firstColor | ((word >> 8) & 0xff)] << 16);
-                const rightPair = colors[firstColor | ((word >> 16) & 0xff)] | (colors[firstColor | (word >>> 24)] << 16);
-
-                unalignedPairs.setInt32(start << 1, leftPair & pairMask, true);
-                unalignedPairs.setInt32((start + 2) << 1, rightPair & pairMask, true);
-            }
+            paintPixel(start, firstColor, word & 0xff, pixelMask);
+            paintPixel(start + 1, firstColor, (word >> 8) & 0xff, pixelMask);
+            paintPixel(start + 2, firstColor, (word >> 16) & 0xff, pixelMask);
+            paintPixel(start + 3, firstColor, word >>> 24, pixelMask);
         }
     };
 
