@@ -34,7 +34,7 @@ const swapGreen = (pixels) => {
 
 /**
  * The line renderer. `io`, `palette`, `vram` and `oam` are typed arrays of any kind over those memories, and `io` holds the last value written to each register.
- * The bus reports writes to palette RAM, VRAM, OAM and the affine reference points. Loading a state or a ROM counts as a write to the first three.
+ * The bus reports the written pages of palette RAM, VRAM and OAM, and writes to the affine reference points. Loading a state or a ROM writes every page.
  */
 export const createVideo = ({views, io: ioMemory, palette, vram, oam}) => {
     const io = createView(Uint16Array, ioMemory);
