@@ -1,3 +1,4 @@
+import {getLowestBitIndex} from '../../shared/bits.js';
 import {UNREADABLE} from '../bus/io.js';
 import {INTERNAL_OPERATION} from '../bus/timing.js';
 import {INTERRUPT} from '../interrupts.js';
@@ -29,8 +30,6 @@ const CONTROL_WRITABLE_BITS = 0xffe0;
 
 /** Repeating channels can hold the bus for ever. From this time, six frames on, the CPU finishes its instruction so that the frame can end. */
 const STARVATION_TIME = 1_685_376;
-
-const getLowestChannel = (channels) => 31 - Math.clz32(channels & -channels);
 
 /** The four channels' registers, triggers and priorities. `handleTriggerChanged(trigger)` hears when a channel starts or stops waiting for it. */
 export const createDma = (views, {scheduler, interrupts, bus, memory, workspace, fifoPort, handleTriggerChanged}) => {
@@ -168,7 +167,7 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
             scheduler.runDueEvents();
 
             while (clock[DMA_REQUESTS] !== 0 && clock[NOW] < STARVATION_TIME) {
-                channel = getLowestChannel(clock[DMA_REQUESTS]);
+                channel = getLowestBitIndex(clock[DMA_REQUESTS]);
                 transfer(channel, getControl(channel));
 
                 if (counts[channel] <= 0) {
@@ -184,7 +183,7 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
 
         trigger: (trigger, time) => {
             for (let channels = channelsByTrigger[trigger]; channels !== 0; channels &= channels - 1) {
-                start(getLowestChannel(channels), time);
+                start(getLowestBitIndex(channels), time);
             }
         },
 

@@ -1,4 +1,5 @@
-import {VRAM_PAGE_SHIFT, getLowestBit} from './pages.js';
+import {getLowestBitIndex} from '../../shared/bits.js';
+import {VRAM_PAGE_SHIFT} from './pages.js';
 
 const WORDS_PER_PAGE = (1 << VRAM_PAGE_SHIFT) >> 2;
 
@@ -37,7 +38,7 @@ export const createChangeDetector = (words) => {
             copiedPages &= ~writtenPages;
 
             for (let remaining = changedPages; remaining !== 0 && remainingComparisonCount > 0; remaining &= remaining - 1) {
-                const page = getLowestBit(remaining);
+                const page = getLowestBitIndex(remaining);
 
                 remainingComparisonCount--;
                 copiedPages |= 1 << page;

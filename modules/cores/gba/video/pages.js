@@ -13,5 +13,3 @@ export const getPageShift = (region) => (region === REGION.VRAM ? VRAM_PAGE_SHIF
 
 /** The pages that `byteCount` bytes from `offset` touch. */
 export const getPages = (offset, byteCount, pageShift) => (2 << ((offset + byteCount - 1) >> pageShift)) - (1 << (offset >> pageShift));
-
-export const getLowestBit = (bits) => 31 - Math.clz32(bits ^ (bits - 1));

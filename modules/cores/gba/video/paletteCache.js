@@ -1,4 +1,5 @@
-import {WORDS_PER_SMALL_PAGE, getLowestBit} from './pages.js';
+import {getLowestBitIndex} from '../../shared/bits.js';
+import {WORDS_PER_SMALL_PAGE} from './pages.js';
 
 const BANK_COUNT = 32;
 const WORDS_PER_BANK = 8;
@@ -53,7 +54,7 @@ export const createPaletteCache = (paletteWords) => {
         let changedPages = 0;
 
         for (let remaining = writtenPages; remaining !== 0; remaining &= remaining - 1) {
-            const page = getLowestBit(remaining);
+            const page = getLowestBitIndex(remaining);
 
             for (let bank = page * BANKS_PER_PAGE; bank < (page + 1) * BANKS_PER_PAGE; bank++) {
                 changedPages |= refreshBank(bank) ? 1 << page : 0;

@@ -1,5 +1,5 @@
+import {getLowestBitIndex} from '../../shared/bits.js';
 import {BUFFER, PIXEL_MASK} from './lineBuffers.js';
-import {getLowestBit} from './pages.js';
 import {DISPCNT, MOSAIC_FIELD, SCREEN_WIDTH, getMosaicSize} from './registers.js';
 import {createSpriteResolver} from './spriteResolver.js';
 import {SPRITE_COUNT, SPRITE_MODE} from './spriteTable.js';
@@ -31,7 +31,7 @@ export const createSpriteLayer = ({io}, lineBuffers, {sprites, listEntries}, pai
     /** True if a sprite on `plane` overlaps an earlier sprite of lower priority, or one that it would wrongly blend with. */
     const hasPlaneConflict = (plane, coverage, usedPlanes, blendedPlanes) => {
         for (let otherPlanes = usedPlanes & ~(1 << plane) & ~(1 << WINDOW_PLANE); otherPlanes !== 0; otherPlanes &= otherPlanes - 1) {
-            const other = getLowestBit(otherPlanes);
+            const other = getLowestBitIndex(otherPlanes);
 
             if (planeCoverages[other] & coverage && (other > plane || blendedPlanes & (1 << other))) {
                 return true;
@@ -107,7 +107,7 @@ export const createSpriteLayer = ({io}, lineBuffers, {sprites, listEntries}, pai
         return usedPlanes;
     };
 
-    const getPlaneLeft = (plane) => getLowestBit(planeCoverages[plane]) * 8;
+    const getPlaneLeft = (plane) => getLowestBitIndex(planeCoverages[plane]) * 8;
 
     const getPlaneRight = (plane) => (32 - Math.clz32(planeCoverages[plane])) * 8;
 

@@ -1,4 +1,5 @@
-import {WORDS_PER_SMALL_PAGE, getLowestBit} from './pages.js';
+import {getLowestBitIndex} from '../../shared/bits.js';
+import {WORDS_PER_SMALL_PAGE} from './pages.js';
 import {SCREEN_HEIGHT} from './registers.js';
 
 export const SPRITE_COUNT = 128;
@@ -132,7 +133,7 @@ export const createSpriteTable = ({oam, oamWords}, invalidateLine) => {
         let changedMatrices = 0;
 
         for (let remaining = writtenPages; remaining !== 0; remaining &= remaining - 1) {
-            const firstEntry = getLowestBit(remaining) * ENTRIES_PER_PAGE;
+            const firstEntry = getLowestBitIndex(remaining) * ENTRIES_PER_PAGE;
 
             for (let entryIndex = firstEntry; entryIndex < firstEntry + ENTRIES_PER_PAGE; entryIndex++) {
                 const firstDifference = latchWord(entryIndex * 2);
@@ -165,7 +166,7 @@ export const createSpriteTable = ({oam, oamWords}, invalidateLine) => {
 
         for (let word = 0; word < WORDS_PER_ENTRY_SET; word++) {
             for (let remaining = entrySets[line * WORDS_PER_ENTRY_SET + word]; remaining !== 0; remaining &= remaining - 1) {
-                entryIndexes[count++] = word * 32 + getLowestBit(remaining);
+                entryIndexes[count++] = word * 32 + getLowestBitIndex(remaining);
             }
         }
 

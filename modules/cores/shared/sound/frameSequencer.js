@@ -1,3 +1,4 @@
+import {getLowestBitIndex} from '../bits.js';
 import {defineFieldPart, defineFields} from '../machineState.js';
 import {countDueEvents} from './clock.js';
 import {CHANNEL} from './registers.js';
@@ -10,8 +11,6 @@ export const SEQUENCER_PERIOD = 8192;
 export const SEQUENCER_STEP_COUNT = 8;
 
 const ENVELOPE_COUNTDOWN_STEP = 6;
-
-const getLowestBitIndex = (mask) => 31 - Math.clz32(mask & -mask);
 
 /** Divides a 512 Hz clock among the length counters (256 Hz), the sweep (128 Hz) and the envelopes (64 Hz). */
 export const createFrameSequencer = (state, channels) => {
