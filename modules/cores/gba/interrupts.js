@@ -1,6 +1,7 @@
 import {defineFieldPart, defineFields} from '../shared/machineState.js';
-import {isLess} from './codegen/expressions.js';
-import {loadField} from './codegen/statements.js';
+import {add, and, invert, isAtLeast, isEqual, isLess, or, select, shiftRight} from './codegen/expressions.js';
+import {compileFunctions} from './codegen/index.js';
+import {createLocal, loadField, returnValue, runFunction, runIf, setLocal, storeField} from './codegen/statements.js';
 import {CLOCK, EVENT, IMMEDIATELY, NEVER} from './scheduler.js';
 
 export const INTERRUPT = {
@@ -17,9 +18,10 @@ export const INTERRUPT = {
 const ALL_INTERRUPTS = 0x3fff;
 const STOP_WAKE_INTERRUPTS = INTERRUPT.SERIAL | INTERRUPT.KEYPAD | INTERRUPT.CARTRIDGE;
 
-const IE = 0x200;
+export const IE = 0x200;
+export const IME = 0x208;
+
 const IF = 0x202;
-const IME = 0x208;
 
 /** Cycles from a change of IE, IF or IME until the CPU sees it, and until a halted CPU is back from the BIOS's halt routine. */
 const SYNCHRONIZER_DELAY = 3;
@@ -46,8 +48,50 @@ export const describeInterruptOutputs = ({interrupts: fields}) => ({
     isLineAssertedAt: (time) => isLess(time, loadField(fields, LINE_END_TIME)),
 });
 
+/** An interrupt handler accesses these registers up to eight times, so they are generated code that the CPU calls directly. */
+const describeRegisters = ({interrupts: fields, io, clock}, {stableUntil}) => {
+    const now = loadField(clock, NOW);
+    const getRegister = (offset) => loadField(io, shiftRight(offset, 1));
+    const pendingFlags = and(getRegister(IE), getRegister(IF));
+    const releaseTime = add(now, SYNCHRONIZER_DELAY);
+    const lineEndTime = loadField(fields, LINE_END_TIME);
+
+    const withdrawRequest = [
+        storeField(fields, IS_REQUESTED, 0),
+        storeField(fields, RELEASE_TIME, releaseTime),
+        storeField(fields, LINE_END_TIME, select(isLess(lineEndTime, releaseTime), lineEndTime, releaseTime)),
+    ];
+
+    return {
+        readInterruptRegister: (offset) => [
+            runIf(and(isEqual(offset, IF), isAtLeast(loadField(fields, NEW_FLAGS_TIME), now)), [
+                storeField(stableUntil, 0, IMMEDIATELY),
+                returnValue(and(getRegister(IF), invert(loadField(fields, NEW_FLAGS)))),
+            ]),
+            returnValue(getRegister(offset)),
+        ],
+
+        writeInterruptRegister: (offset, value, writtenBits) => {
+            const isRequested = createLocal();
+            const wasRequested = loadField(fields, IS_REQUESTED);
+            const writeIfAddressed = (register, newValue) => runIf(isEqual(offset, register), [storeField(io, register >> 1, newValue)]);
+
+            return [
+                writeIfAddressed(IE, and(value, ALL_INTERRUPTS)),
+                writeIfAddressed(IF, and(getRegister(IF), invert(and(value, writtenBits)))),
+                writeIfAddressed(IME, and(value, 1)),
+                setLocal(isRequested, select(pendingFlags, getRegister(IME), 0)),
+                runIf(isLess(isRequested, wasRequested), withdrawRequest),
+                runIf(or(isLess(wasRequested, isRequested), loadField(fields, WAKE_INTERRUPTS)), [runFunction('signalPendingFlags')]),
+            ];
+        },
+    };
+};
+
 /** The interrupt controller, and the halt and stop modes that it ends. */
-export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, stability}) => {
+export const createInterrupts = (views, {scheduler, workspace}) => {
+    const {interrupts: fields, io, clock} = views;
+
     const assertLineAt = (time) => {
         fields[ASSERT_TIME] = time;
 
@@ -59,18 +103,13 @@ export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, st
         }
     };
 
-    const updateOutputs = (time) => {
+    const signalPendingFlags = (time) => {
         const pendingFlags = io[IE >> 1] & io[IF >> 1];
-        const isRequested = pendingFlags === 0 ? 0 : io[IME >> 1];
 
-        if (isRequested > fields[IS_REQUESTED]) {
+        if (pendingFlags !== 0 && io[IME >> 1] > fields[IS_REQUESTED]) {
+            fields[IS_REQUESTED] = 1;
             assertLineAt(time + SYNCHRONIZER_DELAY);
-        } else if (isRequested < fields[IS_REQUESTED]) {
-            fields[RELEASE_TIME] = time + SYNCHRONIZER_DELAY;
-            fields[LINE_END_TIME] = Math.min(fields[LINE_END_TIME], fields[RELEASE_TIME]);
         }
-
-        fields[IS_REQUESTED] = isRequested;
 
         if ((pendingFlags & fields[WAKE_INTERRUPTS]) !== 0 && !scheduler.isScheduled(WAKE)) {
             scheduler.schedule(WAKE, time + WAKE_DELAY);
@@ -79,8 +118,17 @@ export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, st
 
     const sleepUntil = (wakeInterrupts) => {
         fields[WAKE_INTERRUPTS] = wakeInterrupts;
-        updateOutputs(clock[NOW]);
+        signalPendingFlags(clock[NOW]);
     };
+
+    const hostFunctions = {
+        signalPendingFlags: () => {
+            signalPendingFlags(clock[NOW]);
+
+            return 0;
+        },
+    };
+    const registerFunctions = compileFunctions(workspace, hostFunctions, describeRegisters(views, workspace));
 
     scheduler.setHandler(IRQ_ASSERT, () => {
         fields[LINE_END_TIME] = fields[IS_REQUESTED] ? NEVER : fields[RELEASE_TIME];
@@ -95,33 +143,15 @@ export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, st
             [IME, IME + 2],
         ],
 
-        readRegister: (offset) => {
-            if (offset === IF && clock[NOW] <= fields[NEW_FLAGS_TIME]) {
-                stability.markChanged();
-
-                return io[IF >> 1] & ~fields[NEW_FLAGS];
-            }
-
-            return io[offset >> 1];
-        },
-
-        writeRegister: (offset, value, writtenBits) => {
-            if (offset === IE) {
-                io[IE >> 1] = value & ALL_INTERRUPTS;
-            } else if (offset === IF) {
-                io[IF >> 1] &= ~(value & writtenBits);
-            } else if (offset === IME) {
-                io[IME >> 1] = value & 1;
-            }
-
-            updateOutputs(clock[NOW]);
-        },
+        readRegister: registerFunctions.readInterruptRegister,
+        writeRegister: registerFunctions.writeInterruptRegister,
+        registerFunctions,
 
         raise: (flags, time) => {
             fields[NEW_FLAGS] = (time === fields[NEW_FLAGS_TIME] ? fields[NEW_FLAGS] : 0) | (flags & ~io[IF >> 1]);
             fields[NEW_FLAGS_TIME] = time;
             io[IF >> 1] |= flags;
-            updateOutputs(time);
+            signalPendingFlags(time);
         },
 
         handleCpuStall: (startTime) => {

@@ -57,7 +57,7 @@ export const createMachine = ({translate}) => {
 
     const scheduler = createScheduler(views);
     const stability = createStability(workspace);
-    const interrupts = createInterrupts(views, {scheduler, stability});
+    const interrupts = createInterrupts(views, {scheduler, workspace});
     const cartridge = createCartridge({views});
     const video = createVideo({views, io: views.io, palette: views.palette, vram: views.vram, oam: views.oam});
     const io = createIo(views, {scheduler, stability, readOpenBus: () => memory.openBus.readWord()});
@@ -75,9 +75,7 @@ export const createMachine = ({translate}) => {
     const bios = createBios(views, {cpu, bus, memory, interrupts, stability});
     const isInterruptDue = () => interrupts.isLineAsserted() && cpu.acceptsInterrupts();
     const profile = createProfile(workspace);
-    const translator = translate
-        ? createTranslator(views, {cpu, memory, scheduler, stability, workspace, profile, drawPendingLines})
-        : createInterpreterOnly(cpu);
+    const translator = translate ? createTranslator(views, {cpu, memory, scheduler, workspace, profile, drawPendingLines}) : createInterpreterOnly(cpu);
     const idleLoops = createIdleLoops(views, {
         cpu,
         stability,

@@ -4,7 +4,7 @@ import {CODE_WINDOW} from './bus/cpuPort.js';
 import {BIOS_SIZE, MAX_ROM_SIZE, REGION_COUNT} from './bus/memoryMap.js';
 import {TIMING_TABLE_LENGTH} from './bus/timing.js';
 import {ENTRY_TABLE_LENGTH} from './translator/entryTable.js';
-import {LAST_READ} from './translator/hostFunctions.js';
+import {LAST_READ} from './translator/blockCalls.js';
 import {RECORD_COUNT} from './translator/profile.js';
 
 const PAGE_SIZE = 0x10000;

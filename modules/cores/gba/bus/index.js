@@ -38,6 +38,7 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
 
         /** What the code generated from cpuPort.js calls after the deadline, and for anything but plain memory. */
         hostFunctions: {
+            ...interrupts.registerFunctions,
             readBus: memory.read,
             readBusOpcode: memory.readOpcode,
 

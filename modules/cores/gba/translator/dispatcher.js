@@ -1,5 +1,5 @@
 import {BUS} from '../bus/index.js';
-import {add, and, extractBits, invert, isAtLeast, isEqual, isLess, shiftRight, subtract} from '../codegen/expressions.js';
+import {add, and, extractBits, invert, isAtLeast, isEqual, isLess, shiftRight} from '../codegen/expressions.js';
 import {
     addToField,
     branchTo,
@@ -22,11 +22,11 @@ import {REGISTER, STATUS} from '../cpu/registers.js';
 import {describeInterruptOutputs} from '../interrupts.js';
 import {CLOCK, IMMEDIATELY} from '../scheduler.js';
 import {describeLookup} from './entryTable.js';
-import {LAST_READ} from './hostFunctions.js';
+import {BLOCK_CALL_NAMES, LAST_READ, describeBlockCalls} from './blockCalls.js';
 import {RECORD} from './profile.js';
 import {describeProfiler} from './profiler.js';
 
-const {LR, PC, THUMB, CONTROL} = REGISTER;
+const {PC, THUMB, CONTROL} = REGISTER;
 const {NOW, DEADLINE} = CLOCK;
 
 export const FUNCTION_TABLE_LENGTH = 12_000;
@@ -68,11 +68,9 @@ const describeDispatcher = (views, workspace, cpuDescriptions) => {
         runAll([runIf(port.hasReachedDeadline, statements), runIf(isHalted, statements), runIfInterruptDueAt(now, statements)]);
     const profiler = describeProfiler(views, workspace, {...cpuDescriptions, runIfCpuMustYield});
 
-    /** An interrupt that has just been unmasked stops translated code at the next block. */
-    const checkInterrupt = (cycleCount) => runIfInterruptDueAt(add(now, cycleCount), [storeField(clock, DEADLINE, IMMEDIATELY)]);
-
     return {
         ...profiler.functions,
+        ...describeBlockCalls(views, workspace, runIfInterruptDueAt),
 
         /** Interprets the instruction at which a region ended, since entering the region again would only repeat the exit. */
         interpretAtExit: (address, index, functionIndex, seenVariants) => [
@@ -142,16 +140,6 @@ const describeDispatcher = (views, workspace, cpuDescriptions) => {
                 ]),
             ];
         },
-
-        // A block adds its cycles to the clock only when it ends, so `cycleCount` says how far it has come.
-        writeStatusInBlock: (value, mask, cycleCount) => [runFunction('writeStatus', value, mask), checkInterrupt(cycleCount)],
-
-        // The refill that follows is not counted, which can only make the code stop when it need not.
-        restoreStatusInBlock: (cycleCount) => [
-            profiler.recordInterruptReturn(subtract(loadField(registers, LR), 4)),
-            runFunction('restoreStatus'),
-            checkInterrupt(cycleCount),
-        ],
     };
 };
 
@@ -160,7 +148,7 @@ let sharedModule = null;
 
 /**
  * The loop that chooses between the interpreter and translated code without returning to JavaScript, and the table of the regions' functions.
- * `hostFunctions` is `{queueSeed, reactivateAt, countMismatch}`.
+ * `hostFunctions` is `{queueSeed, reactivateAt, countMismatch, drawPendingLines}`.
  */
 export const createDispatcher = (views, {cpu, workspace, hostFunctions}) => {
     const {registers, clock} = views;
@@ -169,13 +157,11 @@ export const createDispatcher = (views, {cpu, workspace, hostFunctions}) => {
 
     sharedModule ??= compileModule(imports, defineNamedFunctions(describeDispatcher(views, workspace, cpu.descriptions)));
 
-    const {execute, writeStatusInBlock, restoreStatusInBlock} = instantiateModule(sharedModule, imports);
+    const functions = instantiateModule(sharedModule, imports);
 
     return {
-        execute,
-
-        /** The `callSystem` functions that a block may call. */
-        systemFunctions: {writeStatus: writeStatusInBlock, restoreStatus: restoreStatusInBlock},
+        execute: functions.execute,
+        regionImports: {...Object.fromEntries(BLOCK_CALL_NAMES.map((name) => [name, functions[`${name}InBlock`]])), memory: workspace.wasmMemory},
 
         /** Engines compile a function at its first call, which is made here rather than in a frame. Past the deadline, a region only sets PC. */
         install: (functionIndex, regionFunction) => {

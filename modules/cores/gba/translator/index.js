@@ -1,7 +1,6 @@
 import {BUS} from '../bus/index.js';
 import {REGISTER} from '../cpu/registers.js';
 import {createDispatcher} from './dispatcher.js';
-import {createHostFunctions} from './hostFunctions.js';
 import {COUNT_SHIFT, HOT_COUNT, RECORD} from './profile.js';
 import {createRegionBuilder} from './regionBuilder.js';
 import {createRegionCache} from './regionCache.js';
@@ -17,7 +16,7 @@ const MAX_OVERWRITE_COUNT = 4;
 const EXCLUSION_PERIOD_FRAMES = 1800;
 
 /** Interprets code while counting how often it runs, and translates what is hot to WebAssembly. Both leave exactly the same machine state. */
-export const createTranslator = (views, {cpu, memory, scheduler, stability, workspace, profile, drawPendingLines}) => {
+export const createTranslator = (views, {cpu, memory, scheduler, workspace, profile, drawPendingLines}) => {
     const overwriteCounts = new Map();
     const excludedAddresses = [];
     let frameCount = 0;
@@ -50,6 +49,12 @@ export const createTranslator = (views, {cpu, memory, scheduler, stability, work
             return 0;
         },
 
+        drawPendingLines: () => {
+            drawPendingLines();
+
+            return 0;
+        },
+
         reactivateAt: (address) => (cache.reactivateAt(address) ? 1 : 0),
 
         countMismatch: (functionIndex) => {
@@ -64,13 +69,8 @@ export const createTranslator = (views, {cpu, memory, scheduler, stability, work
     };
 
     const dispatcher = createDispatcher(views, {cpu, workspace, hostFunctions});
-    const imports = {
-        ...createHostFunctions(views, {memory, stability, workspace, drawPendingLines}),
-        ...dispatcher.systemFunctions,
-        memory: workspace.wasmMemory,
-    };
     const regionBuilder = createRegionBuilder(views, {memory, workspace, profile, hasEntry: cache.hasEntry});
-    const queue = createTranslationQueue({profile, cache, regionBuilder, dispatcher, imports, exclude});
+    const queue = createTranslationQueue({profile, cache, regionBuilder, dispatcher, exclude});
 
     return {
         /** Stops no later than the first instruction boundary after the deadline, which translated code may have brought forward. */

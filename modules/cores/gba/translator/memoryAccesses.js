@@ -6,7 +6,7 @@ import {callFunction, discard, loadField, loadMemory, runFunction, runIf, setLoc
 import {CLOCK} from '../scheduler.js';
 import {WAITCNT} from '../systemControl.js';
 import {getPageShift} from '../video/pages.js';
-import {LAST_READ} from './hostFunctions.js';
+import {LAST_READ} from './blockCalls.js';
 
 const {IO, PALETTE, ROM, SAVE} = REGION;
 const REGISTER_LIST_BIT_COUNT = 16;

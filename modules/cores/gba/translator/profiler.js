@@ -87,5 +87,5 @@ export const describeProfiler = ({registers}, workspace, {pipeline, describeStep
         ],
     };
 
-    return {functions, getIndex, getFlags, recordInterruptReturn: (address) => storeField(interruptReturnAddress, 0, address)};
+    return {functions, getIndex, getFlags};
 };

@@ -10,7 +10,7 @@ import {REGION_PARAMETER_COUNT} from './registerCache.js';
 const WARM_COUNT = 16;
 
 /** A region takes no new blocks beyond this size. */
-const MAX_INSTRUCTION_COUNT = 250;
+const MAX_INSTRUCTION_COUNT = 200;
 
 const STEP_INSTRUCTION_COUNT = 16;
 

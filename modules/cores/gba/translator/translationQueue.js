@@ -29,7 +29,8 @@ const getPriority = ({frameCost}) => Math.max(0, Math.ceil(Math.log(frameCost / 
  * Turns queued locations (seeds) into regions, and each batch of regions into a module. The work is cut into short steps,
  * between which the machine may run or change in any way. `exclude(address)` is called for a seed that cannot be translated.
  */
-export const createTranslationQueue = ({profile, cache, regionBuilder: {isTranslatable, buildRegion}, dispatcher, imports, exclude}) => {
+export const createTranslationQueue = ({profile, cache, regionBuilder: {isTranslatable, buildRegion}, dispatcher, exclude}) => {
+    const imports = dispatcher.regionImports;
     const indexesByName = getIndexesByName(imports);
     const seeds = [];
     let batch = null;
