@@ -4,6 +4,10 @@ export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, edge: 20, xl: 24, xxl: 32}
 export const RADIUS = {small: 8, card: 14, sheet: 24, pill: 999};
 export const FONT = {regular: 'Outfit-Regular', semibold: 'Outfit-SemiBold', bold: 'Outfit-Bold'};
 export const MIN_TOUCH_SIZE = 44;
+export const MAX_FONT_SCALE = 1.6;
+
+export const FLOATING_SHADOW = '0 8px 24px rgba(0, 0, 0, 0.45)';
+
 export const CONTENT_MAX_WIDTH = {narrow: 640, wide: 1120};
 
 // Type grows by about a tenth on tablets, which are held further away.

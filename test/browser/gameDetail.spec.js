@@ -87,3 +87,14 @@ test('an Advance game keeps its save type and clock overrides', async ({app, pag
 
     expect((await getGame(app)).overrides).toEqual({saveType: 'flash128', clock: 'on'});
 });
+
+test('a tap beside the Rename dialog keeps what was typed', async ({app, page}) => {
+    await addGameRecords(page, [{title: 'Snowline'}]);
+    await openDetails(app, 'Snowline');
+    await pressRow(page, 'Rename');
+    await page.getByRole('textbox', {name: 'Name'}).fill('Treeline');
+    await page.mouse.click(5, 5);
+    await app.pressButton('Save');
+
+    await expect(page.getByRole('heading', {name: 'Treeline'})).toBeVisible();
+});

@@ -103,3 +103,16 @@ test('a missing game file is repaired by Re-import', async ({app}) => {
 
     await expect.poll(async () => (await app.getState()).session.state).toBe('running');
 });
+
+test('the whole menu fits a small phone either way up', async ({app, page}) => {
+    await app.playDemo('moss-hollow');
+    await app.pressButton('Menu');
+
+    for (const viewport of [
+        {width: 320, height: 568},
+        {width: 568, height: 320},
+    ]) {
+        await page.setViewportSize(viewport);
+        await expect(app.getButton('Quit')).toBeInViewport({ratio: 0.99});
+    }
+});

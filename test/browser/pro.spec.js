@@ -47,3 +47,21 @@ test('a locked theme falls back after a refund, and returns with Pro', async ({a
 
     await expect(app.page.getByRole('radio', {name: 'Ember'})).toBeChecked();
 });
+
+test('Link, Watch, AI Play and Cloud sync lead a free player to the paywall', async ({app, page}) => {
+    const expectPaywallFrom = async (name) => {
+        await page.getByRole('button', {name}).click();
+        await expect(page.getByRole('button', {name: 'Buy once'})).toBeVisible();
+        await app.pressButton('Back');
+    };
+
+    await app.playDemo('moss-hollow');
+    await app.pressButton('Menu');
+
+    for (const feature of ['Link', 'Watch', 'AI Play']) {
+        await expectPaywallFrom(`${feature}, unlock with Pro`);
+    }
+
+    await app.pressButton('Settings');
+    await expectPaywallFrom('Cloud sync');
+});

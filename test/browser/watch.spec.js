@@ -27,6 +27,8 @@ const startStreaming = async (launchDevice, cartridgeId) => {
     return {app, face, getFaceButton, holdFaceButton, expectJoypad: (mask) => expect.poll(() => app.readVariable('joypad')).toBe(mask)};
 };
 
+const getRoundedBox = async (locator) => Object.values(await locator.boundingBox()).map(Math.round);
+
 /** Decodes the face's picture with the browser's own decoder. */
 const readFacePicture = (face) =>
     face.evaluate(async (element) => {
@@ -49,6 +51,12 @@ test('the demo game is played from the watch face alone', async ({launchDevice})
 
     await test.step("the picture has the game's size and the player's palette", async () => {
         expect(firstPicture).toMatchObject({width: 160, height: 144, colors: MONOCHROME_PALETTES[0].shades});
+    });
+
+    await test.step("the phone's preview is the Player's own picture", async () => {
+        const preview = app.page.getByRole('img', {name: 'The game on your watch'});
+
+        await expect.poll(() => getRoundedBox(app.page.locator('iframe'))).toEqual(await getRoundedBox(preview));
     });
 
     await test.step('Right collects a coin, and the picture follows', async () => {
@@ -140,12 +148,4 @@ test('the dimmed phone stays awake, and only a long press wakes it', async ({app
     await expect.poll(() => app.page.evaluate(() => window.cartwheel.services.device.options.get().keepAwakeCount)).toBe(1);
     await app.page.mouse.down();
     await expect(guard).toBeHidden();
-});
-
-test('a free player is sent to the paywall', async ({app}) => {
-    await app.playDemo('moss-hollow');
-    await app.pressButton('Menu');
-    await app.page.getByRole('button', {name: /^Watch/}).click();
-
-    await expect(app.page.getByRole('heading', {name: 'Cartwheel Pro'})).toBeVisible();
 });

@@ -8,6 +8,14 @@ const visitAndGoBack = async (app, visit, buttonName, screenName) => {
     await app.pressButton('Back');
 };
 
+const visitAndDismiss = async (app, visit, buttonName, dismissButtonName) => {
+    await pressFirstMatch(app, buttonName);
+    await app.getButton(dismissButtonName).waitFor();
+    await visit(buttonName);
+    await app.pressButton(dismissButtonName);
+    await app.getButton(dismissButtonName).waitFor({state: 'hidden'});
+};
+
 const tourLibrary = async (app, visit) => {
     await visit('Empty library');
     await app.importDemo('dusk-runner');
@@ -18,9 +26,18 @@ const tourLibrary = async (app, visit) => {
     await visit('Library');
     await app.pressButton('Details of Dusk Runner');
     await visit('Game detail');
+    await visitAndDismiss(app, visit, 'Rename', 'Cancel');
+    await visitAndDismiss(app, visit, 'Set cover', 'Close');
     await pressFirstMatch(app, 'Cheats');
     await visit('Cheats');
-    await visitAndGoBack(app, visit, 'Add cheat', 'Cheat editor');
+    await app.pressButton('Add cheat');
+    await app.page.getByRole('textbox', {name: 'Name'}).fill('Coins');
+    await app.page.getByRole('radio', {name: 'CodeBreaker'}).click();
+    await app.page.getByRole('textbox', {name: 'Code'}).fill('82000100 BEEF');
+    await visit('Cheat editor');
+    await app.pressButton('Save');
+    await app.getButton('Edit Coins').waitFor();
+    await visit('Cheat list');
 };
 
 const tourSettings = async (app, visit) => {
@@ -30,6 +47,8 @@ const tourSettings = async (app, visit) => {
     await app.updateSettings({syncEnabled: true});
     await visit('Settings');
     await pressFirstMatch(app, 'Controls');
+    await app.setStandInOptions('gamepad', {isConnected: true});
+    await app.getButton('Reset gamepad buttons').waitFor();
     await visit('Controls');
     await app.page.getByRole('radio', {name: 'Custom'}).click();
     await app.pressButton('Arrange buttons');
@@ -39,6 +58,9 @@ const tourSettings = async (app, visit) => {
 const tourSaves = async (app, visit) => {
     await app.playDemo('dusk-runner');
     await visit('Player');
+    await app.holdButton('Fast forward', () => app.getButton('Close').waitFor());
+    await visit('Speed');
+    await app.pressButton('Close');
     await app.pressButton('Menu');
     await visit('Menu');
     await app.pressButton('Restart');

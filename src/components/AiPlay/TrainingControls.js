@@ -13,8 +13,8 @@ const SPEED_OPTIONS = [
 ];
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.edge, paddingVertical: SPACING.md},
-    button: {flexGrow: 1},
+    row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
+    button: {flexGrow: 1, paddingHorizontal: SPACING.sm},
 });
 
 export const TrainingControls = ({isPlaying, status}) => {

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useHasLargeText} from '../../hooks/useHasLargeText.js';
 import {selectAiPlay} from '../../reducers/aiPlay.js';
 import {SPACING} from '../../theme/tokens.js';
 import {Card} from '../Card/Card.js';
@@ -14,19 +15,23 @@ const styles = StyleSheet.create({
     label: {flexShrink: 1},
 });
 
-const Counter = ({icon, label, count}) => (
-    <Card accessible role="group" aria-label={`${label}: ${count}`} style={styles.counter}>
-        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
-            {count.toLocaleString('en')}
-        </Text>
-        <View style={styles.caption}>
-            <Icon name={icon} size={16} color="secondAccent" />
-            <Text variant="caption" color="muted" style={styles.label}>
-                {label}
+const Counter = ({icon, label, count}) => {
+    const hasLargeText = useHasLargeText();
+
+    return (
+        <Card accessible role="group" aria-label={`${label}: ${count}`} style={styles.counter}>
+            <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
+                {count.toLocaleString('en')}
             </Text>
-        </View>
-    </Card>
-);
+            <View style={styles.caption}>
+                {!hasLargeText && <Icon name={icon} size={16} color="secondAccent" />}
+                <Text variant="caption" color="muted" style={styles.label}>
+                    {label}
+                </Text>
+            </View>
+        </Card>
+    );
+};
 
 export const TrainingCounters = () => {
     const {stepCount, placeCount} = useSelector(selectAiPlay);

@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {RADIUS, SPACING} from '../../theme/tokens.js';
 import {Button} from '../Button/Button.js';
-import {CaptionedTitle} from '../CaptionedTitle/CaptionedTitle.js';
 import {Icon} from '../Icon/Icon.js';
+import {TitleWithAction} from '../TitleWithAction/TitleWithAction.js';
 
 export const TONES = {
     info: {icon: 'information-outline', color: 'secondAccent'},
@@ -19,13 +19,13 @@ const createStyles = (colors) => ({
         alignItems: 'center',
         gap: SPACING.md,
         paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.md,
         borderWidth: 1,
         borderColor: colors.line,
         borderRadius: RADIUS.card,
         backgroundColor: colors.raised,
     },
-    texts: {flex: 1, gap: 2, paddingVertical: SPACING.md},
-    action: {marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm},
+    action: {margin: -SPACING.sm, paddingHorizontal: SPACING.sm},
 });
 
 /** `tone` is info, success, warning or error. `action` is `{label, onPress}`. */
@@ -35,8 +35,9 @@ export const Banner = ({tone = 'info', icon, title, message, action, style}) => 
     return (
         <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.banner, style]}>
             <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
-            <CaptionedTitle title={title} caption={message} style={styles.texts} />
-            {action && <Button variant="plain" isCompact label={action.label} onPress={action.onPress} style={styles.action} />}
+            <TitleWithAction title={title} caption={message}>
+                {action && <Button variant="plain" isCompact label={action.label} onPress={action.onPress} style={styles.action} />}
+            </TitleWithAction>
         </View>
     );
 };

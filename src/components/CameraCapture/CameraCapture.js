@@ -9,7 +9,7 @@ import {useCameraAccess} from './useCameraAccess.js';
 const POSITION_LABELS = {[CAMERA_POSITION.BACK]: 'Back camera', [CAMERA_POSITION.FRONT]: 'Front camera'};
 
 /** Runs the device's camera, and shows its controls, while the game reads the camera cartridge's sensor. The game draws the viewfinder. */
-export const CameraCapture = ({gameId, layout}) => {
+export const CameraCapture = ({gameId, layout, hasControls}) => {
     const {camera, device} = useServices();
     const isCapturing = useSessionFlag('cameraActivity');
     const {access, allowGame} = useCameraAccess(gameId, isCapturing);
@@ -38,18 +38,20 @@ export const CameraCapture = ({gameId, layout}) => {
     }[hasFailed ? 'failed' : access];
 
     return bannerProps ? (
-        <CameraOffNotice layout={layout} bannerProps={bannerProps} />
+        hasControls && <CameraOffNotice layout={layout} bannerProps={bannerProps} />
     ) : (
         <>
             <camera.Sensor position={position} onError={() => setHasFailed(true)} />
-            <StatusChip
-                statusRect={layout.statusRect}
-                side="end"
-                icon="camera-flip-outline"
-                label={POSITION_LABELS[position]}
-                aria-label={`${POSITION_LABELS[position]} is on. Switch to ${otherPosition}`}
-                onPress={switchCamera}
-            />
+            {hasControls && (
+                <StatusChip
+                    statusRect={layout.statusRect}
+                    side="end"
+                    icon="camera-flip-outline"
+                    label={POSITION_LABELS[position]}
+                    aria-label={`${POSITION_LABELS[position]} is on. Switch to ${otherPosition}`}
+                    onPress={switchCamera}
+                />
+            )}
         </>
     );
 };

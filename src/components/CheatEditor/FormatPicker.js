@@ -7,7 +7,7 @@ import {Section} from '../Section/Section.js';
 import {Text} from '../Text/Text.js';
 
 const createStyles = (colors) => ({
-    option: {flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+    option: {flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm},
     selected: {backgroundColor: colors.raised},
 });
 
@@ -16,7 +16,7 @@ export const FormatPicker = ({value, onChange}) => {
 
     return (
         <Section title="Format">
-            <Grid role="radiogroup" aria-label="Format" columnCount={2} gap={SPACING.sm}>
+            <Grid role="radiogroup" aria-label="Format" columnCount={2} largeTextColumnCount={1} gap={SPACING.sm}>
                 {Object.entries(FORMAT_LABELS).map(([format, label]) => (
                     <Card
                         key={format}
@@ -25,7 +25,7 @@ export const FormatPicker = ({value, onChange}) => {
                         isSelected={format === value}
                         onPress={() => onChange(format)}
                         style={[styles.option, format === value && styles.selected]}>
-                        <Text variant="strong" color={format === value ? 'accent' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
+                        <Text variant="strong" color={format === value ? 'accent' : 'text'}>
                             {label}
                         </Text>
                         <Text variant="caption" color="muted">

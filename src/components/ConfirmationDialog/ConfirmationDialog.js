@@ -24,15 +24,26 @@ const createStyles = (colors) => ({
 });
 
 /** Its children, if any, stand between the message and the buttons. */
-export const ConfirmationDialog = ({isVisible, title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive = false, onConfirm, onCancel, children}) => {
+export const ConfirmationDialog = ({
+    isVisible,
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    isDestructive = false,
+    onConfirm,
+    onCancel,
+    onBackdropPress,
+    children,
+}) => {
     const {styles} = useAppTheme(createStyles);
     const insets = useSafeAreaInsets();
 
     return (
-        <Overlay isVisible={isVisible} onClose={onCancel} animationIn="fadeIn" animationOut="fadeOut" style={styles.overlay}>
+        <Overlay isVisible={isVisible} onClose={onCancel} onBackdropPress={onBackdropPress} animationIn="fadeIn" animationOut="fadeOut" style={styles.overlay}>
             <View role="alertdialog" aria-modal aria-label={title} style={[styles.dialog, {marginVertical: insets.top + SPACING.md}]}>
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                    <Text role="heading" aria-level={2} variant="title">
+                    <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
                         {title}
                     </Text>
                     {message ? <Text color="muted">{message}</Text> : null}

@@ -68,7 +68,7 @@ export const ContinueCard = ({game, lastPlayedText}) => {
                 {!isWide && <CaptionShade color={colors.background} />}
                 <View style={[styles.captionRow, isStacked && styles.captionStack]}>
                     <View style={!isStacked && styles.texts}>
-                        <Text variant={isStacked ? 'display' : 'title'} numberOfLines={isStacked ? 3 : 1}>
+                        <Text variant={isStacked ? 'display' : 'title'} numberOfLines={isWide ? 2 : 1}>
                             {game.title}
                         </Text>
                         <Text variant={isWide ? 'body' : 'caption'} color={isWide ? 'muted' : 'text'}>

@@ -1,15 +1,11 @@
 import {memo, useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
-import {useWindowClass} from '../../hooks/useWindowClass.js';
+import {CARD_GAP, useCardColumns} from '../../hooks/useCardColumns.js';
 import {formatLastPlayed} from '../../lib/library/formatLastPlayed.js';
-import {CONTENT_MAX_WIDTH, SPACING} from '../../theme/tokens.js';
+import {SPACING} from '../../theme/tokens.js';
 import {GameCard} from '../GameCard/GameCard.js';
 
-const MIN_COLUMN_COUNT = 2;
-const PREFERRED_CARD_WIDTH = 176;
-const CARD_GAP = SPACING.md;
 const INITIAL_ROW_COUNT = 5;
 
 // Room for the floating Import button under the last row.
@@ -35,10 +31,7 @@ const GameRow = memo(({games, now, cardWidth}) => (
 /** A virtualised grid of game cards, with as many columns as fit. `now` is the time that last-played times are relative to. */
 export const GameGrid = ({games, now, header, emptyState}) => {
     const insets = useSafeAreaInsets();
-    const windowWidth = useWindowClass().width;
-    const gridWidth = Math.min(windowWidth - insets.left - insets.right, CONTENT_MAX_WIDTH.wide) - 2 * SPACING.edge;
-    const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor((gridWidth + CARD_GAP) / (PREFERRED_CARD_WIDTH + CARD_GAP)));
-    const cardWidth = (gridWidth + CARD_GAP) / columnCount - CARD_GAP;
+    const {columnCount, cardWidth} = useCardColumns();
     const rows = useMemo(() => splitIntoRows(games, columnCount), [games, columnCount]);
 
     return (

@@ -41,7 +41,7 @@ const useIsFileMissing = (path) => {
 export const GameSummary = ({game, onPlay}) => {
     const dispatch = useDispatch();
     const now = useCurrentTime();
-    const {isLandscape} = useWindowClass();
+    const {isLandscape, isShort} = useWindowClass();
     const isFileMissing = useIsFileMissing(game.filePath);
 
     return (
@@ -49,7 +49,7 @@ export const GameSummary = ({game, onPlay}) => {
             <GameCover game={game} style={isLandscape && styles.landscapeCover} />
             <View style={styles.row}>
                 <View style={styles.texts}>
-                    <Text role="heading" aria-level={2} variant="title">
+                    <Text role="heading" aria-level={2} variant="title" numberOfLines={isShort ? 1 : 3}>
                         {game.title}
                     </Text>
                     <Text variant="caption" color={isFileMissing ? 'danger' : 'muted'}>

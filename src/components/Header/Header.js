@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {SPACING} from '../../theme/tokens.js';
 import {IconButton} from '../IconButton/IconButton.js';
 import {Text} from '../Text/Text.js';
@@ -9,20 +10,24 @@ const styles = StyleSheet.create({
     actions: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
 });
 
-/** With no `onBack` it is a root header, with a larger title. */
-export const Header = ({title, subtitle, onBack, actions, style}) => (
-    <View style={[styles.header, style]}>
-        {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
-        <View style={styles.titles}>
-            <Text role="heading" aria-level={1} variant={onBack ? 'title' : 'display'} numberOfLines={1} adjustsFontSizeToFit={!onBack}>
-                {title}
-            </Text>
-            {subtitle ? (
-                <Text variant="caption" color="muted" numberOfLines={1}>
-                    {subtitle}
+/** With no `onBack` it is a root header, with a larger title where there is room. */
+export const Header = ({title, subtitle, onBack, actions, style}) => {
+    const {isNarrow} = useWindowClass();
+
+    return (
+        <View style={[styles.header, style]}>
+            {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
+            <View style={styles.titles}>
+                <Text role="heading" aria-level={1} variant={onBack || isNarrow ? 'title' : 'display'} numberOfLines={1} adjustsFontSizeToFit>
+                    {title}
                 </Text>
-            ) : null}
+                {subtitle ? (
+                    <Text variant="caption" color="muted" numberOfLines={1}>
+                        {subtitle}
+                    </Text>
+                ) : null}
+            </View>
+            {actions && <View style={styles.actions}>{actions}</View>}
         </View>
-        {actions && <View style={styles.actions}>{actions}</View>}
-    </View>
-);
+    );
+};

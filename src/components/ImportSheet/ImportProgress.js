@@ -1,19 +1,15 @@
-import {View} from 'react-native';
-
-import {useAppTheme} from '../../hooks/useAppTheme.js';
-import {RADIUS, SPACING} from '../../theme/tokens.js';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../theme/tokens.js';
 import {Card} from '../Card/Card.js';
+import {ProgressBar} from '../ProgressBar/ProgressBar.js';
 import {Text} from '../Text/Text.js';
 
-const createStyles = (colors) => ({
+const styles = StyleSheet.create({
     labels: {flexDirection: 'row', gap: SPACING.md},
     fileName: {flex: 1},
-    track: {height: SPACING.sm, overflow: 'hidden', borderRadius: RADIUS.pill, backgroundColor: colors.line},
-    fill: {height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.accent},
 });
 
 export const ImportProgress = ({fileName, fraction}) => {
-    const {styles} = useAppTheme(createStyles);
     const percent = Math.floor(fraction * 100);
 
     return (
@@ -22,13 +18,11 @@ export const ImportProgress = ({fileName, fraction}) => {
                 <Text variant="strong" numberOfLines={1} ellipsizeMode="middle" style={styles.fileName}>
                     {fileName}
                 </Text>
-                <Text variant="strong" color="accent">
+                <Text variant="strong" color="secondAccent">
                     {percent}%
                 </Text>
             </View>
-            <View style={styles.track}>
-                <View style={[styles.fill, {width: `${percent}%`}]} />
-            </View>
+            <ProgressBar fraction={fraction} />
         </Card>
     );
 };

@@ -20,7 +20,7 @@ const createStyles = (colors) => ({
  * The base of sheets and dialogs. It is not a native modal, because iOS cannot present a picker or a second modal while one closes.
  * Its children render outside the navigator, so they cannot call navigation hooks.
  */
-export const Overlay = ({isVisible, onClose, animationIn, animationOut, style, children}) => {
+export const Overlay = ({isVisible, onClose, onBackdropPress = onClose, animationIn, animationOut, style, children}) => {
     const {styles} = useAppTheme(createStyles);
     const {width, height} = useWindowClass();
     const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
@@ -41,7 +41,7 @@ export const Overlay = ({isVisible, onClose, animationIn, animationOut, style, c
                 backdropTransitionInTiming={duration}
                 backdropTransitionOutTiming={duration}
                 backdropOpacity={0.6}
-                customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={isVisible ? onClose : undefined} style={styles.backdrop} />}
+                customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={isVisible ? onBackdropPress : undefined} style={styles.backdrop} />}
                 onBackButtonPress={onClose}
                 style={styles.modal}>
                 <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={[styles.content, !isVisible && styles.closing, style]}>

@@ -19,13 +19,12 @@ const styles = StyleSheet.create({headerButtons: {flexDirection: 'row'}});
 /** Shows one of `printOuts` at a time, and closes when the last is discarded. */
 export const PrinterOutput = ({printOuts, index, isVisible, onIndexChange, onClose}) => {
     const dispatch = useDispatch();
-    const {width, isLandscape, isTablet} = useWindowClass();
+    const {width, isShort} = useWindowClass();
     const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
     const lastIndex = printOuts.length - 1;
     const shownIndex = Math.min(index, lastIndex);
     const printOut = printOuts[shownIndex];
-    const isCompact = isLandscape && !isTablet;
-    const paperWidth = isCompact ? PAPER_WIDTH.compact : Math.min(Math.round(width * PAPER_WIDTH_FRACTION), PAPER_WIDTH.max);
+    const paperWidth = isShort ? PAPER_WIDTH.compact : Math.min(Math.round(width * PAPER_WIDTH_FRACTION), PAPER_WIDTH.max);
 
     if (!printOut) {
         return null;
@@ -69,7 +68,7 @@ export const PrinterOutput = ({printOuts, index, isVisible, onIndexChange, onClo
                         <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
                     </View>
                 }
-                footer={<PrintActions key={printOut.id} printOut={printOut} isCompact={isCompact} onDiscard={() => setIsConfirmingDiscard(true)} />}>
+                footer={<PrintActions key={printOut.id} printOut={printOut} isCompact={isShort} onDiscard={() => setIsConfirmingDiscard(true)} />}>
                 <PaperFeed key={printOut.id} printOut={printOut} paperWidth={paperWidth} />
             </Sheet>
             <ConfirmationDialog

@@ -1,16 +1,17 @@
 import {View} from 'react-native';
-
 import {useAppTheme} from '../../hooks/useAppTheme.js';
+import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/tokens.js';
 import {Icon} from '../Icon/Icon.js';
 import {Text} from '../Text/Text.js';
 import {Touchable} from '../Touchable/Touchable.js';
 
 const createStyles = (colors) => ({
-    target: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+    target: {minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
     pill: {
         flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'center',
         gap: SPACING.xs,
         paddingHorizontal: 10,
         paddingVertical: 6,
@@ -24,12 +25,13 @@ const createStyles = (colors) => ({
 /** Outlined until Pro is bought, and filled afterwards. */
 export const ProButton = ({isPro, onPress}) => {
     const {styles} = useAppTheme(createStyles);
+    const {isNarrow} = useWindowClass();
     const color = isPro ? 'onAccent' : 'accent';
 
     return (
         <Touchable aria-label="Pro" onPress={onPress} style={styles.target}>
             <View style={[styles.pill, isPro && styles.owned]}>
-                <Icon name="star-four-points" size={12} color={color} />
+                {!isNarrow && <Icon name="star-four-points" size={12} color={color} />}
                 <Text variant="label" color={color}>
                     Pro
                 </Text>

@@ -12,7 +12,9 @@ import {ButtonRow} from '../ButtonRow/ButtonRow.js';
 const PENDING_NOTICE = {icon: 'clock-outline', title: 'Waiting for approval', message: 'Pro unlocks by itself as soon as the purchase is approved.'};
 
 const styles = StyleSheet.create({
-    buyButton: {flexGrow: 1},
+    // Restore grows only when large text puts it on a line of its own.
+    restoreButton: {flexGrow: 1},
+    buyButton: {flexGrow: 100},
 });
 
 export const PurchaseFooter = () => {
@@ -43,7 +45,7 @@ export const PurchaseFooter = () => {
         <>
             {notice && <Banner {...notice} />}
             <ButtonRow>
-                <Button variant="secondary" label="Restore" isBusy={isRestoring} onPress={startRestore} />
+                <Button variant="secondary" label="Restore" isBusy={isRestoring} onPress={startRestore} style={styles.restoreButton} />
                 <Button label={price ? `Buy once · ${price}` : 'Buy once'} isBusy={isBuying} onPress={startPurchase} style={styles.buyButton} />
             </ButtonRow>
         </>

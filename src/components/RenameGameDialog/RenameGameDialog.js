@@ -1,6 +1,6 @@
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
-
 import {updateGame} from '../../reducers/games.js';
 import {ConfirmationDialog} from '../ConfirmationDialog/ConfirmationDialog.js';
 import {TextField} from '../TextField/TextField.js';
@@ -27,7 +27,13 @@ export const RenameGameDialog = ({game, isVisible, onClose}) => {
     };
 
     return (
-        <ConfirmationDialog isVisible={isVisible} title="Rename game" confirmLabel="Save" onConfirm={handleConfirm} onCancel={handleClose}>
+        <ConfirmationDialog
+            isVisible={isVisible}
+            title="Rename game"
+            confirmLabel="Save"
+            onConfirm={handleConfirm}
+            onCancel={handleClose}
+            onBackdropPress={draft === null ? handleClose : Keyboard.dismiss}>
             <TextField
                 label="Name"
                 value={text}

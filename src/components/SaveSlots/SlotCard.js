@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
 import {formatDateTime} from '../../lib/text/formatTime.js';
 import {RADIUS, SPACING} from '../../theme/tokens.js';
+import {CaptionedTitle} from '../CaptionedTitle/CaptionedTitle.js';
 import {Card} from '../Card/Card.js';
 import {Icon} from '../Icon/Icon.js';
 import {Screenshot} from '../Screenshot/Screenshot.js';
@@ -41,12 +42,7 @@ export const FilledSlotCard = ({system, saveState, isWritable, onPress}) => {
         <Card aria-label={label} onPress={onPress} style={styles.card}>
             <Screenshot system={system} path={screenshotPath} label={`Screenshot of slot ${slot}`} />
             <View style={styles.caption}>
-                <View style={styles.texts}>
-                    <Text variant="strong">Slot {slot}</Text>
-                    <Text variant="caption" color="muted">
-                        {formatDateTime(createdAt)}
-                    </Text>
-                </View>
+                <CaptionedTitle title={`Slot ${slot}`} caption={formatDateTime(createdAt)} style={styles.texts} />
                 {!isWritable && <Icon name="lock-outline" size={18} color="accent" />}
             </View>
             {isConflict && (

@@ -1,5 +1,4 @@
 import {useEffect, useRef} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../../contexts/ServicesContext.js';
@@ -18,16 +17,9 @@ import {TrainingFigures} from '../AiPlay/TrainingFigures.js';
 import {Banner} from '../Banner/Banner.js';
 import {Header} from '../Header/Header.js';
 import {LockedScreen} from '../LockedScreen/LockedScreen.js';
+import {StageScreen} from '../StageScreen/StageScreen.js';
 
 const TITLE = 'AI Play';
-
-const styles = StyleSheet.create({
-    fill: {flex: 1},
-    row: {flexDirection: 'row'},
-    stage: {justifyContent: 'center', gap: SPACING.md, paddingHorizontal: SPACING.edge, paddingBottom: SPACING.md},
-    figures: {flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.edge},
-    sidePanel: {marginLeft: -SPACING.edge, paddingTop: SPACING.md},
-});
 
 const selectIsAiPlaying = (state) => selectSession(state).state === SESSION_STATE.AI_PLAYING;
 
@@ -45,7 +37,6 @@ const AiPlayHeader = ({gameId, onBack}) => (
     <Header title={TITLE} subtitle={useSelector(selectActivityText)} onBack={onBack} actions={<ResetProgressButton gameId={gameId} />} />
 );
 
-// It has no background: the picture is the Player's, showing through.
 const UnlockedAiPlayScreen = ({game, onBack}) => {
     const dispatch = useDispatch();
     const {session} = useServices();
@@ -55,9 +46,7 @@ const UnlockedAiPlayScreen = ({game, onBack}) => {
     const isPlaying = useSelector(selectIsAiPlaying);
     const status = useSelector((state) => selectAiPlay(state).status);
     const screenRef = useRef(null);
-    const {isLandscape} = windowClass;
     const {stageWidth, pictureSize} = computeStageLayout(game.system, windowClass, insets, SPACING.edge + FRAME_WIDTH);
-    const safeAreaPadding = {paddingTop: insets.top, paddingRight: insets.right, paddingBottom: insets.bottom, paddingLeft: insets.left};
 
     // This runs again if the page is replaced, since the new one reloads the game.
     useEffect(() => {
@@ -69,24 +58,22 @@ const UnlockedAiPlayScreen = ({game, onBack}) => {
     }, [dispatch, game.id, isGameLoaded, session]);
 
     return (
-        <View ref={screenRef} style={[styles.fill, isLandscape && styles.row, safeAreaPadding]}>
-            <View style={{width: stageWidth}}>
-                <AiPlayHeader gameId={game.id} onBack={onBack} />
-                <View style={[styles.stage, isLandscape && styles.fill]}>
+        <StageScreen
+            ref={screenRef}
+            header={<AiPlayHeader gameId={game.id} onBack={onBack} />}
+            stageWidth={stageWidth}
+            stage={
+                <>
                     <LivePicture size={pictureSize} isActive={isPlaying} screenRef={screenRef} />
                     <PressedButtons system={game.system} />
-                </View>
-            </View>
-            <View style={[styles.fill, isLandscape && styles.sidePanel]}>
-                <ScrollView contentContainerStyle={styles.figures}>
-                    {status === AGENT_STATUS.FAILED && (
-                        <Banner tone="error" title="The AI's progress didn't load" action={{label: 'Try again', onPress: () => dispatch(loadAgent(game.id))}} />
-                    )}
-                    <TrainingFigures />
-                </ScrollView>
-                <TrainingControls isPlaying={isPlaying} status={status} />
-            </View>
-        </View>
+                </>
+            }
+            footer={<TrainingControls isPlaying={isPlaying} status={status} />}>
+            {status === AGENT_STATUS.FAILED && (
+                <Banner tone="error" title="The AI's progress didn't load" action={{label: 'Try again', onPress: () => dispatch(loadAgent(game.id))}} />
+            )}
+            <TrainingFigures />
+        </StageScreen>
     );
 };
 

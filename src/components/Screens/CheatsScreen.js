@@ -24,7 +24,7 @@ export const CheatsScreen = ({navigation, route}) => {
     const dispatch = useDispatch();
     const {session} = useServices();
     const returnToGame = useReturnToGame(gameId);
-    const {isWide} = useWindowClass();
+    const {isWide, isTablet} = useWindowClass();
     const {title, system} = useSelector((state) => selectGame(state, gameId));
     const cheats = useSelector((state) => selectGameCheats(state, gameId));
     const isGameLoaded = useSelector((state) => selectIsGameLoaded(state, gameId));
@@ -72,7 +72,7 @@ export const CheatsScreen = ({navigation, route}) => {
             <Section
                 title={`${enabledCount} of ${cheats.length} on`}
                 footnote="If a cheat spoils your progress, look in Save history for the copy from before your first cheat.">
-                <Grid columnCount={isWide ? 2 : 1}>
+                <Grid columnCount={isWide && isTablet ? 2 : 1}>
                     {cheats.map((cheat, index) => (
                         <CheatCard
                             key={cheat.id}

@@ -4,10 +4,11 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {useSelectorWhileVisible} from '../../hooks/useSelectorWhileVisible.js';
+import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {selectIsPro} from '../../reducers/entitlement.js';
 import {selectAllGames} from '../../reducers/games.js';
 import {pickAndImportFiles} from '../../reducers/imports.js';
-import {SPACING} from '../../theme/tokens.js';
+import {FLOATING_SHADOW, SPACING} from '../../theme/tokens.js';
 import {Button} from '../Button/Button.js';
 import {EmptyLibrary} from '../EmptyLibrary/EmptyLibrary.js';
 import {IconButton} from '../IconButton/IconButton.js';
@@ -17,13 +18,14 @@ import {Screen} from '../Screen/Screen.js';
 import {SearchBar} from '../SearchBar/SearchBar.js';
 
 const styles = StyleSheet.create({
-    importButton: {position: 'absolute', right: SPACING.edge, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.45)'},
+    importButton: {position: 'absolute', right: SPACING.edge, boxShadow: FLOATING_SHADOW},
 });
 
 export const LibraryScreen = ({navigation}) => {
     const dispatch = useDispatch();
     const insets = useSafeAreaInsets();
     const games = useSelectorWhileVisible(selectAllGames, useIsFocused());
+    const {isShort} = useWindowClass();
     const isPro = useSelector(selectIsPro);
     // null while the search bar is closed.
     const [query, setQuery] = useState(null);
@@ -35,6 +37,7 @@ export const LibraryScreen = ({navigation}) => {
             <ProButton isPro={isPro} onPress={() => navigation.navigate('Pro')} />
             {games.length > 1 && query === null && <IconButton icon="magnify" label="Search" onPress={() => setQuery('')} />}
             <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+            {isShort && games.length > 0 && <Button isCompact icon="plus" label="Import" onPress={handleImport} />}
         </>
     );
 
@@ -46,7 +49,7 @@ export const LibraryScreen = ({navigation}) => {
                 <>
                     {query !== null && <SearchBar label="Search your games" query={query} onChangeQuery={setQuery} onClose={() => setQuery(null)} />}
                     <LibraryGames games={games} query={deferredQuery} />
-                    {query === null && (
+                    {query === null && !isShort && (
                         <Button icon="plus" label="Import" onPress={handleImport} style={[styles.importButton, {bottom: insets.bottom + SPACING.edge}]} />
                     )}
                 </>

@@ -9,28 +9,23 @@ import {getFrameStyle} from '../../lib/controls/geometry.js';
 import {selectGame} from '../../reducers/games.js';
 import {selectIsGameLoaded, selectSession} from '../../reducers/session.js';
 import {SESSION_STATE, isPlayingState} from '../../session/sessionState.js';
-import {SPACING} from '../../theme/tokens.js';
 import {CameraCapture} from '../CameraCapture/CameraCapture.js';
-import {LinkIndicator} from '../LinkPlay/LinkIndicator.js';
 import {LoadingState} from '../LoadingState/LoadingState.js';
 import {PlayerControls} from '../Player/PlayerControls.js';
 import {PlayerError} from '../Player/PlayerError.js';
 import {PlayerMenu} from '../Player/PlayerMenu.js';
 import {QuitGuard} from '../Player/QuitGuard.js';
 import {RestartDialog} from '../Player/RestartDialog.js';
-import {RewindIndicator} from '../Player/RewindIndicator.js';
-import {SpeedIndicator} from '../Player/SpeedIndicator.js';
 import {SpeedSheet} from '../Player/SpeedSheet.js';
+import {StatusStrip} from '../Player/StatusStrip.js';
 import {useGameSession} from '../Player/useGameSession.js';
 import {PlayerPrinter} from '../Printer/PlayerPrinter.js';
 import {SessionPage} from '../SessionPage/SessionPage.js';
 import {SkinBackground} from '../SkinBackground/SkinBackground.js';
-import {WatchIndicator} from '../WatchPlay/WatchIndicator.js';
 import {useWatchStream} from '../WatchPlay/useWatchStream.js';
 
 const createStyles = (colors) => ({
     screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
-    status: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, pointerEvents: 'none'},
 });
 
 export const PlayerScreen = ({route}) => {
@@ -86,13 +81,8 @@ export const PlayerScreen = ({route}) => {
                     onChooseSpeed={() => pauseForPrompt('speed')}
                 />
             )}
-            <View style={[getFrameStyle(layout.statusRect), styles.status]}>
-                {state === SESSION_STATE.FAST_FORWARD && <SpeedIndicator key={speed} speed={speed} />}
-                <RewindIndicator isVisible={state === SESSION_STATE.REWINDING} />
-                <LinkIndicator />
-                <WatchIndicator />
-            </View>
-            <CameraCapture gameId={gameId} layout={layout} />
+            {!pictureRect && <StatusStrip statusRect={layout.statusRect} state={state} speed={speed} />}
+            <CameraCapture gameId={gameId} layout={layout} hasControls={!pictureRect} />
             <PlayerPrinter
                 gameId={gameId}
                 layout={layout}

@@ -2,19 +2,17 @@ import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
-import {useWindowClass} from '../../hooks/useWindowClass.js';
+import {CARD_GAP, useCardColumns} from '../../hooks/useCardColumns.js';
 import {selectGame} from '../../reducers/games.js';
 import {selectGamePrintOuts, selectIsPrintStorageFull} from '../../reducers/printOuts.js';
-import {CONTENT_MAX_WIDTH, SPACING} from '../../theme/tokens.js';
+import {SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
 import {EmptyState} from '../EmptyState/EmptyState.js';
 import {PrintCard} from '../Printer/PrintCard.js';
 import {PrinterOutput} from '../Printer/PrinterOutput.js';
 import {Screen} from '../Screen/Screen.js';
 
-const MIN_COLUMN_WIDTH = 200;
-const MIN_COLUMN_COUNT = 2;
-const CELL_PADDING = SPACING.md / 2;
+const CELL_PADDING = CARD_GAP / 2;
 
 const styles = StyleSheet.create({
     list: {flexGrow: 1, paddingHorizontal: SPACING.edge - CELL_PADDING},
@@ -42,14 +40,13 @@ const NoPrints = () => (
 
 export const PrintsScreen = ({route}) => {
     const {gameId} = route.params;
-    const {width} = useWindowClass();
+    const {columnCount} = useCardColumns();
     const insets = useSafeAreaInsets();
     const game = useSelector((state) => selectGame(state, gameId));
     const printOuts = useSelector((state) => selectGamePrintOuts(state, gameId));
     const isStorageFull = useSelector((state) => selectIsPrintStorageFull(state, gameId));
     const [shownIndex, setShownIndex] = useState(0);
     const [isOutputOpen, setIsOutputOpen] = useState(false);
-    const columnCount = Math.max(Math.floor(Math.min(width, CONTENT_MAX_WIDTH.wide) / MIN_COLUMN_WIDTH), MIN_COLUMN_COUNT);
 
     const openOutput = (index) => {
         setShownIndex(index);

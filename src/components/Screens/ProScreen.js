@@ -23,36 +23,39 @@ const BENEFITS = [
 ];
 
 const styles = StyleSheet.create({
+    content: {gap: SPACING.xl, marginVertical: 'auto'},
     hero: {alignItems: 'center', gap: SPACING.sm},
     benefit: {flexGrow: 1, gap: 2, padding: SPACING.md},
 });
 
 export const ProScreen = ({navigation}) => {
-    const {isWide} = useWindowClass();
+    const {isWide, isShort} = useWindowClass();
     const isPro = useSelector(selectIsPro);
 
     return (
         <Screen title="Cartwheel Pro" footer={isPro ? <Button label="Done" onPress={() => navigation.goBack()} /> : <PurchaseFooter />}>
-            <View style={styles.hero}>
-                <Logo size={88} />
-                <Text variant="display" align="center">
-                    {isPro ? 'You have Pro' : 'Unlock everything'}
-                </Text>
-                <Text color="muted" align="center">
-                    {isPro ? 'Thank you. All of this is yours to keep.' : 'One purchase. No subscription and no ads.'}
-                </Text>
+            <View style={styles.content}>
+                <View style={styles.hero}>
+                    {!isShort && <Logo size={88} />}
+                    <Text variant="display" align="center">
+                        {isPro ? 'You have Pro' : 'Unlock everything'}
+                    </Text>
+                    <Text color="muted" align="center">
+                        {isPro ? 'Thank you. All of this is yours to keep.' : 'One purchase. No subscription and no ads.'}
+                    </Text>
+                </View>
+                <Grid columnCount={isWide ? 3 : 2} largeTextColumnCount={isWide ? 2 : 1}>
+                    {BENEFITS.map(({icon, title, description}) => (
+                        <Card key={title} style={styles.benefit}>
+                            <Icon name={icon} size={28} color="secondAccent" />
+                            <Text variant="strong">{title}</Text>
+                            <Text variant="caption" color="muted">
+                                {description}
+                            </Text>
+                        </Card>
+                    ))}
+                </Grid>
             </View>
-            <Grid columnCount={isWide ? 3 : 2}>
-                {BENEFITS.map(({icon, title, description}) => (
-                    <Card key={title} style={styles.benefit}>
-                        <Icon name={icon} size={28} color="secondAccent" />
-                        <Text variant="strong">{title}</Text>
-                        <Text variant="caption" color="muted">
-                            {description}
-                        </Text>
-                    </Card>
-                ))}
-            </Grid>
         </Screen>
     );
 };

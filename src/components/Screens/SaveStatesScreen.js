@@ -4,7 +4,7 @@ import {selectGame} from '../../reducers/games.js';
 import {IconButton} from '../IconButton/IconButton.js';
 import {LoadingState} from '../LoadingState/LoadingState.js';
 import {Screen} from '../Screen/Screen.js';
-import {SlotList} from '../SlotList/SlotList.js';
+import {SlotList} from '../SaveSlots/SlotList.js';
 
 export const SaveStatesScreen = ({navigation, route}) => {
     const {gameId} = route.params;
@@ -17,7 +17,7 @@ export const SaveStatesScreen = ({navigation, route}) => {
             subtitle={game.title}
             isWide
             actions={<IconButton icon="history" label="Save history" onPress={() => navigation.navigate('SaveHistory', {gameId})} />}>
-            {saves ? <SlotList game={game} states={saves.states} navigation={navigation} /> : <LoadingState label="Loading saves" />}
+            {saves ? <SlotList game={game} states={saves.states} /> : <LoadingState label="Loading saves" />}
         </Screen>
     );
 };

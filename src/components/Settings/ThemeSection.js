@@ -6,19 +6,11 @@ import {isThemeUnlocked} from '../../lib/pro/limits.js';
 import {selectIsPro} from '../../reducers/entitlement.js';
 import {selectEffectiveThemeId, updateSettings} from '../../reducers/settings.js';
 import {THEMES} from '../../theme/themes.js';
-import {SPACING} from '../../theme/tokens.js';
-import {Card} from '../Card/Card.js';
 import {Grid} from '../Grid/Grid.js';
-import {ProBadge} from '../ProBadge/ProBadge.js';
+import {PreviewOption} from '../PreviewOption/PreviewOption.js';
 import {Section} from '../Section/Section.js';
-import {Text} from '../Text/Text.js';
 
-const styles = StyleSheet.create({
-    card: {flexGrow: 1},
-    preview: {aspectRatio: 100 / 72},
-    name: {padding: SPACING.sm},
-    badge: {position: 'absolute', top: 6, right: SPACING.sm},
-});
+const styles = StyleSheet.create({preview: {aspectRatio: 100 / 72}});
 
 const ThemePreview = ({colors}) => (
     <View style={styles.preview}>
@@ -44,20 +36,14 @@ export const ThemeSection = () => {
         const isUnlocked = isThemeUnlocked(id, isPro);
 
         return (
-            <Card
+            <PreviewOption
                 key={id}
-                role="radio"
-                aria-checked={id === themeId}
-                aria-label={isUnlocked ? name : `${name}, unlock with Pro`}
+                name={name}
                 isSelected={id === themeId}
-                onPress={() => (isUnlocked ? dispatch(updateSettings({theme: id})) : navigation.navigate('Pro'))}
-                style={styles.card}>
+                isLocked={!isUnlocked}
+                onPress={() => (isUnlocked ? dispatch(updateSettings({theme: id})) : navigation.navigate('Pro'))}>
                 <ThemePreview colors={colors} />
-                <Text variant="label" align="center" color={id === themeId ? 'accent' : 'text'} numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
-                    {name}
-                </Text>
-                {!isUnlocked && <ProBadge style={styles.badge} />}
-            </Card>
+            </PreviewOption>
         );
     };
 

@@ -8,12 +8,22 @@ import {Overlay} from '../Overlay/Overlay.js';
 import {Text} from '../Text/Text.js';
 
 const SIDE_PANEL_WIDTH = 420;
+const SLIDE_UP = {animationIn: 'slideInUp', animationOut: 'slideOutDown'};
+const SLIDE_LEFT = {animationIn: 'slideInRight', animationOut: 'slideOutRight'};
 
 const createStyles = (colors) => ({
     bottomOverlay: {justifyContent: 'flex-end'},
-    sideOverlay: {alignItems: 'flex-end'},
+    sideOverlay: {alignItems: 'flex-end', justifyContent: 'flex-end'},
     bottomSheet: {flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.surface},
     sidePanel: {flex: 1, borderTopLeftRadius: RADIUS.sheet, borderBottomLeftRadius: RADIUS.sheet, backgroundColor: colors.surface},
+    floatingPanel: {
+        flexShrink: 1,
+        width: SIDE_PANEL_WIDTH,
+        borderWidth: 1,
+        borderColor: colors.line,
+        borderRadius: RADIUS.sheet,
+        backgroundColor: colors.surface,
+    },
     header: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -29,27 +39,33 @@ const createStyles = (colors) => ({
     footer: {gap: SPACING.sm, paddingHorizontal: SPACING.edge, paddingTop: SPACING.md, paddingBottom: SPACING.lg},
 });
 
-/** A bottom sheet on an upright phone, and a side panel in landscape and on tablets. `headerAction` replaces the Close button. */
+const getPanelStyle = (styles, {isTablet, isShort}, insets) => {
+    if (isTablet) {
+        return [
+            styles.floatingPanel,
+            {marginTop: insets.top + SPACING.edge, marginRight: insets.right + SPACING.edge, marginBottom: insets.bottom + SPACING.edge},
+        ];
+    }
+
+    return isShort
+        ? [styles.sidePanel, {width: SIDE_PANEL_WIDTH + insets.right, paddingTop: insets.top, paddingRight: insets.right, paddingBottom: insets.bottom}]
+        : [styles.bottomSheet, {marginTop: insets.top + SPACING.xl, paddingBottom: insets.bottom}];
+};
+
+/** A bottom sheet on an upright phone, a side panel on a turned one, and a panel by the right thumb on a tablet. `headerAction` replaces the Close button. */
 export const Sheet = ({isVisible, onClose, title, subtitle, headerAction, footer, children}) => {
     const {styles} = useAppTheme(createStyles);
-    const {isTablet, isLandscape} = useWindowClass();
+    const windowClass = useWindowClass();
     const insets = useSafeAreaInsets();
-    const sidePanel = {
-        overlayProps: {animationIn: 'slideInRight', animationOut: 'slideOutRight', style: styles.sideOverlay},
-        style: [styles.sidePanel, {width: SIDE_PANEL_WIDTH + insets.right, paddingRight: insets.right, paddingTop: insets.top}],
-    };
-    const bottomSheet = {
-        overlayProps: {animationIn: 'slideInUp', animationOut: 'slideOutDown', style: styles.bottomOverlay},
-        style: [styles.bottomSheet, {marginTop: insets.top + SPACING.xl}],
-    };
-    const {overlayProps, style} = isTablet || isLandscape ? sidePanel : bottomSheet;
+    const {isTablet, isShort} = windowClass;
+    const overlayProps = isTablet || isShort ? {...SLIDE_LEFT, style: styles.sideOverlay} : {...SLIDE_UP, style: styles.bottomOverlay};
 
     return (
         <Overlay isVisible={isVisible} onClose={onClose} {...overlayProps}>
-            <View role="dialog" aria-modal aria-label={title} style={[style, {paddingBottom: insets.bottom}]}>
+            <View role="dialog" aria-modal aria-label={title} style={getPanelStyle(styles, windowClass, insets)}>
                 <View style={styles.header}>
                     <View style={styles.titles}>
-                        <Text role="heading" aria-level={2} variant="title" numberOfLines={2}>
+                        <Text role="heading" aria-level={2} variant="title" numberOfLines={isShort ? 1 : 2}>
                             {title}
                         </Text>
                         {subtitle ? (

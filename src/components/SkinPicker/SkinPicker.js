@@ -7,7 +7,7 @@ import {SkinThumbnail} from './SkinThumbnail.js';
 
 export const SkinPicker = ({profile, isPro, onChange, onLockedPress}) => (
     <Section title="Skin">
-        <Grid role="radiogroup" aria-label="Skin" columnCount={4}>
+        <Grid role="radiogroup" aria-label="Skin" columnCount={4} largeTextColumnCount={3}>
             {SKINS.map((skin) => {
                 const isLocked = !isSkinUnlocked(skin.id, isPro);
 

@@ -1,8 +1,6 @@
 import {Text as NativeText} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
-import {TYPOGRAPHY} from '../../theme/tokens.js';
-
-const MAX_FONT_SCALE = 1.6;
+import {MAX_FONT_SCALE, TYPOGRAPHY} from '../../theme/tokens.js';
 
 /** `variant` is a key of TYPOGRAPHY, and `color` a key of the theme's colours. */
 export const Text = ({variant = 'body', color = 'text', align, style, ...textProps}) => {

@@ -1,6 +1,6 @@
 import {TextInput as NativeTextInput} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
-import {FONT, TYPOGRAPHY} from '../../theme/tokens.js';
+import {FONT, MAX_FONT_SCALE, TYPOGRAPHY} from '../../theme/tokens.js';
 
 const createStyles = (colors) => ({
     input: {color: colors.text, fontFamily: FONT.regular, fontSize: TYPOGRAPHY.strong.fontSize, outlineStyle: 'solid', outlineWidth: 0},
@@ -13,6 +13,7 @@ export const TextInput = ({style, ...inputProps}) => {
     return (
         <NativeTextInput
             keyboardAppearance="dark"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.muted}
             selectionColor={colors.accent}
             style={[styles.input, style]}

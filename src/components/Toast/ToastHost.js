@@ -4,13 +4,13 @@ import Toast from 'react-native-toast-message';
 import {useSelector} from 'react-redux';
 import {selectSession} from '../../reducers/session.js';
 import {isPlayingState} from '../../session/sessionState.js';
-import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens.js';
+import {FLOATING_SHADOW, MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens.js';
 import {Banner} from '../Banner/Banner.js';
 
 const styles = StyleSheet.create({
     belowHeader: {marginTop: MIN_TOUCH_SIZE + SPACING.lg},
     untouchable: {pointerEvents: 'none'},
-    toast: {width: '92%', maxWidth: 440, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.45)'},
+    toast: {width: '92%', maxWidth: 440, boxShadow: FLOATING_SHADOW},
 });
 
 /** It keeps clear of a screen's Back button, and in play, of the picture. */

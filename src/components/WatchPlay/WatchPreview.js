@@ -1,58 +1,52 @@
-import {useEffect, useState} from 'react';
-import {View} from 'react-native';
-import {useServices} from '../../contexts/ServicesContext.js';
+import {StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme.js';
-import {useSessionEvent} from '../../hooks/useSessionEvent.js';
+import {useWindowClass} from '../../hooks/useWindowClass.js';
 import {SCREEN_SIZES} from '../../interfaces/core.js';
 import {RADIUS, SPACING} from '../../theme/tokens.js';
 import {Icon} from '../Icon/Icon.js';
-import {StreamedPicture} from './StreamedPicture.js';
+import {PictureOutlet} from '../StageScreen/PictureOutlet.js';
+
+const CASE_THICKNESS = 6;
+const CASE_RADIUS = 40;
+const CASE_ASPECT_RATIO = 1.04;
+const PICTURE_INSET = SPACING.md;
 
 const createStyles = (colors) => ({
     watch: {alignSelf: 'center', alignItems: 'center'},
+    uprightTabletWatch: {marginTop: 3 * SPACING.xxl},
     strap: {width: '56%', height: SPACING.lg, backgroundColor: colors.raised},
     topStrap: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
     bottomStrap: {borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card},
     crown: {position: 'absolute', top: '28%', right: -7, width: 12, height: '15%', borderRadius: 4, backgroundColor: colors.line},
-    screen: {
-        width: '100%',
-        aspectRatio: 1.04,
-        alignItems: 'center',
-        justifyContent: 'center',
-        padding: SPACING.md,
-        borderWidth: 6,
-        borderColor: colors.line,
-        borderRadius: 40,
-        backgroundColor: colors.scrim,
-    },
-    picture: {width: '100%', borderRadius: RADIUS.small},
+    watchCase: {overflow: 'hidden', borderWidth: CASE_THICKNESS, borderColor: colors.line, borderRadius: CASE_RADIUS},
+
+    // The black around the picture is a border, because a background would hide the picture.
+    face: {borderLeftWidth: PICTURE_INSET, borderRightWidth: PICTURE_INSET, borderColor: colors.scrim},
+    idleFace: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim},
 });
 
-const LivePicture = ({system}) => {
+/** A drawn watch, `width` wide, that shows the game while `isLive`, and otherwise the icon of `description`. */
+export const WatchPreview = ({system, width, isLive, description: {icon, color}, screenRef}) => {
     const {styles} = useAppTheme(createStyles);
-    const {session} = useServices();
-    const [png, setPng] = useState(null);
-    const {width, height} = SCREEN_SIZES[system];
-
-    useSessionEvent('watchFrame', (frame) => frame.png && setPng(frame.png));
-
-    // A still picture is not sent again, so the first one is fetched.
-    useEffect(() => {
-        session.call('getWatchPicture').then(setPng, () => setPng(null));
-    }, [session]);
-
-    return png && <StreamedPicture png={png} label="What your watch shows" style={[styles.picture, {aspectRatio: width / height}]} />;
-};
-
-/** A drawn watch that shows the stream while `isLive`, and otherwise the icon of `description`. */
-export const WatchPreview = ({system, width, isLive, description: {icon, color}}) => {
-    const {styles} = useAppTheme(createStyles);
+    const {isTablet, isLandscape} = useWindowClass();
+    const pictureWidth = width - 2 * (CASE_THICKNESS + PICTURE_INSET);
+    const pictureHeight = Math.round((pictureWidth * SCREEN_SIZES[system].height) / SCREEN_SIZES[system].width);
+    const letterboxHeight = Math.round((width / CASE_ASPECT_RATIO - pictureHeight) / 2) - CASE_THICKNESS;
 
     return (
-        <View style={[styles.watch, {width}]}>
+        <View aria-hidden={!isLive} style={[styles.watch, isTablet && !isLandscape && styles.uprightTabletWatch, {width}]}>
             <View style={[styles.strap, styles.topStrap]} />
             <View style={styles.crown} />
-            <View style={styles.screen}>{isLive ? <LivePicture system={system} /> : <Icon name={icon} size={width * 0.3} color={color} />}</View>
+            <View style={styles.watchCase}>
+                <View style={[styles.face, {borderTopWidth: letterboxHeight, borderBottomWidth: letterboxHeight}]}>
+                    <PictureOutlet size={{width: pictureWidth, height: pictureHeight}} label="The game on your watch" screenRef={screenRef} />
+                </View>
+                {!isLive && (
+                    <View style={[StyleSheet.absoluteFill, styles.idleFace]}>
+                        <Icon name={icon} size={width * 0.3} color={color} />
+                    </View>
+                )}
+            </View>
             <View style={[styles.strap, styles.bottomStrap]} />
         </View>
     );

@@ -1,9 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {AUTOSAVE_SLOT} from '../../database/saveEntry.js';
+import {useCardColumns} from '../../hooks/useCardColumns.js';
 import {useLoadState} from '../../hooks/useLoadState.js';
-import {useWindowClass} from '../../hooks/useWindowClass.js';
-import {clamp} from '../../lib/math/clamp.js';
 import {MANUAL_SLOTS, isSlotWritable} from '../../lib/pro/limits.js';
 import {formatDateTime, formatSeconds} from '../../lib/text/formatTime.js';
 import {selectIsPro} from '../../reducers/entitlement.js';
@@ -14,16 +14,14 @@ import {Card} from '../Card/Card.js';
 import {ConfirmationDialog} from '../ConfirmationDialog/ConfirmationDialog.js';
 import {Grid} from '../Grid/Grid.js';
 import {SaveRow} from '../SaveRow/SaveRow.js';
-import {EmptySlotCard, FilledSlotCard} from '../SaveSlots/SlotCard.js';
-import {SlotSheet} from '../SaveSlots/SlotSheet.js';
-import {useSlotActions} from '../SaveSlots/useSlotActions.js';
 import {Section} from '../Section/Section.js';
+import {EmptySlotCard, FilledSlotCard} from './SlotCard.js';
+import {SlotSheet} from './SlotSheet.js';
+import {useSlotActions} from './useSlotActions.js';
 
-const MIN_COLUMN_WIDTH = 190;
-const COLUMN_COUNT_RANGE = {min: 2, max: 5};
-
-export const SlotList = ({game, states, navigation}) => {
-    const {width} = useWindowClass();
+export const SlotList = ({game, states}) => {
+    const navigation = useNavigation();
+    const {columnCount} = useCardColumns();
     const isPro = useSelector(selectIsPro);
     const isGameLoaded = useSelector((state) => selectIsGameLoaded(state, game.id));
     const {isLinked} = useSelector(selectSession);
@@ -96,9 +94,7 @@ export const SlotList = ({game, states, navigation}) => {
                 </Card>
             </Section>
             <Section title="Slots">
-                <Grid columnCount={clamp(Math.floor(width / MIN_COLUMN_WIDTH), COLUMN_COUNT_RANGE.min, COLUMN_COUNT_RANGE.max)}>
-                    {MANUAL_SLOTS.map(renderSlot)}
-                </Grid>
+                <Grid columnCount={columnCount}>{MANUAL_SLOTS.map(renderSlot)}</Grid>
             </Section>
             {freeSlot && <Button variant="plain" isCompact icon="tray-arrow-down" label="Import an exported state" onPress={() => importToSlot(freeSlot)} />}
             {selectedState && (
