@@ -11,12 +11,22 @@ import {ServicesContext} from './src/contexts/ServicesContext.js';
 import {startRuntime} from './src/runtime.js';
 import {FONT_ASSETS} from './src/theme/fontAssets.js';
 
-const startApp = async (services) => {
-    try {
-        await loadFonts(FONT_ASSETS);
+// The system can remount the root while JavaScript lives on, and two runtimes would write the same files.
+const runtimePromises = new WeakMap();
 
-        return {runtime: await startRuntime({...services, notify: showToast})};
+const startApp = async (services) => {
+    if (!runtimePromises.has(services)) {
+        runtimePromises.set(
+            services,
+            loadFonts(FONT_ASSETS).then(() => startRuntime({...services, notify: showToast})),
+        );
+    }
+
+    try {
+        return {runtime: await runtimePromises.get(services)};
     } catch (error) {
+        runtimePromises.delete(services);
+
         return {error};
     }
 };
