@@ -140,6 +140,19 @@ test(`the phone entry on ${Platform.OS} hides the splash screen once the Library
     expect(hideSplashScreen).toHaveBeenCalledTimes(1);
 });
 
+test('a root that the system remounts does not start a second runtime', async () => {
+    const services = createPhoneServices();
+    const subscribeToCloud = jest.spyOn(services.cloud, 'subscribe');
+
+    for (let mountCount = 0; mountCount < 2; mountCount++) {
+        render(<App services={services} onReady={jest.fn()} />);
+        await screen.findByText('No games yet');
+        screen.unmount();
+    }
+
+    expect(subscribeToCloud).toHaveBeenCalledTimes(1);
+});
+
 describe(`the app with the services of ${Platform.OS}`, () => {
     beforeEach(async () => {
         render(<App services={createPhoneServices()} onReady={jest.fn()} />);
