@@ -1,10 +1,10 @@
 import {useEffect, useMemo} from 'react';
-import {StreamedPicture} from '../../src/components/WatchPlay/StreamedPicture.js';
 import {useServices} from '../../src/contexts/ServicesContext.js';
 import {getFrameStyle} from '../../src/lib/controls/geometry.js';
 import {FACE_STATE} from '../../src/lib/watch/watchClient.js';
 import {FaceControls} from './FaceControls.js';
 import {FaceMessage} from './FaceMessage.js';
+import {StreamedPicture} from './StreamedPicture.js';
 import {computeFaceLayout} from './faceLayout.js';
 import {useWatchClient} from './useWatchClient.js';
 
