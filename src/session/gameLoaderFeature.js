@@ -14,7 +14,13 @@ export const createGameLoaderFeature = (session) => {
 
     /** V8 specialises a core's closures only while there is one of its kind, so a restart reuses it. */
     const getCore = (system) => {
-        coresBySystem[system] ??= session.host.createCore(system, {now: () => session.hooks.getWallTime(), cameraFrame: () => session.hooks.getCameraFrame()});
+        if (!coresBySystem[system]) {
+            coresBySystem[system] = session.host.createCore(system, {
+                now: () => session.hooks.getWallTime(),
+                cameraFrame: () => session.hooks.getCameraFrame(),
+            });
+            session.emit('coreCreate', coresBySystem[system]);
+        }
 
         return coresBySystem[system];
     };

@@ -32,6 +32,8 @@ const warmUpEncoders = (session) => {
 
 /** Code is many times slower until the engine has compiled it. Running it while the game loads keeps that cost out of the first frames and the first save. */
 export const createWarmUpFeature = (session) => {
+    session.on('coreCreate', (core) => core.warmUp?.());
+
     session.on('gameLoad', () => {
         // The first call opens the audio device.
         session.host.audioSink.getPosition();
