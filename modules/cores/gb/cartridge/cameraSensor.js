@@ -18,14 +18,17 @@ const UNLIT_VOLTAGE = 0x80;
 const LEVEL_VOLTAGES = [9, 18, 36, 72];
 const GRAY_LEVEL = 2;
 
+/** Scratch memory: the color for each cell of the dither matrix and each level. */
+const cellColors = new Uint8Array(16 * 4);
+
 const getExposure = (registers) => (registers[CAMERA_REGISTER.EXPOSURE_HIGH] << 8) | registers[CAMERA_REGISTER.EXPOSURE_LOW];
 
 export const getCaptureCycles = (registers) =>
     BASE_CAPTURE_CYCLES + (registers[CAMERA_REGISTER.GAIN] & SKIP_BORDER_ROWS ? 0 : BORDER_ROW_CYCLES) + CYCLES_PER_EXPOSURE_STEP * getExposure(registers);
 
 /** Each cell of the 4x4 matrix holds three rising thresholds, which set both contrast and dithering. Color 3 is black. */
-const quantizeVoltage = (registers, voltage, x, y) => {
-    const cellIndex = CAMERA_REGISTER.DITHER_MATRIX + ((y & 3) * 4 + (x & 3)) * 3;
+const quantizeVoltage = (registers, voltage, cell) => {
+    const cellIndex = CAMERA_REGISTER.DITHER_MATRIX + cell * 3;
     let level = 0;
 
     while (level < WHITE_LEVEL && voltage >= registers[cellIndex + level]) {
@@ -35,22 +38,39 @@ const quantizeVoltage = (registers, voltage, x, y) => {
     return WHITE_LEVEL - level;
 };
 
+const fillCellColors = (registers) => {
+    const brightness = Math.sqrt(getExposure(registers) / REFERENCE_EXPOSURE);
+    const isInverted = (registers[CAMERA_REGISTER.EDGE] & INVERT) !== 0;
+
+    for (let index = 0; index < cellColors.length; index++) {
+        const level = isInverted ? WHITE_LEVEL - (index & 3) : index & 3;
+
+        cellColors[index] = quantizeVoltage(registers, UNLIT_VOLTAGE + LEVEL_VOLTAGES[level] * brightness, index >> 2);
+    }
+};
+
 /**
  * Converts `frame` (levels from 0, black, to 3; gray if absent) to tiles in `ram`.
  * The image area is a viewfinder buffer, so filling it does not count as a change to the save.
  */
 export const captureImage = (registers, frame, ram) => {
-    const brightness = Math.sqrt(getExposure(registers) / REFERENCE_EXPOSURE);
-    const isInverted = (registers[CAMERA_REGISTER.EDGE] & INVERT) !== 0;
+    fillCellColors(registers);
 
     for (let y = 0; y < HEIGHT; y++) {
-        for (let x = 0; x < WIDTH; x++) {
-            const level = frame ? frame[y * WIDTH + x] : GRAY_LEVEL;
-            const color = quantizeVoltage(registers, UNLIT_VOLTAGE + LEVEL_VOLTAGES[isInverted ? WHITE_LEVEL - level : level] * brightness, x, y);
-            const rowIndex = IMAGE_RAM_OFFSET + ((y >> 3) * (WIDTH / 8) + (x >> 3)) * 16 + (y & 7) * 2;
+        for (let column = 0; column < WIDTH / 8; column++) {
+            const rowIndex = IMAGE_RAM_OFFSET + ((y >> 3) * (WIDTH / 8) + column) * 16 + (y & 7) * 2;
+            let lowPlane = 0;
+            let highPlane = 0;
 
-            ram[rowIndex] = (ram[rowIndex] << 1) | (color & 1);
-            ram[rowIndex + 1] = (ram[rowIndex + 1] << 1) | (color >> 1);
+            for (let x = column * 8; x < column * 8 + 8; x++) {
+                const color = cellColors[((y & 3) << 4) | ((x & 3) << 2) | (frame ? frame[y * WIDTH + x] & 3 : GRAY_LEVEL)];
+
+                lowPlane = (lowPlane << 1) | (color & 1);
+                highPlane = (highPlane << 1) | (color >> 1);
+            }
+
+            ram[rowIndex] = lowPlane;
+            ram[rowIndex + 1] = highPlane;
         }
     }
 };

@@ -5,7 +5,7 @@ import * as SIGNAL from '../constants/signal.js';
 import * as OAM_DMA from '../fields/oamDma.js';
 import * as TIME from '../fields/time.js';
 import {TICKS_PER_DOT} from '../timing.js';
-import {TRANSFER_START} from './geometry.js';
+import {TILE_WIDTH, TRANSFER_START} from './geometry.js';
 import {getObjectIndex, getObjectRow, getObjectX} from './objectScan.js';
 import {getObjectRowIndex, getPlaneColor, orientPlane, readObjectAttributes} from './tiles.js';
 
@@ -53,5 +53,6 @@ export const stepObjectFetch = (pipeline, step, object, dot) => {
     } else if (step === FETCH_STEP.HIGH_PLANE) {
         pipeline.stalePlane = fetchPlane(pipeline, object, 1);
         mergeObject(pipeline, object, pipeline.objectLowPlane, pipeline.stalePlane);
+        pipeline.objectEndPixel = getObjectX(object) + TILE_WIDTH;
     }
 };

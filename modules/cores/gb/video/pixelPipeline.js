@@ -26,6 +26,8 @@ const pipeline = {
     objectTile: 0,
     objectAttributes: 0,
     objectLowPlane: 0,
+    objectEndPixel: 0,
+    tileColorsKey: 0,
     fetchedY: 0,
     fetchedTile: 0,
     fetchedAttributes: 0,
@@ -53,6 +55,8 @@ const resetPipeline = () => {
     pipeline.windowColumn = 0;
     pipeline.windowRow = video[VIDEO.WINDOW_ROW];
     pipeline.tileSelectDot = -1;
+    pipeline.tileColorsKey = -1;
+    pipeline.objectEndPixel = 0;
     pipeline.lastPixelDot = MAX_TRANSFER_DOTS;
 };
 
@@ -84,16 +88,17 @@ const leaveWindow = () => {
     }
 };
 
-const hasOnlyTileFetchWrites = (endDot) => {
+/** Returns the dot of the next write that reaches anything but the tile fetcher. */
+const findSteadyEndDot = () => {
     const {writeCount, writes} = pipeline;
 
-    for (let index = pipeline.writeIndex; index < writeCount && getWriteDot(writes[index]) < endDot; index++) {
+    for (let index = pipeline.writeIndex; index < writeCount; index++) {
         if (!(TILE_FETCH_SIGNALS & (1 << getWriteSignal(writes[index])))) {
-            return false;
+            return Math.min(getWriteDot(writes[index]), MAX_TRANSFER_DOTS);
         }
     }
 
-    return true;
+    return MAX_TRANSFER_DOTS;
 };
 
 /**
@@ -101,10 +106,10 @@ const hasOnlyTileFetchWrites = (endDot) => {
  * A tile must just have been loaded, and no object or window may start before `endPixel`.
  */
 const runSteadyTiles = (isDrawing, firstDot, firstPixel, endPixel) => {
-    const maxDotCount = Math.min(endPixel - firstPixel, MAX_TRANSFER_DOTS - firstDot);
+    const maxDotCount = Math.min(endPixel - firstPixel, findSteadyEndDot() - firstDot);
     let dotCount = 0;
 
-    for (; dotCount + TILE_WIDTH <= maxDotCount && hasOnlyTileFetchWrites(firstDot + dotCount + TILE_WIDTH); dotCount += TILE_WIDTH) {
+    for (; dotCount + TILE_WIDTH <= maxDotCount; dotCount += TILE_WIDTH) {
         const dot = firstDot + dotCount;
         const pixel = firstPixel + dotCount;
 
@@ -243,7 +248,7 @@ export const runPixelPipeline = (isDrawing) => {
         pixels[pipeline.pixelOffset + LAST_PIXEL] = mixPixel(pipeline, LAST_PIXEL, LEFTMOST_BIT);
     }
 
-    if (isDrawing && objectCount > 0) {
+    if (pipeline.objectEndPixel > 0) {
         pipeline.objectPixels.fill(0);
     }
 
