@@ -20,7 +20,7 @@ const addWorkingPart = (name, array = createFixedArray(COLOR_PARTS[name].ArrayTy
     return array;
 };
 
-export const registers = addWorkingPart('registers');
+export const registers = addWorkingPart('registers', directMemory.subarray(DIRECT_INDEX.REGISTERS, DIRECT_INDEX.FETCHED_INSTRUCTION));
 export const cpu = addWorkingPart('cpu');
 export const events = addWorkingPart('events');
 export const times = addWorkingPart('times');
@@ -34,8 +34,8 @@ export const scannedObjects = addWorkingPart('scannedObjects');
 export const lineWrites = addWorkingPart('lineWrites');
 export const oam = addWorkingPart('oam');
 export const paletteRam = addWorkingPart('paletteRam');
-export const workRam = addWorkingPart('workRam', directMemory.subarray(DIRECT_INDEX.WORK_RAM, DIRECT_INDEX.IO));
-export const io = addWorkingPart('io', directMemory.subarray(DIRECT_INDEX.IO, DIRECT_INDEX.FETCHED_INSTRUCTION));
+export const workRam = addWorkingPart('workRam', directMemory.subarray(DIRECT_INDEX.WORK_RAM, DIRECT_INDEX.ROM_CACHE));
+export const io = addWorkingPart('io', directMemory.subarray(DIRECT_INDEX.IO, DIRECT_INDEX.WORK_RAM));
 
 // Wider views of the same bytes.
 export const pairs = new Uint16Array(registers.buffer);

@@ -31,8 +31,8 @@ const mapRamPage = (page, offset) => {
 
 /** Call after a work RAM bank switch. */
 export const mapWorkRamPages = () => {
-    mapRamPage(ADDRESS.WORK_RAM >> PAGE_SHIFT, -ADDRESS.WORK_RAM);
-    mapRamPage(ADDRESS.BANKED_WORK_RAM >> PAGE_SHIFT, getWorkRamIndex(ADDRESS.BANKED_WORK_RAM) - ADDRESS.BANKED_WORK_RAM);
+    mapRamPage(ADDRESS.WORK_RAM >> PAGE_SHIFT, DIRECT_INDEX.WORK_RAM - ADDRESS.WORK_RAM);
+    mapRamPage(ADDRESS.BANKED_WORK_RAM >> PAGE_SHIFT, DIRECT_INDEX.WORK_RAM + getWorkRamIndex(ADDRESS.BANKED_WORK_RAM) - ADDRESS.BANKED_WORK_RAM);
 };
 
 /** Opens the direct paths, or closes them while OAM DMA can cause bus conflicts. */

@@ -1,5 +1,5 @@
 import * as ADDRESS from '../constants/address.js';
-import {IDLE, SP} from './microOperations.js';
+import {CURRENT_TIME, IDLE, SP} from './microOperations.js';
 
 // The machine cycles that access memory, as JavaScript source that works at any address.
 // A read leaves its byte in `value`, and a read or write leaves its address in `address`.
@@ -7,12 +7,12 @@ import {IDLE, SP} from './microOperations.js';
 /** A loop that writes to a device is never skipped. */
 const END_POLLING = 'stableTicks[0] = 0;';
 
-export const emitRead = (address, busFunction = 'readBus') => `address = ${address}; value = ${busFunction}(address, time); ${IDLE}`;
+export const emitRead = (address, busFunction = 'readBus') => `address = ${address}; value = ${busFunction}(address, ${CURRENT_TIME}); ${IDLE}`;
 
 /** The read of a read-modify-write, which `emitWriteBack` completes. */
 export const emitReadBeforeWrite = emitRead;
 
-export const emitWriteBack = (value) => `writeBus(address, ${value}, time); ${END_POLLING} ${IDLE}`;
+export const emitWriteBack = (value) => `writeBus(address, ${value}, ${CURRENT_TIME}); ${END_POLLING} ${IDLE}`;
 
 export const emitWrite = (address, value) => `address = ${address}; ${emitWriteBack(value)}`;
 
@@ -26,7 +26,7 @@ export const emitAddressStep = (pair, step) => `
     address = ${pair};
     ${pair} = address + ${step};
     if (address >> 8 === ${ADDRESS.OAM >> 8}) {
-        corruptOamByWrite(time);
+        corruptOamByWrite(${CURRENT_TIME});
         ${END_POLLING}
     }
     ${IDLE}`;

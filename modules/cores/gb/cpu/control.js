@@ -1,4 +1,4 @@
-import {cpu, io, machine, pairs, serial, times, vramDma, workRam} from '../activeMachine.js';
+import {cpu, io, machine, pairs, serial, times, vramDma} from '../activeMachine.js';
 import {writeBus} from '../bus/bus.js';
 import * as CPU_MODE from '../constants/cpuMode.js';
 import * as IO from '../constants/io.js';
@@ -13,7 +13,7 @@ import {getPendingInterrupts} from '../interrupts.js';
 import {createBusPaths} from './busPaths.js';
 import {interpret} from './interpreter.js';
 import {prefetchOpcode, stepLowPowerMode} from './lowPower.js';
-import {deadline, writeOffsets} from './sharedMemory.js';
+import {deadline, directMemory, writeOffsets} from './sharedMemory.js';
 
 const FIRST_VECTOR = 0x40;
 const VECTOR_BYTE_LENGTH = 8;
@@ -21,12 +21,12 @@ const BUS_PATHS = createBusPaths();
 
 const pushByte = (value, time) => {
     const address = (pairs[PAIR.SP] - 1) & 0xffff;
-    const workRamIndex = address + writeOffsets[address >> 12];
+    const directIndex = address + writeOffsets[address >> 12];
 
     pairs[PAIR.SP] = address;
 
-    if (workRamIndex >= 0) {
-        workRam[workRamIndex] = value;
+    if (directIndex >= 0) {
+        directMemory[directIndex] = value;
     } else {
         writeBus(address, value, time);
     }
@@ -66,7 +66,7 @@ const runInstructions = (endTime) => {
         }
     }
 
-    interpret(BUS_PATHS, machine.timing.cycle);
+    interpret(BUS_PATHS, machine.timing.cycleShift);
 };
 
 /** Runs to the first instruction boundary at or after `endTime`, the end of the frame, or a wait for the link peer. */

@@ -6,9 +6,6 @@ import {
     ENABLE_INTERRUPTS,
     ENABLE_INTERRUPTS_LATER,
     IDLE,
-    IMMEDIATE_BYTE,
-    IMMEDIATE_OFFSET,
-    IMMEDIATE_WORD,
     SP,
     emitDelayLoopSkip,
     emitJump,
@@ -22,17 +19,22 @@ import {
 
 const [C, F] = [...'CF'].map((name) => `registers[${REGISTER[name]}]`);
 const HL = `pairs[${PAIR.HL}]`;
-const RETURN_ADDRESS = '(pc & 0xffff)';
 const [ZERO, SUBTRACT, HALF_CARRY, CARRY] = [0x80, 0x40, 0x20, 0x10];
 
 // Operands that are decoded from the instruction as it runs.
-const SOURCE = 'registers[(instruction ^ 1) & 7]';
-const TARGET = 'registers[((instruction >> 3) ^ 1) & 7]';
-const PREFIXED_OPERAND = 'registers[((instruction >> 8) ^ 1) & 7]';
-const OPERAND_PAIR = 'pairs[(instruction >> 4) & 3]';
-const PAIR_STEP = '(1 - ((instruction >> 2) & 2))';
-const HL_STEP = '(1 - ((instruction >> 3) & 2))';
-const IS_CONDITION_MET = `(((${F} >> (7 - ((instruction >> 4) & 1) * 3)) ^ (instruction >> 3)) & 1) === 0`;
+const IMMEDIATE = 'operand';
+const SIGNED_IMMEDIATE = '((operand << 24) >> 24)';
+const SOURCE = 'registers[(opcode ^ 1) & 7]';
+const TARGET = 'registers[((opcode >> 3) ^ 1) & 7]';
+const PREFIXED_OPERAND = 'registers[(operand ^ 1) & 7]';
+const OPERAND_PAIR = 'pairs[(opcode >> 4) & 3]';
+const PAIR_STEP = '(1 - ((opcode >> 2) & 2))';
+const HL_STEP = '(1 - ((opcode >> 3) & 2))';
+
+/** Bit 3 of a conditional opcode is the value that the flag must have, and bit 4 selects the carry flag. */
+const emitCondition = (flagIndex) => `(((${F} >> ${flagIndex}) ^ (opcode >> 3)) & 1) === 0`;
+
+const IS_CONDITION_MET = emitCondition('(7 - ((opcode >> 4) & 1) * 3)');
 
 const CARRY_BIT = `((${F} >> 4) & 1)`;
 const ZERO_FLAG = `((((result & 0xff) - 1) >> 8) & ${ZERO})`;
@@ -70,10 +72,10 @@ const SHIFT_OPERATIONS = Object.values({
     srl: emitShiftRight('0'),
 });
 
-/** INC, or DEC when bit 0 of the opcode is set. */
-const COUNT = `
-    result = value + 1 - ((instruction & 1) << 1);
-    ${F} = (${F} & ${CARRY}) | ${ZERO_FLAG} | ((instruction & 1) << 6) | (((value ^ result) & 0x10) << 1);`;
+/** INC, or DEC if `decrementBit` is 1. */
+const emitCount = (decrementBit) => `
+    result = value + (1 - 2 * ${decrementBit});
+    ${F} = (${F} & ${CARRY}) | ${ZERO_FLAG} | (${decrementBit} << 6) | (((value ^ result) & 0x10) << 1);`;
 
 const emitAddToHl = (pair) => `
     result = ${HL} + ${pair};
@@ -83,8 +85,8 @@ const emitAddToHl = (pair) => `
     ${IDLE}`;
 
 const OFFSET_STACK_POINTER = `
-    result = ${SP} + ${IMMEDIATE_OFFSET};
-    value = ${SP} ^ ${IMMEDIATE_OFFSET} ^ result;
+    result = ${SP} + ${SIGNED_IMMEDIATE};
+    value = ${SP} ^ ${SIGNED_IMMEDIATE} ^ result;
     ${F} = ${emitCarryFlags('value')};
     ${IDLE}`;
 
@@ -95,19 +97,19 @@ const DECIMAL_ADJUST = `
     ${A} = result;
     ${F} = ${ZERO_FLAG} | (${F} & ${SUBTRACT}) | (value >= 0x60 ? ${CARRY} : 0);`;
 
-const BIT_INDEX = '((instruction >> 11) & 7)';
-const IS_PREFIXED_OPERAND_AT_HL = '(instruction & 0x700) === 0x600';
+const BIT_INDEX = '((operand >> 3) & 7)';
+const IS_PREFIXED_OPERAND_AT_HL = '(operand & 7) === 6';
 
 const emitPrefixedInstruction = (memory) => `
     if (${IS_PREFIXED_OPERAND_AT_HL}) {${memory.emitReadBeforeWrite(HL)}} else {value = ${PREFIXED_OPERAND};}
-    if ((instruction & 0xc000) === 0x4000) {
+    if ((operand & 0xc0) === 0x40) {
         // BIT
         result = value & (1 << ${BIT_INDEX});
         ${F} = (${F} & ${CARRY}) | ${HALF_CARRY} | ${ZERO_FLAG};
     } else {
-        if (instruction & 0x8000) {
+        if (operand & 0x80) {
             // RES and SET
-            result = (value & ~(1 << ${BIT_INDEX})) | (((instruction >> 14) & 1) << ${BIT_INDEX});
+            result = (value & ~(1 << ${BIT_INDEX})) | (((operand >> 6) & 1) << ${BIT_INDEX});
         } else {
             switch (${BIT_INDEX}) {${SHIFT_OPERATIONS.map((operation, index) => `case ${index}: ${operation} break;`).join('')}}
         }
@@ -115,7 +117,9 @@ const emitPrefixedInstruction = (memory) => `
     }`;
 
 /** The unconditional form of a jump differs from the conditional ones in `opcodeBit`, which it has as `expectedBit`. */
-const emitBranch = (opcodeBit, expectedBit, source) => `if ((instruction & ${opcodeBit}) === ${expectedBit} || ${IS_CONDITION_MET}) {${source}}`;
+const emitBranch = (opcodeBit, expectedBit, source) => `if ((opcode & ${opcodeBit}) === ${expectedBit} || ${IS_CONDITION_MET}) {${source}}`;
+
+const RELATIVE_JUMP = emitLoopJump(`(pc + ${SIGNED_IMMEDIATE}) & 0xffff`);
 
 const toBits = (number) => number.toString(2).padStart(3, '0');
 
@@ -130,20 +134,20 @@ const createInstructionTable = (memory) => [
     ['01110xxx', 1, memory.emitWrite(HL, SOURCE)], // ld [hl], r
     ['01xxx110', 1, `${memory.emitRead(HL)} ${TARGET} = value;`], // ld r, [hl]
     ['01xxxxxx', 1, `${TARGET} = ${SOURCE};`], // ld r, r
-    ['00110110', 2, memory.emitWrite(HL, IMMEDIATE_BYTE)], // ld [hl], n
-    ['00xxx110', 2, `${TARGET} = ${IMMEDIATE_BYTE};`], // ld r, n
+    ['00110110', 2, memory.emitWrite(HL, IMMEDIATE)], // ld [hl], n
+    ['00xxx110', 2, `${TARGET} = ${IMMEDIATE};`], // ld r, n
     ['000x0010', 1, memory.emitWrite(OPERAND_PAIR, A)], // ld [rr], a
     ['000x1010', 1, `${memory.emitRead(OPERAND_PAIR)} ${A} = value;`], // ld a, [rr]
     ['001x0010', 1, `${memory.emitWrite(HL, A)} ${HL} = address + ${HL_STEP};`], // ld [hl+], a and ld [hl-], a
     ['001x1010', 1, `${memory.emitSteppedRead(HL, HL_STEP)} ${A} = value;`], // ld a, [hl+] and ld a, [hl-]
-    ['11100000', 2, emitStoreHigh(IMMEDIATE_BYTE)], // ldh [n], a
+    ['11100000', 2, emitStoreHigh(IMMEDIATE)], // ldh [n], a
     ['11100010', 1, emitStoreHigh(C)], // ldh [c], a
-    ['11101010', 3, memory.emitWrite(IMMEDIATE_WORD, A)], // ld [nn], a
-    ['11110000', 2, emitLoadHigh(IMMEDIATE_BYTE)], // ldh a, [n]
+    ['11101010', 3, memory.emitWrite(IMMEDIATE, A)], // ld [nn], a
+    ['11110000', 2, emitLoadHigh(IMMEDIATE)], // ldh a, [n]
     ['11110010', 1, emitLoadHigh(C)], // ldh a, [c]
-    ['11111010', 3, `${memory.emitRead(IMMEDIATE_WORD)} ${A} = value;`], // ld a, [nn]
+    ['11111010', 3, `${memory.emitRead(IMMEDIATE)} ${A} = value;`], // ld a, [nn]
 
-    ['00001000', 3, memory.emitWriteWord(IMMEDIATE_WORD, SP)], // ld [nn], sp
+    ['00001000', 3, memory.emitWriteWord(IMMEDIATE, SP)], // ld [nn], sp
     ['11111000', 2, `${OFFSET_STACK_POINTER} ${HL} = result;`], // ld hl, sp + e
     ['11111001', 1, `${SP} = ${HL}; ${IDLE}`], // ld sp, hl
     ['11110001', 1, `${memory.emitPop()} ${A} = result >> 8; ${F} = result & 0xf0;`], // pop af
@@ -152,18 +156,18 @@ const createInstructionTable = (memory) => [
     ['11xx0101', 1, memory.emitPush(OPERAND_PAIR)], // push rr
 
     ...ALU_OPERATIONS.flatMap((operation, index) => [
-        [`10${toBits(index)}xxx`, 1, `if ((instruction & 7) === 6) {${memory.emitRead(HL)}} else {value = ${SOURCE};} ${operation}`],
-        [`11${toBits(index)}110`, 2, `value = ${IMMEDIATE_BYTE}; ${operation}`],
+        [`10${toBits(index)}xxx`, 1, `if ((opcode & 7) === 6) {${memory.emitRead(HL)}} else {value = ${SOURCE};} ${operation}`],
+        [`11${toBits(index)}110`, 2, `value = ${IMMEDIATE}; ${operation}`],
     ]),
-    ['0011010x', 1, memory.emitReadBeforeWrite(HL) + COUNT + memory.emitWriteBack('result & 0xff')], // inc [hl] and dec [hl]
-    ['00xxx100', 1, `value = ${TARGET}; ${COUNT} ${TARGET} = result;`], // inc r
-    ['00xxx101', 1, `${emitDelayLoopSkip(TARGET)} value = ${TARGET}; ${COUNT} ${TARGET} = result;`], // dec r
+    ['0011010x', 1, memory.emitReadBeforeWrite(HL) + emitCount('(opcode & 1)') + memory.emitWriteBack('result & 0xff')], // inc [hl] and dec [hl]
+    ['00xxx100', 1, `value = ${TARGET}; ${emitCount(0)} ${TARGET} = result;`], // inc r
+    ['00xxx101', 1, `${emitDelayLoopSkip(TARGET)} value = ${TARGET}; ${emitCount(1)} ${TARGET} = result;`], // dec r
     ['00100111', 1, DECIMAL_ADJUST], // daa
     ['00101111', 1, `${A} ^= 0xff; ${F} |= ${SUBTRACT | HALF_CARRY};`], // cpl
     ['00110111', 1, `${F} = (${F} & ${ZERO}) | ${CARRY};`], // scf
     ['00111111', 1, `${F} = (${F} & ${ZERO | CARRY}) ^ ${CARRY};`], // ccf
     ...Object.entries({11: SP, xx: OPERAND_PAIR}).flatMap(([bits, pair]) => [
-        [`00${bits}0001`, 3, `${pair} = ${IMMEDIATE_WORD};`], // ld rr, nn
+        [`00${bits}0001`, 3, `${pair} = ${IMMEDIATE};`], // ld rr, nn
         [`00${bits}x011`, 1, memory.emitAddressStep(pair, PAIR_STEP)], // inc rr and dec rr
         [`00${bits}1001`, 1, emitAddToHl(pair)], // add hl, rr
     ]),
@@ -171,13 +175,15 @@ const createInstructionTable = (memory) => [
     ...SHIFT_OPERATIONS.slice(0, 4).map((rotation, index) => [`00${toBits(index)}111`, 1, `value = ${A}; ${rotation} ${A} = result; ${F} &= ${CARRY};`]),
     ['11001011', 2, emitPrefixedInstruction(memory)],
 
-    ['00011000 001xx000', 2, emitBranch(0x20, 0, emitLoopJump(`(pc + ${IMMEDIATE_OFFSET}) & 0xffff`))], // jr
-    ['11000011 110xx010', 3, emitBranch(0x01, 1, emitLoopJump(IMMEDIATE_WORD))], // jp
+    ['00011000', 2, RELATIVE_JUMP], // jr
+    ['0010x000', 2, `if (${emitCondition(Math.log2(ZERO))}) {${RELATIVE_JUMP}}`], // jr nz and jr z
+    ['0011x000', 2, `if (${emitCondition(Math.log2(CARRY))}) {${RELATIVE_JUMP}}`], // jr nc and jr c
+    ['11000011 110xx010', 3, emitBranch(0x01, 1, emitLoopJump(IMMEDIATE))], // jp
     ['11101001', 1, emitJump(HL)], // jp hl
-    ['11001101 110xx100', 3, emitBranch(0x01, 1, `${memory.emitPush(RETURN_ADDRESS)} ${emitJump(IMMEDIATE_WORD)}`)], // call
-    ['11xxx111', 1, `${memory.emitPush(RETURN_ADDRESS)} ${emitJump('instruction & 0x38')}`], // rst
+    ['11001101 110xx100', 3, emitBranch(0x01, 1, `${memory.emitPush('pc')} ${emitJump(IMMEDIATE)}`)], // call
+    ['11xxx111', 1, `${memory.emitPush('pc')} ${emitJump('opcode & 0x38')}`], // rst
     ['110xx000', 1, `if (${IS_CONDITION_MET}) {${memory.emitPop(IDLE)} ${IDLE} ${emitJump('result')}} ${IDLE}`], // ret cc
-    ['110x1001', 1, `${memory.emitPop()} ${IDLE} if (instruction & 0x10) {${ENABLE_INTERRUPTS}} ${emitJump('result')}`], // ret and reti
+    ['110x1001', 1, `${memory.emitPop()} ${IDLE} if (opcode & 0x10) {${ENABLE_INTERRUPTS}} ${emitJump('result')}`], // ret and reti
 
     // The eleven opcodes that remain hang the processor.
     ['xxxxxxxx', 1, emitModeChange('LOCKED')],

@@ -9,7 +9,7 @@ import {NEVER} from '../timing.js';
 import {compileFunction} from './compile.js';
 import * as directOperations from './directOperations.js';
 import {listInstructions} from './instructionSet.js';
-import {A, IDLE} from './microOperations.js';
+import {A, CURRENT_TIME, IDLE, emitCodeByte, emitIdle} from './microOperations.js';
 import {getSkippableTicks} from './pollingLoop.js';
 import * as sharedMemory from './sharedMemory.js';
 
@@ -17,77 +17,89 @@ const SCOPE = {...sharedMemory, cpu, getSkippableTicks, io, pairs, registerWords
 
 export const DIRECT_INSTRUCTIONS = listInstructions(directOperations);
 
-/** The mask proves to the engine that the time is a small integer, so a call needs no code to box it. */
-const TIME_ARGUMENT = `time & ${NEVER}`;
+const OPERAND_LOADS = {1: '', 2: `operand = ${emitCodeByte(1)};`, 3: `operand = ${emitCodeByte(1)} | (${emitCodeByte(2)} << 8);`};
+const UPDATE_PC = 'pc = (codeIndex - codeOffset) & 0xffff;';
 
-const emitAdvance = (byteCount) => (byteCount === 0 ? '' : `pc = (pc + ${byteCount}) | 0; time = (time + cycle * ${byteCount}) | 0;`);
-
-const emitCase = ({opcodes, byteLength, source}) => `${opcodes.map((opcode) => `case ${opcode}:`).join(' ')} ${emitAdvance(byteLength - 1)} ${source} break;`;
+const emitCase = ({opcodes, byteLength, source}) => `
+    ${opcodes.map((opcode) => `case ${opcode}:`).join(' ')}
+        ${OPERAND_LOADS[byteLength]}
+        codeIndex = (codeIndex + ${byteLength}) | 0;
+        ${emitIdle(byteLength)}
+        ${/\bpc\b/.test(source) ? UPDATE_PC : ''}
+        ${source}
+        break;`;
 
 /**
- * Sets `codeOffset`, which maps PC into `directMemory`, and `endTime`, before which that mapping and the deadline both hold.
- * PC advances by at most a byte a cycle, so no instruction that starts before `endTime` can cross the end of the page.
+ * A run is a series of consecutive instructions in `directMemory`. It lasts for `cyclesLeft` cycles, which end at `endTime`.
+ * PC advances by at most a byte a cycle, so that one count covers both the deadline and the end of the page.
  */
 const START_RUN = `
     let codeOffset = pc >= ${ADDRESS.HIGH_RAM} ? ${DIRECT_INDEX.IO - ADDRESS.IO} : readOffsets[pc >> ${PAGE_SHIFT}];
-    const byteCount = ${PAGE_MASK - 1} - (pc & ${PAGE_MASK});
-    let endTime = Math.min(deadline[0], (time + byteCount * cycle) | 0);
+    const byteCount = ${PAGE_MASK - 2} - (pc & ${PAGE_MASK});
+    let cyclesLeft = Math.min(byteCount, ((deadline[0] - time - 1) >> cycleShift) + 1);
 
-    if (((pc + codeOffset) | (byteCount - 1) | (0 - cpu[${CPU.HAS_PREFETCH}])) < 0) {
-        directView.setInt32(${DIRECT_INDEX.FETCHED_INSTRUCTION}, busPaths.fetchInstruction(pc, ${TIME_ARGUMENT}), true);
+    if (((pc + codeOffset) | byteCount) < 0 || cpu[${CPU.HAS_PREFETCH}] !== 0) {
+        busPaths.fetchInstruction(pc, time);
         codeOffset = ${DIRECT_INDEX.FETCHED_INSTRUCTION} - pc;
-        endTime = 0;
-    }`;
+        cyclesLeft = 0;
+    }
+
+    let codeIndex = (pc + codeOffset) | 0;
+    let endTime = (time + (cyclesLeft << cycleShift)) | 0;`;
 
 /** This loop calls nothing, so engines keep its variables in registers. */
 const RUN_CONSECUTIVE_INSTRUCTIONS = `
     do {
         let address = 0, index = 0, value = 0, result = 0;
 
-        instruction = directView.getInt32((pc + codeOffset) | 0, true) & 0xffffff;
-        ${emitAdvance(1)}
-        switch (instruction & 0xff) {${DIRECT_INSTRUCTIONS.map(emitCase).join('\n')}}
-    } while (time < endTime);`;
+        opcode = directMemory[codeIndex];
+        operand = 0;
+        switch (opcode) {${DIRECT_INSTRUCTIONS.map(emitCase).join('')}}
+    } while (cyclesLeft > 0);
+    break runEnded;`;
 
 const RUN_BUS_INSTRUCTION = `
-    time = busPaths.handlers[instruction & 0xff](instruction, pc & 0xffff, ${TIME_ARGUMENT}, cycle) | 0;
+    endTime = busPaths.handlers[opcode](opcode, operand, pc, ${CURRENT_TIME}, cycleShift) | 0;
+    cyclesLeft = 0;
     pc = pairs[${PAIR.PC}];`;
 
 /** An iteration that changes no memory and ends with the registers it began with will repeat until one of its inputs changes. */
 const SKIP_POLLING_LOOP = `
+    time = ${CURRENT_TIME};
     changes |= (registerWords[0] ^ loopStart[0]) | (registerWords[1] ^ loopStart[1]) | (pairs[${PAIR.SP}] ^ loopStart[2]) | (pc ^ loopStart[3]);
     if (changes === 0) {
-        time = (time + getSkippableTicks(time - loopStart[4], time)) | 0;
+        endTime = (endTime + getSkippableTicks(time - loopStart[4], time)) | 0;
     }
     loopStart[0] = registerWords[0];
     loopStart[1] = registerWords[1];
     loopStart[2] = pairs[${PAIR.SP}];
     loopStart[3] = pc;
-    loopStart[4] = time;
+    loopStart[4] = ${CURRENT_TIME};
     changes = 0;
     stableTicks[0] = ${NEVER};`;
 
 /** The ways in which an instruction can end a run: a label to break to, and the source that follows. */
 const EXITS = {
-    writesPort: `busPaths.writePort(port, ${A}, ${TIME_ARGUMENT}); changes = 1; ${IDLE}`,
-    readsPort: `${A} = busPaths.readPort(port, ${TIME_ARGUMENT}); ${IDLE}`,
-    needsBus: RUN_BUS_INSTRUCTION,
+    writesPort: `${UPDATE_PC} busPaths.writePort(operand, ${A}, ${CURRENT_TIME}); changes = 1; ${IDLE}`,
+    readsPort: `${UPDATE_PC} ${A} = busPaths.readPort(operand, ${CURRENT_TIME}); ${IDLE}`,
+    needsBus: UPDATE_PC + RUN_BUS_INSTRUCTION,
+    runEnded: UPDATE_PC,
     jumpedBack: SKIP_POLLING_LOOP,
     jumped: '',
 };
 
 const INTERPRETER_BODY = `
-    const cycle = cycleTicks & 0xff;
+    cycleShift &= 3;
     let pc = pairs[${PAIR.PC}];
     let time = times[${TIME.NOW}];
     let changes = 1;
 
     do {
-        let instruction = 0, port = 0;
+        let opcode = 0, operand = 0;
 
         ${START_RUN}
         ${Object.entries(EXITS).reduce((inner, [label, source]) => `${label}: {${inner} break jumped;} ${source}`, RUN_CONSECUTIVE_INSTRUCTIONS)}
-        pc &= 0xffff;
+        time = ${CURRENT_TIME};
     } while (time < deadline[0]);
 
     pairs[${PAIR.PC}] = pc;
@@ -97,4 +109,4 @@ const INTERPRETER_BODY = `
  * Runs at least one instruction, and continues until the deadline.
  * It is generated so that the instruction set is written once per family, yet runs as one switch.
  */
-export const interpret = compileFunction('interpret(busPaths, cycleTicks)', INTERPRETER_BODY, SCOPE);
+export const interpret = compileFunction('interpret(busPaths, cycleShift)', INTERPRETER_BODY, SCOPE);

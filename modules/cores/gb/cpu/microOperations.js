@@ -1,24 +1,31 @@
 import * as CPU_MODE from '../constants/cpuMode.js';
+import * as DIRECT_INDEX from '../constants/directIndex.js';
 import * as IO from '../constants/io.js';
 import * as CPU from '../fields/cpu.js';
 import * as PAIR from '../fields/pair.js';
 import * as REGISTER from '../fields/register.js';
+import {NEVER} from '../timing.js';
 
-// The machine cycles from which instructions are built, as JavaScript source. `time` is the start of the next cycle.
+// The machine cycles from which instructions are built, as JavaScript source. Each takes one from `cyclesLeft`.
 // `break` with a label takes one of the exits in `interpreter.js`.
 // Those that access memory have two forms, in `directOperations.js` and `busOperations.js`.
 
 const DELAY_LOOP_CYCLES = 4;
-const EXIT = 'deadline[0] = endTime = 0;';
+const HIGH_BYTE = `directMemory[${DIRECT_INDEX.IO} + operand]`;
+const EXIT = 'deadline[0] = 0; break runEnded;';
 
 export const A = `registers[${REGISTER.A}]`;
 export const SP = `pairs[${PAIR.SP}]`;
 export const JUMP_BACK_IF_NOT_ZERO = 0xfd20;
-export const IMMEDIATE_BYTE = '((instruction >> 8) & 0xff)';
-export const IMMEDIATE_OFFSET = '((instruction << 16) >> 24)';
-export const IMMEDIATE_WORD = '((instruction >> 8) & 0xffff)';
 
-export const IDLE = 'time = (time + cycle) | 0;';
+/** The start of the next cycle. The mask proves to the engine that it is a small integer, which needs no boxing. */
+export const CURRENT_TIME = `((endTime - (cyclesLeft << cycleShift)) & ${NEVER})`;
+
+export const emitIdle = (cycleCount) => `cyclesLeft = (cyclesLeft - ${cycleCount}) | 0;`;
+
+export const emitCodeByte = (offset) => `directMemory[(codeIndex + ${offset}) | 0]`;
+
+export const IDLE = emitIdle(1);
 export const DISABLE_INTERRUPTS = `cpu[${CPU.IME}] = 0;`;
 export const ENABLE_INTERRUPTS_LATER = `cpu[${CPU.IS_ENABLE_PENDING}] = 1; ${EXIT}`;
 
@@ -30,9 +37,10 @@ export const emitModeChange = (modeName) => `cpu[${CPU.MODE}] = ${CPU_MODE[modeN
 /** Accumulates the changed bits in `changes`, which tells the polling-loop check that an iteration changed memory. */
 export const emitStore = (target, value) => `value = ${value}; changes |= ${target} ^ value; ${target} = value; ${IDLE}`;
 
-export const emitLoadHigh = (lowByte) => `port = ${lowByte}; if (port < ${IO.HIGH_RAM}) {break readsPort;} ${A} = io[port]; ${IDLE}`;
+export const emitLoadHigh = (lowByte) => `operand = ${lowByte}; if (operand < ${IO.HIGH_RAM}) {break readsPort;} ${A} = ${HIGH_BYTE}; ${IDLE}`;
 
-export const emitStoreHigh = (lowByte) => `port = ${lowByte}; if (port < ${IO.HIGH_RAM} || port === ${IO.IE}) {break writesPort;} ${emitStore('io[port]', A)}`;
+export const emitStoreHigh = (lowByte) =>
+    `operand = ${lowByte}; if (operand < ${IO.HIGH_RAM} || operand === ${IO.IE}) {break writesPort;} ${emitStore(HIGH_BYTE, A)}`;
 
 /** Leaves the run of consecutive instructions. */
 export const emitJump = (target) => `pc = ${target}; break jumped;`;
@@ -49,8 +57,8 @@ export const emitLoopJump = (target) => `
 
 /** Skips all but the last iteration of `dec r; jr nz, -3`, the usual delay loop, or as many iterations as fit before the deadline. */
 export const emitDelayLoopSkip = (register) => `
-    if (${IMMEDIATE_WORD} === ${JUMP_BACK_IF_NOT_ZERO}) {
-        value = Math.max(0, Math.min((${register} - 1) & 0xff, (((deadline[0] - time) | 0) / (${DELAY_LOOP_CYCLES} * cycle)) | 0));
-        time = (time + value * ${DELAY_LOOP_CYCLES} * cycle) | 0;
+    if ((${emitCodeByte(0)} | (${emitCodeByte(1)} << 8)) === ${JUMP_BACK_IF_NOT_ZERO}) {
+        value = Math.max(0, Math.min((${register} - 1) & 0xff, (((deadline[0] - ${CURRENT_TIME}) >> cycleShift) / ${DELAY_LOOP_CYCLES}) | 0));
+        ${emitIdle(`value * ${DELAY_LOOP_CYCLES}`)}
         ${register} -= value;
     }`;

@@ -15,7 +15,6 @@ export const deadline = createFixedArray(Int32Array, 1);
 
 /** The memory that needs no bus call. It has room for both ROMs of a linked pair. The host commits only the pages that are written. */
 export const directMemory = createFixedArray(Uint8Array, DIRECT_INDEX.ROM_CACHE + 2 * MAX_ROM_BYTE_LENGTH);
-export const directView = new DataView(directMemory.buffer);
 
 /** For each 4 KiB page, what to add to an address to get an index in `directMemory`. */
 export const readOffsets = createFixedArray(Int32Array, PAGE_COUNT).fill(UNMAPPED);

@@ -7,14 +7,14 @@ import * as PAIR from '../fields/pair.js';
 import * as TIME from '../fields/time.js';
 import {deactivateMachine} from '../machine.js';
 import {MONOCHROME_TIMING} from '../timing.js';
-import {createBusPaths} from './busPaths.js';
+import {createBusPaths, storeFetchedInstruction} from './busPaths.js';
 import {DIRECT_INSTRUCTIONS, interpret} from './interpreter.js';
 import {JUMP_BACK_IF_NOT_ZERO} from './microOperations.js';
-import {deadline, directView, readOffsets, writeOffsets} from './sharedMemory.js';
+import {deadline, readOffsets, writeOffsets} from './sharedMemory.js';
 
 /** As addresses these are unmapped and work RAM; as low address bytes, a port and high RAM; as flags, each is clear in some and set in others. */
 const FILL_BYTES = [0x0f, 0x70, 0xfe, 0xc1];
-const JUMP_TO_SELF = 0x4000fe18;
+const JUMP_TO_SELF = [0x18, 0xfe];
 const DELAY_LOOP = 0x3d | (JUMP_BACK_IF_NOT_ZERO << 8);
 const PREFIXED_INSTRUCTIONS = [0x06, 0x08, 0x10, 0x18, 0x20, 0x28, 0x30, 0x38, 0x40, 0x80].map((operation) => 0xcb | (operation << 8));
 const LOOP_TICKS = 128;
@@ -33,11 +33,11 @@ const createEmptyBusPaths = (fetchInstruction, emptyCall) => {
 /** Two different callees make each call site polymorphic, which stops engines from inlining the devices. */
 const EMPTY_BUS_PATHS = [
     createEmptyBusPaths(
-        () => nextInstruction,
+        () => storeFetchedInstruction(nextInstruction),
         () => 0,
     ),
     createEmptyBusPaths(
-        () => nextInstruction,
+        () => storeFetchedInstruction(nextInstruction),
         () => 1,
     ),
 ];
@@ -49,7 +49,7 @@ const runFrom = (address, fillByte, tickCount) => {
         pairs[PAIR.PC] = address;
         times[TIME.NOW] = 0;
         deadline[0] = tickCount;
-        interpret(busPaths, MONOCHROME_TIMING.cycle);
+        interpret(busPaths, MONOCHROME_TIMING.cycleShift);
     }
 };
 
@@ -61,7 +61,7 @@ const runEveryPath = () => {
             runFrom(ADDRESS.VIDEO_RAM, fillByte, 0);
         }
 
-        directView.setInt32(DIRECT_INDEX.IO + IO.HIGH_RAM, JUMP_TO_SELF, true);
+        io.set(JUMP_TO_SELF, IO.HIGH_RAM);
         runFrom(ADDRESS.HIGH_RAM, fillByte, LOOP_TICKS);
     }
 };
@@ -79,7 +79,7 @@ export const warmUpInterpreter = () => {
 
     for (const offsets of [readOffsets, writeOffsets]) {
         offsets.fill(UNMAPPED);
-        offsets[ADDRESS.WORK_RAM >> PAGE_SHIFT] = -ADDRESS.WORK_RAM;
+        offsets[ADDRESS.WORK_RAM >> PAGE_SHIFT] = DIRECT_INDEX.WORK_RAM - ADDRESS.WORK_RAM;
     }
 
     // Engines record nothing during a function's first calls, so it takes a second round.
