@@ -68,7 +68,6 @@ export const machine = {
 
     // Derived from the state by `refreshDerivedState`.
     timing: MONOCHROME_TIMING,
-    nextEvent: 0,
     nextEventTime: 0,
     isBusShared: false,
 

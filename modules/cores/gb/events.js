@@ -9,10 +9,24 @@ import {NEVER} from './timing.js';
 import {handleBlankFrame, handleVerticalBlank} from './video/control.js';
 import {handleStatEvent} from './video/statInterrupt.js';
 
-/** Runs, in order, every event that is due before `endTime`. Each handler reschedules or cancels its event. */
-export const runEventsBefore = (endTime) => {
-    while (machine.nextEventTime < endTime) {
-        const {nextEvent: event, nextEventTime: time} = machine;
+/** Each handler reschedules or cancels its event. */
+const runDueEvents = (endTime) => {
+    for (;;) {
+        let event = 0;
+
+        for (let candidate = 1; candidate < events.length; candidate++) {
+            if (events[candidate] < events[event]) {
+                event = candidate;
+            }
+        }
+
+        const time = events[event];
+
+        machine.nextEventTime = time;
+
+        if (time >= endTime) {
+            return;
+        }
 
         switch (event) {
             case EVENT.STAT:
@@ -41,5 +55,12 @@ export const runEventsBefore = (endTime) => {
         if (events[event] <= time) {
             scheduleEvent(event, NEVER);
         }
+    }
+};
+
+/** Runs, in order, every event that is due before `endTime`. */
+export const runEventsBefore = (endTime) => {
+    if (machine.nextEventTime < endTime) {
+        runDueEvents(endTime);
     }
 };

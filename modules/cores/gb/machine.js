@@ -4,7 +4,7 @@ import {selectRom, updateDirectAccess} from './bus/directAccess.js';
 import {listPorts} from './bus/ports.js';
 import {updateRomOffsets} from './cartridge/cartridge.js';
 import {isColorGame} from './cartridge/header.js';
-import {findNextEvent, interruptExecution} from './scheduler.js';
+import {interruptExecution, resetNextEventTime} from './scheduler.js';
 import {createSound} from './sound/index.js';
 import {defineStateParts} from './state.js';
 import {selectTiming} from './systemClock.js';
@@ -49,7 +49,7 @@ export const createMachineContext = (systemName, cartridge, host) => {
 
 export const refreshDerivedState = () => {
     selectTiming();
-    findNextEvent();
+    resetNextEventTime();
     updateRomOffsets();
     updateDirectAccess();
     invalidateObjectBands();

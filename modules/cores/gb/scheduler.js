@@ -12,33 +12,18 @@ export const interruptExecution = () => {
     deadline[0] = MIN_TIMESTAMP;
 };
 
-export const findNextEvent = () => {
-    let nextEvent = 0;
-
-    for (let event = 1; event < events.length; event++) {
-        if (events[event] < events[nextEvent]) {
-            nextEvent = event;
-        }
-    }
-
-    machine.nextEvent = nextEvent;
-    machine.nextEventTime = events[nextEvent];
+/** `machine.nextEventTime` is only a lower bound, which `runEventsBefore` makes exact. */
+export const resetNextEventTime = () => {
+    machine.nextEventTime = MIN_TIMESTAMP;
 };
 
 /** Sets the due time of `event`. NEVER cancels it. */
 export const scheduleEvent = (event, time) => {
-    if (events[event] === time) {
-        return;
-    }
-
     events[event] = time;
 
     if (time < machine.nextEventTime) {
+        machine.nextEventTime = time;
         interruptExecution();
-    }
-
-    if (time <= machine.nextEventTime || event === machine.nextEvent) {
-        findNextEvent();
     }
 };
 
@@ -55,5 +40,5 @@ export const rebaseClock = (delta) => {
     shiftTimes(events, delta);
     shiftTimes(times, delta);
     times[TIME.DIVIDER_RESET] = -(-times[TIME.DIVIDER_RESET] & (DIVIDER_PERIOD_TICKS - 1));
-    findNextEvent();
+    resetNextEventTime();
 };

@@ -9,7 +9,7 @@ import {drawLine} from './lineRenderer.js';
 import {TIMING_SIGNALS, WINDOW_SIGNALS} from './lineWrites.js';
 import {getObjectX, selectLineObjects} from './objectScan.js';
 import {runPixelPipeline} from './pixelPipeline.js';
-import {finishWindowLine, hasBackgroundDelayGlitch, hasWindowEdgeCase, isWindowOnLine} from './window.js';
+import {hasBackgroundDelayGlitch, hasWindowEdgeCase, isWindowCarriedOver, isWindowOnLine, isWindowRowUsed} from './window.js';
 
 // The transfer is mode 3, in which a line's pixels go to the display. Its length is computed on demand.
 
@@ -103,5 +103,9 @@ export const completeTransfer = () => {
         }
     }
 
-    finishWindowLine();
+    if (isWindowRowUsed()) {
+        video[VIDEO.WINDOW_ROW]++;
+    }
+
+    video[VIDEO.IS_WINDOW_CARRIED] = isWindowCarriedOver() ? 1 : 0;
 };

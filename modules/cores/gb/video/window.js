@@ -60,14 +60,11 @@ export const hasBackgroundDelayGlitch = () => {
     return !machine.isColor && isArmed() && !isEnabled() && io[IO.WX] <= LAST_WINDOW_X && ((io[IO.WX] + io[IO.SCX]) & 7) === 7;
 };
 
-/** Advances the window past a line whose window registers did not change. */
-export const finishWindowLine = () => {
-    if (isWindowOnLine() || (video[VIDEO.IS_WINDOW_CARRIED] && isEnabled())) {
-        video[VIDEO.WINDOW_ROW]++;
-    }
+/** Returns whether a line whose window registers did not change shows a row of the window. */
+export const isWindowRowUsed = () => isWindowOnLine() || (video[VIDEO.IS_WINDOW_CARRIED] !== 0 && isEnabled());
 
-    video[VIDEO.IS_WINDOW_CARRIED] = io[IO.WX] === LAST_WINDOW_X && !machine.isColor && isArmed() ? 1 : 0;
-};
+/** Returns whether such a line leaves the next one starting in the window. */
+export const isWindowCarriedOver = () => io[IO.WX] === LAST_WINDOW_X && !machine.isColor && isArmed();
 
 /** Advances the window past `lineCount` unchanged lines at once. Returns false, and does nothing, if they depend on each other. */
 export const skipWindowLines = (lineCount) => {
