@@ -10,6 +10,16 @@ import {handleBlankFrame, handleVerticalBlank} from './video/control.js';
 import {handleStatEvent} from './video/statInterrupt.js';
 
 /** Each handler reschedules or cancels its event. */
+const HANDLERS = Object.values({
+    [EVENT.OAM_DMA]: syncOamDma,
+    [EVENT.STAT]: handleStatEvent,
+    [EVENT.VERTICAL_BLANK]: handleVerticalBlank,
+    [EVENT.BLANK_FRAME]: handleBlankFrame,
+    [EVENT.VRAM_DMA]: handleVramDmaEvent,
+    [EVENT.TIMER]: handleTimerEvent,
+    [EVENT.SERIAL]: handleSerialEvent,
+});
+
 const runDueEvents = (endTime) => {
     for (;;) {
         let event = 0;
@@ -28,28 +38,7 @@ const runDueEvents = (endTime) => {
             return;
         }
 
-        switch (event) {
-            case EVENT.STAT:
-                handleStatEvent(time);
-                break;
-            case EVENT.TIMER:
-                handleTimerEvent(time);
-                break;
-            case EVENT.OAM_DMA:
-                syncOamDma(time);
-                break;
-            case EVENT.VERTICAL_BLANK:
-                handleVerticalBlank(time);
-                break;
-            case EVENT.VRAM_DMA:
-                handleVramDmaEvent(time);
-                break;
-            case EVENT.SERIAL:
-                handleSerialEvent(time);
-                break;
-            default:
-                handleBlankFrame(time);
-        }
+        HANDLERS[event](time);
 
         // Only a corrupt snapshot leaves an event due, and it must not hang the host.
         if (events[event] <= time) {

@@ -112,26 +112,17 @@ export const createSound = (views, {isColor}) => {
     };
 
     const writeToneRegister = (register, value, time) => {
-        switch (register) {
-            case REGISTER.NR30:
-            case REGISTER.NR32:
-                // Their unused bits select features of the Advance.
-                tones.writeRegister(register, value & ~UNREADABLE_BITS[register], time);
-                break;
-            case REGISTER.NR34:
-                if (value & CONTROL_TRIGGER) {
-                    waveRamBus.applyTriggerCorruption(time);
-                }
+        if (register === REGISTER.NR34 && value & CONTROL_TRIGGER) {
+            waveRamBus.applyTriggerCorruption(time);
+        }
 
-                tones.writeRegister(register, value, time);
-                break;
-            case REGISTER.NR50:
-                if (value !== registers[register]) {
-                    writeMasterVolume(value, time);
-                }
-                break;
-            default:
-                tones.writeRegister(register, value, time);
+        if (register !== REGISTER.NR50) {
+            // The unused bits of these two select features of the Advance.
+            const unusedBits = register === REGISTER.NR30 || register === REGISTER.NR32 ? UNREADABLE_BITS[register] : 0;
+
+            tones.writeRegister(register, value & ~unusedBits, time);
+        } else if (value !== registers[register]) {
+            writeMasterVolume(value, time);
         }
     };
 
