@@ -32,8 +32,8 @@ export const video = addWorkingPart('video');
 export const mapper = addWorkingPart('mapper');
 export const scannedObjects = addWorkingPart('scannedObjects');
 export const lineWrites = addWorkingPart('lineWrites');
-export const oam = addWorkingPart('oam');
 export const paletteRam = addWorkingPart('paletteRam');
+export const oam = addWorkingPart('oam', directMemory.subarray(DIRECT_INDEX.OAM, DIRECT_INDEX.IO));
 export const workRam = addWorkingPart('workRam', directMemory.subarray(DIRECT_INDEX.WORK_RAM, DIRECT_INDEX.ROM_CACHE));
 export const io = addWorkingPart('io', directMemory.subarray(DIRECT_INDEX.IO, DIRECT_INDEX.WORK_RAM));
 
@@ -73,6 +73,7 @@ export const machine = {
 
     // Working values and output of the current frame.
     isDrawing: false,
+    isVideoObserved: true,
     isOutputOpen: false,
     hasFrameEnded: false,
     hasSaveChanged: false,

@@ -1,5 +1,6 @@
 import {NO_SAMPLES} from '../shared/frameResult.js';
 import {machine, mapper, serial, system, times} from './activeMachine.js';
+import {setVideoObserved} from './bus/directAccess.js';
 import {runCpu} from './cpu/control.js';
 import * as MAPPER from './fields/mapper.js';
 import * as SERIAL from './fields/serial.js';
@@ -10,6 +11,7 @@ import {rebaseClock} from './scheduler.js';
 import {requestPeerReply, syncSerial} from './serial.js';
 import {syncTimer} from './timer.js';
 import {FRAME_TICKS, TICKS_PER_DOT, convertToDots} from './timing.js';
+import {MONOCHROME_PALETTES, invalidatePalettes} from './video/palettes.js';
 
 /** Longer than any frame, even one in which the display is switched on. */
 export const MAX_RUN_DOTS = convertToDots(4 * FRAME_TICKS);
@@ -31,6 +33,9 @@ const openOutput = (options) => {
     machine.isDrawing = options?.video ?? true;
     machine.hasMotorRun = mapper[MAPPER.IS_MOTOR_ON] === 1;
     machine.sound.beginFrame(convertToDots(times[TIME.NOW]), options?.audio ?? true);
+
+    // Writes to these are not seen while the video unit is unobserved.
+    invalidatePalettes(MONOCHROME_PALETTES);
 };
 
 /** Returns the frame's samples. */
@@ -67,6 +72,7 @@ export const runMachine = (dotCount, options, result) => {
         requestPeerReply();
     }
 
+    setVideoObserved(machine.isDrawing || dotCount < MAX_RUN_DOTS || machine.host.exchangeWithPeer !== null);
     runCpu(startTime + Math.ceil(Math.min(dotCount, MAX_RUN_DOTS)) * TICKS_PER_DOT);
     result.cyclesRun = convertToDots(times[TIME.NOW] - startTime);
     result.frameEnded = machine.hasFrameEnded;

@@ -126,6 +126,15 @@ describe('random programs', () => {
         expectSameState(core, reference);
     });
 
+    test.each(SEEDS)('random device accesses with seed %i give one state in whole frames, drawn or not', (seed) => {
+        const rom = createRandomRom(seed, fillWithDeviceAccesses);
+        const [reference, core] = [loadCore(rom, {system: getSystem(seed)}), loadCore(rom, {system: getSystem(seed)})];
+
+        runFrames(reference, 2);
+        runFrames(core, 2, SILENT);
+        expectSameState(core, reference);
+    });
+
     test.each(SEEDS)('random device accesses with seed %i give one state in mid-line, drawn or not', (seed) => {
         const SLICE_COUNT = 20;
         const SLICE_DOTS = 1001;

@@ -152,3 +152,12 @@ describe('picture', () => {
         }
     });
 });
+
+test('a palette that is written in an undrawn frame colors the next drawn one', () => {
+    const core = loadProgram('ld a, $10 / ldh [$FF00], a / wait: ldh a, [$FF00] / rra / jr c, wait / ld a, $FF / ldh [rBGP], a');
+
+    runFrames(core, 2);
+    core.setInput(1);
+    core.runFrame({video: false});
+    expect(core.runFrame().pixels[0]).toBe(BLACK);
+});

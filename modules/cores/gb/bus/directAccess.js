@@ -1,8 +1,9 @@
 import {machine, oamDma, romOffsets, times} from '../activeMachine.js';
 import * as ADDRESS from '../constants/address.js';
+import * as BUS_REASON from '../constants/busReason.js';
 import * as DIRECT_INDEX from '../constants/directIndex.js';
 import {HIGH_RAM_PAGE, PAGE_SHIFT, UNMAPPED} from '../constants/memory.js';
-import {readOffsets, writeOffsets} from '../cpu/sharedMemory.js';
+import {directMemory, readOffsets, writeOffsets} from '../cpu/sharedMemory.js';
 import * as OAM_DMA from '../fields/oamDma.js';
 import * as TIME from '../fields/time.js';
 import {NEVER} from '../timing.js';
@@ -35,9 +36,21 @@ export const mapWorkRamPages = () => {
     mapRamPage(ADDRESS.BANKED_WORK_RAM >> PAGE_SHIFT, DIRECT_INDEX.WORK_RAM + getWorkRamIndex(ADDRESS.BANKED_WORK_RAM) - ADDRESS.BANKED_WORK_RAM);
 };
 
+const updateBusReasons = () => {
+    directMemory[DIRECT_INDEX.BUS_REASONS] =
+        BUS_REASON.ALWAYS | (machine.isBusShared ? BUS_REASON.OAM_DMA : 0) | (machine.isVideoObserved ? BUS_REASON.VIDEO_OBSERVED : 0);
+};
+
+/** The video unit is observed if it draws, or if the run can stop before the end of the frame, where it catches up anyway. */
+export const setVideoObserved = (isObserved) => {
+    machine.isVideoObserved = isObserved;
+    updateBusReasons();
+};
+
 /** Opens the direct paths, or closes them while OAM DMA can cause bus conflicts. */
 export const updateDirectAccess = () => {
     machine.isBusShared = oamDma[OAM_DMA.IS_ACTIVE] === 1 || times[TIME.OAM_DMA_START] !== NEVER;
+    updateBusReasons();
     mapRamPage(HIGH_RAM_PAGE, DIRECT_INDEX.IO - ADDRESS.IO);
     mapRomPages();
     mapWorkRamPages();

@@ -1,9 +1,12 @@
 import {io, machine} from '../activeMachine.js';
+import * as BUS_REASON from '../constants/busReason.js';
+import * as DIRECT_INDEX from '../constants/directIndex.js';
 import * as INTERRUPT from '../constants/interrupt.js';
 import * as IO from '../constants/io.js';
 import * as KEY1 from '../constants/key1.js';
 import {OPEN_BUS} from '../constants/memory.js';
 import {limitStableTicks} from '../cpu/pollingLoop.js';
+import {directMemory} from '../cpu/sharedMemory.js';
 import {readDivider} from '../divider.js';
 import {startOamDma, syncOamDma} from '../dma/oamDma.js';
 import {writeVramDmaAddress, writeVramDmaControl} from '../dma/vramDma.js';
@@ -139,6 +142,18 @@ const COLOR_PORTS = {
     [IO.SCRATCH_74]: defineStoredPort(0xff),
 };
 
+/** These change the picture and nothing else. */
+const PICTURE_PORTS = [IO.SCY, IO.BGP, IO.OBP0, IO.OBP1];
+
+for (let port = 0; port < IO.HIGH_RAM; port++) {
+    const isStored = [MONOCHROME_PORTS, COMPATIBILITY_PORTS, COLOR_PORTS].every((ports) => ports[port].read === readStored);
+
+    directMemory[DIRECT_INDEX.READ_REASONS + port] = isStored ? BUS_REASON.OAM_DMA : BUS_REASON.ALWAYS;
+    directMemory[DIRECT_INDEX.WRITE_REASONS + port] = PICTURE_PORTS.includes(port) ? BUS_REASON.OAM_DMA | BUS_REASON.VIDEO_OBSERVED : BUS_REASON.ALWAYS;
+}
+
+directMemory[DIRECT_INDEX.WRITE_REASONS + IO.IE] = BUS_REASON.ALWAYS;
+
 /** Returns the 256 ports of a machine, indexed by low address byte. */
 export const listPorts = (isColor, isColorMode) => {
     const colorPorts = isColorMode ? COLOR_PORTS : COMPATIBILITY_PORTS;
@@ -158,9 +173,7 @@ export const readPort = (port, time) => {
         return readLine(time);
     }
 
-    const {read} = machine.ports[port];
-
-    return read === readStored ? io[port] : read(time, port);
+    return machine.ports[port].read(time, port);
 };
 
 export const writePort = (port, value, time) => {

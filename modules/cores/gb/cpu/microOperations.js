@@ -37,10 +37,13 @@ export const emitModeChange = (modeName) => `cpu[${CPU.MODE}] = ${CPU_MODE[modeN
 /** Accumulates the changed bits in `changes`, which tells the polling-loop check that an iteration changed memory. */
 export const emitStore = (target, value) => `value = ${value}; changes |= ${target} ^ value; ${target} = value; ${IDLE}`;
 
-export const emitLoadHigh = (lowByte) => `operand = ${lowByte}; if (operand < ${IO.HIGH_RAM}) {break readsPort;} ${A} = ${HIGH_BYTE}; ${IDLE}`;
+const emitBusCheck = (tableIndex) => `directMemory[${tableIndex} + operand] & directMemory[${DIRECT_INDEX.BUS_REASONS}]`;
+
+export const emitLoadHigh = (lowByte) =>
+    `operand = ${lowByte}; if (${emitBusCheck(DIRECT_INDEX.READ_REASONS)}) {break readsPort;} ${A} = ${HIGH_BYTE}; ${IDLE}`;
 
 export const emitStoreHigh = (lowByte) =>
-    `operand = ${lowByte}; if (operand < ${IO.HIGH_RAM} || operand === ${IO.IE}) {break writesPort;} ${emitStore(HIGH_BYTE, A)}`;
+    `operand = ${lowByte}; if (${emitBusCheck(DIRECT_INDEX.WRITE_REASONS)}) {break writesPort;} ${emitStore(HIGH_BYTE, A)}`;
 
 /** Leaves the run of consecutive instructions. */
 export const emitJump = (target) => `pc = ${target}; break jumped;`;

@@ -1,5 +1,6 @@
 import {io, pairs, registers, times} from '../activeMachine.js';
 import * as ADDRESS from '../constants/address.js';
+import * as BUS_REASON from '../constants/busReason.js';
 import * as DIRECT_INDEX from '../constants/directIndex.js';
 import * as IO from '../constants/io.js';
 import {PAGE_SHIFT, UNMAPPED} from '../constants/memory.js';
@@ -10,7 +11,7 @@ import {MONOCHROME_TIMING} from '../timing.js';
 import {createBusPaths, storeFetchedInstruction} from './busPaths.js';
 import {DIRECT_INSTRUCTIONS, interpret} from './interpreter.js';
 import {JUMP_BACK_IF_NOT_ZERO} from './microOperations.js';
-import {deadline, readOffsets, writeOffsets} from './sharedMemory.js';
+import {deadline, directMemory, readOffsets, writeOffsets} from './sharedMemory.js';
 
 /** As addresses these are unmapped and work RAM; as low address bytes, a port and high RAM; as flags, each is clear in some and set in others. */
 const FILL_BYTES = [0x0f, 0x70, 0xfe, 0xc1];
@@ -76,6 +77,7 @@ export const warmUpInterpreter = () => {
     }
 
     deactivateMachine();
+    directMemory[DIRECT_INDEX.BUS_REASONS] = BUS_REASON.ALWAYS;
 
     for (const offsets of [readOffsets, writeOffsets]) {
         offsets.fill(UNMAPPED);

@@ -3,8 +3,10 @@ import {updateDirectAccess} from '../bus/directAccess.js';
 import {getWorkRamIndex, readMemory} from '../bus/memoryMap.js';
 import * as ADDRESS from '../constants/address.js';
 import * as CPU_MODE from '../constants/cpuMode.js';
+import * as DIRECT_INDEX from '../constants/directIndex.js';
 import * as IO from '../constants/io.js';
 import {OAM_BYTE_LENGTH, OPEN_BUS} from '../constants/memory.js';
+import {directMemory} from '../cpu/sharedMemory.js';
 import * as CPU from '../fields/cpu.js';
 import * as EVENT from '../fields/event.js';
 import * as OAM_DMA from '../fields/oamDma.js';
@@ -38,11 +40,15 @@ const isPaused = () => cpu[CPU.MODE] === CPU_MODE.HALTED || cpu[CPU.MODE] === CP
 
 const copyBytes = (startIndex, endIndex, time) => {
     const source = oamDma[OAM_DMA.SOURCE];
-    const isFromWorkRam = source >= ADDRESS.WORK_RAM && source < ADDRESS.ECHO_RAM;
-    const workRamIndex = getWorkRamIndex(source);
 
-    for (let index = startIndex; index < endIndex; index++) {
-        oam[index] = isFromWorkRam ? workRam[workRamIndex + index] : readSource(index, time);
+    if (source >= ADDRESS.WORK_RAM && source < ADDRESS.ECHO_RAM) {
+        const sourceIndex = DIRECT_INDEX.WORK_RAM + getWorkRamIndex(source);
+
+        directMemory.copyWithin(DIRECT_INDEX.OAM + startIndex, sourceIndex + startIndex, sourceIndex + endIndex);
+    } else {
+        for (let index = startIndex; index < endIndex; index++) {
+            oam[index] = readSource(index, time);
+        }
     }
 
     invalidateObjectBands();

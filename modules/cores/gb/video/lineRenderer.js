@@ -5,7 +5,7 @@ import * as LCDC from '../constants/lcdc.js';
 import * as VIDEO from '../fields/video.js';
 import {FIRST_VISIBLE_PIXEL, LAST_PIXEL, SCREEN_WIDTH} from './geometry.js';
 import {getObjectIndex, getObjectRow, getObjectX, selectLineObjects} from './objectScan.js';
-import {colorPairs, colors, getObjectPalette, refreshPalettes} from './palettes.js';
+import {getObjectPalette, refreshPalettes} from './palettes.js';
 import {SECOND_BANK, getMapRowIndex, getObjectRowIndex, getTileRowIndex, readObjectAttributes} from './tiles.js';
 import {isWindowOnLine} from './window.js';
 
@@ -21,6 +21,10 @@ const WINDOW_SLOT = 32;
 const SPREAD_PLANES = Uint16Array.from({length: 2 * MIRRORED}, (_, index) =>
     [0, 1, 2, 3, 4, 5, 6, 7].reduce((spread, bit) => spread | (((index >> bit) & 1) << (2 * (index & MIRRORED ? 7 - bit : bit))), 0),
 );
+
+// Kept current by `refreshPalettes`.
+const colors = new Uint16Array(16 * 4);
+const colorPairs = new Int32Array(16 * 16);
 
 // Scratch memory, unused between calls.
 const linePixels = new Uint16Array(BUFFER_LENGTH);
@@ -107,7 +111,7 @@ export const drawLine = () => {
     const windowX = isWindowOnLine() ? io[IO.WX] + 1 : LAST_PIXEL + 1;
     const windowRow = video[VIDEO.WINDOW_ROW];
 
-    refreshPalettes();
+    refreshPalettes(colors, colorPairs);
 
     if (machine.isColorMode || control & LCDC.BACKGROUND_ENABLE) {
         drawTiles(getMapRowIndex(control & LCDC.BACKGROUND_MAP, y), io[IO.SCX] >> 3, y, backgroundX, windowX, 0);

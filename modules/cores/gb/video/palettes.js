@@ -1,19 +1,15 @@
 import {io, machine, paletteColors} from '../activeMachine.js';
 import * as ATTRIBUTE from '../constants/attribute.js';
 import * as IO from '../constants/io.js';
-import {createFixedArray} from '../fixedArray.js';
 
 export const WHITE = 0x7fff;
 
 /** Palettes 0 to 7 color the background, and 8 to 15 the objects. */
 export const FIRST_OBJECT_PALETTE = 8;
 export const ALL_PALETTES = 0xffff;
+export const MONOCHROME_PALETTES = 1 | (3 << FIRST_OBJECT_PALETTE);
 
 const GRAYS = Uint16Array.of(WHITE, 0x56b5, 0x294a, 0x0000);
-
-/** The line renderer's tables: for each palette its single pixels, and every pair of adjacent pixels. */
-export const colors = createFixedArray(Uint16Array, 16 * 4);
-export const colorPairs = createFixedArray(Int32Array, 16 * 16);
 
 let stalePalettes = ALL_PALETTES;
 
@@ -34,7 +30,7 @@ export const invalidatePalettes = (paletteMask) => {
 export const invalidateMonochromePalette = (port) => invalidatePalettes(port === IO.BGP ? 1 : 1 << (FIRST_OBJECT_PALETTE + port - IO.OBP0));
 
 /** Rebuilds the line renderer's tables for the palettes that changed: single pixels, and every pair of adjacent pixels. */
-export const refreshPalettes = () => {
+export const refreshPalettes = (colors, colorPairs) => {
     while (stalePalettes !== 0) {
         const palette = 31 - Math.clz32(stalePalettes);
         const shades = io[palette < FIRST_OBJECT_PALETTE ? IO.BGP : IO.OBP0 + (palette & 1)];
