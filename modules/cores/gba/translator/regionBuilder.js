@@ -9,10 +9,12 @@ import {REGION_PARAMETER_COUNT} from './registerCache.js';
 /** Code joins a region once it has run this many times. */
 const WARM_COUNT = 16;
 
-/** A region takes no new blocks beyond this size. */
-const MAX_INSTRUCTION_COUNT = 200;
+/** A region takes no new blocks beyond this size, which is about 200 instructions. It bounds the steps that encode and compile the region. */
+const FULL_STATEMENT_COUNT = 850;
 
-const STEP_INSTRUCTION_COUNT = 16;
+/** The blocks for an instruction's other timing variants are always added. Beyond this size they are not extended, so that they cannot multiply. */
+const OVERFULL_STATEMENT_COUNT = 1100;
+const STEP_STATEMENT_COUNT = 64;
 
 const LABEL_PARAMETER = getLocal(0);
 
@@ -81,7 +83,8 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
     function* buildRegion(seed, canResume) {
         const blocksByKey = new Map();
         const instructions = [];
-        let stepEndCount = STEP_INSTRUCTION_COUNT;
+        let statementCount = 0;
+        let stepEndCount = STEP_STATEMENT_COUNT;
         let currentBlock = null;
 
         const addBlock = ({address, size, busState, variantIndex}) => {
@@ -92,13 +95,13 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
             return block;
         };
 
-        const canInclude = (address, size) =>
-            instructions.length < MAX_INSTRUCTION_COUNT && getRegion(address) === getRegion(seed.address) && isWarm(address, size);
+        const canInclude = (address, size) => statementCount < FULL_STATEMENT_COUNT && getRegion(address) === getRegion(seed.address) && isWarm(address, size);
         const canAddBlock = (location) => location.variantIndex > 0 || (canInclude(location.address, location.size) && !hasEntry(location));
 
         const region = {
             addInstruction: ({address, size, opcode}) => instructions.push({address, size, opcode}),
-            canExtendBlock: (address, size) => isWarm(address, size) && !(profile.getRecord(address) & RECORD.IS_JUMP_TARGET),
+            canExtendBlock: (address, size) =>
+                statementCount < OVERFULL_STATEMENT_COUNT && isWarm(address, size) && !(profile.getRecord(address) & RECORD.IS_JUMP_TARGET),
             canReach: (address, size) => canInclude(address, size) && !(profile.getRecord(address) & RECORD.IS_TRANSLATED),
             jumpTo: (target, busState) => describeRegionEnd(views, OUTCOME.JUMP, {address: target, busState}),
             exitToInterpreter: (instruction) => describeRegionEnd(views, OUTCOME.INTERPRET, instruction),
@@ -121,8 +124,8 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
 
         // Iterating over a Map also visits the blocks that are added meanwhile.
         for (currentBlock of blocksByKey.values()) {
-            if (instructions.length >= stepEndCount) {
-                stepEndCount = instructions.length + STEP_INSTRUCTION_COUNT;
+            if (statementCount >= stepEndCount) {
+                stepEndCount = statementCount + STEP_STATEMENT_COUNT;
                 yield;
 
                 if (!canResume()) {
@@ -131,6 +134,7 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
             }
 
             currentBlock.code = translateBlock(currentBlock.start, region);
+            statementCount += currentBlock.code.statements.length;
         }
 
         const blocks = [...blocksByKey.values()];
