@@ -1,3 +1,4 @@
+import {getLowestBitIndex} from '../shared/bits.js';
 import {defineFieldPart, defineFields} from '../shared/machineState.js';
 
 /** Events that are due on the same cycle run in this order. */
@@ -37,7 +38,7 @@ export const createScheduler = ({clock, eventTimes}) => {
         let earliestTime = NEVER;
 
         for (let events = scheduledEvents; events !== 0; events &= events - 1) {
-            const event = 31 - Math.clz32(events & -events);
+            const event = getLowestBitIndex(events);
 
             if (eventTimes[event] < earliestTime) {
                 earliestEvent = event;

@@ -71,6 +71,28 @@ describe('changed code takes effect', () => {
     });
 });
 
+describe.each([false, true])('with translate %s', (translate) => {
+    const runSource = (source) => getRegisters(runFrames(loadCore(buildProgram(source), {translate}), 1));
+
+    test.each([
+        ['across the end of an IWRAM mirror', 0x03007ffc],
+        ['from the last mirror of EWRAM into IWRAM', 0x02fffffc],
+        ['in VRAM', 0x06000100],
+    ])('code runs %s', (_, address) => {
+        const stores = [ADD_TO_R4 + 1, ADD_TO_R4 + 2, ADD_TO_R4 + 4, BX_LR].map((opcode, index) => storeWord(address + index * 4, opcode));
+
+        expect(runSource(`${stores.join('\n')} | ldr r0, =${address} | mov lr, pc | bx r0`).r4).toBe(7);
+    });
+
+    test.each([
+        ['a word', storeWord('REG_IE', '$FFFF1234')],
+        ['a halfword', storeHalfword('REG_IE', '$1234')],
+        ['bytes', 'ldr r6, =REG_IE | mov r7, #$34 | strb r7, [r6] | mov r7, #$12 | strb r7, [r6, #1]'],
+    ])('IE can be written as %s', (_, store) => {
+        expect(runSource(`${store} | ldr r0, [r6] | ldrh r1, [r6] | ldrb r2, [r6, #1]`)).toMatchObject({r0: 0x1234, r1: 0x1234, r2: 0x12});
+    });
+});
+
 test('translated code follows a change of wait states', () => {
     expectSameStates(buildProgram(`ldr r6, =REG_WAITCNT | again: add r4, r4, #1 | mov r0, r4, lsr #7 | and r0, r0, #$1C | strh r0, [r6] | b again`), 6);
 });

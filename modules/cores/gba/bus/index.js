@@ -36,7 +36,7 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
             fields[STATE] = getTransitionState(transition);
         },
 
-        /** What the code generated from cpuPort.js calls after the deadline, and for anything but plain memory. */
+        /** What the code generated from cpuPort.js calls after the deadline, and for anything but plain memory. Each returns a number. */
         hostFunctions: {
             ...interrupts.registerFunctions,
             readBus: memory.read,

@@ -2,6 +2,7 @@ import {BIOS_SIZE, isPageStart, isRomRegion} from '../bus/memoryMap.js';
 import {OPEN_BUS_FIELD} from '../bus/openBus.js';
 import {END_BURST_OPERATION, INTERNAL_OPERATION, getFetchOperation, getTargetOperation, getTransitionCycles, getTransitionState} from '../bus/timing.js';
 import {add, and, extractBits, isAtLeast, isConstant, isEqual, isNotEqual, or, select, subtract} from '../codegen/expressions.js';
+import {addToField, loadField, runFunction, runIf, storeField} from '../codegen/statements.js';
 import {describeArmInstruction} from '../cpu/instructions/arm.js';
 import {describeCondition} from '../cpu/instructions/conditions.js';
 import {describeThumbInstruction} from '../cpu/instructions/thumb.js';
@@ -11,7 +12,6 @@ import {createMemoryAccesses, listSetBits} from './memoryAccesses.js';
 import {describePollingSkip} from './pollingLoops.js';
 import {RECORD} from './profile.js';
 import {createRegisterCache} from './registerCache.js';
-import {addToField, loadField, runFunction, runIf, storeField} from '../codegen/statements.js';
 
 const {PC, THUMB} = REGISTER;
 const {NOW, DEADLINE} = CLOCK;

@@ -1,11 +1,11 @@
 import {BUS} from '../bus/index.js';
-import {add, and, extractBits, invert, isAtLeast, isEqual, isLess, shiftRight} from '../codegen/expressions.js';
+import {EWRAM_START, ROM_START} from '../bus/memoryMap.js';
+import {add, and, extractBits, invert, isAtLeast, isEqual, isLess} from '../codegen/expressions.js';
 import {
     addToField,
     branchTo,
     callFromTable,
     callFunction,
-    createLocal,
     createLocals,
     createLoop,
     defineNamedFunctions,
@@ -21,8 +21,8 @@ import {compileModule, createFunctionTable, instantiateModule} from '../codegen/
 import {REGISTER, STATUS} from '../cpu/registers.js';
 import {describeInterruptOutputs} from '../interrupts.js';
 import {CLOCK, IMMEDIATELY} from '../scheduler.js';
-import {describeLookup} from './entryTable.js';
 import {BLOCK_CALL_NAMES, LAST_READ, describeBlockCalls} from './blockCalls.js';
+import {describeLookup} from './entryTable.js';
 import {RECORD} from './profile.js';
 import {describeProfiler} from './profiler.js';
 
@@ -84,6 +84,7 @@ const describeDispatcher = (views, workspace, cpuDescriptions) => {
         runRegions: (address, index) => {
             const [functionIndex, label, result] = createLocals(3);
             const runLabel = {};
+            const isInRam = and(isAtLeast(address, EWRAM_START), isLess(address, ROM_START));
             const getResultField = (field) => extractBits(result, ...field);
             const hasOutcome = (outcome) => isEqual(getResultField(RESULT.OUTCOME), outcome);
             const findEntry = () =>
@@ -96,7 +97,7 @@ const describeDispatcher = (views, workspace, cpuDescriptions) => {
                     runIf(profiler.getFlags(index, RECORD.HAS_INACTIVE_ENTRY), [returnValue(callFunction('reactivateAt', address))]),
                     returnValue(0),
                 ]),
-                runIf(shiftRight(address, 24), [runIf(isEqual(callFunction('matchesMemory'), 0), [returnValue(0)])]),
+                runIf(isInRam, [runIf(isEqual(callFunction('matchesMemory'), 0), [returnValue(0)])]),
                 storeField(workspace.lastRead, LAST_READ.END_TIME, IMMEDIATELY),
                 createLoop(runLabel, [
                     setLocal(result, callFromTable('regions', functionIndex, label)),
@@ -121,8 +122,7 @@ const describeDispatcher = (views, workspace, cpuDescriptions) => {
 
         /** Executes until the deadline, a halt, an interrupt or a known idle loop. */
         execute: () => {
-            const [address, index] = createLocals(2);
-            const hasRun = createLocal();
+            const [address, index, hasRun] = createLocals(3);
             const executeLabel = {};
 
             return [

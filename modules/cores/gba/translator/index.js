@@ -42,6 +42,7 @@ export const createTranslator = (views, {cpu, memory, scheduler, workspace, prof
 
     const cache = createRegionCache({memory, workspace, profile, handleOpcodeChanged});
 
+    // Generated code expects a number from every call.
     const hostFunctions = {
         queueSeed: (address, needsEntry) => {
             queue.add({address, size: 4 >> views.registers[REGISTER.THUMB], busState: views.bus[BUS.STATE], variantIndex: 0}, needsEntry !== 0);

@@ -1,7 +1,7 @@
 import {divideUnsigned, isLess, multiply, select, subtract} from '../codegen/expressions.js';
+import {addToField, loadField, runIf} from '../codegen/statements.js';
 import {CLOCK} from '../scheduler.js';
 import {LAST_READ} from './blockCalls.js';
-import {addToField, loadField, runIf} from '../codegen/statements.js';
 
 const {NOW, DEADLINE} = CLOCK;
 

@@ -1,9 +1,9 @@
 import {BIOS_SIZE, REGION, getRegion, isRomRegion, isWorkRam} from '../bus/memoryMap.js';
 import {isLess} from '../codegen/expressions.js';
+import {branchTo, createBlock, createLoop, getLocal, runAll, runIf, setLocal} from '../codegen/statements.js';
 import {createBlockTranslator} from './blockTranslator.js';
 import {OUTCOME, describeRegionEnd} from './dispatcher.js';
 import {COUNT_SHIFT, RECORD} from './profile.js';
-import {branchTo, createBlock, createLoop, getLocal, runAll, runIf, setLocal} from '../codegen/statements.js';
 import {REGION_PARAMETER_COUNT} from './registerCache.js';
 
 /** Code joins a region once it has run this many times. */

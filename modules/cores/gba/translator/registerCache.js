@@ -1,6 +1,7 @@
+import {getLowestBitIndex} from '../../shared/bits.js';
 import {isConstant} from '../codegen/expressions.js';
-import {REGISTER} from '../cpu/registers.js';
 import {getLocal, loadField, setLocal, storeField} from '../codegen/statements.js';
+import {REGISTER} from '../cpu/registers.js';
 
 const {NEGATIVE, CONTROL} = REGISTER;
 
@@ -62,7 +63,7 @@ export const createRegisterCache = (registers, emit) => {
         /** Stores the changed registers, which must precede anything that can leave the block. */
         flush: () => {
             for (; dirtyRegisters !== 0; dirtyRegisters &= dirtyRegisters - 1) {
-                const register = 31 - Math.clz32(dirtyRegisters & -dirtyRegisters);
+                const register = getLowestBitIndex(dirtyRegisters);
 
                 emit(storeField(registers, register, values[register]));
             }

@@ -65,7 +65,7 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
         return region !== null && cache.matchesMemory(region) ? region : null;
     }
 
-    /** An engine throws a RangeError if it is out of executable memory, or compiles only tiny modules synchronously, as old web views do. */
+    /** An engine throws a RangeError if it is out of executable memory. */
     function* installRegions(regions, encodedFunctions) {
         try {
             const module = compileEncodedModule(imports, encodedFunctions);
@@ -105,10 +105,12 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
             const region = yield* translateSeed(seeds.shift());
 
             if (region !== null) {
-                regions.push(cache.add(region));
+                const cachedRegion = cache.add(region);
+
+                regions.push(cachedRegion);
                 instructionCount += region.instructions.length;
                 yield;
-                encodedFunctions.push(encodeFunction({name: String(regions.at(-1).functionIndex), ...region.source}, indexesByName));
+                encodedFunctions.push(encodeFunction({name: String(cachedRegion.functionIndex), ...region.source}, indexesByName));
                 yield;
             }
         }
@@ -134,7 +136,6 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
     };
 
     return {
-        hasWork,
         runStep,
 
         /** `needsEntry` asks for an entry at `location` even if it is inside a translated block. */
@@ -145,10 +146,8 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
         },
 
         runFrameSteps: () => {
-            let stepCount = 0;
-
-            while (stepCount < STEPS_PER_FRAME && runStep()) {
-                stepCount++;
+            for (let stepCount = 0; stepCount < STEPS_PER_FRAME && hasWork(); stepCount++) {
+                runStep();
             }
         },
 
