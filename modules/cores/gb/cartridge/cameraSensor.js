@@ -18,8 +18,8 @@ const UNLIT_VOLTAGE = 0x80;
 const LEVEL_VOLTAGES = [9, 18, 36, 72];
 const GRAY_LEVEL = 2;
 
-/** Scratch memory: the color for each cell of the dither matrix and each level. */
-const cellColors = new Uint8Array(16 * 4);
+/** Scratch memory: the color, with a plane in each byte, for each cell of the dither matrix and each level. */
+const cellColors = new Uint16Array(16 * 4);
 
 const getExposure = (registers) => (registers[CAMERA_REGISTER.EXPOSURE_HIGH] << 8) | registers[CAMERA_REGISTER.EXPOSURE_LOW];
 
@@ -44,8 +44,9 @@ const fillCellColors = (registers) => {
 
     for (let index = 0; index < cellColors.length; index++) {
         const level = isInverted ? WHITE_LEVEL - (index & 3) : index & 3;
+        const color = quantizeVoltage(registers, UNLIT_VOLTAGE + LEVEL_VOLTAGES[level] * brightness, index >> 2);
 
-        cellColors[index] = quantizeVoltage(registers, UNLIT_VOLTAGE + LEVEL_VOLTAGES[level] * brightness, index >> 2);
+        cellColors[index] = (color & 1) | ((color >> 1) << 8);
     }
 };
 
@@ -59,18 +60,14 @@ export const captureImage = (registers, frame, ram) => {
     for (let y = 0; y < HEIGHT; y++) {
         for (let column = 0; column < WIDTH / 8; column++) {
             const rowIndex = IMAGE_RAM_OFFSET + ((y >> 3) * (WIDTH / 8) + column) * 16 + (y & 7) * 2;
-            let lowPlane = 0;
-            let highPlane = 0;
+            let planes = 0;
 
             for (let x = column * 8; x < column * 8 + 8; x++) {
-                const color = cellColors[((y & 3) << 4) | ((x & 3) << 2) | (frame ? frame[y * WIDTH + x] & 3 : GRAY_LEVEL)];
-
-                lowPlane = (lowPlane << 1) | (color & 1);
-                highPlane = (highPlane << 1) | (color >> 1);
+                planes = (planes << 1) | cellColors[((y & 3) << 4) | ((x & 3) << 2) | (frame ? frame[y * WIDTH + x] & 3 : GRAY_LEVEL)];
             }
 
-            ram[rowIndex] = lowPlane;
-            ram[rowIndex + 1] = highPlane;
+            ram[rowIndex] = planes;
+            ram[rowIndex + 1] = planes >> 8;
         }
     }
 };

@@ -156,7 +156,8 @@ const createInstructionTable = (memory) => [
     ['11xx0101', 1, memory.emitPush(OPERAND_PAIR)], // push rr
 
     ...ALU_OPERATIONS.flatMap((operation, index) => [
-        [`10${toBits(index)}xxx`, 1, `if ((opcode & 7) === 6) {${memory.emitRead(HL)}} else {value = ${SOURCE};} ${operation}`],
+        [`10${toBits(index)}110`, 1, memory.emitRead(HL) + operation],
+        [`10${toBits(index)}xxx`, 1, `value = ${SOURCE}; ${operation}`],
         [`11${toBits(index)}110`, 2, `value = ${IMMEDIATE}; ${operation}`],
     ]),
     ['0011010x', 1, memory.emitReadBeforeWrite(HL) + emitCount('(opcode & 1)') + memory.emitWriteBack('result & 0xff')], // inc [hl] and dec [hl]
