@@ -11,6 +11,7 @@ import {rebaseClock} from './scheduler.js';
 import {requestPeerReply, syncSerial} from './serial.js';
 import {syncTimer} from './timer.js';
 import {FRAME_TICKS, TICKS_PER_DOT, convertToDots} from './timing.js';
+import {syncVideo} from './video/lineCounter.js';
 import {MONOCHROME_PALETTES, invalidatePalettes} from './video/palettes.js';
 
 /** Longer than any frame, even one in which the display is switched on. */
@@ -59,6 +60,7 @@ const closeFrame = () => {
 /** Runs for `dotCount` dots, to the end of the frame, or until the link peer makes the machine wait, and fills `result`. */
 export const runMachine = (dotCount, options, result) => {
     const startTime = times[TIME.NOW];
+    const isWholeFrame = dotCount >= MAX_RUN_DOTS;
 
     if (!system[SYSTEM.IS_FRAME_OPEN]) {
         openFrame();
@@ -72,8 +74,14 @@ export const runMachine = (dotCount, options, result) => {
         requestPeerReply();
     }
 
-    setVideoObserved(machine.isDrawing || dotCount < MAX_RUN_DOTS || machine.host.exchangeWithPeer !== null);
+    setVideoObserved(machine.isDrawing || !isWholeFrame);
     runCpu(startTime + Math.ceil(Math.min(dotCount, MAX_RUN_DOTS)) * TICKS_PER_DOT);
+
+    // A wait exposes the state in mid-frame, so the video unit catches up with the last access, drawn or not.
+    if (isWholeFrame && serial[SERIAL.IS_WAITING]) {
+        syncVideo(times[TIME.NOW] - machine.timing.cycle);
+    }
+
     result.cyclesRun = convertToDots(times[TIME.NOW] - startTime);
     result.frameEnded = machine.hasFrameEnded;
     result.samples = result.frameEnded ? closeFrame() : NO_SAMPLES;

@@ -1,4 +1,4 @@
-import {loadProgram} from './harness.js';
+import {findFirstDifference, loadProgram} from './harness.js';
 
 const loadTransfer = (value, control) =>
     loadProgram(`ld b, 0 / ld a, ${value} / ldh [rSB], a / ld a, ${control} / ldh [rSC], a / poll: ldh a, [rSC] / rla / jr c, poll / ldh a, [rSB] / ld b, a`);
@@ -30,6 +30,20 @@ describe('link port', () => {
         prompt.runFrame();
         expect([late.runFrame().waiting, late.runFrame().waiting, late.runFrame().waiting]).toEqual([true, true, false]);
         expect(late.saveState()).toEqual(prompt.saveState());
+    });
+
+    test('a waiting machine has the same state whether or not its frame is drawn', () => {
+        const source = 'ld b, 0 / delay: dec b / jr nz, delay / ld a, $81 / ldh [rSCY], a / ldh [rSC], a';
+        const [drawn, undrawn] = [true, false].map((video) => {
+            const core = loadProgram(source);
+
+            core.setLinkPeer({exchange: () => null});
+            core.runFrame({video});
+
+            return core.saveState();
+        });
+
+        expect(findFirstDifference(undrawn, drawn)).toBe(-1);
     });
 
     test('unplugging releases a waiting machine', () => {

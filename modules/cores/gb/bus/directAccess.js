@@ -41,7 +41,7 @@ const updateBusReasons = () => {
         BUS_REASON.ALWAYS | (machine.isBusShared ? BUS_REASON.OAM_DMA : 0) | (machine.isVideoObserved ? BUS_REASON.VIDEO_OBSERVED : 0);
 };
 
-/** The video unit is observed if it draws, or if the run can stop before the end of the frame, where it catches up anyway. */
+/** The video unit is observed if it draws, or if the run is to stop before the end of the frame, where it catches up anyway. */
 export const setVideoObserved = (isObserved) => {
     machine.isVideoObserved = isObserved;
     updateBusReasons();

@@ -1,4 +1,4 @@
-// Values of `machine.cpu[CPU.MODE]`.
+// Values of `cpu[CPU.MODE]`.
 
 export const RUNNING = 0;
 export const ENTERING_HALT = 1;

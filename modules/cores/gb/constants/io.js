@@ -1,4 +1,4 @@
-// Low address bytes of the registers at 0xFF00, which are also their indexes in `machine.io`.
+// Low address bytes of the registers at 0xFF00, which are also their indexes in `io`.
 
 export const JOYP = 0x00;
 export const SB = 0x01;

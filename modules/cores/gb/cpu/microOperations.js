@@ -7,8 +7,8 @@ import * as REGISTER from '../fields/register.js';
 import {NEVER} from '../timing.js';
 
 // The machine cycles from which instructions are built, as JavaScript source. Each takes one from `cyclesLeft`.
-// `break` with a label takes one of the exits in `interpreter.js`.
 // Those that access memory have two forms, in `directOperations.js` and `busOperations.js`.
+// A `break` with a label takes one of the exits in `interpreter.js`.
 
 const DELAY_LOOP_CYCLES = 4;
 const HIGH_BYTE = `directMemory[${DIRECT_INDEX.IO} + operand]`;

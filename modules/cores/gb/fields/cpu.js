@@ -1,4 +1,4 @@
-// Indexes in `machine.cpu`.
+// Indexes in `cpu`.
 
 export const MODE = 0;
 export const IME = 1;

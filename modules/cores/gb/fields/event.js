@@ -1,4 +1,4 @@
-// Indexes in `machine.events`, which holds due times. Of two events at the same time, the one with the lower index runs first.
+// Indexes in `events`, which holds due times. Of two events at the same time, the one with the lower index runs first.
 
 export const OAM_DMA = 0;
 export const STAT = 1;

@@ -1,4 +1,4 @@
-// Indexes in `machine.mapper`.
+// Indexes in `mapper`.
 
 export const RAM_ACCESS = 0;
 export const ROM_BANK = 1;

@@ -1,4 +1,4 @@
-// Indexes in `machine.oamDma`.
+// Indexes in `oamDma`.
 
 export const IS_ACTIVE = 0;
 export const SOURCE = 1;

@@ -1,4 +1,4 @@
-// Indexes in `machine.pairs`, the 16-bit view of the registers.
+// Indexes in `pairs`, the 16-bit view of the registers.
 
 export const BC = 0;
 export const DE = 1;

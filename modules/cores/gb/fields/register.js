@@ -1,4 +1,4 @@
-// Indexes in `machine.registers`.
+// Indexes in `registers`.
 // They are ordered so that a 16-bit view of the same bytes gives the pairs, and so that an opcode's operand field, with its low bit flipped, is an index.
 
 export const C = 0;

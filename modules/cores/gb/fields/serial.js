@@ -1,4 +1,4 @@
-// Indexes in `machine.serial`.
+// Indexes in `serial`.
 
 export const EDGES_LEFT = 0;
 export const INCOMING = 1;

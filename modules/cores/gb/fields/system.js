@@ -1,4 +1,4 @@
-// Indexes in `machine.system`.
+// Indexes in `system`.
 
 export const KEYS = 0;
 export const IS_FRAME_OPEN = 1;

@@ -1,4 +1,4 @@
-// Indexes in `machine.times`: every timestamp that is not an event, kept together so that the clock can be rebased.
+// Indexes in `times`: every timestamp that is not an event, kept together so that the clock can be rebased.
 
 export const NOW = 0;
 export const FRAME_START = 1;

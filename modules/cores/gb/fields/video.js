@@ -1,4 +1,4 @@
-// Indexes in `machine.video`.
+// Indexes in `video`.
 
 export const LINE = 0;
 export const IS_FIRST_LINE = 1;

@@ -1,4 +1,4 @@
-// Indexes in `machine.vramDma`.
+// Indexes in `vramDma`.
 
 export const SOURCE = 0;
 export const DESTINATION = 1;

@@ -24,6 +24,7 @@ export const startLine = (line) => {
     startWindowLine(line);
 };
 
+/** Kept as one function, which is too large for engines to inline into each caller of `syncLine`. */
 const advanceLines = (time) => {
     do {
         if (!video[VIDEO.IS_TRANSFER_DONE]) {

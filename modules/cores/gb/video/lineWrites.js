@@ -53,7 +53,7 @@ const SIGNAL_MASKS_BY_PORT = Uint16Array.from({length: IO.WX + 1}, (_, port) =>
     createSignalMask([...SIGNAL_LIST.keys()].filter((signal) => SIGNAL_LIST[signal].port === port)),
 );
 
-// There are two logs, each in order of dots. Writes to timing signals are machine state, in `machine.lineWrites`.
+// There are two logs, each in order of dots. Writes to timing signals are machine state, in `lineWrites`.
 // The others change only the picture, so they are in `screen.lineWrites`, and only in a frame that is drawn.
 // An entry packs the dot, the signal, and its values before and after.
 export const getWriteDot = (entry) => entry >> 20;

@@ -63,7 +63,7 @@ export const skipScan = () => {
     video[VIDEO.SCAN_INDEX] = OBJECT_COUNT;
 };
 
-/** Fills `machine.lineObjects` with the current line's objects in fetch order, and returns their count. */
+/** Fills `lineObjects` with the current line's objects in fetch order, and returns their count. */
 export const selectLineObjects = () => {
     const count = scanObjects(lineObjects, OBJECT_COUNT);
 
