@@ -7,5 +7,5 @@ import {exportBatterySave} from '../reducers/gameDetails.js';
 export const useSaveExport = (gameId) => {
     const dispatch = useDispatch();
 
-    return () => runAndReportFailure('Couldn’t export the save', () => dispatch(exportBatterySave(gameId)));
+    return () => runAndReportFailure("Couldn't export the save", () => dispatch(exportBatterySave(gameId)));
 };

@@ -85,7 +85,7 @@ const pickSources =
     (options) =>
     (_dispatch, _getState, {picker, notify}) =>
         picker.pickFiles(options).catch((error) => {
-            notify({tone: 'error', title: 'Couldn’t open your files', message: error.message});
+            notify({tone: 'error', title: "Couldn't open your files", message: error.message});
 
             return [];
         });

@@ -99,7 +99,7 @@ test('a cheat is added, edited and deleted from Game detail', async ({app, page}
     await openCheatsFromDetails(app, 'meadow-hop');
     await fillNewCheat(app, {name: 'No damage', format: 'GameShark', text: 'c92\u201334e\u201319e'});
     await app.pressButton('Switch to Game Genie');
-    await expect(page.getByText('Changes the game’s code at 1234 from 3D to C9')).toBeVisible();
+    await expect(page.getByText("Changes the game's code at 1234 from 3D to C9")).toBeVisible();
     await app.pressButton('Save');
 
     await app.pressButton('Edit No damage');

@@ -32,7 +32,7 @@ test('a long press opens Game detail, where the game is renamed', async ({app, p
     await expect(app.getGameCard('草原ホップ!,')).toBeVisible();
 });
 
-test('a state’s screenshot becomes the cover', async ({app, page}) => {
+test("a state's screenshot becomes the cover", async ({app, page}) => {
     await app.playDemo(DEMO.id);
     await app.quitGame();
     await openDetails(app);

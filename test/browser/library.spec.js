@@ -72,7 +72,7 @@ test('a batch ends with a line for each file', async ({app}) => {
     });
 
     await expect(app.page.getByRole('dialog', {name: '2 games added'}).getByRole('listitem')).toContainText([
-        '7z archives aren’t supported',
+        "7z archives aren't supported",
         'Not a supported game file',
         'Added Snowline',
         'Save imported for Snowline',

@@ -6,7 +6,7 @@ const decodeOperations = (system, format, text) => decodeCheats(system, [{format
 test.each([
     ['gb', 'gameshark', '016334C1', ['Keeps the value at C134 set to 99']],
     ['gbc', 'gameshark', '936334D1', ['Keeps the value at D134 in bank 3 set to 99']],
-    ['gb', 'gamegenie', 'C92-34E-19E', ['Changes the game’s code at 1234 from 3D to C9']],
+    ['gb', 'gamegenie', 'C92-34E-19E', ["Changes the game's code at 1234 from 3D to C9"]],
     ['gba', 'codebreaker', 'E2000200 FFFF', ['Takes 1 from the value at 02000200 every frame']],
     ['gba', 'codebreaker', '62000200 FFF0', ['Turns off the bits 000F in the value at 02000200']],
     ['gba', 'codebreaker', '42000100 0001+00020010 0004', ['Keeps 16 values from 02000100, 4 bytes apart, set to 1, 3 and so on']],

@@ -31,7 +31,7 @@ describe('a zip', () => {
         ['followed by a comment', buildZip([GAME_ENTRY], {comment: 'x'.repeat(60_000)})],
         ['in the Zip64 format', buildZip([GAME_ENTRY], {isZip64: true})],
         ['written by another library', zipSync({roms: {[GAME_ENTRY.path]: GAME}})],
-    ])('gives the game’s bytes when %s', async (_, zip) => {
+    ])("gives the game's bytes when %s", async (_, zip) => {
         await harness.importFiles({'pack.ZIP': zip});
 
         expect(areBytesEqual(await harness.files.readBytes(harness.games[0].filePath), GAME)).toBe(true);

@@ -207,7 +207,7 @@ const receiveUrl = (url) => {
 describe('only on iOS', () => {
     setUpDevice('ios');
 
-    test.each(['tmp/app.id-Inbox', 'Documents/Inbox'])('releasing a source deletes the system’s copy in %s', async (directory) => {
+    test.each(['tmp/app.id-Inbox', 'Documents/Inbox'])("releasing a source deletes the system's copy in %s", async (directory) => {
         const url = createOutsideUri(FILE, directory);
         const [source] = await receiveUrl(url);
 
@@ -231,7 +231,7 @@ describe('only on iOS', () => {
 describe('only on Android', () => {
     setUpDevice('android');
 
-    test('releasing a source never deletes the player’s file', async () => {
+    test("releasing a source never deletes the player's file", async () => {
         const path = writeDeviceFile('Documents/Inbox/game.gb', FILE.bytes);
         const [source] = await receiveUrl(pathToFileURL(path).href);
 

@@ -33,7 +33,7 @@ export const CartridgeOverrides = ({game}) => {
     return (
         <Section
             title="Cartridge"
-            footnote="Change these only if the game can’t save or says that its clock has stopped. Then choose Restart in the game’s menu.">
+            footnote="Change these only if the game can't save or says that its clock has stopped. Then choose Restart in the game's menu.">
             <Card isPadded>
                 {OVERRIDES.map(({key, label, options}) => (
                     <View key={key}>

@@ -31,7 +31,7 @@ const createStyles = (colors) => ({
 
 const getCheatNote = ({isRunnable, operations}) => {
     if (!isRunnable) {
-        return {icon: 'alert-outline', color: 'accent', text: 'Won’t run. Tap to see why.'};
+        return {icon: 'alert-outline', color: 'accent', text: "Won't run. Tap to see why."};
     }
 
     if (isMasterCode(operations)) {

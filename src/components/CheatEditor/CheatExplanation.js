@@ -63,7 +63,7 @@ export const CheatExplanation = ({validation: {decoded, lines, warningMessage}})
         <Section title="What it does">
             {!decoded && (
                 <ExplanationRow icon="auto-fix" color="muted" style={styles.hint}>
-                    Once the code is complete, you’ll see here what it changes.
+                    Once the code is complete, you'll see here what it changes.
                 </ExplanationRow>
             )}
             {warningMessage && <Banner tone="warning" title="Check this code" message={warningMessage} />}

@@ -31,7 +31,7 @@ export const CoverSheet = ({game, states, isVisible, onClose}) => {
     const choices = [AUTOMATIC_CHOICE, ...[...states].sort((first, second) => first.slot - second.slot).map(createStateChoice)];
 
     const chooseCover = (screenshotPath) => {
-        runAndReportFailure('Couldn’t change the cover', () => dispatch(setGameCover(game.id, screenshotPath)));
+        runAndReportFailure("Couldn't change the cover", () => dispatch(setGameCover(game.id, screenshotPath)));
         onClose();
     };
 

@@ -13,7 +13,7 @@ export const DeleteGameDialog = ({game, hasBatterySave, isVisible, onClose}) => 
 
     const handleConfirm = () => {
         onClose();
-        runAndReportFailure('Couldn’t delete the game', async () => {
+        runAndReportFailure("Couldn't delete the game", async () => {
             await dispatch(deleteGame(game.id)).unwrap();
             showToast({tone: 'success', title: `Deleted ${game.title}`});
         });
@@ -24,7 +24,7 @@ export const DeleteGameDialog = ({game, hasBatterySave, isVisible, onClose}) => 
             isVisible={isVisible}
             isDestructive
             title={`Delete ${game.title}?`}
-            message="This removes the game from this device, with its saves, states, save history and cheats. It can’t be undone. Copies in your cloud stay."
+            message="This removes the game from this device, with its saves, states, save history and cheats. It can't be undone. Copies in your cloud stay."
             confirmLabel="Delete"
             onConfirm={handleConfirm}
             onCancel={onClose}>

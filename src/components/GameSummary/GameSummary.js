@@ -54,7 +54,7 @@ export const GameSummary = ({game, onPlay}) => {
                     </Text>
                     <Text variant="caption" color={isFileMissing ? 'danger' : 'muted'}>
                         {isFileMissing
-                            ? 'The game’s file is missing. Your saves are kept.'
+                            ? "The game's file is missing. Your saves are kept."
                             : `${formatLastPlayed(game.lastPlayedAt, now)} · ${formatByteCount(game.sizeBytes)}`}
                     </Text>
                 </View>

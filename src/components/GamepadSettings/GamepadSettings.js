@@ -17,7 +17,7 @@ export const GamepadSettings = ({client, gamepadMap}) => {
                     <ListRow
                         icon="controller-off"
                         title="No gamepad connected"
-                        description="Pair one in your device’s Bluetooth settings, then press any button on it."
+                        description="Pair one in your device's Bluetooth settings, then press any button on it."
                     />
                 </ListGroup>
             </Section>

@@ -61,7 +61,7 @@ export const CheatEditorScreen = ({navigation, route}) => {
         }
 
         setIsSaving(true);
-        await runAndReportFailure('This cheat couldn’t be saved', async () => {
+        await runAndReportFailure("This cheat couldn't be saved", async () => {
             await dispatch(cheatId ? updateCheat({gameId, id: cheatId, changes: fields}) : addCheat({gameId, ...fields})).unwrap();
             closeEditor();
         });
@@ -120,7 +120,7 @@ export const CheatEditorScreen = ({navigation, route}) => {
             <ConfirmationDialog
                 isVisible={openDialog === 'discard'}
                 title="Discard your changes?"
-                message="What you typed hasn’t been saved."
+                message="What you typed hasn't been saved."
                 confirmLabel="Discard"
                 cancelLabel="Keep editing"
                 isDestructive
@@ -130,7 +130,7 @@ export const CheatEditorScreen = ({navigation, route}) => {
             <ConfirmationDialog
                 isVisible={openDialog === 'delete'}
                 title="Delete this cheat?"
-                message="It stops running, and its code is removed from this game’s list."
+                message="It stops running, and its code is removed from this game's list."
                 confirmLabel="Delete"
                 isDestructive
                 onConfirm={deleteCheat}

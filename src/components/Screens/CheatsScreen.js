@@ -36,7 +36,7 @@ export const CheatsScreen = ({navigation, route}) => {
     const openEditor = (cheatId) => navigation.navigate('CheatEditor', {gameId, cheatId});
 
     const toggleCheat = ({id, enabled}) =>
-        runAndReportFailure('That change couldn’t be saved', () => dispatch(updateCheat({gameId, id, changes: {enabled: !enabled}})).unwrap());
+        runAndReportFailure("That change couldn't be saved", () => dispatch(updateCheat({gameId, id, changes: {enabled: !enabled}})).unwrap());
 
     const pressCheatButton = () => {
         session.send('pressCheatButton');
@@ -60,7 +60,7 @@ export const CheatsScreen = ({navigation, route}) => {
 
     return (
         <Screen title="Cheats" subtitle={title} isWide actions={isWide && addButton} footer={!isWide && addButton}>
-            {isLinked && <Banner icon="link-variant" title="You’re linked to another player" message="Changes to cheats take effect when the link ends." />}
+            {isLinked && <Banner icon="link-variant" title="You're linked to another player" message="Changes to cheats take effect when the link ends." />}
             {isGameLoaded && !isLinked && hasButtonCheat && (
                 <Banner
                     icon="gesture-tap-button"

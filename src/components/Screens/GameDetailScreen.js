@@ -44,7 +44,7 @@ const GameDetail = ({game, navigation}) => {
                                 <ListRow
                                     icon="image-outline"
                                     title="Set cover"
-                                    description="From a save state’s screenshot"
+                                    description="From a save state's screenshot"
                                     onPress={() => setOpenDialog('cover')}
                                 />
                                 <ListRow icon="auto-fix" title="Cheats" onPress={() => navigation.navigate('Cheats', {gameId: game.id})} />

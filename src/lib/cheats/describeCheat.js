@@ -87,7 +87,7 @@ const describePointerWrite = ({address, offset, value}) =>
 const describeRomPatch = ({address, byteCount, value, compareValue}, isConditional) => {
     const original = compareValue === null ? '' : ` from ${formatHex(compareValue, 2)}`;
 
-    return `Changes the game’s code at ${formatAddress(address)}${original} to ${formatHex(value, byteCount * 2)}${isConditional ? ', whatever the condition' : ''}`;
+    return `Changes the game's code at ${formatAddress(address)}${original} to ${formatHex(value, byteCount * 2)}${isConditional ? ', whatever the condition' : ''}`;
 };
 
 const describeAction = (operation, isConditional) => {

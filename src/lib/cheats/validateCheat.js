@@ -30,9 +30,9 @@ const PARSE_ERROR_MESSAGES = {
 
 const WARNING_MESSAGES = {
     [WARNING.UNRECOGNIZED]: (lineNumber, system) =>
-        `Line ${lineNumber} can’t be read, so this cheat won’t run. Check it for a typo${system === 'gba' ? ', or add the game’s master code' : ''}.`,
-    [WARNING.INCOMPLETE]: (lineNumber) => `Line ${lineNumber} needs more lines after it, so this cheat won’t run. Check that you copied all of it.`,
-    [WARNING.UNUSUAL]: (lineNumber) => `Line ${lineNumber} looks unusual. If the cheat doesn’t work, check it for a typo.`,
+        `Line ${lineNumber} can't be read, so this cheat won't run. Check it for a typo${system === 'gba' ? ", or add the game's master code" : ''}.`,
+    [WARNING.INCOMPLETE]: (lineNumber) => `Line ${lineNumber} needs more lines after it, so this cheat won't run. Check that you copied all of it.`,
+    [WARNING.UNUSUAL]: (lineNumber) => `Line ${lineNumber} looks unusual. If the cheat doesn't work, check it for a typo.`,
 };
 
 const getOtherSystem = (system) => (system === 'gba' ? 'gbc' : 'gba');

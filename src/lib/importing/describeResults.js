@@ -1,11 +1,11 @@
 import {formatCount} from '../text/formatNumber.js';
 
-const LEGACY_NAME_MESSAGE = 'The zip stores its name in an old text encoding. If the title looks wrong, rename it in the game’s details.';
-const IGNORED_CLOCK_MESSAGE = 'Its .rtc file is in a form that Cartwheel can’t read, so check the time in the game.';
+const LEGACY_NAME_MESSAGE = "The zip stores its name in an old text encoding. If the title looks wrong, rename it in the game's details.";
+const IGNORED_CLOCK_MESSAGE = "Its .rtc file is in a form that Cartwheel can't read, so check the time in the game.";
 
 const RESULT_DESCRIPTIONS = {
     imported: ({title, hasLegacyName}) => ({tone: 'success', title: `Added ${title}`, message: hasLegacyName ? LEGACY_NAME_MESSAGE : undefined}),
-    duplicate: ({title}) => ({tone: 'info', title: 'Already in library', message: `It’s there as “${title}”.`}),
+    duplicate: ({title}) => ({tone: 'info', title: 'Already in library', message: `It's there as “${title}”.`}),
     repaired: ({title}) => ({tone: 'success', title: `Restored ${title}`, message: 'Its saves are as you left them.'}),
     saveImported: ({title, isClockIgnored}) => ({
         tone: isClockIgnored ? 'warning' : 'success',
