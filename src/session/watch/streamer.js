@@ -140,5 +140,5 @@ export const createStreamer = ({getTime, getPicture, sendFrame}) => {
         picture: lastSent && {width: lastSent.width, height: lastSent.height, colorCount: lastSent.colorCount},
     });
 
-    return {runTick, receiveAck, isConnected: link.isConnected, getStatistics, getLastPng: () => lastSent?.png ?? null};
+    return {runTick, receiveAck, isConnected: link.isConnected, getStatistics};
 };

@@ -96,7 +96,7 @@ const startStream = (session, {streamId, system}) => {
         }
     };
 
-    return {receiveInput, getLastPng: streamer.getLastPng, stop: () => stopFunctions.forEach((stop) => stop())};
+    return {receiveInput, stop: () => stopFunctions.forEach((stop) => stop())};
 };
 
 /** Streams the picture to a watch through the app's `watchFrame` event, and plays the game from the watch's input. */
@@ -117,6 +117,5 @@ export const createWatchFeature = (session) => {
         startWatchStream,
         stopWatchStream,
         receiveWatchInput: (message) => stream?.receiveInput(message),
-        getWatchPicture: () => stream?.getLastPng() ?? null,
     };
 };
