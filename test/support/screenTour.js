@@ -24,6 +24,8 @@ const tourLibrary = async (app, visit) => {
     await visit('Import result');
     await app.pressButton('Done');
     await visit('Library');
+    await app.importDemo('moss-hollow');
+    await visitAndDismiss(app, visit, 'Search', 'Close search');
     await app.pressButton('Details of Dusk Runner');
     await visit('Game detail');
     await visitAndDismiss(app, visit, 'Rename', 'Cancel');
@@ -84,10 +86,21 @@ const tourProFeatures = async (app, visit) => {
     for (const name of ['Link', 'Watch', 'AI Play']) {
         await visitAndGoBack(app, visit, name, name);
     }
+
+    await pressFirstMatch(app, 'Watch');
+    await app.pressButton('Start streaming');
+    await app.getButton('Dim screen').waitFor();
+    await visit('Watch streaming');
+    await app.pressButton('Dim screen');
+    await visit('Touch guard');
 };
 
 const tourAccessories = async (app, visit) => {
+    await app.setStandInOptions('camera', {permission: 'denied'});
     await app.playDemo('snap-booth');
+    await app.page.getByText('Camera access needed').waitFor();
+    await visit('Camera denied');
+    await app.setStandInOptions('camera', {permission: 'granted'});
     await app.waitForFrames(60);
     await visit('Camera');
     await app.pressButton('A');
@@ -103,4 +116,21 @@ const tourAccessories = async (app, visit) => {
     await visit('Prints');
 };
 
-export const SCREEN_TOURS = {library: tourLibrary, settings: tourSettings, saves: tourSaves, 'Pro features': tourProFeatures, accessories: tourAccessories};
+const tourErrors = async (app, visit) => {
+    const {title} = await app.importDemo('moss-hollow');
+    const [{filePath}] = Object.values((await app.getState()).games);
+
+    await app.page.evaluate((path) => window.cartwheel.services.files.remove(path), filePath);
+    await app.getGameCard(title).click();
+    await app.getButton('Re-import').waitFor();
+    await visit('Missing game file');
+};
+
+export const SCREEN_TOURS = {
+    library: tourLibrary,
+    settings: tourSettings,
+    saves: tourSaves,
+    'Pro features': tourProFeatures,
+    accessories: tourAccessories,
+    error: tourErrors,
+};
