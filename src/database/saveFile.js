@@ -12,8 +12,10 @@ export const DAMAGED_SAVE = 'DAMAGED_SAVE';
 const MAGIC = 0x56535743; // "CWSV"
 const OFFSET = {MAGIC: 0, VERSION: 4, CHECKSUM: 8, MANIFEST_LENGTH: 12, CONTENT_LENGTH: 16, BODY: 20};
 const MAX_CONTENT_LENGTH = 16 * 1024 * 1024;
-const STEP_BYTE_LENGTH = 8 * 1024;
 const CONTENT_ID_BYTE_LENGTH = 8;
+
+// fflate allocates over 100 KiB for each push, so smaller steps bring on a full garbage collection.
+const STEP_BYTE_LENGTH = 32 * 1024;
 
 export const createDamagedSaveError = (message) => Object.assign(new Error(message), {code: DAMAGED_SAVE});
 
@@ -35,7 +37,7 @@ export const computeContentId = (bytes) => runAllSteps(computeContentIdInSteps(b
 export function* encodeSaveFileInSteps(metadata, parts) {
     const manifest = strToU8(JSON.stringify({metadata, parts: Object.entries(parts).map(([name, bytes]) => [name, bytes.length])}));
     const chunks = [new Uint8Array(OFFSET.BODY)];
-    const compressor = new Deflate({level: 3}, (chunk) => chunks.push(chunk));
+    const compressor = new Deflate({level: 3, mem: 3}, (chunk) => chunks.push(chunk));
     let contentLength = manifest.length;
 
     compressor.push(manifest);

@@ -1,6 +1,9 @@
 import base64Codec from 'base64-js';
 import {encodePalettePngInSteps} from './palettePng.js';
 
+// Repeated pixels compress quickly.
+const STEP_BYTE_LENGTH = 32 * 1024;
+
 const enlargeRow = (sourceRow, targetRow, scale) => {
     for (let column = 0; column < targetRow.length; column++) {
         targetRow[column] = sourceRow[Math.floor(column / scale)];
@@ -24,5 +27,5 @@ export function* encodeEnlargedPngInSteps(picture, scale) {
         yield;
     }
 
-    return base64Codec.fromByteArray(yield* encodePalettePngInSteps({width, height, palette: picture.palette, indexes}));
+    return base64Codec.fromByteArray(yield* encodePalettePngInSteps({width, height, palette: picture.palette, indexes}, STEP_BYTE_LENGTH));
 }

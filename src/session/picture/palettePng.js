@@ -8,7 +8,7 @@ const BIT_DEPTHS = [1, 2, 4, 8];
 const ROWS_PER_STEP = 256;
 
 // The least input for which fflate emits a block.
-const STEP_BYTE_LENGTH = 8192;
+const MIN_STEP_BYTE_LENGTH = 8192;
 
 const encodeUint32 = (value) => Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
 
@@ -43,16 +43,16 @@ function* packScanlinesInSteps({width, height, indexes}, bitDepth) {
 }
 
 /** Returns the PNG of `{width, height, palette, indexes}`. The PNG libraries encode in one call, which cannot be spread over display frames. */
-export function* encodePalettePngInSteps(picture) {
+export function* encodePalettePngInSteps(picture, stepByteLength = MIN_STEP_BYTE_LENGTH) {
     const {width, height, palette} = picture;
     const bitDepth = BIT_DEPTHS.find((depth) => palette.length <= 1 << depth);
     const scanlines = yield* packScanlinesInSteps(picture, bitDepth);
     const compressedParts = [];
     const compressor = new Zlib({level: 6, mem: 3}, (part) => compressedParts.push(part));
 
-    for (let offset = 0; offset < scanlines.length; offset += STEP_BYTE_LENGTH) {
+    for (let offset = 0; offset < scanlines.length; offset += stepByteLength) {
         yield;
-        compressor.push(scanlines.subarray(offset, offset + STEP_BYTE_LENGTH), offset + STEP_BYTE_LENGTH >= scanlines.length);
+        compressor.push(scanlines.subarray(offset, offset + stepByteLength), offset + stepByteLength >= scanlines.length);
     }
 
     return concatBytes(
