@@ -1,9 +1,15 @@
 import {encodeBatteryFile} from '../database/batteryFile.js';
+import {BUTTON} from '../lib/controls/buttons.js';
 import {runAllSteps} from '../lib/steps/runSteps.js';
 import {captureState} from './saves/stateCapture.js';
 
-const MAX_WARM_UP_FRAME_COUNT = 180;
+const MAX_WARM_UP_FRAME_COUNT = 300;
 const MAX_WARM_UP_MS = 1000;
+
+// These take a game past its title screen, to the code that it plays with.
+const BUTTON_CYCLE = [0, BUTTON.START, 0, BUTTON.A];
+const FRAMES_PER_BUTTON = 4;
+
 const SILENT_FRAME = {samples: new Int16Array(1600), sampleRate: 48000};
 const SILENT_FRAME_COUNT = 8;
 const ENCODER_INPUT_BYTE_LENGTH = 128 * 1024;
@@ -19,10 +25,17 @@ const warmUpCore = (session) => {
     core.setLinkPeer(null);
 
     for (let frameIndex = 0; frameIndex < MAX_WARM_UP_FRAME_COUNT && getTime() < deadline; frameIndex++) {
+        core.setInput(BUTTON_CYCLE[Math.floor(frameIndex / FRAMES_PER_BUTTON) % BUTTON_CYCLE.length]);
         session.picture.presentNextFrame(core.runFrame().pixels);
         rewindBuffer.recordFrame();
     }
 
+    // A device that runs out of time here will also have late frames.
+    if (getTime() >= deadline) {
+        session.audio.maximizeLatency();
+    }
+
+    core.setInput(0);
     core.loadState(snapshot);
     rewindBuffer.reset();
     session.picture.presentPixels(shownPixels);

@@ -7,7 +7,7 @@ const AMPLITUDE = 0.5;
 const MAX_TONE_STEP = (AMPLITUDE * 2 * Math.PI * TONE_HZ) / SAMPLE_RATE;
 
 /** Plays a sine wave through the queue, and returns what the sink would output. */
-const playTone = ({speed = 1, tickCount = 180, clockRatio = 1}) => {
+const playTone = ({speed = 1, tickCount = 180, clockRatio = 1, hasMaxLatency = false}) => {
     const chunks = [];
     let position = 0;
     let sampleIndex = 0;
@@ -17,6 +17,10 @@ const playTone = ({speed = 1, tickCount = 180, clockRatio = 1}) => {
         play: (left, _right, start) => chunks.push({start, samples: [...left]}),
     });
     const getToneSample = (_, index) => AMPLITUDE * 32767 * Math.sin((2 * Math.PI * TONE_HZ * (sampleIndex + (index >> 1))) / SAMPLE_RATE);
+
+    if (hasMaxLatency) {
+        queue.maximizeLatency();
+    }
 
     for (let tick = 0; tick < tickCount; tick++) {
         for (let frame = 0; frame < speed; frame++) {
@@ -32,8 +36,8 @@ const playTone = ({speed = 1, tickCount = 180, clockRatio = 1}) => {
     return {chunks, output: [0, ...chunks.flatMap(({samples}) => samples), 0], underrunCount: queue.getUnderrunCount()};
 };
 
-describe.each([1, 2, 4])('at %i×', (speed) => {
-    const {chunks, output} = playTone({speed});
+describe.each([{speed: 1}, {speed: 2}, {speed: 4}, {speed: 1, hasMaxLatency: true}, {speed: 4, hasMaxLatency: true}])('with %j', (options) => {
+    const {chunks, output} = playTone(options);
 
     test('each chunk starts where the previous one ends', () => {
         expect(chunks.slice(1).map(({start}) => start)).toEqual(chunks.slice(0, -1).map(({start, samples}) => start + samples.length));
@@ -54,4 +58,8 @@ describe.each([1, 2, 4])('at %i×', (speed) => {
 
 test('an audio clock that runs 0.2% fast never drains the queue', () => {
     expect(playTone({tickCount: 3000, clockRatio: 1.002}).underrunCount).toBe(0);
+});
+
+test('at the maximum latency several frames go to the sink at once', () => {
+    expect(playTone({tickCount: 180, hasMaxLatency: true}).chunks.length).toBeLessThan(90);
 });

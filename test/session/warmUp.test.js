@@ -11,8 +11,16 @@ beforeAll(async () => {
     player = await startPlayer({startPage});
 });
 
-test('the game starts in the same state as with no warm-up', async () => {
-    expect(getSnapshot(player).equals(getSnapshot(await startPlayer()))).toBe(true);
+test.each(['moss-hollow', 'dusk-runner'])('%s plays on to the same state as with no warm-up', async (cartridgeId) => {
+    const players = [await startPlayer({cartridgeId, startPage}), await startPlayer({cartridgeId})];
+
+    await Promise.all(players.map(({page}) => page.runTicks(10)));
+
+    expect(getSnapshot(players[0]).equals(getSnapshot(players[1]))).toBe(true);
+});
+
+test('the warm-up leaves the picture as it was', () => {
+    expect(new Set(player.page.session.picture.getCurrent().pixels)).toEqual(new Set([0]));
 });
 
 test('the warm-up leaves nothing to rewind into', () => {

@@ -3,6 +3,10 @@ import {createResampler} from './resampler.js';
 const INITIAL_LATENCY_SECONDS = 0.08;
 const MAX_LATENCY_SECONDS = 0.16;
 const LATENCY_STEP_SECONDS = 0.02;
+const LOW_LEVEL_SECONDS = 0.07;
+
+// Each call of the sink is costly on a slow device, so frames are gathered while this much sound is scheduled.
+const BATCHING_LEVEL_SECONDS = 0.125;
 
 // In fast forward, excerpts of about this length play at normal pitch, and the rest is skipped.
 const EXCERPT_SECONDS = 0.06;
@@ -23,14 +27,25 @@ export const createAudioQueue = (sink) => {
     const channels = [0, 1].map((channelIndex) => ({resampler: createResampler(channelIndex), buffer: new Float32Array(BUFFER_SAMPLE_COUNT)}));
     let latencySeconds = INITIAL_LATENCY_SECONDS;
     let writePosition = null;
+    let bufferedCount = 0;
     let averageLevelError = 0;
     let isSkipping = false;
     let underrunCount = 0;
 
-    const playRange = (startIndex, endIndex) => {
-        sink.play(channels[0].buffer.subarray(startIndex, endIndex), channels[1].buffer.subarray(startIndex, endIndex), writePosition);
-        writePosition += endIndex - startIndex;
+    const dropSamples = (sampleCount) => {
+        channels.forEach(({buffer}) => buffer.copyWithin(0, sampleCount, bufferedCount));
+        bufferedCount -= sampleCount;
     };
+
+    const playSamples = (sampleCount) => {
+        if (sampleCount > 0) {
+            sink.play(channels[0].buffer.subarray(0, sampleCount), channels[1].buffer.subarray(0, sampleCount), writePosition);
+            writePosition += sampleCount;
+            dropSamples(sampleCount);
+        }
+    };
+
+    const getPlayableCount = () => bufferedCount - FADE_SAMPLE_COUNT;
 
     /** Blends the held-back samples into the FADE_SAMPLE_COUNT samples that follow them. */
     const crossfade = () => {
@@ -41,6 +56,8 @@ export const createAudioQueue = (sink) => {
                 buffer[FADE_SAMPLE_COUNT + index] = buffer[index] * (1 - weight) + buffer[FADE_SAMPLE_COUNT + index] * weight;
             }
         }
+
+        dropSamples(FADE_SAMPLE_COUNT);
     };
 
     const startFromSilence = (playPosition) => {
@@ -52,24 +69,12 @@ export const createAudioQueue = (sink) => {
         writePosition = playPosition + Math.round(latencySeconds * sink.sampleRate);
         averageLevelError = 0;
         isSkipping = false;
+        bufferedCount = FADE_SAMPLE_COUNT;
         channels.forEach(({buffer}) => buffer.fill(0, 0, FADE_SAMPLE_COUNT));
     };
 
-    const appendSamples = (samples, step, isDiscontinuous) => {
-        const [endIndex] = channels.map(({resampler, buffer}) => resampler.resample(samples, step, buffer, FADE_SAMPLE_COUNT));
-
-        if (isDiscontinuous) {
-            crossfade();
-        }
-
-        const startIndex = isDiscontinuous ? FADE_SAMPLE_COUNT : 0;
-        const heldBackIndex = endIndex - FADE_SAMPLE_COUNT;
-
-        if (heldBackIndex > startIndex) {
-            playRange(startIndex, heldBackIndex);
-        }
-
-        channels.forEach(({buffer}) => buffer.copyWithin(0, heldBackIndex, endIndex));
+    const appendSamples = (samples, step) => {
+        [bufferedCount] = channels.map(({resampler, buffer}) => resampler.resample(samples, step, buffer, bufferedCount));
     };
 
     const pushSamples = (samples, sampleRate) => {
@@ -87,14 +92,23 @@ export const createAudioQueue = (sink) => {
             startFromSilence(playPosition);
         }
 
-        const excessSeconds = (writePosition - playPosition) / sink.sampleRate - latencySeconds;
+        const scheduledSeconds = (writePosition - playPosition) / sink.sampleRate;
+        const excessSeconds = scheduledSeconds + getPlayableCount() / sink.sampleRate - latencySeconds;
         const wasSkipping = isSkipping;
 
         isSkipping = excessSeconds > (wasSkipping ? 0 : EXCERPT_SECONDS);
 
         if (!isSkipping) {
             averageLevelError += (excessSeconds / latencySeconds - averageLevelError) * LEVEL_SMOOTHING;
-            appendSamples(samples, (sampleRate / sink.sampleRate) * (1 + averageLevelError * MAX_RATE_CORRECTION), isStarting || wasSkipping);
+            appendSamples(samples, (sampleRate / sink.sampleRate) * (1 + averageLevelError * MAX_RATE_CORRECTION));
+
+            if (isStarting || wasSkipping) {
+                crossfade();
+            }
+        }
+
+        if (isSkipping || scheduledSeconds < BATCHING_LEVEL_SECONDS) {
+            playSamples(getPlayableCount());
         }
     };
 
@@ -103,11 +117,20 @@ export const createAudioQueue = (sink) => {
             return;
         }
 
-        channels.forEach(({buffer}) => buffer.fill(0, FADE_SAMPLE_COUNT, FADE_SAMPLE_COUNT * 2));
+        playSamples(getPlayableCount());
+        bufferedCount = FADE_SAMPLE_COUNT * 2;
+        channels.forEach(({buffer}) => buffer.fill(0, FADE_SAMPLE_COUNT, bufferedCount));
         crossfade();
-        playRange(FADE_SAMPLE_COUNT, FADE_SAMPLE_COUNT * 2);
+        playSamples(bufferedCount);
         writePosition = null;
     };
 
-    return {pushSamples, fadeOut, getUnderrunCount: () => underrunCount};
+    /** Queues as much sound as is allowed from the next start on, which rides out longer stalls. */
+    const maximizeLatency = () => {
+        latencySeconds = MAX_LATENCY_SECONDS;
+    };
+
+    const isRunningLow = () => writePosition !== null && writePosition - sink.getPosition() < LOW_LEVEL_SECONDS * sink.sampleRate;
+
+    return {pushSamples, fadeOut, isRunningLow, maximizeLatency, getUnderrunCount: () => underrunCount};
 };
