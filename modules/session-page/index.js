@@ -6,6 +6,9 @@ import {createAudioSink} from './audioSink.js';
 import {createDisplay} from './display.js';
 import {createKeyboardFeature} from './keyboardFeature.js';
 
+// These ticks span the time that loading took, and the first layout and paint of the picture.
+const SKIPPED_TICK_COUNT_AFTER_LOAD = 3;
+
 const audioSink = createAudioSink();
 
 const {session, runTick, receiveMessage} = startSession(
@@ -37,10 +40,21 @@ document.addEventListener('visibilitychange', () => {
 });
 
 let previousTimestamp = null;
+let remainingSkippedTickCount = 0;
+
+session.on('gameLoad', () => {
+    remainingSkippedTickCount = SKIPPED_TICK_COUNT_AFTER_LOAD;
+});
 
 const handleAnimationFrame = (timestamp) => {
     requestAnimationFrame(handleAnimationFrame);
-    runTick(timestamp - (previousTimestamp ?? timestamp));
+
+    if (remainingSkippedTickCount > 0) {
+        remainingSkippedTickCount--;
+    } else {
+        runTick(timestamp - (previousTimestamp ?? timestamp), timestamp);
+    }
+
     previousTimestamp = timestamp;
 };
 

@@ -12,10 +12,8 @@ export const DAMAGED_SAVE = 'DAMAGED_SAVE';
 const MAGIC = 0x56535743; // "CWSV"
 const OFFSET = {MAGIC: 0, VERSION: 4, CHECKSUM: 8, MANIFEST_LENGTH: 12, CONTENT_LENGTH: 16, BODY: 20};
 const MAX_CONTENT_LENGTH = 16 * 1024 * 1024;
+const STEP_BYTE_LENGTH = 8 * 1024;
 const CONTENT_ID_BYTE_LENGTH = 8;
-
-// fflate allocates over 100 KiB for each push, so smaller steps bring on a full garbage collection.
-const STEP_BYTE_LENGTH = 32 * 1024;
 
 export const createDamagedSaveError = (message) => Object.assign(new Error(message), {code: DAMAGED_SAVE});
 

@@ -1,4 +1,4 @@
-import {FRAME_DURATION_MS} from '../interfaces/core.js';
+import {LATE_TICK_MS} from './pacer.js';
 import {isPlayingState} from './sessionState.js';
 
 /** Read-only commands through which tests and benchmarks observe the real page. */
@@ -15,7 +15,7 @@ export const createDiagnosticsFeature = (session) => {
     session.on('tickEnd', (elapsedMs) => {
         if (isPlayingState(session.getState())) {
             counters.tickCount++;
-            counters.lateTickCount += elapsedMs > FRAME_DURATION_MS * 1.5 ? 1 : 0;
+            counters.lateTickCount += elapsedMs > LATE_TICK_MS ? 1 : 0;
             counters.workMs += session.host.getTime() - tickStartTime;
         }
     });

@@ -10,15 +10,20 @@ const MAX_FAST_FORWARD_SLICE_MS = 24;
 // Performance mode draws alternate frames. An odd period swaps which ones, so that sprites that flicker stay visible.
 const FRAME_SKIP_PERIOD = 15;
 
-// Frames that had to wait for the link peer run as soon as it answers. Any more than these are skipped, and the game slows down.
+// At most this many frames, times the speed, wait for the link peer or for a tick with room.
 const MAX_OVERDUE_FRAME_COUNT = 6;
+
+// The rest of a display frame is for the web view's own painting.
+const NORMAL_SPEED_TIME_SHARE = 0.7;
 
 /** Runs the frames that are due on each display tick: forwards at the chosen speed, or backwards while rewinding. */
 export const createFrameLoop = (session) => {
+    const {getTime} = session.host;
     const pacer = createPacer();
     const frameOptions = {video: true, audio: true, optimize: false};
     let drawableFrameIndex = 0;
     let overdueFrameCount = 0;
+    let frameCostMs = 0;
 
     const isFrameSkipped = () => session.settings.performanceMode && (drawableFrameIndex++ % FRAME_SKIP_PERIOD) % 2 === 1;
 
@@ -58,22 +63,44 @@ export const createFrameLoop = (session) => {
         return true;
     };
 
-    const runForwards = (elapsedMs) => {
-        const {speed} = session.getStatus();
-        const {getTime} = session.host;
-        const sliceMs = Math.min(Math.max(elapsedMs, FRAME_DURATION_MS) * FAST_FORWARD_TIME_SHARE, MAX_FAST_FORWARD_SLICE_MS);
-        const deadline = speed > 1 ? getTime() + sliceMs : Infinity;
-        const isAudible = speed <= MAX_AUDIBLE_SPEED && session.settings.volume > 0;
-        const drawnFrameCount = session.settings.frameBlending && !session.settings.performanceMode ? 2 : 1;
-        let remainingFrameCount = pacer.takeDueFrameCount(elapsedMs, speed);
+    /** Runs the overdue frames: undrawn ones for as long as `canRunExtraFrame()`, and then those that are shown. */
+    const runOverdueFrames = (canRunExtraFrame) => {
+        const isAudible = session.getStatus().speed <= MAX_AUDIBLE_SPEED && session.settings.volume > 0;
+        const drawnFrameCount = Math.min(overdueFrameCount, session.settings.frameBlending && !session.settings.performanceMode ? 2 : 1);
 
         if (!isAudible) {
             session.audio.fadeOut();
         }
 
-        while (remainingFrameCount > 0 && runFrame(remainingFrameCount <= drawnFrameCount && !isFrameSkipped(), isAudible)) {
-            remainingFrameCount = getTime() < deadline ? remainingFrameCount - 1 : Math.min(remainingFrameCount - 1, drawnFrameCount);
+        overdueFrameCount -= drawnFrameCount;
+
+        while (overdueFrameCount > 0 && canRunExtraFrame()) {
+            runFrame(false, isAudible);
+            overdueFrameCount--;
         }
+
+        for (let frameIndex = 0; frameIndex < drawnFrameCount; frameIndex++) {
+            const startTime = getTime();
+
+            runFrame(!isFrameSkipped(), isAudible);
+            frameCostMs = getTime() - startTime;
+        }
+    };
+
+    /** Catching up at once after a late tick would make the next one late too, so frames wait for a tick with room while the queued sound lasts. */
+    const runAtNormalSpeed = (elapsedMs) => {
+        const deadline = getTime() + pacer.getTickPeriodMs() * NORMAL_SPEED_TIME_SHARE;
+
+        overdueFrameCount += pacer.takeDueFrameCount(elapsedMs, 1);
+        runOverdueFrames(() => getTime() + 2 * frameCostMs < deadline || session.audio.isRunningLow() || overdueFrameCount > MAX_OVERDUE_FRAME_COUNT);
+    };
+
+    const runFastForward = (elapsedMs) => {
+        const {speed} = session.getStatus();
+        const deadline = getTime() + Math.min(Math.max(elapsedMs, FRAME_DURATION_MS) * FAST_FORWARD_TIME_SHARE, MAX_FAST_FORWARD_SLICE_MS);
+
+        overdueFrameCount = Math.min(overdueFrameCount, MAX_OVERDUE_FRAME_COUNT * speed) + pacer.takeDueFrameCount(elapsedMs, speed);
+        runOverdueFrames(() => getTime() < deadline);
     };
 
     /** Every frame is drawn, because any of them can be the last before a wait. */
@@ -103,12 +130,18 @@ export const createFrameLoop = (session) => {
             runBackwards(elapsedMs);
         } else if (state === SESSION_STATE.RUNNING && session.getStatus().isLinked) {
             runLinked(pacer.takeDueFrameCount(elapsedMs, 1));
-        } else if (state === SESSION_STATE.RUNNING || state === SESSION_STATE.FAST_FORWARD) {
-            runForwards(elapsedMs);
+        } else if (state === SESSION_STATE.RUNNING) {
+            runAtNormalSpeed(elapsedMs);
+        } else if (state === SESSION_STATE.FAST_FORWARD) {
+            runFastForward(elapsedMs);
         }
     };
 
     session.on('linkProgress', () => runTick(0));
+
+    session.on('stateChange', () => {
+        overdueFrameCount = 0;
+    });
 
     return {runTick};
 };

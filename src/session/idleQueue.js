@@ -27,6 +27,7 @@ export const createIdleQueue = (getTime) => {
     return {
         /** Resolves to the result of the generator `steps`. */
         addTask: (steps) => new Promise((resolve, reject) => tasks.push({steps, resolve, reject})),
+        hasTasks: () => tasks.length > 0,
         runUntil,
         flush: () => runUntil(Infinity),
     };

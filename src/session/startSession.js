@@ -1,4 +1,3 @@
-import {FRAME_DURATION_MS} from '../interfaces/core.js';
 import {createChannel} from '../lib/session/channel.js';
 import {createCameraFeature} from './camera/cameraFeature.js';
 import {createAgentFeature} from './agent/agentFeature.js';
@@ -27,7 +26,10 @@ const FEATURES = [
     createDiagnosticsFeature,
 ];
 
-/** Starts a session that the app drives through `host.postMessage` and the returned `receiveMessage`. Call `runTick` on each display frame. */
+/**
+ * Starts a session that the app drives through `host.postMessage` and the returned `receiveMessage`.
+ * Call `runTick` on each display frame, with the time since the previous one and the time at which this one began.
+ */
 export const startSession = (host, hostFeatures = []) => {
     const session = createSession({
         ...host,
@@ -38,22 +40,12 @@ export const startSession = (host, hostFeatures = []) => {
     });
     const channel = createChannel(session.commands, host.postMessage);
     const frameLoop = createFrameLoop(session);
-    let isFirstTickOfGame = false;
 
-    session.on('gameLoad', () => {
-        isFirstTickOfGame = true;
-    });
-
-    const runTick = (intervalMs) => {
-        // No frame was due while the game was loading.
-        const elapsedMs = isFirstTickOfGame ? Math.min(intervalMs, FRAME_DURATION_MS) : intervalMs;
-
-        isFirstTickOfGame = false;
-
+    const runTick = (elapsedMs, displayTime = host.getTime()) => {
         try {
             session.emit('tickStart', elapsedMs);
             frameLoop.runTick(elapsedMs);
-            session.emit('tickEnd', elapsedMs);
+            session.emit('tickEnd', elapsedMs, displayTime);
         } catch (error) {
             session.reportError(error);
         }

@@ -26,12 +26,12 @@ beforeEach(async () => {
     player = await startPlayer({createCore: (system) => ({...createStandInCore(system), optimize: jest.fn()})});
 });
 
-test('a task takes what a frame leaves of the first three quarters of its tick', async () => {
+test('a task takes what a frame leaves before the idle deadline', async () => {
     setFrameCost(5);
     addTask(100);
     await player.page.runTicks(1);
 
-    expect(completedStepCount).toBe(8);
+    expect(completedStepCount).toBe(6);
 });
 
 test('a task advances even when frames leave no idle time', async () => {
@@ -39,7 +39,15 @@ test('a task advances even when frames leave no idle time', async () => {
     addTask(100);
     await player.page.runTicks(1);
 
-    expect(completedStepCount).toBe(5);
+    expect(completedStepCount).toBe(1);
+});
+
+test('a late tick is extended by a quarter for a task', async () => {
+    setFrameCost(38);
+    addTask(100);
+    await player.page.runTicks(1);
+
+    expect(completedStepCount).toBe(10);
 });
 
 test('pausing finishes a task with no further tick', async () => {

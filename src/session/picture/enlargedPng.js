@@ -2,7 +2,7 @@ import base64Codec from 'base64-js';
 import {encodePalettePngInSteps} from './palettePng.js';
 
 // Repeated pixels compress quickly.
-const STEP_BYTE_LENGTH = 32 * 1024;
+const STEP_BYTE_LENGTH = 16 * 1024;
 
 const enlargeRow = (sourceRow, targetRow, scale) => {
     for (let column = 0; column < targetRow.length; column++) {

@@ -5,7 +5,7 @@ import {Zlib, strToU8} from 'fflate';
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const COLOR_TYPE_PALETTE = 3;
 const BIT_DEPTHS = [1, 2, 4, 8];
-const ROWS_PER_STEP = 256;
+const ROWS_PER_STEP = 80;
 
 // The least input for which fflate emits a block.
 const MIN_STEP_BYTE_LENGTH = 8192;

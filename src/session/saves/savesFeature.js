@@ -5,7 +5,10 @@ import {SESSION_STATE, isPlayingState} from '../sessionState.js';
 import {captureState} from './stateCapture.js';
 
 // Encoding and writing take time, and slot 0 must never be older than the interval.
-const AUTOSAVE_LEAD_MS = 1000;
+const MIN_AUTOSAVE_LEAD_MS = 1000;
+const AUTOSAVE_LEAD_SHARE = 0.1;
+
+const getAutosavePeriodMs = (intervalMs) => intervalMs - Math.max(MIN_AUTOSAVE_LEAD_MS, intervalMs * AUTOSAVE_LEAD_SHARE);
 
 /** Autosave, and the commands that save and load states. */
 export const createSavesFeature = (session) => {
@@ -107,7 +110,7 @@ export const createSavesFeature = (session) => {
 
         playTimeSinceAutosaveMs += isPlayingState(state) ? elapsedMs : 0;
 
-        if (playTimeSinceAutosaveMs >= session.settings.autosaveSeconds * 1000 - AUTOSAVE_LEAD_MS) {
+        if (playTimeSinceAutosaveMs >= getAutosavePeriodMs(session.settings.autosaveSeconds * 1000)) {
             autosave(session.idleQueue.addTask).catch(reportFailure);
         }
     });
