@@ -23,6 +23,7 @@ export const createFrameLoop = (session) => {
     const frameOptions = {video: true, audio: true, optimize: false};
     let drawableFrameIndex = 0;
     let overdueFrameCount = 0;
+    let linkWaitFrameCount = 0;
     let frameCostMs = 0;
 
     const isFrameSkipped = () => session.settings.performanceMode && (drawableFrameIndex++ % FRAME_SKIP_PERIOD) % 2 === 1;
@@ -105,13 +106,13 @@ export const createFrameLoop = (session) => {
 
     /** Every frame is drawn, because any of them can be the last before a wait. */
     const runLinked = (dueFrameCount) => {
-        let remainingFrameCount = overdueFrameCount + dueFrameCount;
+        let remainingFrameCount = linkWaitFrameCount + dueFrameCount;
 
         while (remainingFrameCount > 0 && runFrame(true, session.settings.volume > 0)) {
             remainingFrameCount--;
         }
 
-        overdueFrameCount = Math.min(remainingFrameCount, MAX_OVERDUE_FRAME_COUNT);
+        linkWaitFrameCount = Math.min(remainingFrameCount, MAX_OVERDUE_FRAME_COUNT);
     };
 
     const runBackwards = (elapsedMs) => {
