@@ -74,7 +74,7 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         if (result.frameEnded) {
             endFrame();
 
-            if (optimize) {
+            if (optimize && machine.translator.hasWork()) {
                 machine.translator.runFrameSteps();
             }
         }

@@ -168,7 +168,9 @@ export const createInterrupts = (views, {scheduler, workspace}) => {
         isLineAsserted: () => clock[NOW] < fields[LINE_END_TIME],
 
         rebase: (cycleCount) => {
-            for (const field of TIME_FIELDS) {
+            for (let index = 0; index < TIME_FIELDS.length; index++) {
+                const field = TIME_FIELDS[index];
+
                 fields[field] = fields[field] === NEVER ? NEVER : Math.max(IMMEDIATELY, fields[field] - cycleCount);
             }
         },

@@ -22,6 +22,7 @@ export const SOUND_PORT_STATE_PARTS = {soundPort: defineFieldPart(FIELD)};
 export const createSoundPort = (views, {scheduler, stability, dma}) => {
     const {soundPort: fields, clock} = views;
     const sound = createSound(views);
+    let wasAudioEnabled = false;
 
     const advanceTime = (time) => {
         fields[LATEST_TIME] = Math.max(fields[LATEST_TIME], time);
@@ -49,8 +50,17 @@ export const createSoundPort = (views, {scheduler, stability, dma}) => {
         ],
         scheduleFifoRequest,
         reset: () => sound.powerOn(advanceTime(clock[NOW])),
-        beginFrame: (isAudioEnabled) => sound.beginFrame(advanceTime(clock[NOW]), isAudioEnabled),
         endFrame: () => sound.endFrame(advanceTime(clock[NOW])),
+
+        /** From one muted frame to the next, the mixer stays disconnected. */
+        beginFrame: (isAudioEnabled) => {
+            const time = advanceTime(clock[NOW]);
+
+            if (isAudioEnabled || wasAudioEnabled) {
+                sound.beginFrame(time, isAudioEnabled);
+                wasAudioEnabled = isAudioEnabled;
+            }
+        },
 
         readRegister: (offset) => {
             stability.markChanged();

@@ -1,3 +1,4 @@
+import {getLowestBitIndex} from '../shared/bits.js';
 import {defineArrayPart, defineFieldPart, defineFields} from '../shared/machineState.js';
 import {INTERRUPT} from './interrupts.js';
 import {CLOCK, EVENT, NEVER} from './scheduler.js';
@@ -59,37 +60,32 @@ export const createTimers = ({timers: fields, timerCounters: counters, io, clock
         for (let timer = 0; timer < TIMER_COUNT; timer++) {
             const control = getControl(timer);
 
-            if (!(control & CONTROL.ENABLE)) {
-                overflowCount = 0;
-            } else if (control & CONTROL.CASCADE) {
-                overflowCount = addTicks(timer, overflowCount, time);
+            if (control & CONTROL.ENABLE) {
+                const tickCount = control & CONTROL.CASCADE ? overflowCount : countPrescalerTicks(timer, time) - countPrescalerTicks(timer, fields[SYNC_TIME]);
+
+                overflowCount = addTicks(timer, tickCount, time);
             } else {
-                overflowCount = addTicks(timer, countPrescalerTicks(timer, time) - countPrescalerTicks(timer, fields[SYNC_TIME]), time);
+                overflowCount = 0;
             }
         }
 
         fields[SYNC_TIME] = time;
     };
 
+    const loadStartingTimers = () => {
+        for (; fields[STARTING_TIMERS] !== 0; fields[STARTING_TIMERS] &= fields[STARTING_TIMERS] - 1) {
+            const timer = getLowestBitIndex(fields[STARTING_TIMERS]);
+
+            counters[timer] = getReload(timer);
+        }
+    };
+
+    /** A starting timer counts from its old value for one cycle, and can overflow in it. */
     const catchUp = (time) => {
-        if (time <= fields[SYNC_TIME]) {
-            return;
+        while (fields[SYNC_TIME] < time) {
+            advanceCounters(fields[STARTING_TIMERS] === 0 ? time : fields[SYNC_TIME] + 1);
+            loadStartingTimers();
         }
-
-        if (fields[STARTING_TIMERS] !== 0) {
-            // A starting timer counts from its old value for one cycle, and can overflow in it.
-            advanceCounters(fields[SYNC_TIME] + 1);
-
-            for (let timer = 0; timer < TIMER_COUNT; timer++) {
-                if (fields[STARTING_TIMERS] & (1 << timer)) {
-                    counters[timer] = getReload(timer);
-                }
-            }
-
-            fields[STARTING_TIMERS] = 0;
-        }
-
-        advanceCounters(time);
     };
 
     /** A cascading timer's ticks are the overflows of the one before it, so these times can exceed 32 bits. */

@@ -63,10 +63,10 @@ export const createIo = ({io}, {scheduler, stability, readOpenBus}) => {
 
             if (device !== null && device.writeSized !== null) {
                 device.writeSized(offset, value, byteCount);
-            } else if (byteCount === 1) {
-                writeBits(offset & ~1, (value & 0xff) * 0x0101, offset & 1 ? 0xff00 : 0x00ff);
             } else {
-                writeBits(offset, value, 0xffff);
+                const isByte = byteCount === 1;
+
+                writeBits(offset & ~1, isByte ? (value & 0xff) * 0x0101 : value, isByte ? 0xff << ((offset & 1) * 8) : 0xffff);
 
                 if (byteCount === 4) {
                     writeBits(offset + 2, value >>> 16, 0xffff);

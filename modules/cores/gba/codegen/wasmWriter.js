@@ -1,6 +1,8 @@
 // Writes the integers of WebAssembly's binary format into one reused buffer.
 const PADDED_SIZE_LENGTH = 4;
-const INITIAL_CAPACITY = 0x10000;
+
+/** Holds the interpreter's module. Once `growOutput` has run, engines compile it into every writer. */
+const INITIAL_CAPACITY = 0x40000;
 
 let output = new Uint8Array(INITIAL_CAPACITY);
 let outputLength = 0;

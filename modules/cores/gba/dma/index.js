@@ -42,7 +42,12 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
 
     const getControl = (channel) => io[getRegisterIndex(channel, CHANNEL_REGISTER.CONTROL)];
     const getChannelTrigger = (channel) => triggersByChannel[channel];
-    const getAddress = (channel, register) => io[getRegisterIndex(channel, register)] | (io[getRegisterIndex(channel, register) + 1] << 16);
+
+    const getAddress = (channel, register) => {
+        const index = getRegisterIndex(channel, register);
+
+        return io[index] | (io[index + 1] << 16);
+    };
 
     /** Bit 0 for FIFO A, bit 1 for FIFO B, or 0 if the channel feeds neither. */
     const getFifoMask = (channel) => {
@@ -93,6 +98,8 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
         io[getRegisterIndex(channel, CHANNEL_REGISTER.CONTROL)] = value & CONTROL_WRITABLE_BITS & ~(channel === LAST_CHANNEL ? 0 : CONTROL.CARTRIDGE_REQUEST);
         decodeTrigger(channel);
 
+        const trigger = getChannelTrigger(channel);
+
         if (!(value & CONTROL.ENABLE)) {
             scheduler.schedule(DMA0_START + channel, NEVER);
             setRequest(channel, false);
@@ -101,14 +108,14 @@ export const createDma = (views, {scheduler, interrupts, bus, memory, workspace,
             loadDestination(channel);
             loadCount(channel);
 
-            if (getChannelTrigger(channel) === IMMEDIATE) {
+            if (trigger === IMMEDIATE) {
                 scheduler.schedule(DMA0_START + channel, clock[NOW] + START_DELAY);
             }
         }
 
-        if (getChannelTrigger(channel) !== oldTrigger) {
+        if (trigger !== oldTrigger) {
             handleTriggerChanged(oldTrigger);
-            handleTriggerChanged(getChannelTrigger(channel));
+            handleTriggerChanged(trigger);
         }
     };
 

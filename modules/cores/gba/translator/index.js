@@ -27,7 +27,10 @@ export const createTranslator = (views, {cpu, memory, scheduler, workspace, prof
     };
 
     const clearExclusions = () => {
-        excludedAddresses.splice(0).forEach((address) => profile.clearFlags(address, IS_EXCLUDED));
+        while (excludedAddresses.length > 0) {
+            profile.clearFlags(excludedAddresses.pop(), IS_EXCLUDED);
+        }
+
         overwriteCounts.clear();
     };
 
@@ -82,6 +85,7 @@ export const createTranslator = (views, {cpu, memory, scheduler, workspace, prof
 
         runStep: queue.runStep,
         runFrameSteps: queue.runFrameSteps,
+        hasWork: queue.hasWork,
 
         endFrame: () => {
             queue.endFrame();
@@ -114,6 +118,7 @@ export const createInterpreterOnly = (cpu) => {
         getRegionCount: () => 0,
         runStep: () => false,
         runFrameSteps: ignore,
+        hasWork: () => false,
         endFrame: ignore,
         retireRegionsAt: ignore,
         handleCodeWrite: ignore,

@@ -16,6 +16,9 @@ const FULL_STATEMENT_COUNT = 850;
 const OVERFULL_STATEMENT_COUNT = 1100;
 const STEP_STATEMENT_COUNT = 64;
 
+/** A function has a fixed cost in each of an engine's compilers, so a region below this size takes further seeds. */
+const SMALL_STATEMENT_COUNT = 150;
+
 const LABEL_PARAMETER = getLocal(0);
 
 const getLocationKey = ({address, size, busState, variantIndex}) => ((address + (size >> 2)) * 256 + busState) * 16 + variantIndex;
@@ -56,7 +59,7 @@ const linkBlocks = (blocks) => {
 };
 
 /**
- * A region is one function: the blocks that have run and that a start location reaches by direct branches and predicted jumps.
+ * A region is one function: the blocks that have run and that its seeds reach by direct branches and predicted jumps.
  * `hasEntry(location)` says whether another region already has a block for a location.
  */
 export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry}) => {
@@ -79,11 +82,12 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
 
     const isWarm = (address, size) => profile.getRecord(address) >> COUNT_SHIFT >= WARM_COUNT && isTranslatable(address, size);
 
-    /** Yields between blocks, and returns null if `canResume()` is false afterwards. */
-    function* buildRegion(seed, canResume) {
+    /** Yields between blocks, and returns null if `canResume()` is false afterwards. `takeExtraSeed(instructions)` gives a location outside those, or null. */
+    function* buildRegion(seed, canResume, takeExtraSeed) {
         const blocksByKey = new Map();
         const instructions = [];
         let statementCount = 0;
+        let translatedBlockCount = 0;
         let stepEndCount = STEP_STATEMENT_COUNT;
         let currentBlock = null;
 
@@ -135,6 +139,14 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
 
             currentBlock.code = translateBlock(currentBlock.start, region);
             statementCount += currentBlock.code.statements.length;
+            translatedBlockCount++;
+
+            const hasEndedSmall = translatedBlockCount === blocksByKey.size && statementCount < SMALL_STATEMENT_COUNT;
+            const extraSeed = hasEndedSmall ? takeExtraSeed(instructions) : null;
+
+            if (extraSeed !== null) {
+                addBlock(extraSeed);
+            }
         }
 
         const blocks = [...blocksByKey.values()];

@@ -1,3 +1,4 @@
+import {getRegion, isRomRegion} from '../bus/memoryMap.js';
 import {encodeFunction} from '../codegen/wasmEncoder.js';
 import {compileEncodedModule, getIndexesByName, instantiateModule} from '../codegen/wasmModule.js';
 import {RECORD} from './profile.js';
@@ -42,27 +43,60 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
         cache.clear();
     };
 
+    const needsRegion = ({location, needsEntry}) => (needsEntry || !(profile.getRecord(location.address) & IS_TRANSLATED)) && !cache.hasEntry(location);
+
+    /** Only seeds in the ROM share a region, since a change to RAM would set all of its code aside. */
+    const canShareRegion = (firstSeed, seed, instructions) => {
+        const {address, size} = seed.location;
+
+        return (
+            isRomRegion(getRegion(address)) &&
+            getRegion(address) === getRegion(firstSeed.location.address) &&
+            needsRegion(seed) &&
+            getPriority(seed) === getPriority(firstSeed) &&
+            isTranslatable(address, size) &&
+            instructions.every((instruction) => instruction.address !== address)
+        );
+    };
+
     /** Returns null if the seed needs no region any more or cannot have one, or if its code or the wait states change between two steps. */
-    function* translateSeed({location, needsEntry}) {
-        const {address, size} = location;
+    function* translateSeed(firstSeed) {
+        const {location} = firstSeed;
 
-        profile.clearFlags(address, IS_QUEUED);
+        profile.clearFlags(location.address, IS_QUEUED);
 
-        if (cache.hasEntry(location) || (!needsEntry && profile.getRecord(address) & IS_TRANSLATED)) {
+        if (!needsRegion(firstSeed)) {
             return null;
         }
+
+        const seedAddresses = [location.address];
+
+        const takeExtraSeed = (instructions) => {
+            const index = seeds.findIndex((seed) => canShareRegion(firstSeed, seed, instructions));
+
+            if (index < 0) {
+                return null;
+            }
+
+            const [{location: extraLocation}] = seeds.splice(index, 1);
+
+            profile.clearFlags(extraLocation.address, IS_QUEUED);
+            seedAddresses.push(extraLocation.address);
+
+            return extraLocation;
+        };
 
         const waitSetting = cache.getWaitSetting();
         const hasSameTiming = () => cache.getWaitSetting() === waitSetting;
-        const region = isTranslatable(address, size) ? yield* buildRegion(location, hasSameTiming) : {entries: []};
+        const region = isTranslatable(location.address, location.size) ? yield* buildRegion(location, hasSameTiming, takeExtraSeed) : {entries: []};
 
-        if (region?.entries.length === 0) {
-            exclude(address);
-
+        if (region === null) {
             return null;
         }
 
-        return region !== null && cache.matchesMemory(region) ? region : null;
+        seedAddresses.filter((address) => region.entries.every((entry) => entry.location.address !== address)).forEach((address) => exclude(address));
+
+        return region.entries.length > 0 && cache.matchesMemory(region) ? region : null;
     }
 
     /** An engine throws a RangeError if it is out of executable memory. */
@@ -136,6 +170,7 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
     };
 
     return {
+        hasWork,
         runStep,
 
         /** `needsEntry` asks for an entry at `location` even if it is inside a translated block. */
@@ -154,7 +189,8 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
         endFrame: () => {
             retryDelay = Math.max(0, retryDelay - 1);
 
-            for (const seed of seeds) {
+            for (let index = 0; index < seeds.length; index++) {
+                const seed = seeds[index];
                 const cost = profile.takeSeedCost(seed.location.address);
 
                 totalCost += cost;

@@ -89,9 +89,17 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
         }
     };
 
-    const paintSlots = (slots, line, alphaTargets, secondTargets) => {
+    /** Starts the line with the backdrop and `slots`, all without effects. */
+    const paintPlainSlots = (slots, line, flaggedLayers) => {
+        paintBackdrop(flaggedLayers & (1 << LAYER.BACKDROP) ? PIXEL_MASK.FLAGGED : PIXEL_MASK.COLOR_ONLY);
+
+        for (let remaining = slots; remaining !== 0; remaining ^= 1 << getRearSlot(remaining)) {
+            paintSlot(getRearSlot(remaining), line, EFFECT.NONE, flaggedLayers, false);
+        }
+    };
+
+    const paintSlotsWithEffects = (slots, line, alphaTargets, secondTargets, brightnessTargets) => {
         const backdropBit = 1 << LAYER.BACKDROP;
-        const brightnessTargets = getBrightnessTargets(io);
         const blendableSlots = secondTargets & backdropBit ? slots : slots & getSlotsInFront(slots & getLayerSlots(secondTargets));
         const alphaSlots = blendableSlots & getLayerSlots(alphaTargets);
         const forcedAlphaSlots = blendableSlots & SEMI_TRANSPARENT_SLOTS;
@@ -104,11 +112,7 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
         const differingSlots = blendedSlots | (hasBackdropBrightness ? slots & ~brightnessSlots : brightnessSlots);
         const frontSlots = slots & (differingSlots | getSlotsInFront(differingSlots));
 
-        paintBackdrop(flaggedLayers & backdropBit ? PIXEL_MASK.FLAGGED : PIXEL_MASK.COLOR_ONLY);
-
-        for (let remaining = slots & ~frontSlots; remaining !== 0; remaining &= getSlotsInFront(remaining)) {
-            paintSlot(getRearSlot(remaining), line, EFFECT.NONE, flaggedLayers, false);
-        }
+        paintPlainSlots(slots & ~frontSlots, line, flaggedLayers);
 
         if (blendedSlots !== 0) {
             colorEffects.startBlending();
@@ -141,6 +145,15 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
         const spritePlanes = displayControl & DISPCNT.SPRITES ? spriteLayer.selectSprites(line, displayControl, secondTargets === 0 ? 0 : alphaPlanes) : 0;
 
         windows.computeLine(line, displayControl, spritePlanes);
-        paintSlots(getVisibleSlots(displayControl, spritePlanes), line, alphaTargets, secondTargets);
+
+        const slots = getVisibleSlots(displayControl, spritePlanes);
+        const brightnessTargets = getBrightnessTargets(io);
+        const canBlend = secondTargets !== 0 && (alphaTargets !== 0 || (slots & SEMI_TRANSPARENT_SLOTS) !== 0);
+
+        if (canBlend || brightnessTargets !== 0) {
+            paintSlotsWithEffects(slots, line, alphaTargets, secondTargets, brightnessTargets);
+        } else {
+            paintPlainSlots(slots, line, 0);
+        }
     };
 };
