@@ -12,7 +12,6 @@ import {requestPeerReply, syncSerial} from './serial.js';
 import {syncTimer} from './timer.js';
 import {FRAME_TICKS, TICKS_PER_DOT, convertToDots} from './timing.js';
 import {syncVideo} from './video/lineCounter.js';
-import {MONOCHROME_PALETTES, invalidatePalettes} from './video/palettes.js';
 
 /** Longer than any frame, even one in which the display is switched on. */
 export const MAX_RUN_DOTS = convertToDots(4 * FRAME_TICKS);
@@ -34,9 +33,6 @@ const openOutput = (options) => {
     machine.isDrawing = options?.video ?? true;
     machine.hasMotorRun = mapper[MAPPER.IS_MOTOR_ON] === 1;
     machine.sound.beginFrame(convertToDots(times[TIME.NOW]), options?.audio ?? true);
-
-    // Writes to these are not seen while the video unit is unobserved.
-    invalidatePalettes(MONOCHROME_PALETTES);
 };
 
 /** Returns the frame's samples. */

@@ -42,7 +42,10 @@ const applyClockEdges = (edgeCount) => {
 
 export const syncSerial = (time) => {
     if (time > times[TIME.SERIAL_SYNC]) {
-        applyClockEdges(countTapEdges(getTap(), times[TIME.SERIAL_SYNC], time));
+        if (serial[SERIAL.EDGES_LEFT] > 0) {
+            applyClockEdges(countTapEdges(getTap(), times[TIME.SERIAL_SYNC], time));
+        }
+
         times[TIME.SERIAL_SYNC] = time;
     }
 };

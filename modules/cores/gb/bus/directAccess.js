@@ -2,7 +2,7 @@ import {machine, oamDma, romOffsets, times} from '../activeMachine.js';
 import * as ADDRESS from '../constants/address.js';
 import * as BUS_REASON from '../constants/busReason.js';
 import * as DIRECT_INDEX from '../constants/directIndex.js';
-import {HIGH_RAM_PAGE, PAGE_SHIFT, UNMAPPED} from '../constants/memory.js';
+import {HIGH_RAM_PAGE, PAGE_COUNT, PAGE_SHIFT, UNMAPPED} from '../constants/memory.js';
 import {directMemory, readOffsets, writeOffsets} from '../cpu/sharedMemory.js';
 import * as OAM_DMA from '../fields/oamDma.js';
 import * as TIME from '../fields/time.js';
@@ -12,10 +12,22 @@ import {cacheRom} from './romCache.js';
 
 // Maintains the page tables through which the interpreter reaches ROM and work RAM without a bus call.
 
+/** Makes every index negative, whatever offset it is added to. */
+const CLOSED_BIAS = -0x10000000;
+
 let cachedRomIndex = 0;
 
+/** What has been added to every page offset: `CLOSED_BIAS` while OAM DMA can cause bus conflicts, and otherwise 0. */
+let pageBias = 0;
+
+export const unmapAllPages = () => {
+    readOffsets.fill(UNMAPPED);
+    writeOffsets.fill(UNMAPPED);
+    pageBias = 0;
+};
+
 const mapRomBank = (firstPage, romOffset) => {
-    const offset = machine.isBusShared ? UNMAPPED : cachedRomIndex + romOffset;
+    const offset = cachedRomIndex + romOffset + pageBias;
 
     readOffsets[firstPage] = readOffsets[firstPage + 1] = readOffsets[firstPage + 2] = readOffsets[firstPage + 3] = offset;
 };
@@ -27,7 +39,7 @@ export const mapRomPages = () => {
 };
 
 const mapRamPage = (page, offset) => {
-    readOffsets[page] = writeOffsets[page] = machine.isBusShared ? UNMAPPED : offset;
+    readOffsets[page] = writeOffsets[page] = offset + pageBias;
 };
 
 /** Call after a work RAM bank switch. */
@@ -48,9 +60,23 @@ export const setVideoObserved = (isObserved) => {
 };
 
 /** Opens the direct paths, or closes them while OAM DMA can cause bus conflicts. */
-export const updateDirectAccess = () => {
+export const updateBusSharing = () => {
     machine.isBusShared = oamDma[OAM_DMA.IS_ACTIVE] === 1 || times[TIME.OAM_DMA_START] !== NEVER;
     updateBusReasons();
+
+    const change = (machine.isBusShared ? CLOSED_BIAS : 0) - pageBias;
+
+    for (let page = 0; change !== 0 && page < PAGE_COUNT; page++) {
+        readOffsets[page] += change;
+        writeOffsets[page] += change;
+    }
+
+    pageBias += change;
+};
+
+/** Rebuilds the page tables from the state. */
+export const updateDirectAccess = () => {
+    updateBusSharing();
     mapRamPage(HIGH_RAM_PAGE, DIRECT_INDEX.IO - ADDRESS.IO);
     mapRomPages();
     mapWorkRamPages();

@@ -4,8 +4,7 @@ import * as CPU_MODE from '../constants/cpuMode.js';
 import * as IO from '../constants/io.js';
 import * as KEY1 from '../constants/key1.js';
 import {syncOamDma} from '../dma/oamDma.js';
-import {abortRequestedVramDma, pauseVramDma, resumeVramDma} from '../dma/vramDma.js';
-import {runEventsBefore} from '../events.js';
+import {abortRequestedVramDma, resumeVramDma} from '../dma/vramDma.js';
 import * as CPU from '../fields/cpu.js';
 import * as PAIR from '../fields/pair.js';
 import * as TIME from '../fields/time.js';
@@ -14,6 +13,8 @@ import {getPendingInterrupts} from '../interrupts.js';
 import {isSelectedKeyHeld} from '../joypad.js';
 import {isDoubleSpeed, resetDivider, switchSpeed} from '../systemClock.js';
 import {NEVER} from '../timing.js';
+
+// `runCpu` runs the events up to the sample of the interrupt flags before it calls `enterHalt`, `enterStop` or `waitForWake`.
 
 const SPEED_SWITCH_CYCLES = 0x8001;
 
@@ -37,16 +38,8 @@ const suspendCpu = (mode) => {
     changeMode(mode);
 };
 
-/** Returns whether an interrupt is pending in the cycle that follows HALT or STOP. */
-const sampleOnEntry = () => {
-    pauseVramDma(times[TIME.NOW]);
-    runEventsBefore(times[TIME.NOW] + machine.timing.interruptSample);
-
-    return getPendingInterrupts() !== 0;
-};
-
-const enterHalt = () => {
-    const isInterruptPending = sampleOnEntry();
+export const enterHalt = () => {
+    const isInterruptPending = getPendingInterrupts() !== 0;
 
     // The halt bug: the next opcode is fetched, but PC is not incremented.
     if (isInterruptPending || vramDma[VRAM_DMA.IS_REQUESTED]) {
@@ -61,9 +54,9 @@ const enterHalt = () => {
     }
 };
 
-const enterStop = () => {
+export const enterStop = () => {
     // STOP skips the byte after it unless an interrupt is pending. A waiting VRAM DMA leaves that byte latched as the next opcode.
-    if (!sampleOnEntry()) {
+    if (getPendingInterrupts() === 0) {
         if (vramDma[VRAM_DMA.IS_REQUESTED]) {
             prefetchOpcode();
         } else {
@@ -99,10 +92,9 @@ const shouldWake = () => {
     }
 };
 
-const waitForWake = (endTime) => {
+/** Advances a suspended processor to the next event, or out of its low-power mode. */
+export const waitForWake = (endTime) => {
     const {timing} = machine;
-
-    runEventsBefore(times[TIME.NOW] + timing.haltSample);
 
     if (shouldWake()) {
         times[TIME.HALT_END] = NEVER;
@@ -112,19 +104,5 @@ const waitForWake = (endTime) => {
         const tickCount = Math.min(machine.nextEventTime - timing.haltSample + 1, times[TIME.HALT_END], endTime) - times[TIME.NOW];
 
         times[TIME.NOW] += (Math.max(tickCount, 1) + timing.cycle - 1) & -timing.cycle;
-    }
-};
-
-/** Advances a processor that is not running: into its low-power mode, to the next event, or out of the mode. */
-export const stepLowPowerMode = (endTime) => {
-    switch (cpu[CPU.MODE]) {
-        case CPU_MODE.ENTERING_HALT:
-            enterHalt();
-            break;
-        case CPU_MODE.ENTERING_STOP:
-            enterStop();
-            break;
-        default:
-            waitForWake(endTime);
     }
 };

@@ -1,9 +1,10 @@
 import {io, pairs, registers, times} from '../activeMachine.js';
+import {unmapAllPages} from '../bus/directAccess.js';
 import * as ADDRESS from '../constants/address.js';
 import * as BUS_REASON from '../constants/busReason.js';
 import * as DIRECT_INDEX from '../constants/directIndex.js';
 import * as IO from '../constants/io.js';
-import {PAGE_SHIFT, UNMAPPED} from '../constants/memory.js';
+import {PAGE_SHIFT} from '../constants/memory.js';
 import * as PAIR from '../fields/pair.js';
 import * as TIME from '../fields/time.js';
 import {deactivateMachine} from '../machine.js';
@@ -78,9 +79,9 @@ export const warmUpInterpreter = () => {
 
     deactivateMachine();
     directMemory[DIRECT_INDEX.BUS_REASONS] = BUS_REASON.ALWAYS;
+    unmapAllPages();
 
     for (const offsets of [readOffsets, writeOffsets]) {
-        offsets.fill(UNMAPPED);
         offsets[ADDRESS.WORK_RAM >> PAGE_SHIFT] = DIRECT_INDEX.WORK_RAM - ADDRESS.WORK_RAM;
     }
 

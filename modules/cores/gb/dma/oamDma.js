@@ -1,5 +1,5 @@
 import {cpu, io, machine, oam, oamDma, times, workRam} from '../activeMachine.js';
-import {updateDirectAccess} from '../bus/directAccess.js';
+import {updateBusSharing} from '../bus/directAccess.js';
 import {getWorkRamIndex, readMemory} from '../bus/memoryMap.js';
 import * as ADDRESS from '../constants/address.js';
 import * as CPU_MODE from '../constants/cpuMode.js';
@@ -74,10 +74,11 @@ const advanceTransfer = (time) => {
     copyBytes(startIndex, endIndex, time);
     oamDma[OAM_DMA.INDEX] = endIndex;
     times[TIME.OAM_DMA_SYNC] += (endIndex - startIndex) * timing.cycle;
-    syncVideo(times[TIME.OAM_DMA_SYNC]);
+
+    const position = syncVideo(times[TIME.OAM_DMA_SYNC]);
 
     if (endIndex === OAM_BYTE_LENGTH) {
-        prepareScanChange(times[TIME.OAM_DMA_SYNC], timing.scanDmaEnd);
+        prepareScanChange(position + timing.scanDmaEnd);
         oamDma[OAM_DMA.IS_ACTIVE] = 0;
     }
 };
@@ -89,7 +90,7 @@ const runOamDma = (time) => {
     // An active transfer continues until its replacement starts.
     if (startTime <= time) {
         advanceTransfer(startTime);
-        prepareScanChange(startTime, 0);
+        prepareScanChange(syncVideo(startTime));
 
         if (!oamDma[OAM_DMA.IS_ACTIVE]) {
             latchScanBytes();
@@ -103,7 +104,7 @@ const runOamDma = (time) => {
     }
 
     advanceTransfer(time);
-    updateDirectAccess();
+    updateBusSharing();
 
     const isRunning = oamDma[OAM_DMA.IS_ACTIVE] && !isPaused();
     const endTime = isRunning ? times[TIME.OAM_DMA_SYNC] + (OAM_BYTE_LENGTH - oamDma[OAM_DMA.INDEX]) * timing.cycle : NEVER;
@@ -120,8 +121,7 @@ export const syncOamDma = (time) => {
 export const startOamDma = (value, time) => {
     io[IO.DMA] = value;
     times[TIME.OAM_DMA_START] = time + START_DELAY_CYCLES * machine.timing.cycle;
-    updateDirectAccess();
-    syncOamDma(time);
+    runOamDma(time);
 };
 
 /** Returns whether a running transfer disturbs the processor's access to `address`, which is below the ports. */

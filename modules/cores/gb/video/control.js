@@ -14,7 +14,6 @@ import {scheduleVramDmaRequest} from './horizontalBlank.js';
 import {isLcdOn, startLine, syncLine, syncVideo} from './lineCounter.js';
 import {TIMING_SIGNALS, WINDOW_SIGNALS, getLoggedSignals, logLineWrite} from './lineWrites.js';
 import {commitScan, skipScan} from './objectScan.js';
-import {invalidateMonochromePalette} from './palettes.js';
 import {clearPicture, presentPicture} from './screen.js';
 import {FIRST_COMPARE, holdCoincidence, scheduleStatEvent, syncStatSignal} from './statInterrupt.js';
 import {compareWindowY} from './window.js';
@@ -121,10 +120,8 @@ export const delayVideo = (tickCount) => {
     }
 };
 
-/** Call before the object height or the owner of OAM changes, `delay` ticks after `time`. */
-export const prepareScanChange = (time, delay) => {
-    const position = syncVideo(time) + delay;
-
+/** Call after `syncVideo`, before the object height or the owner of OAM changes at `position`. */
+export const prepareScanChange = (position) => {
     commitScan(position);
 
     if (position < TRANSFER_START) {
@@ -147,10 +144,6 @@ export const writeDrawingRegister = (value, time, port) => {
 
     if (changedSignals & TIMING_SIGNALS) {
         invalidateTransferEnd(time);
-    }
-
-    if (port >= IO.BGP && port <= IO.OBP1) {
-        invalidateMonochromePalette(port);
     }
 };
 
@@ -179,7 +172,7 @@ export const writeLcdControl = (value, time) => {
     }
 
     if (changedBits & LCDC.TALL_OBJECTS) {
-        prepareScanChange(time, machine.timing.scanSizeWrite);
+        prepareScanChange(syncVideo(time) + machine.timing.scanSizeWrite);
     }
 
     writeDrawingRegister(value, time, IO.LCDC);

@@ -5,7 +5,7 @@ import * as LCDC from '../constants/lcdc.js';
 import * as VIDEO from '../fields/video.js';
 import {FIRST_VISIBLE_PIXEL, LAST_PIXEL, SCREEN_WIDTH} from './geometry.js';
 import {getObjectIndex, getObjectRow, getObjectX, selectLineObjects} from './objectScan.js';
-import {getObjectPalette, refreshPalettes} from './palettes.js';
+import {detectStalePalettes, getObjectPalette, refreshPalettes} from './palettes.js';
 import {SECOND_BANK, getMapRowIndex, getObjectRowIndex, getTileRowIndex, readObjectAttributes} from './tiles.js';
 import {isWindowOnLine} from './window.js';
 
@@ -68,15 +68,12 @@ const isTileInFront = (layerX, isObjectBehind) => {
     return (isObjectBehind || row >= HAS_PRIORITY) && ((row << (2 * (layerX & 7))) & 0xc000) !== 0;
 };
 
-const drawObjects = (backgroundX, windowX) => {
+const drawObjects = (count, backgroundX, windowX) => {
     const {isColorMode, videoRam} = machine;
-    const count = selectLineObjects();
     const isTall = (io[IO.LCDC] & LCDC.TALL_OBJECTS) !== 0;
     const canTilesCover = (io[IO.LCDC] & LCDC.BACKGROUND_ENABLE) !== 0;
 
-    if (count > 0) {
-        objectRanks.fill(0);
-    }
+    objectRanks.fill(0);
 
     for (let index = 0; index < count && getObjectX(lineObjects[index]) <= LAST_PIXEL; index++) {
         const object = lineObjects[index];
@@ -110,8 +107,11 @@ export const drawLine = () => {
     const backgroundX = FIRST_VISIBLE_PIXEL - (io[IO.SCX] & 7);
     const windowX = isWindowOnLine() ? io[IO.WX] + 1 : LAST_PIXEL + 1;
     const windowRow = video[VIDEO.WINDOW_ROW];
+    const objectCount = control & LCDC.OBJECT_ENABLE ? selectLineObjects() : 0;
 
-    refreshPalettes(colors, colorPairs);
+    if (detectStalePalettes()) {
+        refreshPalettes(colors, colorPairs);
+    }
 
     if (machine.isColorMode || control & LCDC.BACKGROUND_ENABLE) {
         drawTiles(getMapRowIndex(control & LCDC.BACKGROUND_MAP, y), io[IO.SCX] >> 3, y, backgroundX, windowX, 0);
@@ -120,8 +120,8 @@ export const drawLine = () => {
         linePixels.fill(colors[0]);
     }
 
-    if (control & LCDC.OBJECT_ENABLE) {
-        drawObjects(backgroundX, windowX);
+    if (objectCount > 0) {
+        drawObjects(objectCount, backgroundX, windowX);
     }
 
     screen.backPixels.set(visiblePixels, video[VIDEO.LINE] * SCREEN_WIDTH);

@@ -16,8 +16,11 @@ export const getObjectRow = (object) => object & 0x0f;
 
 const readCoordinates = (index) => oam[index * 4] | (oam[index * 4 + 1] << 8);
 
-/** Continues from the committed part of the scan up to `endIndex`, appends to `objects`, and returns the new count. */
-const scanObjects = (objects, endIndex) => {
+/**
+ * Fills `lineObjects`, in fetch order, with the current line's objects below `endIndex`, and returns their count.
+ * The scan and the sort are one function, which is too large for engines to inline into each caller.
+ */
+const scanObjects = (endIndex) => {
     const height = io[IO.LCDC] & LCDC.TALL_OBJECTS ? 16 : 8;
     const y = video[VIDEO.LINE] + OBJECT_Y_OFFSET;
     const isDmaActive = oamDma[OAM_DMA.IS_ACTIVE] === 1;
@@ -36,36 +39,9 @@ const scanObjects = (objects, endIndex) => {
         const row = y - (coordinates & 0xff);
 
         if (row >= 0 && row < height && index >= startIndex && index < endIndex) {
-            objects[count++] = ((coordinates >> 8) << 16) | (index << 8) | row;
+            lineObjects[count++] = ((coordinates >> 8) << 16) | (index << 8) | row;
         }
     }
-
-    return count;
-};
-
-/** Fixes the result of the scan up to `position`, before one of its inputs changes. */
-export const commitScan = (position) => {
-    const endIndex = Math.min(Math.ceil((position - SCAN_START) / TICKS_PER_OBJECT) | 0, OBJECT_COUNT);
-
-    if (!video[VIDEO.IS_TRANSFER_DONE] && endIndex > video[VIDEO.SCAN_INDEX]) {
-        video[VIDEO.SCAN_COUNT] = scanObjects(scannedObjects, endIndex);
-        video[VIDEO.SCAN_INDEX] = endIndex;
-    }
-};
-
-/** Records the last pair of bytes that the scan read, as DMA takes OAM from it. */
-export const latchScanBytes = () => {
-    video[VIDEO.SCAN_LATCH] = readCoordinates((video[VIDEO.SCAN_INDEX] || OBJECT_COUNT) - 1);
-};
-
-/** The first line after the display is enabled has no scan. */
-export const skipScan = () => {
-    video[VIDEO.SCAN_INDEX] = OBJECT_COUNT;
-};
-
-/** Fills `lineObjects` with the current line's objects in fetch order, and returns their count. */
-export const selectLineObjects = () => {
-    const count = scanObjects(lineObjects, OBJECT_COUNT);
 
     for (let sortedCount = 0; sortedCount < count; sortedCount++) {
         const object = sortedCount < video[VIDEO.SCAN_COUNT] ? scannedObjects[sortedCount] : lineObjects[sortedCount];
@@ -80,3 +56,41 @@ export const selectLineObjects = () => {
 
     return count;
 };
+
+/** Copies `count` entries of `lineObjects` to the state, which holds them in OAM order. */
+const storeScannedObjects = (count) => {
+    for (let slot = 0; slot < count; slot++) {
+        let rank = 0;
+
+        for (let otherSlot = 0; otherSlot < count; otherSlot++) {
+            rank += getObjectIndex(lineObjects[otherSlot]) < getObjectIndex(lineObjects[slot]) ? 1 : 0;
+        }
+
+        scannedObjects[rank] = lineObjects[slot];
+    }
+
+    video[VIDEO.SCAN_COUNT] = count;
+};
+
+/** Fixes the result of the scan up to `position`, before one of its inputs changes. */
+export const commitScan = (position) => {
+    const endIndex = Math.min(Math.ceil((position - SCAN_START) / TICKS_PER_OBJECT) | 0, OBJECT_COUNT);
+
+    if (!video[VIDEO.IS_TRANSFER_DONE] && endIndex > video[VIDEO.SCAN_INDEX]) {
+        storeScannedObjects(scanObjects(endIndex));
+        video[VIDEO.SCAN_INDEX] = endIndex;
+    }
+};
+
+/** Records the last pair of bytes that the scan read, as DMA takes OAM from it. */
+export const latchScanBytes = () => {
+    video[VIDEO.SCAN_LATCH] = readCoordinates((video[VIDEO.SCAN_INDEX] || OBJECT_COUNT) - 1);
+};
+
+/** The first line after the display is enabled has no scan. */
+export const skipScan = () => {
+    video[VIDEO.SCAN_INDEX] = OBJECT_COUNT;
+};
+
+/** Scans the whole of OAM. */
+export const selectLineObjects = () => scanObjects(OBJECT_COUNT);

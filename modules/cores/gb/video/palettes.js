@@ -7,11 +7,11 @@ export const WHITE = 0x7fff;
 /** Palettes 0 to 7 color the background, and 8 to 15 the objects. */
 export const FIRST_OBJECT_PALETTE = 8;
 export const ALL_PALETTES = 0xffff;
-export const MONOCHROME_PALETTES = 1 | (3 << FIRST_OBJECT_PALETTE);
 
 const GRAYS = Uint16Array.of(WHITE, 0x56b5, 0x294a, 0x0000);
 
 let stalePalettes = ALL_PALETTES;
+let previousShades = 0;
 
 export const getObjectPalette = (attributes) =>
     FIRST_OBJECT_PALETTE + (machine.isColorMode ? attributes & ATTRIBUTE.COLOR_PALETTE : (attributes & ATTRIBUTE.MONOCHROME_PALETTE) >> 4);
@@ -27,7 +27,18 @@ export const invalidatePalettes = (paletteMask) => {
     stalePalettes |= paletteMask;
 };
 
-export const invalidateMonochromePalette = (port) => invalidatePalettes(port === IO.BGP ? 1 : 1 << (FIRST_OBJECT_PALETTE + port - IO.OBP0));
+/** BGP, OBP0 and OBP1 are compared with their previous values, because writes to them are not seen while the video unit is unobserved. */
+export const detectStalePalettes = () => {
+    const shades = io[IO.BGP] | (io[IO.OBP0] << 8) | (io[IO.OBP1] << 16);
+    const changedBits = shades ^ previousShades;
+
+    if (changedBits !== 0) {
+        invalidatePalettes((changedBits & 0xff ? 1 : 0) | (changedBits >> 8 ? 3 << FIRST_OBJECT_PALETTE : 0));
+        previousShades = shades;
+    }
+
+    return stalePalettes !== 0;
+};
 
 /** Rebuilds the line renderer's tables for the palettes that changed: single pixels, and every pair of adjacent pixels. */
 export const refreshPalettes = (colors, colorPairs) => {

@@ -25,8 +25,16 @@ const storeLength = (lastPixelDot, endDot) => {
     video[VIDEO.TRANSFER_END] = getTransferStart() + endDot * TICKS_PER_DOT;
 };
 
-/** Each object costs a fetch. The first one on a tile also waits for that tile's own fetch to finish. */
-const measureSteadyLine = () => {
+/** Kept as one function, which is too large for engines to inline into each caller of `getTransferEnd`. */
+const measureTransfer = () => {
+    if (video[VIDEO.WRITTEN_SIGNALS] & TIMING_SIGNALS || hasWindowEdgeCase()) {
+        const pipeline = runPixelPipeline(false);
+
+        storeLength(pipeline.lastPixelDot, pipeline.endDot);
+
+        return;
+    }
+
     const fineScroll = io[IO.SCX] & 7;
     const hasWindow = isWindowOnLine();
     const objectCount = machine.isColor || io[IO.LCDC] & LCDC.OBJECT_ENABLE ? selectLineObjects() : 0;
@@ -34,6 +42,7 @@ const measureSteadyLine = () => {
     let lastPixelDot = endDot;
     let previousTile = -1;
 
+    // Each object costs a fetch. The first one on a tile also waits for that tile's own fetch to finish.
     for (let index = 0; index < objectCount && getObjectX(lineObjects[index]) <= LAST_PIXEL; index++) {
         const x = getObjectX(lineObjects[index]);
         const backgroundPixel = x === 0 ? 0 : x + fineScroll;
@@ -48,16 +57,6 @@ const measureSteadyLine = () => {
     }
 
     storeLength(lastPixelDot, endDot);
-};
-
-const measureTransfer = () => {
-    if (video[VIDEO.WRITTEN_SIGNALS] & TIMING_SIGNALS || hasWindowEdgeCase()) {
-        const {lastPixelDot, endDot} = runPixelPipeline(false);
-
-        storeLength(lastPixelDot, endDot);
-    } else {
-        measureSteadyLine();
-    }
 };
 
 /** Returns the position at which the current line's transfer ends, if nothing more is written. */
