@@ -1,6 +1,7 @@
 // Our own BIOS. Only the interrupt dispatcher and a few returns are ARM code. The rest is JavaScript routines (see index.js),
 // each of which runs when the CPU reaches the undefined instruction at its address.
 import {BIOS_SIZE} from '../bus/memoryMap.js';
+import {VECTOR} from '../cpu/registers.js';
 
 export const ROUTINE = {
     RESET: 0x000,
@@ -23,15 +24,13 @@ export const EMPTY_FUNCTION_ADDRESS = 0x250;
 const OPCODE_AFTER_INTERRUPT = 0xe55ec002;
 const OPCODE_AFTER_CALL = 0xe3a02004;
 const ROUTINE_OPCODE = 0xe7f000f0;
-const UNDEFINED_VECTOR = 0x004;
-const IRQ_VECTOR = 0x018;
 const IRQ_DISPATCHER = 0x128;
 
 const SECTIONS = [
     ...Object.values(ROUTINE).map((address) => [address, [ROUTINE_OPCODE]]),
-    [UNDEFINED_VECTOR, [0xe1b0f00e]], // movs pc, lr
+    [VECTOR.UNDEFINED, [0xe1b0f00e]], // movs pc, lr
     [EMPTY_FUNCTION_ADDRESS, [0xe12fff1e]], // bx lr
-    [IRQ_VECTOR, [0xea000000 | ((IRQ_DISPATCHER - IRQ_VECTOR - 8) >> 2)]], // b IRQ_DISPATCHER
+    [VECTOR.IRQ, [0xea000000 | ((IRQ_DISPATCHER - VECTOR.IRQ - 8) >> 2)]], // b IRQ_DISPATCHER
     [
         IRQ_DISPATCHER,
         [

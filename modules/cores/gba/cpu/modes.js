@@ -1,14 +1,13 @@
 import {add, and, extractBits, invert, isEqual, multiply, or, select, shiftLeft, shiftRightSigned} from '../codegen/expressions.js';
 import {callFunction, createLocal, loadField, returnValue, runFunction, runIf, setLocal, storeField} from '../codegen/statements.js';
 import {describeCurrentStatus, describeSavedStatus} from './instructions/status.js';
-import {BANKED_MODES, BANK_LENGTH, FLAG_BIT, MODE, REGISTER, STATUS} from './registers.js';
+import {BANKED_MODES, BANK_LENGTH, FLAG_BIT, MODE, REGISTER, STATUS, VECTOR} from './registers.js';
 
 const {R8, R9, R10, R11, R12, SP, LR, SAVED_STATUS, NEGATIVE, NONZERO, CARRY, OVERFLOW, THUMB, CONTROL} = REGISTER;
 const CONTROL_MASK = STATUS.MODE | STATUS.FIQ_DISABLE | STATUS.IRQ_DISABLE;
 const CONTROL_FIELD_MASK = 0xff;
 const USER_BANK = BANKED_MODES.indexOf(MODE.USER);
 const FIQ_BANK = BANKED_MODES.indexOf(MODE.FIQ);
-const VECTOR = {UNDEFINED: 0x04, SOFTWARE_INTERRUPT: 0x08, IRQ: 0x18};
 
 /** Only FIQ mode has its own r8 to r12. */
 const getBankedIndex = (bank, register) =>

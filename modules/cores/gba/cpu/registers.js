@@ -16,6 +16,7 @@ export const MODE = {USER: 0x10, FIQ: 0x11, IRQ: 0x12, SUPERVISOR: 0x13, ABORT: 
 export const EXCEPTION_MODES = [MODE.FIQ, MODE.IRQ, MODE.SUPERVISOR, MODE.ABORT, MODE.UNDEFINED];
 export const STATUS = {MODE: 0x1f, THUMB: 0x20, FIQ_DISABLE: 0x40, IRQ_DISABLE: 0x80};
 export const FLAG_BIT = {NEGATIVE: 31, ZERO: 30, CARRY: 29, OVERFLOW: 28};
+export const VECTOR = {UNDEFINED: 0x04, SOFTWARE_INTERRUPT: 0x08, IRQ: 0x18};
 
 /** The index is the mode's bank. System mode and invalid modes use User mode's. */
 export const BANKED_MODES = [MODE.USER, ...EXCEPTION_MODES];

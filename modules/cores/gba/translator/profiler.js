@@ -1,5 +1,17 @@
 import {add, and, isAtLeast, isEqual, isLess, isNotEqual, or, shiftLeft, shiftRight, subtract, xor} from '../codegen/expressions.js';
-import {addToField, branchTo, createBlock, createLocals, createLoop, loadField, runFunction, runIf, setLocal, storeField} from '../codegen/statements.js';
+import {
+    addToField,
+    branchTo,
+    createBlock,
+    createLocals,
+    createLoop,
+    loadField,
+    runAll,
+    runFunction,
+    runIf,
+    setLocal,
+    storeField,
+} from '../codegen/statements.js';
 import {REGISTER} from '../cpu/registers.js';
 import {COUNT_SHIFT, HOT_COUNT, RECORD} from './profile.js';
 
@@ -33,15 +45,15 @@ export const describeProfiler = ({registers}, workspace, {pipeline, describeStep
     const queueIfCostly = (address, index, needsEntry) =>
         runIf(and(isAtLeast(loadField(seedCosts, index), MIN_SEED_COST), lacksFlags(index, IS_QUEUED)), [runFunction('queueSeed', address, needsEntry)]);
 
-    /** A jump from the BIOS is an exception return, which can land anywhere and is no reason to split a block. */
+    /** A jump from the BIOS may be an exception return, which can land anywhere and is no reason to split a block. */
     const recordJump = (address, index) => {
         const [target, targetIndex] = createLocals(2);
 
-        return runIf(shiftRight(address, 24), [
+        return runAll([
             setLocal(target, pipeline.nextAddress),
             setLocal(targetIndex, getIndex(target)),
             storeField(jumpTargets, index, or(target, thumbBit)),
-            storeField(records, targetIndex, or(loadField(records, targetIndex), IS_JUMP_TARGET)),
+            runIf(shiftRight(address, 24), [storeField(records, targetIndex, or(loadField(records, targetIndex), IS_JUMP_TARGET))]),
         ]);
     };
 

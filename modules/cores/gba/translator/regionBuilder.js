@@ -1,6 +1,7 @@
 import {BIOS_SIZE, REGION, getRegion, isRomRegion, isWorkRam} from '../bus/memoryMap.js';
 import {isLess} from '../codegen/expressions.js';
 import {branchTo, createBlock, createLoop, getLocal, runAll, runIf, setLocal} from '../codegen/statements.js';
+import {VECTOR} from '../cpu/registers.js';
 import {createBlockTranslator} from './blockTranslator.js';
 import {OUTCOME, describeRegionEnd} from './dispatcher.js';
 import {COUNT_SHIFT, RECORD} from './profile.js';
@@ -99,14 +100,19 @@ export const createRegionBuilder = (views, {memory, workspace, profile, hasEntry
             return block;
         };
 
-        const canInclude = (address, size) => statementCount < FULL_STATEMENT_COUNT && getRegion(address) === getRegion(seed.address) && isWarm(address, size);
-        const canAddBlock = (location) => location.variantIndex > 0 || (canInclude(location.address, location.size) && !hasEntry(location));
+        // An interrupt can come on every line and cross five regions each time, so the one at its vector takes its own copy of the game's handler.
+        const isInterruptPath = seed.address === VECTOR.IRQ;
+        const canInclude = (address, size, isInOtherRegion) =>
+            statementCount < FULL_STATEMENT_COUNT &&
+            (isInterruptPath || (getRegion(address) === getRegion(seed.address) && !isInOtherRegion)) &&
+            isWarm(address, size);
+        const canAddBlock = (location) => location.variantIndex > 0 || canInclude(location.address, location.size, hasEntry(location));
 
         const region = {
             addInstruction: ({address, size, opcode}) => instructions.push({address, size, opcode}),
             canExtendBlock: (address, size) =>
                 statementCount < OVERFULL_STATEMENT_COUNT && isWarm(address, size) && !(profile.getRecord(address) & RECORD.IS_JUMP_TARGET),
-            canReach: (address, size) => canInclude(address, size) && !(profile.getRecord(address) & RECORD.IS_TRANSLATED),
+            canReach: (address, size) => canInclude(address, size, (profile.getRecord(address) & RECORD.IS_TRANSLATED) !== 0),
             jumpTo: (target, busState) => describeRegionEnd(views, OUTCOME.JUMP, {address: target, busState}),
             exitToInterpreter: (instruction) => describeRegionEnd(views, OUTCOME.INTERPRET, instruction),
 

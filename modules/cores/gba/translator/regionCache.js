@@ -37,7 +37,7 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
     const listWatchedWords = (instructions) => {
         const words = new Set();
 
-        for (const {address, size} of isWorkRam(getRegion(instructions[0].address)) ? instructions : []) {
+        for (const {address, size} of instructions.filter((instruction) => isWorkRam(getRegion(instruction.address)))) {
             for (let index = 0; index < 3; index++) {
                 words.add(memory.locate(address + index * size) >> 2);
             }
