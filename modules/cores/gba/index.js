@@ -3,7 +3,7 @@ import {NOT_PLAIN} from './bus/memory.js';
 import {MAX_ROM_SIZE} from './bus/memoryMap.js';
 import {REGISTER} from './cpu/registers.js';
 import {warmUpDevices} from './deviceWarmUp/index.js';
-import {FRAME_CYCLES} from './display.js';
+import {FRAME_CYCLES} from './display/timing.js';
 import {ALL_KEYS} from './keypad.js';
 import {createMachine} from './machine.js';
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from './video/index.js';

@@ -1,6 +1,5 @@
 import {defineFieldPart, defineFields} from '../shared/machineState.js';
 import {add, and, invert, isAtLeast, isEqual, isLess, or, select, shiftRight} from './codegen/expressions.js';
-import {compileFunctions} from './codegen/index.js';
 import {createLocal, loadField, returnValue, runFunction, runIf, setLocal, storeField} from './codegen/statements.js';
 import {CLOCK, EVENT, IMMEDIATELY, NEVER} from './scheduler.js';
 
@@ -49,7 +48,7 @@ export const describeInterruptOutputs = ({interrupts: fields}) => ({
 });
 
 /** An interrupt handler accesses these registers up to eight times, so they are generated code that the CPU calls directly. */
-const describeRegisters = ({interrupts: fields, io, clock}, {stableUntil}) => {
+export const describeInterruptRegisters = ({interrupts: fields, io, clock}, {stableUntil}) => {
     const now = loadField(clock, NOW);
     const getRegister = (offset) => loadField(io, shiftRight(offset, 1));
     const pendingFlags = and(getRegister(IE), getRegister(IF));
@@ -74,12 +73,13 @@ const describeRegisters = ({interrupts: fields, io, clock}, {stableUntil}) => {
         writeInterruptRegister: (offset, value, writtenBits) => {
             const isRequested = createLocal();
             const wasRequested = loadField(fields, IS_REQUESTED);
-            const writeIfAddressed = (register, newValue) => runIf(isEqual(offset, register), [storeField(io, register >> 1, newValue)]);
+            const writeIfAddressed = (register, newValue, otherStatement) =>
+                runIf(isEqual(offset, register), [storeField(io, register >> 1, newValue)], [otherStatement]);
+            const writeEnables = writeIfAddressed(IE, and(value, ALL_INTERRUPTS), returnValue(0));
+            const writeFlags = writeIfAddressed(IF, and(getRegister(IF), invert(and(value, writtenBits))), writeEnables);
 
             return [
-                writeIfAddressed(IE, and(value, ALL_INTERRUPTS)),
-                writeIfAddressed(IF, and(getRegister(IF), invert(and(value, writtenBits)))),
-                writeIfAddressed(IME, and(value, 1)),
+                writeIfAddressed(IME, and(value, 1), writeFlags),
                 setLocal(isRequested, select(pendingFlags, getRegister(IME), 0)),
                 runIf(isLess(isRequested, wasRequested), withdrawRequest),
                 runIf(or(isLess(wasRequested, isRequested), loadField(fields, WAKE_INTERRUPTS)), [runFunction('signalPendingFlags')]),
@@ -88,10 +88,8 @@ const describeRegisters = ({interrupts: fields, io, clock}, {stableUntil}) => {
     };
 };
 
-/** The interrupt controller, and the halt and stop modes that it ends. */
-export const createInterrupts = (views, {scheduler, workspace}) => {
-    const {interrupts: fields, io, clock} = views;
-
+/** The interrupt controller, and the halt and stop modes that it ends. `readRegister` and `writeRegister` are the compiled `describeInterruptRegisters`. */
+export const createInterrupts = ({interrupts: fields, io, clock}, {scheduler, readRegister, writeRegister}) => {
     const assertLineAt = (time) => {
         fields[ASSERT_TIME] = time;
 
@@ -121,15 +119,6 @@ export const createInterrupts = (views, {scheduler, workspace}) => {
         signalPendingFlags(clock[NOW]);
     };
 
-    const hostFunctions = {
-        signalPendingFlags: () => {
-            signalPendingFlags(clock[NOW]);
-
-            return 0;
-        },
-    };
-    const registerFunctions = compileFunctions(workspace, hostFunctions, describeRegisters(views, workspace));
-
     scheduler.setHandler(IRQ_ASSERT, () => {
         fields[LINE_END_TIME] = fields[IS_REQUESTED] ? NEVER : fields[RELEASE_TIME];
     });
@@ -143,9 +132,9 @@ export const createInterrupts = (views, {scheduler, workspace}) => {
             [IME, IME + 2],
         ],
 
-        readRegister: registerFunctions.readInterruptRegister,
-        writeRegister: registerFunctions.writeInterruptRegister,
-        registerFunctions,
+        readRegister,
+        writeRegister,
+        signalPendingFlags,
 
         raise: (flags, time) => {
             fields[NEW_FLAGS] = (time === fields[NEW_FLAGS_TIME] ? fields[NEW_FLAGS] : 0) | (flags & ~io[IF >> 1]);

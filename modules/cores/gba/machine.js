@@ -6,7 +6,8 @@ import {OPEN_BUS_STATE_PARTS} from './bus/openBus.js';
 import {CARTRIDGE_STATE_PARTS, createCartridge} from './cartridge/index.js';
 import {createCpu} from './cpu/index.js';
 import {REGISTER_STATE_PARTS} from './cpu/registers.js';
-import {BOOT_TIME, DISPLAY_STATE_PARTS, FRAME_CYCLES, createDisplay} from './display.js';
+import {DISPLAY_STATE_PARTS, createDisplay} from './display/index.js';
+import {BOOT_TIME, FRAME_CYCLES} from './display/timing.js';
 import {createDma} from './dma/index.js';
 import {DMA_STATE_PARTS, DMA_TRIGGER} from './dma/registers.js';
 import {createIdleLoops} from './idleLoops.js';
@@ -57,7 +58,11 @@ export const createMachine = ({translate}) => {
 
     const scheduler = createScheduler(views);
     const stability = createStability(workspace);
-    const interrupts = createInterrupts(views, {scheduler, workspace});
+    const interrupts = createInterrupts(views, {
+        scheduler,
+        readRegister: (offset) => cpu.program.readInterruptRegister(offset),
+        writeRegister: (offset, value, writtenBits) => cpu.program.writeInterruptRegister(offset, value, writtenBits),
+    });
     const cartridge = createCartridge({views});
     const video = createVideo({views, io: views.io, palette: views.palette, vram: views.vram, oam: views.oam});
     const io = createIo(views, {scheduler, stability, readOpenBus: () => memory.openBus.readWord()});
@@ -70,12 +75,13 @@ export const createMachine = ({translate}) => {
         io,
         handleCodeWrite: (offset, byteCount) => translator.handleCodeWrite(offset, byteCount),
     });
-    const bus = createBus(views, {timingTable, memory, scheduler, interrupts, runDma: () => dma.run()});
-    const cpu = createCpu(views, {bus, workspace, runBiosRoutine: () => bios.runRoutine()});
+    const bus = createBus(views, {timingTable, memory, scheduler, interrupts, drawPendingLines, runDma: () => dma.run()});
+    const profile = createProfile(workspace);
+    const compileCpu = (extension) => createCpu(views, {bus, workspace, extension, runBiosRoutine: () => bios.runRoutine()});
+    const translator = translate ? createTranslator(views, {compileCpu, memory, scheduler, workspace, profile}) : createInterpreterOnly(compileCpu());
+    const {cpu} = translator;
     const bios = createBios(views, {cpu, bus, memory, interrupts, stability});
     const isInterruptDue = () => interrupts.isLineAsserted() && cpu.acceptsInterrupts();
-    const profile = createProfile(workspace);
-    const translator = translate ? createTranslator(views, {cpu, memory, scheduler, workspace, profile, drawPendingLines}) : createInterpreterOnly(cpu);
     const idleLoops = createIdleLoops(views, {
         cpu,
         stability,

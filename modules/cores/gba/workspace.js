@@ -3,6 +3,7 @@ import {createMachineState, defineArrayPart, defineFieldPart} from '../shared/ma
 import {CODE_WINDOW} from './bus/cpuPort.js';
 import {BIOS_SIZE, MAX_ROM_SIZE, REGION_COUNT} from './bus/memoryMap.js';
 import {TIMING_TABLE_LENGTH} from './bus/timing.js';
+import {REGISTER_LOG_CAPACITY} from './display/registerLog.js';
 import {ENTRY_TABLE_LENGTH} from './translator/entryTable.js';
 import {LAST_READ} from './translator/blockCalls.js';
 import {RECORD_COUNT} from './translator/profile.js';
@@ -23,6 +24,12 @@ const defineSections = (stateByteLength) => ({
     // For each region of video memory, the pages written since the renderer last looked, and from when a write must wait for a line to be drawn.
     writtenPages: defineArrayPart(Int32Array, REGION_COUNT),
     nextDrawTime: ONE_WORD,
+
+    // See display/registerLog.js.
+    loggedWriteCount: ONE_WORD,
+    loggedTimes: defineArrayPart(Int32Array, REGISTER_LOG_CAPACITY),
+    loggedOffsets: defineArrayPart(Uint8Array, REGISTER_LOG_CAPACITY),
+    loggedValues: defineArrayPart(Uint16Array, REGISTER_LOG_CAPACITY),
 
     // The address decoder's map of plain memory, and the bus timing for the current WAITCNT.
     regionMasks: WORD_PER_TOP_BYTE,

@@ -17,7 +17,6 @@ import {
     storeField,
     storeMemory,
 } from '../codegen/statements.js';
-import {IE, IME} from '../interrupts.js';
 import {CLOCK, IMMEDIATELY} from '../scheduler.js';
 import {BUS} from './index.js';
 import {BIOS_SIZE, REGION, ROM_PAGE_SIZE} from './memoryMap.js';
@@ -130,36 +129,6 @@ export const describeCpuPort = ({clock, bus: fields}, workspace) => {
             [setLocal(result, callFunction('readOutsideCodeWindow', address, byteCount))],
         );
 
-    /** Halfwords and words go straight to the interrupt controller, unless events may be due first. `describeAccess` gets the register's offset. */
-    const runIfInterruptRegister = (address, byteCount, describeAccess) => {
-        const isInterruptRegister = isEqual(and(address, ~((IE ^ IME) | 3)), (IO << 24) + IE);
-        const offset = and(subtract(address, IO << 24), subtract(0, byteCount));
-
-        return runIf(isInterruptRegister, [runIf(isEqual(or(hasReachedDeadline, isEqual(byteCount, 1)), 0), describeAccess(offset))]);
-    };
-
-    const readDevice = (address, byteCount) => {
-        const readRegister = (offset) => callFunction('readInterruptRegister', offset);
-
-        return [
-            runIfInterruptRegister(address, byteCount, (offset) => [
-                runIf(isEqual(byteCount, 4), [returnValue(or(readRegister(offset), shiftLeft(readRegister(add(offset, 2)), 16)))]),
-                returnValue(readRegister(offset)),
-            ]),
-            returnValue(callFunction('readBus', address, byteCount)),
-        ];
-    };
-
-    const writeDevice = (address, value, byteCount) => [
-        runIfInterruptRegister(address, byteCount, (offset) => [
-            storeField(stableUntil, 0, IMMEDIATELY),
-            runFunction('writeInterruptRegister', offset, value, 0xffff),
-            runIf(isEqual(byteCount, 4), [runFunction('writeInterruptRegister', add(offset, 2), shiftRight(value, 16), 0xffff)]),
-            returnValue(0),
-        ]),
-        runFunction('writeBus', address, value, byteCount),
-    ];
-
     const describeLoad = (byteCount) => (address, isSequential) => {
         const readPlain = (region, offset) => [returnValue(loadMemory(byteCount, 0, add(loadField(regionBases, region), and(offset, -byteCount))))];
 
@@ -197,8 +166,6 @@ export const describeCpuPort = ({clock, bus: fields}, workspace) => {
 
         functions: {
             readOutsideCodeWindow,
-            readDevice,
-            writeDevice,
             loadByte: describeLoad(1),
             loadHalfword: describeLoad(2),
             loadWord: describeLoad(4),

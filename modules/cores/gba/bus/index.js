@@ -9,7 +9,7 @@ const {NOW, DMA_REQUESTS} = CLOCK;
 const {STATE} = BUS;
 
 /** The arbiter between the CPU and DMA. DMA takes the bus between any two of the CPU's accesses, so `runDma` can be called in the middle of an instruction. */
-export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler, interrupts, runDma}) => {
+export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler, interrupts, runDma, drawPendingLines}) => {
     const getTransition = (operation) => timingTable[operation + fields[STATE]];
 
     /** Returns whether a transfer ran. */
@@ -36,14 +36,25 @@ export const createBus = ({clock, bus: fields}, {timingTable, memory, scheduler,
             fields[STATE] = getTransitionState(transition);
         },
 
-        /** What the code generated from cpuPort.js calls after the deadline, and for anything but plain memory. Each returns a number. */
+        /** What the code generated from cpuPort.js and devicePort.js calls. Each returns a number. */
         hostFunctions: {
-            ...interrupts.registerFunctions,
             readBus: memory.read,
             readBusOpcode: memory.readOpcode,
 
             writeBus: (address, value, byteCount) => {
                 memory.write(address, value, byteCount);
+
+                return 0;
+            },
+
+            signalPendingFlags: () => {
+                interrupts.signalPendingFlags(clock[NOW]);
+
+                return 0;
+            },
+
+            drawPendingLines: () => {
+                drawPendingLines();
 
                 return 0;
             },

@@ -23,8 +23,9 @@ const compileInterpreterModule = (registers, imports, bodiesByName) => {
     return compileModule(imports, functions, tableElements);
 };
 
-const compileAsWebAssembly = (registers, {wasmMemory}, hostFunctions, bodiesByName) => {
-    const imports = {...hostFunctions, memory: wasmMemory, handlers: createFunctionTable(HANDLER_SLOT_COUNT)};
+const compileAsWebAssembly = (registers, {wasmMemory}, hostImports, bodiesByName) => {
+    // The module fills the first table that it imports.
+    const imports = {handlers: createFunctionTable(HANDLER_SLOT_COUNT), memory: wasmMemory, ...hostImports};
 
     sharedModule ??= compileInterpreterModule(registers, imports, bodiesByName);
 
@@ -32,7 +33,7 @@ const compileAsWebAssembly = (registers, {wasmMemory}, hostFunctions, bodiesByNa
 };
 
 /** Each handler is compiled when it is first needed. */
-const compileAsJavaScript = (registers, workspace, hostFunctions, bodiesByName) => {
+const compileAsJavaScript = (registers, workspace, hostImports, bodiesByName) => {
     const handlers = Array.from({length: HANDLER_SLOT_COUNT}, (_, slot) => (opcode) => {
         const {handler, slots} = defineHandler(registers, slot);
         const {runHandler} = compileToJavaScript(workspace, program, [{name: 'runHandler', ...handler}]);
@@ -43,12 +44,12 @@ const compileAsJavaScript = (registers, workspace, hostFunctions, bodiesByName) 
 
         return runHandler(opcode);
     });
-    const imports = {...hostFunctions, handlers};
+    const imports = {...hostImports, handlers};
     const program = {...imports, ...compileToJavaScript(workspace, imports, defineNamedFunctions(bodiesByName))};
 
     return program;
 };
 
 /** Compiles the handlers and the functions of `bodiesByName`. Returns those functions together with their imports, by name. */
-export const compileInterpreter = (registers, workspace, hostFunctions, bodiesByName) =>
-    (workspace.wasmMemory ? compileAsWebAssembly : compileAsJavaScript)(registers, workspace, hostFunctions, bodiesByName);
+export const compileInterpreter = (registers, workspace, hostImports, bodiesByName) =>
+    (workspace.wasmMemory ? compileAsWebAssembly : compileAsJavaScript)(registers, workspace, hostImports, bodiesByName);

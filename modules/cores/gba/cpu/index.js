@@ -1,4 +1,5 @@
 import {describeCpuPort} from '../bus/cpuPort.js';
+import {describeDevicePort} from '../bus/devicePort.js';
 import {isEqual, shiftRight} from '../codegen/expressions.js';
 import {callFromTable, createLocal, discard, loadField, runAll, runIf, setLocal} from '../codegen/statements.js';
 import {compileInterpreter} from './compiler.js';
@@ -9,12 +10,14 @@ import {describePipeline} from './pipeline.js';
 import {REGISTER, STATUS} from './registers.js';
 
 const {PC, THUMB, CONTROL, DECODED_OPCODE} = REGISTER;
+const NO_EXTENSION = {imports: {}, describeFunctions: () => ({})};
 
 /**
  * The ARM7TDMI's interpreter. It is generated code, since WebAssembly is fast from its first call, where JavaScript needs many frames to warm up.
  * `runBiosRoutine()` is offered each undefined instruction, and returns whether it was one of the BIOS's.
+ * `extension` is `{imports, describeFunctions({port, pipeline, describeStep})}`, and adds functions to the same module, within which calls are cheapest.
  */
-export const createCpu = (views, {bus, workspace, runBiosRoutine}) => {
+export const createCpu = (views, {bus, workspace, runBiosRoutine, extension = NO_EXTENSION}) => {
     const {registers} = views;
     const port = describeCpuPort(views, workspace);
     const pipeline = describePipeline(views, workspace, port);
@@ -37,11 +40,13 @@ export const createCpu = (views, {bus, workspace, runBiosRoutine}) => {
         ]);
     };
 
-    const hostFunctions = {...bus.hostFunctions, runBiosRoutine: () => (runBiosRoutine() ? 1 : 0)};
-    const program = compileInterpreter(registers, workspace, hostFunctions, {
+    const imports = {...bus.hostFunctions, ...extension.imports, runBiosRoutine: () => (runBiosRoutine() ? 1 : 0)};
+    const program = compileInterpreter(registers, workspace, imports, {
         ...port.functions,
+        ...describeDevicePort(views, workspace),
         ...pipeline.functions,
         ...describeModeFunctions(views, pipeline),
+        ...extension.describeFunctions({port, pipeline, describeStep}),
         step: () => [pipeline.runForCurrentSize((size) => [describeStep(size)])],
     });
 
@@ -52,9 +57,6 @@ export const createCpu = (views, {bus, workspace, runBiosRoutine}) => {
         loadByte: (address) => program.loadByte(address, 0),
         status: {getCurrent: program.getCurrentStatus, getSaved: program.getSavedStatus, setCurrent: program.setCurrentStatus, setControl: program.setControl},
         pipeline: {jump: program.jump, moveTo: program.moveTo, getNextAddress: () => (registers[PC] - (4 >> registers[THUMB])) | 0},
-
-        // The translator builds its own loop from these descriptions, and links it to the program.
         program,
-        descriptions: {port, pipeline, describeStep},
     };
 };

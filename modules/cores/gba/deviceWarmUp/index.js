@@ -1,4 +1,4 @@
-import {FRAME_CYCLES} from '../display.js';
+import {FRAME_CYCLES} from '../display/timing.js';
 import {createDriver} from './driver.js';
 import {changePicture, fillVideoMemory} from './picture.js';
 import {changeSound} from './sound.js';

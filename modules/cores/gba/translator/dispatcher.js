@@ -8,7 +8,6 @@ import {
     callFunction,
     createLocals,
     createLoop,
-    defineNamedFunctions,
     loadField,
     returnValue,
     runAll,
@@ -17,7 +16,7 @@ import {
     setLocal,
     storeField,
 } from '../codegen/statements.js';
-import {compileModule, createFunctionTable, instantiateModule} from '../codegen/wasmModule.js';
+import {createFunctionTable} from '../codegen/wasmModule.js';
 import {REGISTER, STATUS} from '../cpu/registers.js';
 import {describeInterruptOutputs} from '../interrupts.js';
 import {CLOCK, IMMEDIATELY} from '../scheduler.js';
@@ -143,25 +142,22 @@ const describeDispatcher = (views, workspace, cpuDescriptions) => {
     };
 };
 
-/** As with the interpreter, one module serves every core. */
-let sharedModule = null;
-
 /**
  * The loop that chooses between the interpreter and translated code without returning to JavaScript, and the table of the regions' functions.
- * `hostFunctions` is `{queueSeed, reactivateAt, countMismatch, drawPendingLines}`.
+ * `hostFunctions` is `{queueSeed, reactivateAt, countMismatch}`. `compileCpu(extension)` creates the CPU with these functions in its module.
  */
-export const createDispatcher = (views, {cpu, workspace, hostFunctions}) => {
+export const createDispatcher = (views, {compileCpu, workspace, hostFunctions}) => {
     const {registers, clock} = views;
     const regions = createFunctionTable(FUNCTION_TABLE_LENGTH);
-    const imports = {...cpu.program, ...hostFunctions, regions};
-
-    sharedModule ??= compileModule(imports, defineNamedFunctions(describeDispatcher(views, workspace, cpu.descriptions)));
-
-    const functions = instantiateModule(sharedModule, imports);
+    const cpu = compileCpu({
+        imports: {...hostFunctions, regions},
+        describeFunctions: (cpuDescriptions) => describeDispatcher(views, workspace, cpuDescriptions),
+    });
 
     return {
-        execute: functions.execute,
-        regionImports: {...Object.fromEntries(BLOCK_CALL_NAMES.map((name) => [name, functions[`${name}InBlock`]])), memory: workspace.wasmMemory},
+        cpu,
+        execute: cpu.program.execute,
+        regionImports: {...Object.fromEntries(BLOCK_CALL_NAMES.map((name) => [name, cpu.program[`${name}InBlock`]])), memory: workspace.wasmMemory},
 
         /** Engines compile a function at its first call, which is made here rather than in a frame. Past the deadline, a region only sets PC. */
         install: (functionIndex, regionFunction) => {

@@ -16,7 +16,7 @@ const MAX_OVERWRITE_COUNT = 4;
 const EXCLUSION_PERIOD_FRAMES = 1800;
 
 /** Interprets code while counting how often it runs, and translates what is hot to WebAssembly. Both leave exactly the same machine state. */
-export const createTranslator = (views, {cpu, memory, scheduler, workspace, profile, drawPendingLines}) => {
+export const createTranslator = (views, {compileCpu, memory, scheduler, workspace, profile}) => {
     const overwriteCounts = new Map();
     const excludedAddresses = [];
     let frameCount = 0;
@@ -53,12 +53,6 @@ export const createTranslator = (views, {cpu, memory, scheduler, workspace, prof
             return 0;
         },
 
-        drawPendingLines: () => {
-            drawPendingLines();
-
-            return 0;
-        },
-
         reactivateAt: (address) => (cache.reactivateAt(address) ? 1 : 0),
 
         countMismatch: (functionIndex) => {
@@ -72,11 +66,13 @@ export const createTranslator = (views, {cpu, memory, scheduler, workspace, prof
         },
     };
 
-    const dispatcher = createDispatcher(views, {cpu, workspace, hostFunctions});
+    const dispatcher = createDispatcher(views, {compileCpu, workspace, hostFunctions});
     const regionBuilder = createRegionBuilder(views, {memory, workspace, profile, hasEntry: cache.hasEntry});
     const queue = createTranslationQueue({profile, cache, regionBuilder, dispatcher, exclude});
 
     return {
+        cpu: dispatcher.cpu,
+
         /** Stops no later than the first instruction boundary after the deadline, which translated code may have brought forward. */
         execute: () => {
             dispatcher.execute();
@@ -113,6 +109,7 @@ export const createInterpreterOnly = (cpu) => {
     const ignore = () => {};
 
     return {
+        cpu,
         execute: cpu.step,
         iterationsPerProbe: 1,
         getRegionCount: () => 0,

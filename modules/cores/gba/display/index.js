@@ -1,33 +1,35 @@
-import {defineFieldPart, defineFields} from '../shared/machineState.js';
-import {UNREADABLE} from './bus/io.js';
-import {REGION} from './bus/memoryMap.js';
-import {DMA_TRIGGER} from './dma/registers.js';
-import {INTERRUPT} from './interrupts.js';
-import {CLOCK, EVENT, NEVER} from './scheduler.js';
-import {ALL_PAGES} from './video/pages.js';
+import {defineFieldPart, defineFields} from '../../shared/machineState.js';
+import {UNREADABLE} from '../bus/io.js';
+import {REGION} from '../bus/memoryMap.js';
+import {DMA_TRIGGER} from '../dma/registers.js';
+import {INTERRUPT} from '../interrupts.js';
+import {CLOCK, EVENT, NEVER} from '../scheduler.js';
+import {ALL_PAGES} from '../video/pages.js';
+import {createLogReplay} from './registerLog.js';
+import {
+    HORIZONTAL_BLANK_CYCLE,
+    LINE_COUNT,
+    LINE_CYCLES,
+    VISIBLE_LINE_COUNT,
+    countHorizontalBlanks,
+    getLine,
+    getLineEnd,
+    getNextHorizontalBlank,
+    getNextLineStart,
+    getNextVisibleHorizontalBlank,
+} from './timing.js';
 
-const LINE_CYCLES = 1232;
-const LINE_COUNT = 228;
-const VISIBLE_LINE_COUNT = 160;
-const BLANK_LINE_COUNT = LINE_COUNT - VISIBLE_LINE_COUNT;
-
-export const FRAME_CYCLES = LINE_CYCLES * LINE_COUNT;
-
-/** The cycle of a line on which the H-blank flag is set. Interrupts and DMA follow their flags by these delays. */
-const HORIZONTAL_BLANK_CYCLE = 1007;
+/** Interrupts and DMA follow their flags by these delays. */
 const INTERRUPT_DELAY = 1;
 const DMA_DELAY = 1;
 const CAPTURE_DMA_DELAY = 3;
 const FIRST_CAPTURE_LINE = 2;
 const CAPTURE_END_LINE = FIRST_CAPTURE_LINE + VISIBLE_LINE_COUNT;
 
-/** Where the beam is when the BIOS hands over to the cartridge: within line 126. */
-export const BOOT_TIME = (BLANK_LINE_COUNT + 126) * LINE_CYCLES + 826;
-
 export const DISPSTAT = 0x04;
 export const VCOUNT = 0x06;
+export const LAST_DISPLAY_REGISTER = 0x54;
 
-const LAST_REGISTER = 0x54;
 const STATUS = {VERTICAL_BLANK: 0x01, HORIZONTAL_BLANK: 0x02, LINE_MATCH: 0x04};
 const STATUS_WRITABLE_BITS = 0xff38;
 
@@ -53,26 +55,13 @@ const {LINE_START, HORIZONTAL_BLANK} = EVENT;
 
 export const DISPLAY_STATE_PARTS = {display: defineFieldPart(FIELD)};
 
-const countLines = (time) => (time / LINE_CYCLES) | 0;
-const getLine = (time) => (countLines(time) + VISIBLE_LINE_COUNT) % LINE_COUNT;
-const countHorizontalBlanks = (time) => countLines(time + LINE_CYCLES - HORIZONTAL_BLANK_CYCLE);
-
-/** The first time after `time` at which `line` starts. */
-const getNextLineStart = (time, line) => (countLines(time) + 1 + ((line - getLine(time) - 1 + LINE_COUNT) % LINE_COUNT)) * LINE_CYCLES;
-
-const getNextHorizontalBlank = (time) => countHorizontalBlanks(time) * LINE_CYCLES + HORIZONTAL_BLANK_CYCLE;
-
-const getNextVisibleHorizontalBlank = (time) => {
-    const blankTime = getNextHorizontalBlank(time);
-
-    return getLine(blankTime) < VISIBLE_LINE_COUNT ? blankTime : getNextLineStart(blankTime, 0) + HORIZONTAL_BLANK_CYCLE;
-};
-
 /** BG2X, BG2Y, BG3X and BG3Y. */
 const isReferencePoint = (offset) => (offset & ~0x17) === 0x28;
 
 /** The display's timing and registers. The beam's position is computed from the clock, so a line has an event only if something happens on it. */
-export const createDisplay = ({display: fields, io, clock}, {scheduler, interrupts, stability, dma, video, workspace: {writtenPages, nextDrawTime}}) => {
+export const createDisplay = (views, {scheduler, interrupts, stability, dma, video, workspace}) => {
+    const {display: fields, io, clock} = views;
+    const {writtenPages, nextDrawTime} = workspace;
     let isDrawing = false;
 
     const getMatchLine = () => io[DISPSTAT >> 1] >> 8;
@@ -87,10 +76,29 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
         }
     };
 
-    /** Lines are drawn late: just before something that they depend on changes. */
-    const runPendingLines = () => {
-        const lineCount = countHorizontalBlanks(clock[NOW]);
+    const runLinesUntil = (time) => {
+        const lineCount = countHorizontalBlanks(time);
 
+        while (fields[LINES_RUN] < lineCount) {
+            video.runLine((fields[LINES_RUN]++ + VISIBLE_LINE_COUNT) % LINE_COUNT, isDrawing);
+        }
+    };
+
+    const writePictureRegister = (offset, value) => {
+        io[offset >> 1] = value;
+
+        if (isReferencePoint(offset)) {
+            video.handleReferencePointWrite(offset);
+        }
+    };
+
+    const replayLoggedWrites = createLogReplay(views, workspace, (time, offset, value) => {
+        runLinesUntil(time);
+        writePictureRegister(offset, value);
+    });
+
+    /** Lines are drawn late: just before something that they depend on changes, unless the change is logged. */
+    const runPendingLines = () => {
         if (isDrawing) {
             reportWrites(REGION.PALETTE, video.handlePaletteWrite);
             reportWrites(REGION.VRAM, video.handleVramWrite);
@@ -98,9 +106,8 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
             nextDrawTime[0] = getNextHorizontalBlank(clock[NOW]);
         }
 
-        while (fields[LINES_RUN] < lineCount) {
-            video.runLine((fields[LINES_RUN]++ + VISIBLE_LINE_COUNT) % LINE_COUNT, isDrawing);
-        }
+        replayLoggedWrites();
+        runLinesUntil(clock[NOW]);
     };
 
     const scheduleLineStart = (time) => {
@@ -185,20 +192,26 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
         scheduleHorizontalBlank(time);
     });
 
+    /** The log is empty between runs, unless one ended in an exception. */
+    const handleStateLoaded = () => {
+        writtenPages.fill(ALL_PAGES);
+        workspace.loggedWriteCount[0] = 0;
+    };
+
     return {
-        registerRanges: [[0, LAST_REGISTER]],
+        registerRanges: [[0, LAST_DISPLAY_REGISTER]],
         scheduleEvents,
         runPendingLines,
-        handleStateLoaded: () => writtenPages.fill(ALL_PAGES),
+        handleStateLoaded,
 
         reset: () => {
-            writtenPages.fill(ALL_PAGES);
+            handleStateLoaded();
             scheduleEvents();
         },
 
         readRegister: (offset) => {
             if (offset === DISPSTAT || offset === VCOUNT) {
-                stability.limitTo((countLines(clock[NOW]) + 1) * LINE_CYCLES);
+                stability.limitTo(getLineEnd(clock[NOW]));
 
                 return offset === VCOUNT ? getLine(clock[NOW]) : readStatus(clock[NOW]);
             }
@@ -211,11 +224,7 @@ export const createDisplay = ({display: fields, io, clock}, {scheduler, interrup
                 writeStatus(value);
             } else if (offset !== VCOUNT) {
                 runPendingLines();
-                io[offset >> 1] = value;
-
-                if (isReferencePoint(offset)) {
-                    video.handleReferencePointWrite(offset);
-                }
+                writePictureRegister(offset, value);
             }
         },
 
