@@ -3,6 +3,7 @@ import {bytesToHex, concatBytes} from '@noble/hashes/utils.js';
 import base64Codec from 'base64-js';
 import CRC32 from 'crc-32';
 import {Deflate, inflateSync, strFromU8, strToU8} from 'fflate';
+import {compressInSteps} from '../lib/compression/compressInSteps.js';
 import {runAllSteps} from '../lib/steps/runSteps.js';
 
 // The container of battery saves, states and AI progress. docs/formats.md describes it.
@@ -12,7 +13,7 @@ export const DAMAGED_SAVE = 'DAMAGED_SAVE';
 const MAGIC = 0x56535743; // "CWSV"
 const OFFSET = {MAGIC: 0, VERSION: 4, CHECKSUM: 8, MANIFEST_LENGTH: 12, CONTENT_LENGTH: 16, BODY: 20};
 const MAX_CONTENT_LENGTH = 16 * 1024 * 1024;
-const STEP_BYTE_LENGTH = 8 * 1024;
+const STEP_BYTE_LENGTH = 16 * 1024;
 const CONTENT_ID_BYTE_LENGTH = 8;
 
 export const createDamagedSaveError = (message) => Object.assign(new Error(message), {code: DAMAGED_SAVE});
@@ -36,22 +37,10 @@ export function* encodeSaveFileInSteps(metadata, parts) {
     const manifest = strToU8(JSON.stringify({metadata, parts: Object.entries(parts).map(([name, bytes]) => [name, bytes.length])}));
     const chunks = [new Uint8Array(OFFSET.BODY)];
     const compressor = new Deflate({level: 3, mem: 3}, (chunk) => chunks.push(chunk));
-    let contentLength = manifest.length;
+    const contents = [manifest, ...Object.values(parts)];
+    const contentLength = contents.reduce((total, bytes) => total + bytes.length, 0);
 
-    compressor.push(manifest);
-    yield;
-
-    for (const bytes of Object.values(parts)) {
-        contentLength += bytes.length;
-
-        for (let offset = 0; offset < bytes.length; offset += STEP_BYTE_LENGTH) {
-            compressor.push(bytes.subarray(offset, offset + STEP_BYTE_LENGTH));
-            yield;
-        }
-    }
-
-    compressor.push(new Uint8Array(0), true);
-    yield;
+    yield* compressInSteps(compressor, contents, STEP_BYTE_LENGTH);
 
     const file = concatBytes(...chunks);
     const header = new DataView(file.buffer);
