@@ -28,10 +28,11 @@ const isWholeRow = (startX, startY, stepX, stepY, height) => stepX === AFFINE_ON
 
 /** Returns the painter of rotated and scaled backgrounds: the tile maps of modes 1 and 2, and the bitmaps of modes 3-5. Coordinates have 8 fraction bits. */
 export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords, vramWords}, latches, {pixels, pairs}, {colors}, {paintRow256Colors}) => {
+    // Each loop variable starts with `| 0`. One that starts as a bare parameter is boxed on every iteration, which halves the speed in Chromium.
     const paintRotatedTiles = (start, end, mapAddress, columnMask, tileAddress, startX, startY, stepX, stepY, pixelMask) => {
         const columnCount = columnMask + 1;
 
-        for (let position = start, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+        for (let position = start | 0, x = startX | 0, y = startY | 0; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
             const tile = vramBytes[(mapAddress + Math.imul((y >> TILE_SHIFT) & columnMask, columnCount) + ((x >> TILE_SHIFT) & columnMask)) | 0];
             const colorIndex = vramBytes[tileAddress | (tile << 6) | ((y >> 5) & 0x38) | ((x >> 8) & 7)];
 
@@ -42,7 +43,7 @@ export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords, vra
     };
 
     const paintScaledTiles = (start, end, mapRowAddress, columnMask, tileRowAddress, startX, stepX, pixelMask) => {
-        for (let position = start, x = startX; position < end; position++, x = (x + stepX) | 0) {
+        for (let position = start | 0, x = startX | 0; position < end; position++, x = (x + stepX) | 0) {
             const colorIndex = vramBytes[tileRowAddress | (vramBytes[mapRowAddress | ((x >> TILE_SHIFT) & columnMask)] << 6) | ((x >> 8) & 7)];
 
             if (colorIndex !== 0) {
@@ -76,14 +77,14 @@ export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords, vra
         const end = target + width;
 
         if (isWholeRow(startX, startY, stepX, stepY, height)) {
-            for (let position = target, rowIndex = (frameAddress + (startY >> 8) * width) >> 2; position < end; position += 8, rowIndex += 2) {
+            for (let position = target | 0, rowIndex = (frameAddress + (startY >> 8) * width) >> 2; position < end; position += 8, rowIndex += 2) {
                 paintRow256Colors(position, rowIndex, false, 0, pixelMask);
             }
 
             return;
         }
 
-        for (let position = target, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+        for (let position = target | 0, x = startX | 0, y = startY | 0; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
             if (x >>> 8 < width && y >>> 8 < height) {
                 const colorIndex = vramBytes[frameAddress + Math.imul(y >> 8, width) + (x >> 8)];
 
@@ -109,7 +110,7 @@ export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords, vra
             return;
         }
 
-        for (let position = target, x = startX, y = startY; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+        for (let position = target | 0, x = startX | 0, y = startY | 0; position < end; position++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
             if (x >>> 8 < width && y >>> 8 < height) {
                 pixels[position] = (vramHalfwords[frameIndex + Math.imul(y >> 8, width) + (x >> 8)] | OPAQUE) & pixelMask;
             }

@@ -1,5 +1,5 @@
 import {BUFFER} from './lineBuffers.js';
-import {REGISTER, SCREEN_WIDTH} from './registers.js';
+import {REGISTER, SCREEN_WIDTH, WINDOW_EFFECT_BIT} from './registers.js';
 
 const ALPHA = 1;
 const FORCED_ALPHA = 2;
@@ -11,7 +11,6 @@ export const EFFECT = Object.freeze({NONE: 0, ALPHA, FORCED_ALPHA, BRIGHTNESS});
 const BLEND_MODE = Object.freeze({NONE: 0, ALPHA: 1, BRIGHTEN: 2, DARKEN: 3});
 const TARGET_MASK = 0x3f;
 const FULL_WEIGHT = 16;
-const WINDOW_EFFECT_BIT = 5;
 const PAIR_COLOR_MASK = 0x7fff7fff;
 
 // The six channels of a pixel pair are computed in two groups of three, with 5 spare bits above each channel.
@@ -138,5 +137,28 @@ export const createColorEffects = (io, {pairs}, {controlPairs}) => {
         }
     };
 
-    return {startBlending, finishBlending, applyBrightness, mergeLayer};
+    /** Does what `startBlending`, `mergeLayer` and `finishBlending` do, in one pass, for a layer whose blending is the line's only effect and has no window. */
+    const blendOnlyLayer = () => {
+        const topWeight = getWeight(io[REGISTER.BLDALPHA]);
+        const bottomWeight = getWeight(io[REGISTER.BLDALPHA] >> 8);
+
+        for (let index = 0; index < pairCount; index++) {
+            const top = pairs[scratch + index];
+            const below = pairs[output + index];
+            let result = below;
+
+            if (top !== 0) {
+                pairs[scratch + index] = 0;
+                result = blendPair(top, below, topWeight, bottomWeight);
+
+                if (((top & below) | PAIR_COLOR_MASK) !== -1) {
+                    result = selectPixels(expandToMask(top >> 15), selectPixels(expandToMask(below >> 15), result, top), below);
+                }
+            }
+
+            pairs[output + index] = result & PAIR_COLOR_MASK;
+        }
+    };
+
+    return {blendOnlyLayer, startBlending, finishBlending, applyBrightness, mergeLayer};
 };

@@ -1,7 +1,7 @@
 import {getEnabledBackgrounds} from './backgrounds.js';
 import {EFFECT, createColorEffects, getAlphaTargets, getBrightnessTargets, getSecondTargets} from './colorEffects.js';
 import {BUFFER, PIXEL_MASK} from './lineBuffers.js';
-import {BGCNT, DISPCNT, LAYER, REGISTER, SCREEN_WIDTH} from './registers.js';
+import {BGCNT, DISPCNT, LAYER, REGISTER, SCREEN_WIDTH, WINDOW_EFFECT_BIT} from './registers.js';
 import {createWindows} from './windows.js';
 
 // A slot is a position in the stacking order, with slot 0 in front. Each priority has six: opaque sprites,
@@ -14,6 +14,8 @@ const ALL_PLANES = 0b11111111;
 const SEMI_TRANSPARENT_PLANES = 0b10101010;
 
 const getRearSlot = (slots) => 31 - Math.clz32(slots);
+
+const getSlotBackground = (slot) => (slot % SLOTS_PER_PRIORITY) - FIRST_BACKGROUND_SLOT;
 
 /** All slots in front of the rearmost of `slots`. */
 const getSlotsInFront = (slots) => (slots === 0 ? 0 : (1 << getRearSlot(slots)) - 1);
@@ -67,7 +69,7 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
         const priority = (slot / SLOTS_PER_PRIORITY) | 0;
         const slotInPriority = slot - priority * SLOTS_PER_PRIORITY;
         const isSpritePlane = slotInPriority < FIRST_BACKGROUND_SLOT;
-        const layer = isSpritePlane ? LAYER.SPRITES : slotInPriority - FIRST_BACKGROUND_SLOT;
+        const layer = isSpritePlane ? LAYER.SPRITES : getSlotBackground(slot);
         const plane = priority * 2 + slotInPriority;
         const pixelMask = flaggedLayers & (1 << layer) ? PIXEL_MASK.FLAGGED : PIXEL_MASK.COLOR_ONLY;
         const isClipped = (windows.getEnabledEverywhere() & (1 << layer)) === 0;
@@ -89,13 +91,17 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
         }
     };
 
-    /** Starts the line with the backdrop and `slots`, all without effects. */
     const paintPlainSlots = (slots, line, flaggedLayers) => {
-        paintBackdrop(flaggedLayers & (1 << LAYER.BACKDROP) ? PIXEL_MASK.FLAGGED : PIXEL_MASK.COLOR_ONLY);
-
         for (let remaining = slots; remaining !== 0; remaining ^= 1 << getRearSlot(remaining)) {
             paintSlot(getRearSlot(remaining), line, EFFECT.NONE, flaggedLayers, false);
         }
+    };
+
+    /** True if `blendedSlots` is one background, which no window clips or keeps from blending. */
+    const isOneWholeBackground = (blendedSlots) => {
+        const requiredBits = (1 << getSlotBackground(getRearSlot(blendedSlots))) | (1 << WINDOW_EFFECT_BIT);
+
+        return (blendedSlots & (SPRITE_SLOTS | (blendedSlots - 1))) === 0 && (windows.getEnabledEverywhere() & requiredBits) === requiredBits;
     };
 
     const paintSlotsWithEffects = (slots, line, alphaTargets, secondTargets, brightnessTargets) => {
@@ -112,7 +118,17 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
         const differingSlots = blendedSlots | (hasBackdropBrightness ? slots & ~brightnessSlots : brightnessSlots);
         const frontSlots = slots & (differingSlots | getSlotsInFront(differingSlots));
 
+        paintBackdrop(flaggedLayers & backdropBit ? PIXEL_MASK.FLAGGED : PIXEL_MASK.COLOR_ONLY);
         paintPlainSlots(slots & ~frontSlots, line, flaggedLayers);
+
+        // Water, fog and text boxes make this the usual case.
+        if (blendedSlots !== 0 && brightnessTargets === 0 && isOneWholeBackground(blendedSlots)) {
+            backgrounds.paintBackground(getSlotBackground(getRearSlot(blendedSlots)), line, BUFFER.SCRATCH, PIXEL_MASK.FLAGGED);
+            colorEffects.blendOnlyLayer();
+            paintPlainSlots(frontSlots & ~blendedSlots, line, 0);
+
+            return;
+        }
 
         if (blendedSlots !== 0) {
             colorEffects.startBlending();
@@ -153,6 +169,7 @@ export const createCompositor = (io, latches, lineBuffers, {colors}, backgrounds
         if (canBlend || brightnessTargets !== 0) {
             paintSlotsWithEffects(slots, line, alphaTargets, secondTargets, brightnessTargets);
         } else {
+            paintBackdrop(PIXEL_MASK.COLOR_ONLY);
             paintPlainSlots(slots, line, 0);
         }
     };

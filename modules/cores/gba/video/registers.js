@@ -56,6 +56,9 @@ export const MODE = Object.freeze({TEXT: 0, MIXED: 1, AFFINE: 2, BITMAP: 3, INDE
 /** Bit indexes in BLDCNT's target sets and in a window's control byte. BG0-BG3 are 0-3. */
 export const LAYER = Object.freeze({BG2: 2, SPRITES: 4, BACKDROP: 5});
 
+/** The bit of a window's control byte that enables color effects. */
+export const WINDOW_EFFECT_BIT = 5;
+
 /** Bit positions of the four sizes in MOSAIC. */
 export const MOSAIC_FIELD = Object.freeze({BACKGROUND_WIDTH: 0, BACKGROUND_HEIGHT: 4, SPRITE_WIDTH: 8, SPRITE_HEIGHT: 12});
 

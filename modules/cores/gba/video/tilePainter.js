@@ -4,6 +4,8 @@ const reverseNibbles = (word) => reverseBytes(((word & 0x0f0f0f0f) << 4) | ((wor
 
 const hasZeroNibble = (word) => ((word - 0x11111111) & ~word & 0x88888888) !== 0;
 
+const hasZeroByte = (word) => ((word - 0x01010101) & ~word & 0x80808080) !== 0;
+
 /**
  * Paints the 8-pixel tile row at word `rowIndex` of VRAM to `position` in the line buffers, leaving the pixels under color 0 as they are.
  * Rows are passed by index because Chromium allocates an argument that does not fit in 31 bits.
@@ -38,15 +40,24 @@ export const createTilePainter = ({vramWords}, {pixels, unalignedPairs}, {colors
         }
     };
 
+    const getColorPair = (firstColor, halfword) => colors[firstColor | (halfword & 0xff)] | (colors[firstColor | (halfword >> 8)] << 16);
+
     const paintRow256Colors = (position, rowIndex, isFlipped, firstColor, pixelMask) => {
+        const pairMask = pixelMask | (pixelMask << 16);
+
         for (let half = 0; half < 2; half++) {
             const word = isFlipped ? reverseBytes(vramWords[rowIndex + 1 - half]) : vramWords[rowIndex + half];
             const start = position + half * 4;
 
-            paintPixel(start, firstColor, word & 0xff, pixelMask);
-            paintPixel(start + 1, firstColor, (word >> 8) & 0xff, pixelMask);
-            paintPixel(start + 2, firstColor, (word >> 16) & 0xff, pixelMask);
-            paintPixel(start + 3, firstColor, word >>> 24, pixelMask);
+            if (hasZeroByte(word)) {
+                paintPixel(start, firstColor, word & 0xff, pixelMask);
+                paintPixel(start + 1, firstColor, (word >> 8) & 0xff, pixelMask);
+                paintPixel(start + 2, firstColor, (word >> 16) & 0xff, pixelMask);
+                paintPixel(start + 3, firstColor, word >>> 24, pixelMask);
+            } else {
+                unalignedPairs.setInt32(start << 1, getColorPair(firstColor, word & 0xffff) & pairMask, true);
+                unalignedPairs.setInt32((start << 1) + 4, getColorPair(firstColor, word >>> 16) & pairMask, true);
+            }
         }
     };
 

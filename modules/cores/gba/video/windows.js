@@ -16,8 +16,10 @@ export const createWindows = (io, latches, {pixels}, spriteLayer) => {
         enabledAnywhere |= control;
     };
 
+    const isWholeLine = (control) => enabledEverywhere === control && enabledAnywhere === control;
+
     const fillLine = (control) => {
-        if (enabledEverywhere !== control || enabledAnywhere !== control) {
+        if (!isWholeLine(control)) {
             controls.fill(control);
             enabledEverywhere = control;
             enabledAnywhere = control;
@@ -50,6 +52,10 @@ export const createWindows = (io, latches, {pixels}, spriteLayer) => {
         const control = (io[REGISTER.WINOUT] >> 8) & CONTROL_MASK;
         const scratch = BUFFER.SCRATCH;
         const right = spriteLayer.getPlaneRight(WINDOW_PLANE);
+
+        if (isWholeLine(control)) {
+            return;
+        }
 
         spriteLayer.paintPlane(WINDOW_PLANE, line, scratch, PIXEL_MASK.FLAGGED);
         includeControl(control);

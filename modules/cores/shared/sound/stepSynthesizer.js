@@ -23,7 +23,7 @@ const flushToZero = (value) => (Math.abs(value) < SILENCE_THRESHOLD ? 0 : value)
  * and the integrator that sums them decays, which is the DC-blocking filter. Nothing here is machine state.
  */
 export const createStepSynthesizer = () => {
-    const [leftDeltas, rightDeltas, centerDeltas] = [0, 1, 2].map(() => new Float32Array(MAX_SAMPLE_COUNT + TAP_COUNT));
+    const [leftDeltas, rightDeltas, centerDeltas] = [0, 1, 2].map(() => new Float64Array(MAX_SAMPLE_COUNT + TAP_COUNT));
     const integrators = new Float64Array(2);
     const samples = new Int16Array(MAX_SAMPLE_COUNT * 2);
     const sampleViewsByCount = new Map();
