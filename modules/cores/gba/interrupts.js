@@ -47,11 +47,19 @@ export const describeInterruptOutputs = ({interrupts: fields}) => ({
     isLineAssertedAt: (time) => isLess(time, loadField(fields, LINE_END_TIME)),
 });
 
+const describePendingFlags = (io) => and(loadField(io, IE >> 1), loadField(io, IF >> 1));
+
+/** What `halt` does, for generated code. */
+export const describeHalt = ({interrupts: fields, io}) => [
+    storeField(fields, WAKE_INTERRUPTS, ALL_INTERRUPTS),
+    runIf(describePendingFlags(io), [runFunction('signalPendingFlags')]),
+];
+
 /** An interrupt handler accesses these registers up to eight times, so they are generated code that the CPU calls directly. */
 export const describeInterruptRegisters = ({interrupts: fields, io, clock}, {stableUntil}) => {
     const now = loadField(clock, NOW);
     const getRegister = (offset) => loadField(io, shiftRight(offset, 1));
-    const pendingFlags = and(getRegister(IE), getRegister(IF));
+    const pendingFlags = describePendingFlags(io);
     const releaseTime = add(now, SYNCHRONIZER_DELAY);
     const lineEndTime = loadField(fields, LINE_END_TIME);
 

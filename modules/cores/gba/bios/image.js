@@ -1,4 +1,4 @@
-// Our own BIOS. Only the interrupt dispatcher and a few returns are ARM code. The rest is JavaScript routines (see index.js),
+// Our own BIOS. Only the interrupt dispatcher and a few returns are ARM code. The rest is routines in index.js and interruptWait.js,
 // each of which runs when the CPU reaches the undefined instruction at its address.
 import {BIOS_SIZE} from '../bus/memoryMap.js';
 import {VECTOR} from '../cpu/registers.js';

@@ -22,13 +22,12 @@ const CALL = {
 };
 
 /** Cycle counts that make the public timing tests agree with the hardware. ENTER and LEAVE run with interrupts masked. */
-const CYCLES = {ENTER: 19, LEAVE: 14, FINISH: 4, BEFORE_HALT: 13, BEFORE_WAIT: 40, CHECK: 26};
+const CYCLES = {ENTER: 19, LEAVE: 14, FINISH: 4, BEFORE_HALT: 13, BEFORE_WAIT: 40};
 
 /** What the routines of any call take: ENTER, LEAVE, the read of the call's number and the two fetches that refill the pipeline at the vector. */
 const CALL_OVERHEAD_CYCLES = CYCLES.ENTER + CYCLES.LEAVE + 3;
 
-const IME_ADDRESS = 0x04000208;
-const SYSTEM_AREA = {START: 0x03007e00, SIZE: 0x200, INTERRUPT_FLAGS: 0x03007ff8, RESTARTS_IN_RAM: 0x03007ffa};
+const SYSTEM_AREA = {START: 0x03007e00, SIZE: 0x200, RESTARTS_IN_RAM: 0x03007ffa};
 const STACKS = [
     {mode: MODE.SUPERVISOR, top: 0x03007fe0},
     {mode: MODE.IRQ, top: 0x03007fa0},
@@ -95,23 +94,10 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
         restart(ROM_START);
     };
 
-    /** Clears the awaited flags among those that the game's interrupt handler has reported, and returns whether any was set. */
-    const takeInterruptFlags = () => {
-        const flags = memory.read(SYSTEM_AREA.INTERRUPT_FLAGS, 2);
-
-        memory.write(SYSTEM_AREA.INTERRUPT_FLAGS, flags & ~registers[R1], 2);
-
-        if (!interrupts.isMasterEnabled()) {
-            memory.write(IME_ADDRESS, 1, 2);
-        }
-
-        return (flags & registers[R1]) !== 0;
-    };
-
     const startInterruptWait = () => {
         const acceptsOldFlags = registers[R0] === 0;
 
-        continueAfter(CYCLES.BEFORE_WAIT, takeInterruptFlags() && acceptsOldFlags ? ROUTINE.LEAVE_CALL : ROUTINE.WAIT_FOR_INTERRUPT);
+        continueAfter(CYCLES.BEFORE_WAIT, cpu.program.takeInterruptFlags() !== 0 && acceptsOldFlags ? ROUTINE.LEAVE_CALL : ROUTINE.WAIT_FOR_INTERRUPT);
     };
 
     const dispatchCall = (number) => {
@@ -185,19 +171,6 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
         pipeline.moveTo(routine);
     };
 
-    /** Interrupts are off during the check, so none can be missed between it and the next halt. */
-    const checkInterruptFlags = () => {
-        const isFinished = takeInterruptFlags();
-
-        spendRoutineCycles(CYCLES.CHECK);
-
-        if (isFinished) {
-            pipeline.moveTo(ROUTINE.LEAVE_CALL);
-        } else {
-            sleepBefore(interrupts.halt, ROUTINE.CHECK_INTERRUPT_FLAGS);
-        }
-    };
-
     const routines = new Map([
         [ROUTINE.RESET, resetMachine],
         [ROUTINE.ENTER_CALL, enterCall],
@@ -207,7 +180,6 @@ export const createBios = (views, {cpu, bus, memory, interrupts, stability}) => 
         [ROUTINE.HALT, () => sleepBefore(interrupts.halt, ROUTINE.FINISH_CALL)],
         [ROUTINE.STOP, () => sleepBefore(interrupts.stop, ROUTINE.FINISH_CALL)],
         [ROUTINE.WAIT_FOR_INTERRUPT, () => sleepBefore(interrupts.halt, ROUTINE.CHECK_INTERRUPT_FLAGS)],
-        [ROUTINE.CHECK_INTERRUPT_FLAGS, checkInterruptFlags],
     ]);
 
     return {

@@ -33,6 +33,9 @@ export const CODE_WINDOW = defineFields(['START', 'LENGTH', 'DISTANCE']);
 export const LOAD_FUNCTIONS = {1: 'loadByte', 2: 'loadHalfword', 4: 'loadWord'};
 export const STORE_FUNCTIONS = {1: 'storeByte', 2: 'storeHalfword', 4: 'storeWord'};
 
+/** Not a timing variant: it records a load from a misaligned address. The region with this number is never translated. */
+export const MISALIGNED_VARIANT = 15;
+
 const describeRegion = (address) => select(shiftRight(address, 28), UNMAPPED, shiftRight(address, 24));
 const describePageOffset = (address, byteCount) => and(address, ROM_PAGE_SIZE - byteCount);
 
@@ -135,6 +138,7 @@ export const describeCpuPort = ({clock, bus: fields}, workspace) => {
         return [
             waitForBus,
             spendAccess(address, byteCount, isSequential),
+            runIf(byteCount === 1 ? 0 : and(address, byteCount - 1), [recordVariant(MISALIGNED_VARIANT)]),
             runIfPlain(address, readPlain, [returnValue(callFunction('readDevice', address, byteCount))]),
         ];
     };

@@ -12,6 +12,7 @@ export const OAM_SIZE = 0x400;
 export const MAX_ROM_SIZE = 0x2000000;
 
 export const EWRAM_START = REGION.EWRAM << 24;
+export const IO_START = REGION.IO << 24;
 export const ROM_START = REGION.ROM << 24;
 
 /** The cartridge counts only the low 16 bits of a halfword address by itself, so a burst cannot cross a page. */

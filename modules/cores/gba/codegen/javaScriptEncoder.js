@@ -7,6 +7,7 @@ const OPERATOR_TEMPLATES = {
     add: (left, right) => `(${left} + ${right} | 0)`,
     subtract: (left, right) => `(${left} - ${right} | 0)`,
     multiply: (left, right) => `Math.imul(${left}, ${right})`,
+    divideUnsigned: (left, right) => `((${left} >>> 0) / (${right} >>> 0) | 0)`,
     and: (left, right) => `(${left} & ${right})`,
     or: (left, right) => `(${left} | ${right})`,
     xor: (left, right) => `(${left} ^ ${right})`,

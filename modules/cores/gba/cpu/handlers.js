@@ -102,6 +102,7 @@ const describeHandlerBody = (registers, instructionSize, describe) => {
         setRegister,
         requireCondition: (conditionCode) => emit(runIf(isEqual(describeCondition(cpu, conditionCode), 0), [returnValue(0)])),
         load,
+        isLoadAligned: () => false,
         store,
         storeLocked: (address, value, byteCount) => emit(runFunction('storeLocked', address, value, byteCount)),
         loadRegisters: (firstAddress, list) =>

@@ -1,3 +1,4 @@
+import {describeInterruptWait} from '../bios/interruptWait.js';
 import {describeCpuPort} from '../bus/cpuPort.js';
 import {describeDevicePort} from '../bus/devicePort.js';
 import {isEqual, shiftRight} from '../codegen/expressions.js';
@@ -40,12 +41,13 @@ export const createCpu = (views, {bus, workspace, runBiosRoutine, extension = NO
         ]);
     };
 
-    const imports = {...bus.hostFunctions, ...extension.imports, runBiosRoutine: () => (runBiosRoutine() ? 1 : 0)};
+    const imports = {...bus.hostFunctions, ...extension.imports, runHostRoutine: () => (runBiosRoutine() ? 1 : 0)};
     const program = compileInterpreter(registers, workspace, imports, {
         ...port.functions,
         ...describeDevicePort(views, workspace),
         ...pipeline.functions,
         ...describeModeFunctions(views, pipeline),
+        ...describeInterruptWait(views, workspace),
         ...extension.describeFunctions({port, pipeline, describeStep}),
         step: () => [pipeline.runForCurrentSize((size) => [describeStep(size)])],
     });

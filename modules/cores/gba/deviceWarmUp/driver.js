@@ -1,8 +1,6 @@
 import {xoroshiro128plus} from 'pure-rand/generator/xoroshiro128plus';
-import {REGION, ROM_START} from '../bus/memoryMap.js';
+import {IO_START, REGION, ROM_START} from '../bus/memoryMap.js';
 import {CHANNEL_REGISTER, CONTROL, getRegisterIndex} from '../dma/registers.js';
-
-export const IO_START = REGION.IO << 24;
 
 /** The length of the random data that follows each address from `drawDataAddress`. */
 export const DATA_SIZE = 0x1000;

@@ -1,9 +1,9 @@
-import {EWRAM_START, OAM_SIZE, PALETTE_SIZE, REGION, VRAM_SIZE} from '../bus/memoryMap.js';
+import {EWRAM_START, IO_START, OAM_SIZE, PALETTE_SIZE, REGION, VRAM_SIZE} from '../bus/memoryMap.js';
 import {DISPSTAT, VCOUNT} from '../display/index.js';
 import {ADDRESS_MODE, CONTROL, CONTROL_SHIFT, DMA_TRIGGER} from '../dma/registers.js';
 import {AFFINE_ONE, AFFINE_REGISTER_STRIDE, DISPCNT, MODE, REGISTER, SCREEN_WIDTH, SPRITE_VRAM_ADDRESS} from '../video/registers.js';
 import {ATTRIBUTE_0} from '../video/spriteTable.js';
-import {DATA_SIZE, IO_START} from './driver.js';
+import {DATA_SIZE} from './driver.js';
 
 const PALETTE_START = REGION.PALETTE << 24;
 const VRAM_START = REGION.VRAM << 24;

@@ -1,6 +1,8 @@
 import {defineFieldPart, defineFields} from '../../shared/machineState.js';
 import {UNREADABLE} from '../bus/io.js';
 import {REGION} from '../bus/memoryMap.js';
+import {add, divideUnsigned, isLess, multiply, subtract} from '../codegen/expressions.js';
+import {createLocals, loadField, returnValue, runIf, setLocal, storeField} from '../codegen/statements.js';
 import {DMA_TRIGGER} from '../dma/registers.js';
 import {INTERRUPT} from '../interrupts.js';
 import {CLOCK, EVENT, NEVER} from '../scheduler.js';
@@ -57,6 +59,19 @@ export const DISPLAY_STATE_PARTS = {display: defineFieldPart(FIELD)};
 
 /** BG2X, BG2Y, BG3X and BG3Y. */
 const isReferencePoint = (offset) => (offset & ~0x17) === 0x28;
+
+/** The statements that return VCOUNT, as `readRegister` does. */
+export const describeLineRead = ({clock}, {stableUntil}) => {
+    const [lineCount, lineEnd] = createLocals(2);
+
+    return [
+        setLocal(lineCount, divideUnsigned(loadField(clock, NOW), LINE_CYCLES)),
+        setLocal(lineEnd, multiply(add(lineCount, 1), LINE_CYCLES)),
+        runIf(isLess(lineEnd, loadField(stableUntil, 0)), [storeField(stableUntil, 0, lineEnd)]),
+        setLocal(lineCount, add(lineCount, VISIBLE_LINE_COUNT)),
+        returnValue(subtract(lineCount, multiply(divideUnsigned(lineCount, LINE_COUNT), LINE_COUNT))),
+    ];
+};
 
 /** The display's timing and registers. The beam's position is computed from the clock, so a line has an event only if something happens on it. */
 export const createDisplay = (views, {scheduler, interrupts, stability, dma, video, workspace}) => {

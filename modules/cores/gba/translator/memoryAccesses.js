@@ -1,5 +1,6 @@
+import {MISALIGNED_VARIANT} from '../bus/cpuPort.js';
 import {MEMORY_CONTROL} from '../bus/io.js';
-import {REGION, ROM_PAGE_SIZE, getRegion, isRomRegion, isWorkRam} from '../bus/memoryMap.js';
+import {IO_START, REGION, ROM_PAGE_SIZE, getRegion, isRomRegion, isWorkRam} from '../bus/memoryMap.js';
 import {getAccessOperation} from '../bus/timing.js';
 import {add, and, isAtLeast, isAtLeastUnsigned, isConstant, isEqual, isNotEqual, or, shiftLeft, shiftRight, subtract, xor} from '../codegen/expressions.js';
 import {callFunction, discard, loadField, loadMemory, runFunction, runIf, setLocal, storeField, storeMemory} from '../codegen/statements.js';
@@ -10,6 +11,7 @@ import {LAST_READ} from './blockCalls.js';
 
 const {IO, PALETTE, ROM, SAVE} = REGION;
 const REGISTER_LIST_BIT_COUNT = 16;
+const REGION_MASK = 0xff << 24;
 
 export const listSetBits = (mask, bitCount) => {
     const bits = [];
@@ -33,27 +35,32 @@ const isPlainForStore = (region, byteCount) => isWorkRam(region) || (region >= P
 export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
     const {cache, emit} = block;
 
-    const isOutsideRegion = (address, region) => isNotEqual(shiftRight(address, 24), region);
+    /** Also true if `address` has a bit of `alignmentMask` set, which the same comparison tests for free. */
+    const isOutsideRegion = (address, region, alignmentMask) => isNotEqual(and(address, REGION_MASK | alignmentMask), region << 24);
 
     /** `span` is the distance from `address` to the last access. */
-    const isOutsidePlainMemory = (address, region, span) => {
+    const isOutsidePlainMemory = (address, region, span, alignmentMask) => {
         const {mask, start, end} = memory.getMapping(region);
 
         if (span === 0 && end - start > mask) {
-            return isOutsideRegion(address, region);
+            return isOutsideRegion(address, region, alignmentMask);
         }
 
         const isOutside = isAtLeastUnsigned(subtract(address, ((region << 24) & ~mask) + start), Math.max(0, end - start - span));
+
+        if (alignmentMask !== 0) {
+            return or(isOutside, and(address, alignmentMask));
+        }
 
         return span > 0 && isRomRegion(region) ? or(isOutside, isAtLeastUnsigned(and(address, ROM_PAGE_SIZE - 1), ROM_PAGE_SIZE - span)) : isOutside;
     };
 
     /** Returns null if the instruction is left to the interpreter. That includes the save chip, whose wait states games change often. */
-    const selectRegion = (address, span, isPlain, allowsDevices) => {
+    const selectRegion = (address, span, isPlain, allowsDevices, alignmentMask = 0) => {
         const seenRegions = listSetBits(isConstant(address) ? 1 << getRegion(address) : block.getSeenVariants(), SAVE);
 
         return block.selectVariant(allowsDevices ? seenRegions : seenRegions.filter(isPlain), (region) =>
-            isPlain(region) ? isOutsidePlainMemory(address, region, span) : isOutsideRegion(address, region),
+            isPlain(region) ? isOutsidePlainMemory(address, region, span, alignmentMask) : isOutsideRegion(address, region, alignmentMask),
         );
     };
 
@@ -143,9 +150,14 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
         });
     };
 
+    /** Such a load needs no rotation, and is left to the interpreter if it is misaligned after all. */
+    const isLoadAligned = (address) => !isConstant(address) && (block.getSeenVariants() & (1 << MISALIGNED_VARIANT)) === 0;
+
     return {
+        isLoadAligned,
+
         load: (address, byteCount) => {
-            const region = selectRegion(address, 0, isPlainForLoad, true);
+            const region = selectRegion(address, 0, isPlainForLoad, true, isLoadAligned(address) ? byteCount - 1 : 0);
 
             if (region === null) {
                 return 0;
@@ -165,7 +177,7 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
 
             if (region === IO) {
                 // New wait states invalidate the running code. Other writes may bring the deadline forward, which the next block checks.
-                block.interpretIf(or(isEqual(and(address, ~3), (IO << 24) + WAITCNT), isAtLeast(address, (IO << 24) + MEMORY_CONTROL)));
+                block.interpretIf(or(isEqual(and(address, ~3), IO_START + WAITCNT), isAtLeast(address, IO_START + MEMORY_CONTROL)));
                 block.endAfterInstruction();
             }
 

@@ -11,6 +11,23 @@ const MAX_USED_SLOT_COUNT = ENTRY_SLOT_COUNT * 0.6;
 /** How many inactive regions are kept for one entry address, as when overlays take turns in the same RAM. */
 const MAX_INACTIVE_REGIONS_PER_ENTRY = 4;
 
+/** A store to an opcode that is already in the pipeline must not take effect, so the two after each instruction are watched too. */
+const WATCHED_OPCODE_COUNT = 3;
+
+const hasValueInRange = (sortedValues, minimum, maximum) => {
+    let index = 0;
+
+    if (sortedValues[sortedValues.length - 1] < minimum) {
+        return false;
+    }
+
+    while (sortedValues[index] < minimum) {
+        index++;
+    }
+
+    return sortedValues[index] <= maximum;
+};
+
 /**
  * The translated regions. A region is active, and has entries, only while memory holds its opcodes and the wait states are those it was made for.
  * Otherwise it is kept inactive until that is so again. `handleOpcodeChanged(address)` hears of the changes that first deactivate a region.
@@ -33,12 +50,12 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
     const isUnchanged = ({address, size, opcode}) => memory.readOpcode(address, size) === opcode;
     const matchesMemory = ({instructions}) => instructions.every(isUnchanged);
 
-    /** A store to an opcode that is already in the pipeline must not take effect, so the two after each instruction are watched too. */
-    const listWatchedWords = (instructions) => {
+    /** The sorted workspace words of RAM that hold `opcodeCount` opcodes from each instruction on. */
+    const listRamWords = (instructions, opcodeCount) => {
         const words = new Set();
 
         for (const {address, size} of instructions.filter((instruction) => isWorkRam(getRegion(instruction.address)))) {
-            for (let index = 0; index < 3; index++) {
+            for (let index = 0; index < opcodeCount; index++) {
                 words.add(memory.locate(address + index * size) >> 2);
             }
         }
@@ -111,9 +128,9 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
 
     const deactivateOverwrittenRegions = (firstWord, lastWord) => {
         for (const region of activeRamRegions) {
-            const {watchedWords, instructions} = region;
+            const {opcodeWords, instructions} = region;
 
-            if (watchedWords[0] <= lastWord && watchedWords[watchedWords.length - 1] >= firstWord && !matchesMemory(region)) {
+            if (hasValueInRange(opcodeWords, firstWord, lastWord) && !matchesMemory(region)) {
                 deactivate(region);
 
                 if (!region.wasOverwritten) {
@@ -146,7 +163,8 @@ export const createRegionCache = ({memory, workspace, profile, handleOpcodeChang
                 functionIndex: regions.length,
                 instructions,
                 entries,
-                watchedWords: listWatchedWords(instructions),
+                opcodeWords: listRamWords(instructions, 1),
+                watchedWords: listRamWords(instructions, WATCHED_OPCODE_COUNT),
                 waitSetting,
                 mismatchCount: 0,
                 isInstalled: false,

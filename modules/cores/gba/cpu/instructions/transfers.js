@@ -35,7 +35,7 @@ export const describeLoad = (cpu, dataType, register, address) => {
     const value = cpu.load(address, dataType.byteCount);
 
     cpu.idle(1);
-    cpu.setRegister(register, dataType.extend(value, address));
+    cpu.setRegister(register, dataType.extend(value, cpu.isLoadAligned(address) ? 0 : address));
 };
 
 export const describeSingleTransfer = (cpu, {isLoad, dataType, register, baseRegister, offset, isUp = true, isPreIndexed = true, writesBack = false}) => {
