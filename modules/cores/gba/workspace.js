@@ -3,12 +3,12 @@ import {createMachineState, defineArrayPart, defineFieldPart} from '../shared/ma
 import {CODE_WINDOW} from './bus/cpuPort.js';
 import {BIOS_SIZE, MAX_ROM_SIZE, REGION_COUNT} from './bus/memoryMap.js';
 import {TIMING_TABLE_LENGTH} from './bus/timing.js';
+import {WASM_PAGE_SIZE} from './codegen/wasmModule.js';
 import {REGISTER_LOG_CAPACITY} from './display/registerLog.js';
 import {ENTRY_TABLE_LENGTH} from './translator/entryTable.js';
 import {LAST_READ} from './translator/blockCalls.js';
 import {RECORD_COUNT} from './translator/profile.js';
 
-const PAGE_SIZE = 0x10000;
 const SECTION_ALIGNMENT = 16;
 const ONE_WORD = defineArrayPart(Int32Array, 1);
 const WORD_PER_TOP_BYTE = defineArrayPart(Int32Array, 256);
@@ -72,7 +72,7 @@ export const createWorkspace = (stateParts, usesWebAssembly) => {
 
             return {name, ArrayType, byteOffset, length};
         });
-        const pageCount = Math.ceil(byteLength / PAGE_SIZE);
+        const pageCount = Math.ceil(byteLength / WASM_PAGE_SIZE);
         const wasmMemory = usesWebAssembly ? new WebAssembly.Memory({initial: pageCount, maximum: pageCount}) : null;
         const buffer = wasmMemory?.buffer ?? new ArrayBuffer(byteLength);
         const sectionViews = sections.map(({name, ArrayType, byteOffset, length}) => [name, new ArrayType(buffer, byteOffset, length)]);

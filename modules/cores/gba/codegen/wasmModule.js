@@ -3,10 +3,12 @@
 import {OPCODE, TYPE, encodeFunction} from './wasmEncoder.js';
 import {collectBytes, writeByte, writeBytes, writeSized, writeUnsigned} from './wasmWriter.js';
 
+export const WASM_PAGE_SIZE = 0x10000;
+
 const MODULE_HEADER = [0x00, 0x61, 0x73, 0x6d, 0x01, 0x00, 0x00, 0x00];
 const SECTION = {TYPE: 1, IMPORT: 2, FUNCTION: 3, EXPORT: 7, ELEMENT: 9, CODE: 10};
 const EXTERNAL = {FUNCTION: 0, TABLE: 1, MEMORY: 2};
-const NO_LIMITS = [0, 0];
+const LIMITS_WITHOUT_MAXIMUM = 0;
 const START_OF_FIRST_TABLE = [0, OPCODE.I32_CONST, 0, OPCODE.END];
 const IMPORT_NAMESPACE = 'host';
 
@@ -41,8 +43,13 @@ const writeImport = ([name, value]) => {
 
     if (typeof value === 'function') {
         writeBytes([EXTERNAL.FUNCTION, value.length]);
+    } else if (name === 'memory') {
+        // An engine without guard pages checks every access, except those at constant addresses below the declared minimum.
+        writeBytes([EXTERNAL.MEMORY, LIMITS_WITHOUT_MAXIMUM]);
+        writeUnsigned(value.buffer.byteLength / WASM_PAGE_SIZE);
     } else {
-        writeBytes(name === 'memory' ? [EXTERNAL.MEMORY, ...NO_LIMITS] : [EXTERNAL.TABLE, TYPE.FUNCTION_REFERENCE, ...NO_LIMITS]);
+        writeBytes([EXTERNAL.TABLE, TYPE.FUNCTION_REFERENCE, LIMITS_WITHOUT_MAXIMUM]);
+        writeUnsigned(value.length);
     }
 };
 
