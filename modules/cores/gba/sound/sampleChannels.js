@@ -2,7 +2,7 @@ import {defineArrayPart} from '../../shared/machineState.js';
 import {NEVER, countDueEvents, rebaseEventTime} from '../../shared/sound/clock.js';
 import {createMixerInput} from '../../shared/sound/mixerInput.js';
 import {ROUTE_LEFT, ROUTE_RIGHT} from './mixerControl.js';
-import {SAMPLE_FIFO_STATE, SAMPLE_FIFO_WORDS, createSampleFifo} from './sampleFifo.js';
+import {SAMPLE_CAPACITY, SAMPLE_FIFO_STATE, SAMPLE_FIFO_WORDS, createSampleFifo} from './sampleFifo.js';
 
 const FIFO_COUNT = 2;
 const TIMER_COUNT = 2;
@@ -27,6 +27,7 @@ export const createSampleChannels = (views, {synthesizer, control, isEnabled, co
     const {soundFifoRequestTimes: requestTimes, soundTimerOverflowTimes: overflowTimes, soundTimerPeriods: periods} = views;
     const fifos = [createSampleFifo(views.soundFifoA, views.soundFifoAWords), createSampleFifo(views.soundFifoB, views.soundFifoBWords)];
     const mixerInputs = fifos.map(() => createMixerInput(synthesizer));
+    const playedSamples = new Int8Array(SAMPLE_CAPACITY);
     let isConnected = false;
 
     const powerOn = () => {
@@ -44,16 +45,15 @@ export const createSampleChannels = (views, {synthesizer, control, isEnabled, co
             requestTimes[fifoIndex] = firstTime + (overflowCount - 1) * period;
         }
 
-        if (!mixerInput.isAudible()) {
-            fifo.consumeSamples(sampleCount);
+        if (mixerInput.isAudible()) {
+            fifo.peekSamples(playedSamples, sampleCount);
 
-            return;
+            for (let index = 0; index < sampleCount; index++) {
+                mixerInput.setLevel(convertToDots(firstTime + index * period), playedSamples[index]);
+            }
         }
 
-        for (let index = 0; index < sampleCount; index++) {
-            fifo.consumeSamples(1);
-            mixerInput.setLevel(convertToDots(firstTime + index * period), fifo.getSample());
-        }
+        fifo.consumeSamples(sampleCount);
     };
 
     const advanceTimer = (timerIndex, time) => {

@@ -10,6 +10,7 @@ const SAMPLES_PER_WORD = 4;
 /** A timer overflow that finds fewer words than this in the queue requests DMA. */
 const REFILL_THRESHOLD = 4;
 
+export const SAMPLE_CAPACITY = WORD_CAPACITY * SAMPLES_PER_WORD;
 export const SAMPLE_FIFO_STATE = defineFieldPart(FIELD);
 export const SAMPLE_FIFO_WORDS = defineArrayPart(Int32Array, WORD_CAPACITY);
 
@@ -62,5 +63,21 @@ export const createSampleFifo = (state, words) => {
         state[FIELD.READ_INDEX] = (wordIndex + 1) & INDEX_MASK;
     };
 
-    return {getSample, pushWord, clear, getQueuedSampleCount, countOverflowsBeforeRequest, consumeSamples};
+    /** Copies the next `sampleCount` samples to the Int8Array `target`, without consuming them. */
+    const peekSamples = (target, sampleCount) => {
+        let wordIndex = state[FIELD.READ_INDEX];
+        let word = state[FIELD.SHIFT_REGISTER] >> 8;
+        let remainingCount = state[FIELD.SHIFT_COUNT];
+
+        for (let index = 0; index < sampleCount; index++, remainingCount--, word >>= 8) {
+            if (remainingCount === 0) {
+                word = words[wordIndex++ & INDEX_MASK];
+                remainingCount = SAMPLES_PER_WORD;
+            }
+
+            target[index] = word;
+        }
+    };
+
+    return {peekSamples, getSample, pushWord, clear, getQueuedSampleCount, countOverflowsBeforeRequest, consumeSamples};
 };
