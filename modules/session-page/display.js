@@ -1,7 +1,7 @@
 const GRID_COLOR = 'rgba(0, 0, 0, 0.22)';
 const MIN_GRID_SCALE = 3;
 
-const createImageData = ({width, height, rgbaPixels}) => new ImageData(new Uint8ClampedArray(rgbaPixels.buffer), width, height);
+const createImageData = ({width, height, rgbaPixels}) => new ImageData(new Uint8ClampedArray(rgbaPixels.buffer, 0, rgbaPixels.byteLength), width, height);
 
 /** `scale` is device pixels per game pixel. Lines land on whole device pixels, which avoids moiré. */
 const drawGrid = (canvas, width, height, scale) => {
@@ -24,6 +24,7 @@ export const createDisplay = () => {
     const gridCanvas = document.getElementById('grid');
     const context = pictureCanvas.getContext('2d', {alpha: false});
     let options = null;
+    let drawnPicture = null;
     let imageData = null;
 
     const fitToWindow = () => {
@@ -51,7 +52,8 @@ export const createDisplay = () => {
     };
 
     const draw = (picture) => {
-        if (imageData?.data.buffer !== picture.rgbaPixels.buffer) {
+        if (drawnPicture !== picture) {
+            drawnPicture = picture;
             imageData = createImageData(picture);
         }
 

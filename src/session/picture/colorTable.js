@@ -1,6 +1,6 @@
 import {MONOCHROME_PALETTES} from './palettes.js';
 
-const COLOR_COUNT = 0x8000;
+export const COLOR_COUNT = 0x8000;
 const CHANNEL_MAX = 31;
 const DISPLAY_GAMMA = 2.2;
 
@@ -49,21 +49,4 @@ export const createColorTable = (system, settings) => {
     const convertColor = createConverter(system, settings);
 
     return new Uint32Array(COLOR_COUNT).map((_, color) => packRgba(convertColor(color)));
-};
-
-export const convertPixels = (pixels, colorTable, rgbaPixels) => {
-    for (let index = 0; index < pixels.length; index++) {
-        rgbaPixels[index] = colorTable[pixels[index]];
-    }
-};
-
-/** Like `convertPixels`, but each pixel is the mean of `pixels` and `previousPixels`. */
-export const blendPixels = (pixels, previousPixels, colorTable, rgbaPixels) => {
-    for (let index = 0; index < pixels.length; index++) {
-        const current = colorTable[pixels[index]];
-        const previous = colorTable[previousPixels[index]];
-
-        // Averages four bytes at once: the shared bits, plus half of the differing ones.
-        rgbaPixels[index] = (current & previous) + (((current ^ previous) & 0xfefefefe) >>> 1);
-    }
 };

@@ -1,30 +1,26 @@
 import {SCREEN_SIZES} from '../../interfaces/core.js';
 import {arePixelsEqual} from './arePixelsEqual.js';
-import {blendPixels, convertPixels, createColorTable} from './colorTable.js';
+import {createColorTable} from './colorTable.js';
+import {createPixelConverter} from './pixelConverter.js';
 import {encodeScreenshotInSteps} from './screenshot.js';
 
 /** Colours the core's pixels by the player's settings and hands them to `display`. */
 export const createPicture = (display) => {
+    const converter = createPixelConverter();
     let current = null;
     let colorTableKey = '';
-    let colorTable = null;
     let isBlending = false;
 
-    const drawCurrent = (pixels) => {
-        current.pixels.set(pixels);
-        display.draw(current);
-    };
-
     const presentPixels = (pixels) => {
-        convertPixels(pixels, colorTable, current.rgbaPixels);
-        drawCurrent(pixels);
+        converter.convertPixels(pixels);
+        display.draw(current);
     };
 
     /** Presents the frame that follows the one on show. A still picture is not drawn again, which spares the web view a whole repaint. */
     const presentNextFrame = (pixels) => {
         if (isBlending) {
-            blendPixels(pixels, current.pixels, colorTable, current.rgbaPixels);
-            drawCurrent(pixels);
+            converter.blendPixels(pixels);
+            display.draw(current);
         } else if (!arePixelsEqual(pixels, current.pixels)) {
             presentPixels(pixels);
         }
@@ -35,11 +31,11 @@ export const createPicture = (display) => {
         const key = [system, settings.monochromePalette, settings.colorCorrection].join();
 
         if (current?.width !== width) {
-            current = {width, height, pixels: new Uint16Array(width * height), rgbaPixels: new Uint32Array(width * height)};
+            current = {width, height, ...converter.startBlank(width * height)};
         }
 
         if (key !== colorTableKey) {
-            colorTable = createColorTable(system, settings);
+            converter.setColorTable(createColorTable(system, settings));
             colorTableKey = key;
         }
 
