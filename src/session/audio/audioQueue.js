@@ -5,8 +5,9 @@ const MAX_LATENCY_SECONDS = 0.16;
 const LATENCY_STEP_SECONDS = 0.02;
 const LOW_LEVEL_SECONDS = 0.07;
 
-// Each call of the sink is costly on a slow device, so frames are gathered while this much sound is scheduled.
-const BATCHING_LEVEL_SECONDS = 0.125;
+// Each call of the sink is costly on a slow device, so at the maximum latency frames are gathered into a batch while this much sound is scheduled.
+const BATCHING_LEVEL_SECONDS = 0.075;
+const BATCH_SECONDS = 0.045;
 
 // In fast forward, excerpts of about this length play at normal pitch, and the rest is skipped.
 const EXCERPT_SECONDS = 0.06;
@@ -107,7 +108,9 @@ export const createAudioQueue = (sink) => {
             }
         }
 
-        if (isSkipping || scheduledSeconds < BATCHING_LEVEL_SECONDS) {
+        const canWait = latencySeconds === MAX_LATENCY_SECONDS && scheduledSeconds >= BATCHING_LEVEL_SECONDS;
+
+        if (isSkipping || !canWait || getPlayableCount() >= BATCH_SECONDS * sink.sampleRate) {
             playSamples(getPlayableCount());
         }
     };
@@ -130,7 +133,7 @@ export const createAudioQueue = (sink) => {
         latencySeconds = MAX_LATENCY_SECONDS;
     };
 
-    const isRunningLow = () => writePosition !== null && writePosition - sink.getPosition() < LOW_LEVEL_SECONDS * sink.sampleRate;
+    const isRunningLow = () => writePosition !== null && writePosition + getPlayableCount() - sink.getPosition() < LOW_LEVEL_SECONDS * sink.sampleRate;
 
     return {pushSamples, fadeOut, isRunningLow, maximizeLatency, getUnderrunCount: () => underrunCount};
 };
