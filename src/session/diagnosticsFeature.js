@@ -4,19 +4,14 @@ import {isPlayingState} from './sessionState.js';
 /** Read-only commands through which tests and benchmarks observe the real page. */
 export const createDiagnosticsFeature = (session) => {
     const counters = {frameCount: 0, tickCount: 0, lateTickCount: 0, workMs: 0};
-    let tickStartTime = 0;
 
     session.on('frame', () => counters.frameCount++);
 
-    session.on('tickStart', () => {
-        tickStartTime = session.host.getTime();
-    });
-
-    session.on('tickEnd', (elapsedMs) => {
+    session.on('tickEnd', (elapsedMs, {startTime}) => {
         if (isPlayingState(session.getState())) {
             counters.tickCount++;
             counters.lateTickCount += elapsedMs > LATE_TICK_MS ? 1 : 0;
-            counters.workMs += session.host.getTime() - tickStartTime;
+            counters.workMs += session.host.getTime() - startTime;
         }
     });
 

@@ -3,21 +3,22 @@ import {LATE_TICK_MS} from './pacer.js';
 import {SESSION_STATE, isPlayingState} from './sessionState.js';
 
 // Idle work stops this far into the display frame, which leaves room for a step that overruns.
-const IDLE_DEADLINE_SHARE = 0.65;
+const IDLE_DEADLINE_SHARE = 0.8;
 
 // Saves must finish even if no tick has room for them.
-const MIN_QUEUE_SLICE_MS = 0.5;
+const MAX_QUEUE_WAIT_MS = 100;
 
 // A tick with no deadline left to meet, because it is late or in fast forward, is extended by this share of its length for each kind of work.
 const EXTENSION_SHARE = 0.25;
+const MIN_EXTENSION_MS = 0.5;
 
 /** Spends the time between one painted frame and the next on the core's translator, and on the session's idle queue. */
 export const createIdleTimeFeature = (session) => {
     const {getTime, yieldToEventLoop} = session.host;
-    let tickStartTime = 0;
+    let lastQueueRunTime = -Infinity;
 
     /** Returns whether more is pending. */
-    const runOptimizeStep = () => isPlayingState(session.getState()) && session.game.core.optimize?.();
+    const runOptimizeStep = (options) => isPlayingState(session.getState()) && session.game.core.optimize?.(options);
 
     const optimizeCore = (deadline) => {
         let isPending = true;
@@ -27,23 +28,38 @@ export const createIdleTimeFeature = (session) => {
         }
     };
 
-    const runIdleWork = (elapsedMs, displayTime) => {
-        const idleDeadline = displayTime + Math.min(elapsedMs, FRAME_DURATION_MS) * IDLE_DEADLINE_SHARE;
-        const busyMs = getTime() - tickStartTime;
-        const extensionMs = busyMs > LATE_TICK_MS || session.getState() === SESSION_STATE.FAST_FORWARD ? busyMs * EXTENSION_SHARE : 0;
-
-        optimizeCore(Math.max(idleDeadline, getTime() + extensionMs));
-        session.idleQueue.runUntil(Math.max(idleDeadline, getTime() + Math.max(extensionMs, MIN_QUEUE_SLICE_MS)));
+    const runQueue = (deadline) => {
+        if (getTime() < deadline) {
+            session.idleQueue.runUntil(deadline);
+            lastQueueRunTime = getTime();
+        }
     };
 
-    session.on('tickStart', () => {
-        tickStartTime = getTime();
-    });
+    const getDeadlines = (elapsedMs, {displayTime, startTime}) => {
+        const time = getTime();
+        const busyMs = time - startTime;
+        const idleDeadline = displayTime + Math.min(elapsedMs, FRAME_DURATION_MS) * IDLE_DEADLINE_SHARE;
+        const extendedDeadline = Math.max(idleDeadline, time + Math.max(busyMs * EXTENSION_SHARE, MIN_EXTENSION_MS));
+        const isFastForward = session.getState() === SESSION_STATE.FAST_FORWARD;
+        const isQueueStarved = session.idleQueue.hasTasks() && time - lastQueueRunTime > MAX_QUEUE_WAIT_MS;
 
-    session.on('tickEnd', (elapsedMs, displayTime) => {
-        if (runOptimizeStep() || session.idleQueue.hasTasks()) {
+        return {
+            coreDeadline: isFastForward || busyMs > LATE_TICK_MS ? extendedDeadline : idleDeadline,
+            queueDeadline: isFastForward || isQueueStarved ? extendedDeadline : idleDeadline,
+        };
+    };
+
+    const hasTimeLeft = ({coreDeadline, queueDeadline}) => getTime() < Math.max(coreDeadline, queueDeadline);
+
+    const runIdleWork = ({coreDeadline, queueDeadline}) => {
+        optimizeCore(coreDeadline);
+        runQueue(queueDeadline);
+    };
+
+    session.on('tickEnd', (elapsedMs, tickTimes) => {
+        if ((runOptimizeStep({onlyIfUrgent: true}) || session.idleQueue.hasTasks()) && hasTimeLeft(getDeadlines(elapsedMs, tickTimes))) {
             yieldToEventLoop()
-                .then(() => runIdleWork(elapsedMs, displayTime))
+                .then(() => runIdleWork(getDeadlines(elapsedMs, tickTimes)))
                 .catch(session.reportError);
         }
     });

@@ -13,7 +13,7 @@ const INITIAL_STATUS = {error: null, isLoaded: false, isPaused: false, isRewindi
  * The state that the frame loop and the features share. docs/architecture.md lists the members of `host`.
  *
  * Events: `coreCreate(core)`, `gameLoad`, `gameUnload`, `stateChange(state, previousState)`, `frame(frame)` after each emulated frame of the
- * player's game, and `tickStart(elapsedMs)` and `tickEnd(elapsedMs, displayTime)` around each display tick, in every state.
+ * player's game, and `tickStart(elapsedMs)` and `tickEnd(elapsedMs, {displayTime, startTime})` around each display tick, in every state.
  */
 export const createSession = (host) => {
     const emitter = createNanoEvents();

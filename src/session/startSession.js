@@ -42,10 +42,12 @@ export const startSession = (host, hostFeatures = []) => {
     const frameLoop = createFrameLoop(session);
 
     const runTick = (elapsedMs, displayTime = host.getTime()) => {
+        const startTime = host.getTime();
+
         try {
             session.emit('tickStart', elapsedMs);
             frameLoop.runTick(elapsedMs);
-            session.emit('tickEnd', elapsedMs, displayTime);
+            session.emit('tickEnd', elapsedMs, {displayTime, startTime});
         } catch (error) {
             session.reportError(error);
         }

@@ -26,7 +26,7 @@ const createTranslatingMachine = () => {
 /** The Advance core. With `translate` off, or without WebAssembly, every instruction is interpreted by JavaScript: the results are the same, only slower. */
 export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) => {
     const machine = (translate && createTranslatingMachine()) || createMachine({translate: false});
-    const {state, cpu, memory, cartridge, soundPort, serial} = machine;
+    const {state, cpu, memory, cartridge, soundPort, serial, translator} = machine;
     const result = createFrameResult(SCREEN_WIDTH, SCREEN_HEIGHT);
     let rom = null;
     let heldKeys = 0;
@@ -74,8 +74,8 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         if (result.frameEnded) {
             endFrame();
 
-            if (optimize && machine.translator.hasWork()) {
-                machine.translator.runFrameSteps();
+            if (optimize && translator.hasWork()) {
+                translator.runFrameSteps();
             }
         }
 
@@ -116,8 +116,11 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         runCycles,
         runFrame: (options) => runCycles(FRAME_CYCLES, options),
 
-        /** Does one short step of the translation that frames run with `optimize: false` have left pending, and returns whether there is more. */
-        optimize: machine.translator.runStep,
+        /**
+         * Does one short step of the translation that frames run with `optimize: false` have left pending, and returns whether there is more.
+         * With `onlyIfUrgent`, it leaves code that costs little to interpret.
+         */
+        optimize: ({onlyIfUrgent = false} = NO_OPTIONS) => (onlyIfUrgent && !translator.hasUrgentWork() ? translator.hasWork() : translator.runStep()),
 
         setInput: (mask) => {
             heldKeys = mask & ALL_KEYS;
@@ -135,13 +138,13 @@ export const createGbaCore = ({now = Date.now, translate = true} = NO_OPTIONS) =
         joinState: state.joinSnapshot,
         setLinkPeer: serial.setPeer,
         batterySave: cartridge.getBatterySave,
-        inspect: () => ({registers: getRegisters(), peek, translatedRegionCount: machine.translator.getRegionCount()}),
+        inspect: () => ({registers: getRegisters(), peek, translatedRegionCount: translator.getRegionCount()}),
 
         cheatTarget: {
             read: (address, byteCount) => memory.read(address | 0, byteCount) >>> 0,
             write: (address, value, byteCount) => memory.write(address | 0, value | 0, byteCount),
             getRom: () => rom,
-            handleRomChanged: machine.translator.handleRomChanged,
+            handleRomChanged: translator.handleRomChanged,
             getKeys: () => heldKeys,
             setVerticalBlankHook: (callback) => {
                 verticalBlankHook = callback;

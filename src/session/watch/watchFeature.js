@@ -65,7 +65,6 @@ const createReporter = (session, streamer) => {
 const startStream = (session, {streamId, system}) => {
     const {getTime} = session.host;
     const input = startInput(session);
-    let tickStartTime = 0;
 
     const sendFrame = (frame) => {
         const state = isPlayingState(session.getState()) ? STREAM_STATE.PLAYING : STREAM_STATE.PAUSED;
@@ -80,11 +79,8 @@ const startStream = (session, {streamId, system}) => {
 
     const stopFunctions = [
         input.stop,
-        session.on('tickStart', () => {
-            tickStartTime = getTime();
-        }),
-        session.on('tickEnd', () => {
-            streamer.runTick(getTime() + clamp(tickStartTime + TICK_BUDGET_MS - getTime(), ENCODING_SLICE_MS.min, ENCODING_SLICE_MS.max));
+        session.on('tickEnd', (_elapsedMs, {startTime}) => {
+            streamer.runTick(getTime() + clamp(startTime + TICK_BUDGET_MS - getTime(), ENCODING_SLICE_MS.min, ENCODING_SLICE_MS.max));
             reportIfDue();
         }),
     ];

@@ -82,6 +82,7 @@ export const createTranslator = (views, {compileCpu, memory, scheduler, workspac
         runStep: queue.runStep,
         runFrameSteps: queue.runFrameSteps,
         hasWork: queue.hasWork,
+        hasUrgentWork: queue.hasUrgentWork,
 
         endFrame: () => {
             queue.endFrame();
@@ -116,6 +117,7 @@ export const createInterpreterOnly = (cpu) => {
         runStep: () => false,
         runFrameSteps: ignore,
         hasWork: () => false,
+        hasUrgentWork: () => false,
         endFrame: ignore,
         retireRegionsAt: ignore,
         handleCodeWrite: ignore,

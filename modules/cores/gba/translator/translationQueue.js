@@ -26,6 +26,8 @@ const PRIORITY_COST_RATIO = 4;
 /** Seeds of one priority stay in the order in which they ran, so that a region starts at the head of a loop or function. */
 const getPriority = ({frameCost}) => Math.max(0, Math.ceil(Math.log(frameCost / URGENT_FRAME_COST) / Math.log(PRIORITY_COST_RATIO)));
 
+const isUrgent = ({frameCost}) => frameCost > URGENT_FRAME_COST;
+
 /**
  * Turns queued locations (seeds) into regions, and each batch of regions into a module. The work is cut into short steps,
  * between which the machine may run or change in any way. `exclude(address)` is called for a seed that cannot be translated.
@@ -35,6 +37,7 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
     const indexesByName = getIndexesByName(imports);
     const seeds = [];
     let batch = null;
+    let isBatchUrgent = false;
     let totalCost = 0;
     let retryDelay = 0;
 
@@ -133,7 +136,9 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
 
         seeds.sort((left, right) => getPriority(right) - getPriority(left));
 
-        const maxInstructionCount = seeds.some((seed) => getPriority(seed) > 0) ? URGENT_BATCH_INSTRUCTION_COUNT : BATCH_INSTRUCTION_COUNT;
+        isBatchUrgent = seeds.some(isUrgent);
+
+        const maxInstructionCount = isBatchUrgent ? URGENT_BATCH_INSTRUCTION_COUNT : BATCH_INSTRUCTION_COUNT;
 
         for (let instructionCount = 0; instructionCount < maxInstructionCount && seeds.length > 0 && !cache.isFull();) {
             const region = yield* translateSeed(seeds.shift());
@@ -171,6 +176,7 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
 
     return {
         hasWork,
+        hasUrgentWork: () => hasWork() && ((batch !== null && isBatchUrgent) || seeds.some(isUrgent)),
         runStep,
 
         /** `needsEntry` asks for an entry at `location` even if it is inside a translated block. */

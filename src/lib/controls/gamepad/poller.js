@@ -19,6 +19,10 @@ export const createGamepadPoller = ({getGamepads, onGamepadsChange, onInputPress
         const gamepads = Array.from(getGamepads()).filter((gamepad) => gamepad?.connected);
         const previousInputs = heldInputs;
 
+        if (gamepads.length === 0 && readers.size === 0) {
+            return;
+        }
+
         if (gamepads.length !== readers.size || !gamepads.every(findReader)) {
             readers = new Map(gamepads.map((gamepad) => [getGamepadKey(gamepad), findReader(gamepad) ?? createInputReader([...gamepad.axes])]));
             onGamepadsChange(gamepads.map(({id, mapping}) => ({id, isStandard: mapping === 'standard'})));
