@@ -107,10 +107,7 @@ export const createDisplay = (views, {scheduler, interrupts, stability, dma, vid
         }
     };
 
-    const replayLoggedWrites = createLogReplay(views, workspace, (time, offset, value) => {
-        runLinesUntil(time);
-        writePictureRegister(offset, value);
-    });
+    const replayUntil = createLogReplay(views, workspace, {runLinesUntil, writeRegister: writePictureRegister});
 
     /** Lines are drawn late: just before something that they depend on changes, unless the change is logged. */
     const runPendingLines = () => {
@@ -121,8 +118,7 @@ export const createDisplay = (views, {scheduler, interrupts, stability, dma, vid
             nextDrawTime[0] = getNextHorizontalBlank(clock[NOW]);
         }
 
-        replayLoggedWrites();
-        runLinesUntil(clock[NOW]);
+        replayUntil(clock[NOW]);
     };
 
     const scheduleLineStart = (time) => {

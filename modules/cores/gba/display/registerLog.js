@@ -21,8 +21,8 @@ export const describeLoggedWrite = ({io, clock}, {loggedWriteCount, loggedTimes,
     ];
 };
 
-/** Returns the function that undoes the logged writes, and repeats them in order through `writeRegister(time, offset, value)`. */
-export const createLogReplay = ({io}, {loggedWriteCount, loggedTimes, loggedOffsets, loggedValues}, writeRegister) => {
+/** Returns `replayUntil(endTime)`, which undoes the logged writes, and then runs the lines with each write repeated at its time. */
+export const createLogReplay = ({io}, {loggedWriteCount, loggedTimes, loggedOffsets, loggedValues}, {runLinesUntil, writeRegister}) => {
     /** Afterwards the log holds the value that was written. */
     const undoWrite = (index) => {
         const writtenValue = io[loggedOffsets[index] >> 1];
@@ -31,7 +31,7 @@ export const createLogReplay = ({io}, {loggedWriteCount, loggedTimes, loggedOffs
         loggedValues[index] = writtenValue;
     };
 
-    return () => {
+    return (endTime) => {
         const writeCount = loggedWriteCount[0];
 
         loggedWriteCount[0] = 0;
@@ -40,8 +40,13 @@ export const createLogReplay = ({io}, {loggedWriteCount, loggedTimes, loggedOffs
             undoWrite(index);
         }
 
-        for (let index = 0; index < writeCount; index++) {
-            writeRegister(loggedTimes[index], loggedOffsets[index], loggedValues[index]);
+        // One call site, since engines compile a copy of the line loop for each.
+        for (let index = 0; index <= writeCount; index++) {
+            runLinesUntil(index < writeCount ? loggedTimes[index] : endTime);
+
+            if (index < writeCount) {
+                writeRegister(loggedOffsets[index], loggedValues[index]);
+            }
         }
     };
 };
