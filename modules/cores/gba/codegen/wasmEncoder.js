@@ -86,9 +86,12 @@ const writeStructure = (opcode, label, statements, elseStatements = null) => {
     writeByte(OPCODE.END);
 };
 
-const writeMemoryInstruction = (opcodes, {byteCount, base}) => {
+/** A constant offset goes into the instruction instead, because JavaScriptCore spends a register on each distinct address operand. */
+const writeAddressOperand = (offset) => writeNode(isConstant(offset) ? 0 : offset);
+
+const writeMemoryInstruction = (opcodes, {byteCount, base}, offset) => {
     writeInstruction(opcodes[byteCount], byteCount >> 1);
-    writeUnsigned(base);
+    writeUnsigned(isConstant(offset) ? base + offset : base);
 };
 
 const createHighProductWriter =
@@ -126,13 +129,13 @@ const NODE_WRITERS = {
         writeInstruction(OPCODE.LOCAL_SET, index);
     },
     load: ({first: access, second: offset}) => {
-        writeNode(offset);
-        writeMemoryInstruction(LOAD_OPCODES, access);
+        writeAddressOperand(offset);
+        writeMemoryInstruction(LOAD_OPCODES, access, offset);
     },
     store: ({first: access, second: offset, third: value}) => {
-        writeNode(offset);
+        writeAddressOperand(offset);
         writeNode(value);
-        writeMemoryInstruction(STORE_OPCODES, access);
+        writeMemoryInstruction(STORE_OPCODES, access, offset);
     },
     call: ({first: name, second: operands}) => {
         writeNodes(operands);
