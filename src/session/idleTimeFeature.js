@@ -8,14 +8,14 @@ const IDLE_DEADLINE_SHARE = 0.8;
 // Saves must finish even if no tick has room for them.
 const MAX_QUEUE_WAIT_MS = 100;
 
-// A tick with no deadline left to meet, because it is late or in fast forward, is extended by this share of its length for each kind of work.
+// Work that cannot wait for idle time extends a tick by this share of its length.
 const EXTENSION_SHARE = 0.25;
 const MIN_EXTENSION_MS = 0.5;
 
 /** Spends the time between one painted frame and the next on the core's translator, and on the session's idle queue. */
 export const createIdleTimeFeature = (session) => {
     const {getTime, yieldToEventLoop} = session.host;
-    let lastQueueRunTime = -Infinity;
+    let queueWaitStartTime = getTime();
 
     /** Returns whether more is pending. */
     const runOptimizeStep = (options) => isPlayingState(session.getState()) && session.game.core.optimize?.(options);
@@ -31,36 +31,37 @@ export const createIdleTimeFeature = (session) => {
     const runQueue = (deadline) => {
         if (getTime() < deadline) {
             session.idleQueue.runUntil(deadline);
-            lastQueueRunTime = getTime();
+            queueWaitStartTime = getTime();
         }
     };
 
-    const getDeadlines = (elapsedMs, {displayTime, startTime}) => {
-        const time = getTime();
-        const busyMs = time - startTime;
+    /** Fast forward and a late tick have no deadline left to meet. */
+    const scheduleIdleWork = (elapsedMs, {displayTime, startTime}) => {
         const idleDeadline = displayTime + Math.min(elapsedMs, FRAME_DURATION_MS) * IDLE_DEADLINE_SHARE;
-        const extendedDeadline = Math.max(idleDeadline, time + Math.max(busyMs * EXTENSION_SHARE, MIN_EXTENSION_MS));
+        const endTime = getTime();
+        const busyMs = endTime - startTime;
         const isFastForward = session.getState() === SESSION_STATE.FAST_FORWARD;
-        const isQueueStarved = session.idleQueue.hasTasks() && time - lastQueueRunTime > MAX_QUEUE_WAIT_MS;
+        const extendsForCore = isFastForward || busyMs > LATE_TICK_MS;
+        const extendsForQueue = isFastForward || endTime - queueWaitStartTime > MAX_QUEUE_WAIT_MS;
+        const getDeadline = (isExtended) => Math.max(idleDeadline, isExtended ? getTime() + Math.max(busyMs * EXTENSION_SHARE, MIN_EXTENSION_MS) : 0);
 
-        return {
-            coreDeadline: isFastForward || busyMs > LATE_TICK_MS ? extendedDeadline : idleDeadline,
-            queueDeadline: isFastForward || isQueueStarved ? extendedDeadline : idleDeadline,
+        const runIdleWork = () => {
+            optimizeCore(getDeadline(extendsForCore));
+            runQueue(getDeadline(extendsForQueue));
         };
-    };
 
-    const hasTimeLeft = ({coreDeadline, queueDeadline}) => getTime() < Math.max(coreDeadline, queueDeadline);
-
-    const runIdleWork = ({coreDeadline, queueDeadline}) => {
-        optimizeCore(coreDeadline);
-        runQueue(queueDeadline);
+        if (endTime < idleDeadline || extendsForCore || extendsForQueue) {
+            yieldToEventLoop().then(runIdleWork).catch(session.reportError);
+        }
     };
 
     session.on('tickEnd', (elapsedMs, tickTimes) => {
-        if ((runOptimizeStep({onlyIfUrgent: true}) || session.idleQueue.hasTasks()) && hasTimeLeft(getDeadlines(elapsedMs, tickTimes))) {
-            yieldToEventLoop()
-                .then(() => runIdleWork(getDeadlines(elapsedMs, tickTimes)))
-                .catch(session.reportError);
+        if (!session.idleQueue.hasTasks()) {
+            queueWaitStartTime = tickTimes.startTime;
+        }
+
+        if (runOptimizeStep({onlyIfUrgent: true}) || session.idleQueue.hasTasks()) {
+            scheduleIdleWork(elapsedMs, tickTimes);
         }
     });
 

@@ -1,4 +1,4 @@
-import {SILENT, buildProgram, getRegisters, listStateDifferences, loadCore, runFrames, storeHalfword, storeWord} from './coreHarness.js';
+import {SILENT, buildProgram, enableInterrupts, getRegisters, listStateDifferences, loadCore, runFrames, storeHalfword, storeWord} from './coreHarness.js';
 import {buildRandomProgram} from './randomProgram.js';
 
 const ADD_TO_R4 = 0xe2844000;
@@ -41,6 +41,17 @@ describe('changed code takes effect', () => {
         const core = expectSameStates(buildProgram(source, `overlay: dd ${ADD_TO_R4 + 2}, ${BX_LR} | ds 64`), 5);
 
         expect(getRegisters(core).r4).toBe(15000);
+    });
+
+    test('in an interrupt handler that was translated together with the BIOS', () => {
+        const enableLineInterrupts = `${storeHalfword('REG_DISPSTAT', 0x10)}\n${enableInterrupts(2)}\n${storeWord('IRQ_HANDLER_POINTER', 'IWRAM')}`;
+        const source = `ldr r0, =handler | mov r1, #IWRAM | mov r2, #8 | swi $C0000 | ${enableLineInterrupts}
+            ${repeat('before', 6000, 'swi $20000')}
+            ${storeWord('IWRAM', ADD_TO_R4 + 2)} | mov r4, #0
+            ${repeat('after', 100, 'swi $20000')} | mov r9, r4`;
+        const handler = 'handler: add r4, r4, #1 | add r0, r0, #$200 | mov r1, #2 | strh r1, [r0, #2] | bx lr | ds 16';
+
+        expect(getRegisters(expectSameStates(buildProgram(source, handler), 30)).r9).toBe(200);
     });
 
     test('when translated code patches a routine before every call', () => {
@@ -91,6 +102,12 @@ describe.each([false, true])('with translate %s', (translate) => {
     ])('IE can be written as %s', (_, store) => {
         expect(runSource(`${store} | ldr r0, [r6] | ldrh r1, [r6] | ldrb r2, [r6, #1]`)).toMatchObject({r0: 0x1234, r1: 0x1234, r2: 0x12});
     });
+});
+
+test('a load that was aligned when it was translated rotates at a misaligned address', () => {
+    const source = `${storeWord('IWRAM', '$11223344')} | ${repeat('again', 30000, 'cmp r5, #1 | addeq r6, r6, #1 | ldr r4, [r6]')}`;
+
+    expect(getRegisters(expectSameStates(buildProgram(source), 8)).r4).toBe(0x44112233);
 });
 
 test('translated code follows a change of wait states', () => {
@@ -163,6 +180,16 @@ describe('translating in steps', () => {
         expect(runSteps(core)).toBeGreaterThan(1);
         expect(core.inspect().translatedRegionCount).toBeGreaterThan(0);
         expect(listStateDifferences(core, startDeferred(ROUTINE_LOOP, interpretingCore))).toEqual([]);
+    });
+
+    test('code that fills the frame is urgent', () => {
+        const core = startDeferred(ROUTINE_LOOP);
+
+        for (let stepCount = 0; stepCount < 100; stepCount++) {
+            core.optimize({onlyIfUrgent: true});
+        }
+
+        expect(core.inspect().translatedRegionCount).toBeGreaterThan(0);
     });
 
     const patchRom = ({cheatTarget}) => {
