@@ -7,7 +7,7 @@ const MAX_WARM_UP_FRAME_COUNT = 600;
 const MAX_WARM_UP_MS = 2500;
 
 // A device that takes longer than this will also have late frames.
-const SLOW_WARM_UP_MS = 1000;
+const SLOW_WARM_UP_MS = 700;
 
 // The other frames are cheaper, so more of the game's code is reached in the time.
 const FRAMES_PER_DRAWN_FRAME = 8;

@@ -83,6 +83,8 @@ export const describeInterruptRegisters = ({interrupts: fields, io, clock}, {sta
             const wasRequested = loadField(fields, IS_REQUESTED);
             const writeIfAddressed = (register, newValue, otherStatement) =>
                 runIf(isEqual(offset, register), [storeField(io, register >> 1, newValue)], [otherStatement]);
+
+            // The only other halfword is IME's upper one, which is unused.
             const writeEnables = writeIfAddressed(IE, and(value, ALL_INTERRUPTS), returnValue(0));
             const writeFlags = writeIfAddressed(IF, and(getRegister(IF), invert(and(value, writtenBits))), writeEnables);
 

@@ -6,7 +6,7 @@ const FILL_FLAG = 1 << 31;
 
 const findDifference = (source, target, startIndex) => {
     const {length} = source;
-    let index = startIndex | 0;
+    let index = startIndex;
 
     // Most of a state is unchanged, so this loop is nearly the whole cost of recording.
     while (

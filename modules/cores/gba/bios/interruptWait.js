@@ -1,7 +1,7 @@
 // IntrWait runs after every interrupt, which can be once a line, so its check is generated code.
+import {IO_START, IWRAM_SIZE} from '../bus/memoryMap.js';
 import {and, invert, isEqual} from '../codegen/expressions.js';
 import {addToField, callFunction, createLocal, loadField, loadMemory, returnValue, runFunction, runIf, setLocal, storeField} from '../codegen/statements.js';
-import {IO_START, IWRAM_SIZE} from '../bus/memoryMap.js';
 import {REGISTER} from '../cpu/registers.js';
 import {IME, describeHalt} from '../interrupts.js';
 import {CLOCK, IMMEDIATELY} from '../scheduler.js';

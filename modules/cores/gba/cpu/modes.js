@@ -11,6 +11,8 @@ const FIQ_BANK = BANKED_MODES.indexOf(MODE.FIQ);
 
 /** A nibble for each value of a mode's low three bits, in one word for the modes without bit 3 and one for those with it. */
 const packBanks = (modeBit3) => BANKED_MODES.reduce((word, mode, bank) => ((mode & 8) === modeBit3 ? word | (bank << ((mode & 7) * 4)) : word), 0);
+
+// The shift amount wraps at 32, so only the mode's low three bits choose the nibble.
 const describeBank = (control) => extractBits(select(and(control, 8), packBanks(8), packBanks(0)), shiftLeft(control, 2), 4);
 
 /** Only FIQ mode has its own r8 to r12. */

@@ -38,7 +38,7 @@ export const createMemoryAccesses = (block, {clock, memory, workspace}) => {
     /** Also true if `address` has a bit of `alignmentMask` set, which the same comparison tests for free. */
     const isOutsideRegion = (address, region, alignmentMask) => isNotEqual(and(address, REGION_MASK | alignmentMask), region << 24);
 
-    /** `span` is the distance from `address` to the last access. */
+    /** `span` is the distance from `address` to the last access. Only a single access has an `alignmentMask`. */
     const isOutsidePlainMemory = (address, region, span, alignmentMask) => {
         const {mask, start, end} = memory.getMapping(region);
 

@@ -26,6 +26,9 @@ const PRIORITY_COST_RATIO = 4;
 /** Seeds of one priority stay in the order in which they ran, so that a region starts at the head of a loop or function. */
 const getPriority = ({frameCost}) => Math.max(0, Math.ceil(Math.log(frameCost / URGENT_FRAME_COST) / Math.log(PRIORITY_COST_RATIO)));
 
+/** Seeds that are cheap one by one are urgent once they cost this much per frame together. */
+const URGENT_QUEUE_FRAME_COST = 2048;
+
 const isUrgent = ({frameCost}) => frameCost > URGENT_FRAME_COST;
 
 /**
@@ -165,6 +168,8 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
 
     const hasWork = () => batch !== null || (totalCost >= BATCH_THRESHOLD && retryDelay === 0);
 
+    const isQueueUrgent = () => seeds.some(isUrgent) || seeds.reduce((total, {frameCost}) => total + frameCost, 0) > URGENT_QUEUE_FRAME_COST;
+
     /** Does one step, if there is work, and returns whether more is pending. */
     const runStep = () => {
         if (hasWork() && (batch ??= translateBatch()).next().done) {
@@ -176,7 +181,7 @@ export const createTranslationQueue = ({profile, cache, regionBuilder: {isTransl
 
     return {
         hasWork,
-        hasUrgentWork: () => hasWork() && ((batch !== null && isBatchUrgent) || seeds.some(isUrgent)),
+        hasUrgentWork: () => hasWork() && ((batch !== null && isBatchUrgent) || isQueueUrgent()),
         runStep,
 
         /** `needsEntry` asks for an entry at `location` even if it is inside a translated block. */

@@ -28,7 +28,7 @@ const isWholeRow = (startX, startY, stepX, stepY, height) => stepX === AFFINE_ON
 
 /** Returns the painter of rotated and scaled backgrounds: the tile maps of modes 1 and 2, and the bitmaps of modes 3-5. Coordinates have 8 fraction bits. */
 export const createAffineBackgroundPainter = ({io, vramBytes, vramHalfwords, vramWords}, latches, {pixels, pairs}, {colors}, {paintRow256Colors}) => {
-    // Each loop variable starts with `| 0`. One that starts as a bare parameter is boxed on every iteration, which halves the speed in Chromium.
+    // Each loop variable starts with `| 0`. One that starts as a bare parameter is boxed on every iteration, which can halve the speed in Chromium.
     const paintRotatedTiles = (start, end, mapAddress, columnMask, tileAddress, startX, startY, stepX, stepY, pixelMask) => {
         const columnCount = columnMask + 1;
 

@@ -23,7 +23,7 @@ export const createSpriteResolver = ({pixels}) => {
         const scratch = BUFFER.SCRATCH;
         const spriteAttributes = plane | (isMosaic ? MOSAIC : 0);
 
-        for (let x = left | 0; x < right; x++) {
+        for (let x = left; x < right; x++) {
             const color = pixels[scratch + x];
             const isInFront = (plane & PRIORITY_MASK) < (attributes[x] & PRIORITY_MASK);
 
@@ -74,7 +74,7 @@ export const createSpriteResolver = ({pixels}) => {
     };
 
     const paintPlane = (plane, left, right, target, pixelMask) => {
-        for (let x = left | 0; x < right; x++) {
+        for (let x = left; x < right; x++) {
             if ((attributes[x] & PLANE_MASK) === plane && colors[x] !== 0) {
                 pixels[target + x] = colors[x] & pixelMask;
             }

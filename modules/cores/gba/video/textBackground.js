@@ -15,7 +15,7 @@ export const createTextBackgroundPainter = ({io, vramHalfwords, vramWords}, {pai
     const readMapEntry = (mapRowIndex, column) => vramHalfwords[mapRowIndex + (column & 31) + ((column & 32) << 5)];
 
     const paintTiles16Colors = (start, end, mapRowIndex, firstColumn, columnMask, tileBaseIndex, tileY, pixelMask) => {
-        for (let position = start | 0, column = firstColumn | 0; position < end; position += 8, column++) {
+        for (let position = start, column = firstColumn; position < end; position += 8, column++) {
             const entry = readMapEntry(mapRowIndex, column & columnMask);
             const rowIndex = tileBaseIndex + ((entry & TILE_INDEX_MASK) << 3) + (entry & FLIP_Y ? tileY ^ 7 : tileY);
 
@@ -26,7 +26,7 @@ export const createTextBackgroundPainter = ({io, vramHalfwords, vramWords}, {pai
     };
 
     const paintTiles256Colors = (start, end, mapRowIndex, firstColumn, columnMask, tileBaseIndex, tileY, pixelMask) => {
-        for (let position = start | 0, column = firstColumn | 0; position < end; position += 8, column++) {
+        for (let position = start, column = firstColumn; position < end; position += 8, column++) {
             const entry = readMapEntry(mapRowIndex, column & columnMask);
             const rowIndex = tileBaseIndex + ((entry & TILE_INDEX_MASK) << 4) + ((entry & FLIP_Y ? tileY ^ 7 : tileY) << 1);
 
