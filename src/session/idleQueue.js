@@ -25,8 +25,9 @@ export const createIdleQueue = (getTime) => {
     };
 
     return {
-        /** Resolves to the result of the generator `steps`. */
+        /** Each resolves to the result of the generator `steps`. An urgent task goes ahead of the others. */
         addTask: (steps) => new Promise((resolve, reject) => tasks.push({steps, resolve, reject})),
+        addUrgentTask: (steps) => new Promise((resolve, reject) => tasks.unshift({steps, resolve, reject})),
         hasTasks: () => tasks.length > 0,
         runUntil,
         flush: () => runUntil(Infinity),

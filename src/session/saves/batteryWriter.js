@@ -1,5 +1,6 @@
-import {encodeBatteryFile, getBatteryContentId} from '../../database/batteryFile.js';
+import {encodeBatteryBase64InSteps, encodeBatteryFile, getBatteryContentId} from '../../database/batteryFile.js';
 import {BATTERY_KEY, SAVE_REASON} from '../../database/saveEntry.js';
+import {runAllSteps} from '../../lib/steps/runSteps.js';
 
 const DEBOUNCE_MS = 800;
 const MAX_DELAY_MS = 4500;
@@ -17,6 +18,7 @@ export const createBatteryWriter = ({core, storage, getTime, initialContentId}) 
     let deadline = Infinity;
     let retryTime = 0;
     let rollbackReason;
+    let latestSteps = null;
 
     const isDirty = () => deadline !== Infinity;
 
@@ -42,26 +44,15 @@ export const createBatteryWriter = ({core, storage, getTime, initialContentId}) 
         }
     };
 
-    const takeChangedSave = () => {
+    const takeChangedBytes = () => {
         const bytes = isDirty() ? core.batterySave() : null;
 
         deadline = Infinity;
 
-        return bytes && encodeBatteryFile(bytes);
+        return bytes;
     };
 
-    /** Captures the save synchronously if it has changed, and resolves once it is stored. */
-    const flush = async () => {
-        const save = takeChangedSave();
-        const archiveReason = rollbackReason;
-
-        if (!save) {
-            return;
-        }
-
-        lineage = [...new Set([save.contentId, ...lineage.slice(0, MAX_LINEAGE_LENGTH), initialContentId])];
-        rollbackReason = undefined;
-
+    const writeSave = async (save, archiveReason) => {
         try {
             await storage.writeSave(BATTERY_KEY, save, {archiveReason});
         } catch (error) {
@@ -72,11 +63,40 @@ export const createBatteryWriter = ({core, storage, getTime, initialContentId}) 
         }
     };
 
+    /** The last step starts the write, and returns its promise. */
+    function* encodeAndWriteInSteps(bytes, contentId, archiveReason) {
+        return writeSave({base64: yield* encodeBatteryBase64InSteps(bytes), contentId}, archiveReason);
+    }
+
+    const captureChangedSave = (runSteps) => {
+        const bytes = takeChangedBytes();
+
+        if (!bytes) {
+            return null;
+        }
+
+        const contentId = getBatteryContentId(bytes);
+
+        lineage = [...new Set([contentId, ...lineage.slice(0, MAX_LINEAGE_LENGTH), initialContentId])];
+        latestSteps = encodeAndWriteInSteps(bytes, contentId, rollbackReason);
+        rollbackReason = undefined;
+
+        return runSteps(latestSteps);
+    };
+
+    /**
+     * Captures the save synchronously if it has changed, has `runSteps` encode it, and resolves once it is stored.
+     * An earlier capture that is still being encoded is finished first, so that writes stay in order.
+     */
+    const flush = async (runSteps = runAllSteps) => {
+        await Promise.all([latestSteps && runAllSteps(latestSteps), captureChangedSave(runSteps)]);
+    };
+
     /** Rewinding stops the game from finishing a save in progress, so a possibly half-written one goes only to the history. */
     const flushBeforeRewind = async () => {
-        const unfinishedSave = getTime() - lastChangeTime < MID_WRITE_WINDOW_MS && takeChangedSave();
+        const unfinishedBytes = getTime() - lastChangeTime < MID_WRITE_WINDOW_MS && takeChangedBytes();
 
-        await (unfinishedSave ? storage.addHistoryEntry(BATTERY_KEY, unfinishedSave, SAVE_REASON.BEFORE_REWIND) : flush());
+        await (unfinishedBytes ? storage.addHistoryEntry(BATTERY_KEY, encodeBatteryFile(unfinishedBytes), SAVE_REASON.BEFORE_REWIND) : flush());
     };
 
     return {

@@ -18,14 +18,18 @@ export const createSavesFeature = (session) => {
     let latestArchive = null;
     let undoPoint = null;
 
+    // How an autosave encodes its two parts.
+    const immediateRunners = {runBatterySteps: runAllSteps, runStateSteps: runAllSteps};
+    const idleRunners = {runBatterySteps: session.idleQueue.addUrgentTask, runStateSteps: session.idleQueue.addTask};
+
     const reportFailure = (error) => session.notifyApp('saveFailure', {message: error.message});
 
-    const writeAutosave = async (runSteps) => {
+    const writeAutosave = async ({runBatterySteps, runStateSteps}) => {
         const {game} = session;
         const {revision} = game;
 
         const writeState = async () => {
-            const save = await runSteps(captureState(session));
+            const save = await runStateSteps(captureState(session));
 
             // A capture that is encoded in idle time can finish after a later, immediate one.
             if (autosavedRevision === revision) {
@@ -37,7 +41,7 @@ export const createSavesFeature = (session) => {
 
         try {
             // Neither write waits for the other's reply, which Android withholds while the app is in the background.
-            await Promise.all([game.batteryWriter.flush(), writeState()]);
+            await Promise.all([game.batteryWriter.flush(runBatterySteps), writeState()]);
         } catch (error) {
             autosavedRevision = null;
             throw error;
@@ -45,7 +49,7 @@ export const createSavesFeature = (session) => {
     };
 
     /** Resolves once the battery save and slot 0 hold the present moment. A session in error keeps its earlier saves. */
-    const autosave = async (runSteps) => {
+    const autosave = async (runners) => {
         const state = session.getState();
 
         playTimeSinceAutosaveMs = 0;
@@ -55,7 +59,7 @@ export const createSavesFeature = (session) => {
         }
 
         if (session.game.revision !== autosavedRevision) {
-            latestAutosave = writeAutosave(runSteps);
+            latestAutosave = writeAutosave(runners);
         }
 
         await Promise.all([latestAutosave, latestArchive]);
@@ -105,20 +109,20 @@ export const createSavesFeature = (session) => {
         const state = session.getState();
 
         if (session.game && state !== SESSION_STATE.ERROR && session.game.batteryWriter.isDue()) {
-            session.game.batteryWriter.flush().catch(reportFailure);
+            session.game.batteryWriter.flush(idleRunners.runBatterySteps).catch(reportFailure);
         }
 
         playTimeSinceAutosaveMs += isPlayingState(state) ? elapsedMs : 0;
 
         if (playTimeSinceAutosaveMs >= getAutosavePeriodMs(session.settings.autosaveSeconds * 1000)) {
-            autosave(session.idleQueue.addTask).catch(reportFailure);
+            autosave(idleRunners).catch(reportFailure);
         }
     });
 
     session.on('stateChange', (state, previousState) => {
         if (state === SESSION_STATE.PAUSED) {
             // Not in idle time: a page that pauses because it is hidden may run no further task.
-            autosave(runAllSteps).catch(reportFailure);
+            autosave(immediateRunners).catch(reportFailure);
         }
 
         if (state === SESSION_STATE.REWINDING) {
@@ -133,7 +137,7 @@ export const createSavesFeature = (session) => {
     const autosaveNow = () => {
         session.idleQueue.flush();
 
-        return autosave(runAllSteps);
+        return autosave(immediateRunners);
     };
 
     return {
