@@ -17,6 +17,7 @@ const UNLIT_VOLTAGE = 0x80;
 // Each level is twice as bright as the last. Black gives some light too, or a dark subject would drive a game's automatic exposure to its limit.
 const LEVEL_VOLTAGES = [9, 18, 36, 72];
 const GRAY_LEVEL = 2;
+const GRAY_FRAME = new Uint8Array(WIDTH * HEIGHT).fill(GRAY_LEVEL);
 
 /** Scratch memory: the color, with a plane in each byte, for each cell of the dither matrix and each level. */
 const cellColors = new Uint16Array(16 * 4);
@@ -50,21 +51,29 @@ const fillCellColors = (registers) => {
     }
 };
 
+const getCellColor = (y, cellColumn, level) => cellColors[((y & 3) << 4) | (cellColumn << 2) | (level & 3)];
+
+/** Applies one row of the dither matrix, and returns four bits of each plane. */
+const ditherFourPixels = (levels, pixelIndex, y) =>
+    (getCellColor(y, 0, levels[pixelIndex]) << 3) |
+    (getCellColor(y, 1, levels[pixelIndex + 1]) << 2) |
+    (getCellColor(y, 2, levels[pixelIndex + 2]) << 1) |
+    getCellColor(y, 3, levels[pixelIndex + 3]);
+
 /**
  * Converts `frame` (levels from 0, black, to 3; gray if absent) to tiles in `ram`.
  * The image area is a viewfinder buffer, so filling it does not count as a change to the save.
  */
 export const captureImage = (registers, frame, ram) => {
+    const levels = frame ?? GRAY_FRAME;
+
     fillCellColors(registers);
 
     for (let y = 0; y < HEIGHT; y++) {
         for (let column = 0; column < WIDTH / 8; column++) {
             const rowIndex = IMAGE_RAM_OFFSET + ((y >> 3) * (WIDTH / 8) + column) * 16 + (y & 7) * 2;
-            let planes = 0;
-
-            for (let x = column * 8; x < column * 8 + 8; x++) {
-                planes = (planes << 1) | cellColors[((y & 3) << 4) | ((x & 3) << 2) | (frame ? frame[y * WIDTH + x] & 3 : GRAY_LEVEL)];
-            }
+            const pixelIndex = y * WIDTH + column * 8;
+            const planes = (ditherFourPixels(levels, pixelIndex, y) << 4) | ditherFourPixels(levels, pixelIndex + 4, y);
 
             ram[rowIndex] = planes;
             ram[rowIndex + 1] = planes >> 8;
