@@ -98,7 +98,10 @@ export const createFrameLoop = (session) => {
 
     const runFastForward = (elapsedMs) => {
         const {speed} = session.getStatus();
-        const deadline = getTime() + Math.min(Math.max(elapsedMs, FRAME_DURATION_MS) * FAST_FORWARD_TIME_SHARE, MAX_FAST_FORWARD_SLICE_MS);
+        const sliceMs = Math.min(Math.max(elapsedMs, FRAME_DURATION_MS) * FAST_FORWARD_TIME_SHARE, MAX_FAST_FORWARD_SLICE_MS);
+
+        // Each tick has a fixed cost to paint, so a device that has fallen behind does fewer and longer ones.
+        const deadline = getTime() + (overdueFrameCount > speed ? MAX_FAST_FORWARD_SLICE_MS : sliceMs);
 
         overdueFrameCount = Math.min(overdueFrameCount, MAX_OVERDUE_FRAME_COUNT * speed) + pacer.takeDueFrameCount(elapsedMs, speed);
         runOverdueFrames(() => getTime() < deadline);
