@@ -1,26 +1,33 @@
 import fc from 'fast-check';
-import {applyDelta, encodeDelta} from '../../src/session/rewind/delta.js';
+import {applyDelta, createDeltaEncoder} from '../../src/session/rewind/delta.js';
 import {startPlayer} from '../support/playerHarness.js';
 import {createStandInCore} from '../support/standInCore.js';
 
 const getEntryCount = (player) => player.page.session.game.rewindBuffer.getUsage().entryCount;
 
-test('a delta turns any source into its target', () => {
-    const runs = fc.array(
-        fc.record({source: fc.integer({min: -1, max: 1}), target: fc.integer({min: -1, max: 1}), length: fc.constantFrom(1, 1, 2, 5, 2100)}),
-        {maxLength: 12},
-    );
+describe('taking a delta', () => {
+    const runs = fc.array(fc.record({newer: fc.integer({min: -1, max: 1}), older: fc.integer({min: -1, max: 1}), length: fc.constantFrom(1, 1, 2, 5, 2100)}), {
+        maxLength: 12,
+    });
 
-    fc.assert(
-        fc.property(runs, (runList) => {
-            const [source, target] = ['source', 'target'].map((side) => Int32Array.from(runList.flatMap((run) => Array(run.length).fill(run[side]))));
+    const createWords = (runList, side) => Int32Array.from(runList.flatMap((run) => Array(run.length).fill(run[side])));
 
-            applyDelta(source, encodeDelta(source, target, new Int32Array(source.length * 2)));
+    /** Asserts that `operate(older, delta)` leaves the older words equal to the original ones of `expectedSide`. */
+    const expectWords = (expectedSide, operate) => {
+        const property = fc.property(runs, (runList) => {
+            const older = createWords(runList, 'older');
 
-            return source.every((word, index) => word === target[index]);
-        }),
-        {seed: 1},
-    );
+            operate(older, createDeltaEncoder(createWords(runList, 'newer'), older)());
+
+            expect(older.join()).toBe(createWords(runList, expectedSide).join());
+        });
+
+        fc.assert(property, {seed: 1});
+    };
+
+    test('brings the older words up to date', () => expectWords('newer', () => {}));
+
+    test('is undone by applying it', () => expectWords('older', applyDelta));
 });
 
 test.each([

@@ -4,59 +4,70 @@ const OFFSET_MASK = (1 << OFFSET_BIT_COUNT) - 1;
 const MAX_RUN_LENGTH = 0x7ff;
 const FILL_FLAG = 1 << 31;
 
-const findDifference = (source, target, startIndex) => {
-    const {length} = source;
-    let index = startIndex;
+/**
+ * Returns `takeDelta()`, which makes the Int32Array `older` equal to `newer`, and returns the delta that undoes that.
+ * The arrays are fixed, because engines index a constant array twice as fast.
+ */
+export const createDeltaEncoder = (newer, older) => {
+    const {length} = newer;
+    const scratch = new Int32Array(length * 2);
 
-    // Most of a state is unchanged, so this loop is nearly the whole cost of recording.
-    while (
-        index + 4 <= length &&
-        source[index] === target[index] &&
-        source[index + 1] === target[index + 1] &&
-        source[index + 2] === target[index + 2] &&
-        source[index + 3] === target[index + 3]
-    ) {
-        index += 4;
-    }
+    const findDifference = (startIndex) => {
+        let index = startIndex | 0;
 
-    while (index < length && source[index] === target[index]) {
-        index++;
-    }
-
-    return index;
-};
-
-const isFillStart = (words, index) =>
-    index + 3 < words.length && words[index] === words[index + 1] && words[index] === words[index + 2] && words[index] === words[index + 3];
-
-/** Returns the delta that turns the Int32Array `source` into `target`. `scratch` must be twice their length. */
-export const encodeDelta = (source, target, scratch) => {
-    let deltaLength = 0;
-    let startIndex = findDifference(source, target, 0);
-
-    while (startIndex < source.length) {
-        const limitIndex = Math.min(source.length, startIndex + MAX_RUN_LENGTH);
-        const isFill = isFillStart(target, startIndex);
-        const headerIndex = deltaLength++;
-        let endIndex = startIndex + 1;
-
-        scratch[deltaLength++] = target[startIndex];
-
-        if (isFill) {
-            while (endIndex < limitIndex && target[endIndex] === target[startIndex]) {
-                endIndex++;
-            }
-        } else {
-            while (endIndex < limitIndex && source[endIndex] !== target[endIndex] && !isFillStart(target, endIndex)) {
-                scratch[deltaLength++] = target[endIndex++];
-            }
+        // Most of a state is unchanged, so this loop is nearly the whole cost of recording.
+        while (
+            index + 4 <= length &&
+            newer[index] === older[index] &&
+            newer[index + 1] === older[index + 1] &&
+            newer[index + 2] === older[index + 2] &&
+            newer[index + 3] === older[index + 3]
+        ) {
+            index += 4;
         }
 
-        scratch[headerIndex] = startIndex | ((endIndex - startIndex) << OFFSET_BIT_COUNT) | (isFill ? FILL_FLAG : 0);
-        startIndex = findDifference(source, target, endIndex);
-    }
+        while (index < length && newer[index] === older[index]) {
+            index++;
+        }
 
-    return scratch.slice(0, deltaLength);
+        return index;
+    };
+
+    const isFillStart = (index) =>
+        index + 3 < length && older[index] === older[index + 1] && older[index] === older[index + 2] && older[index] === older[index + 3];
+
+    return () => {
+        let deltaLength = 0;
+        let startIndex = findDifference(0);
+
+        while (startIndex < length) {
+            const limitIndex = Math.min(length, startIndex + MAX_RUN_LENGTH);
+            const isFill = isFillStart(startIndex);
+            const headerIndex = deltaLength++;
+            let endIndex = startIndex + 1;
+
+            scratch[deltaLength++] = older[startIndex];
+
+            if (isFill) {
+                while (endIndex < limitIndex && older[endIndex] === older[startIndex]) {
+                    endIndex++;
+                }
+            } else {
+                while (endIndex < limitIndex && newer[endIndex] !== older[endIndex] && !isFillStart(endIndex)) {
+                    scratch[deltaLength++] = older[endIndex++];
+                }
+            }
+
+            for (let index = startIndex; index < endIndex; index++) {
+                older[index] = newer[index];
+            }
+
+            scratch[headerIndex] = startIndex | ((endIndex - startIndex) << OFFSET_BIT_COUNT) | (isFill ? FILL_FLAG : 0);
+            startIndex = findDifference(endIndex);
+        }
+
+        return scratch.slice(0, deltaLength);
+    };
 };
 
 export const applyDelta = (words, delta) => {

@@ -1,4 +1,4 @@
-import {applyDelta, encodeDelta} from './delta.js';
+import {applyDelta, createDeltaEncoder} from './delta.js';
 
 const NORMAL_INTERVAL_FRAMES = 4;
 const PERFORMANCE_INTERVAL_FRAMES = 8;
@@ -13,9 +13,9 @@ const createSnapshotBuffer = (byteLength) => {
 /** The recent history of `core`: the newest snapshot whole, and each earlier one as a delta from its successor. */
 export const createRewindBuffer = (core) => {
     const byteLength = core.saveState().length;
-    let newest = createSnapshotBuffer(byteLength);
-    let spare = createSnapshotBuffer(byteLength);
-    const scratch = new Int32Array(newest.words.length * 2);
+    const newest = createSnapshotBuffer(byteLength);
+    const incoming = createSnapshotBuffer(byteLength);
+    const takeDelta = createDeltaEncoder(incoming.words, newest.words);
     const deltas = [];
     let intervalFrames = NORMAL_INTERVAL_FRAMES;
     let capacity = 0;
@@ -46,9 +46,8 @@ export const createRewindBuffer = (core) => {
         }
 
         framesSinceSnapshot = 0;
-        core.saveState(spare.bytes);
-        deltas.push(encodeDelta(spare.words, newest.words, scratch));
-        [newest, spare] = [spare, newest];
+        core.saveState(incoming.bytes);
+        deltas.push(takeDelta());
         dropExcessEntries();
     };
 
